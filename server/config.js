@@ -1,0 +1,51 @@
+import { homedir } from 'node:os';
+import path from 'node:path';
+import * as field from '../rules/fields.js';
+
+const { optional, text } = field;
+
+const address = (protocols, message) =>
+  text(2000).test('address', message, (value) => !value || protocols.includes(URL.parse(value)?.protocol));
+
+const settings = field.record({
+  PORT: optional(field.whole(0, 65535)),
+  HOST: optional(text()),
+  PUBLIC_URL: optional(
+    address(['http:', 'https:'], 'Must be an address such as https://supply.example.org').test(
+      'origin',
+      'Must have no path',
+      (value) => !URL.canParse(value) || new URL(value).pathname === '/',
+    ),
+  ),
+  DATA_DIR: optional(text(2000)),
+  DATABASE_URL: optional(address(['postgres:', 'postgresql:'], 'Must be an address that starts postgres://')),
+  AGENCY_NAME: optional(text()),
+  AGENCY_PHONE: optional(field.phone()),
+  AGENCY_EMAIL: optional(field.email()),
+  LOG_LEVEL: optional(field.choice(['info', 'warn', 'error', 'silent'])),
+});
+
+/** A fault that the operator can mend. The command prints its message without a stack. */
+export class OperatorError extends Error {}
+
+export function readConfig(env) {
+  const { value, fields } = field.check(settings, { ...env });
+  if (fields) {
+    throw new OperatorError(
+      Object.entries(fields)
+        .map(([name, reason]) => `${name}: ${reason}`)
+        .join('\n'),
+    );
+  }
+  return {
+    port: value.PORT ?? 3000,
+    host: value.HOST ?? '127.0.0.1',
+    publicUrl: value.PUBLIC_URL && new URL(value.PUBLIC_URL).origin,
+    dataDir: path.resolve(value.DATA_DIR ?? path.join(homedir(), '.supply-teacher-jobs')),
+    databaseUrl: value.DATABASE_URL,
+    logLevel: value.LOG_LEVEL ?? 'warn',
+    agency: { name: value.AGENCY_NAME ?? 'Supply Teacher Jobs', phone: value.AGENCY_PHONE, email: value.AGENCY_EMAIL },
+  };
+}
+
+export const publicUrlOf = (config) => config.publicUrl ?? `http://localhost:${config.port}`;

@@ -1,0 +1,27 @@
+import path from 'node:path';
+import { migrate } from './migrate.js';
+
+/**
+ * An engine is a Kysely instance, `db`, with the few things that SQLite and PostgreSQL do differently:
+ *
+ * - `anyOf(values)`: SQL to put after a text column, true if it is one of any number of values.
+ * - `keyedTable`: SQL that ends the definition of a table which is only ever read by key.
+ * - `within(trx)`: what a transaction can do besides queries.
+ *   - `lockRow(table, id)` and `lockMatching()` hold until it ends.
+ *   - `insertMany(table, rows, onConflict?)` takes rows that all have the same keys.
+ * - `broadcast(trx, events)` and `listen({onEvent, onGap, onError})`: events between server processes.
+ * - `lostRace(error)`: whether running the transaction again may succeed.
+ * - `refreshStatistics()` and `close()`.
+ */
+export async function openEngine({ databaseUrl, dataDir, inMemory }) {
+  const engine = databaseUrl
+    ? (await import('./postgres.js')).openPostgres(databaseUrl)
+    : (await import('./sqlite.js')).openSqlite(inMemory ? ':memory:' : path.join(dataDir, 'database.sqlite'));
+  try {
+    await migrate(engine);
+  } catch (error) {
+    await engine.close();
+    throw error;
+  }
+  return engine;
+}

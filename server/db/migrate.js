@@ -1,0 +1,17 @@
+import { Migrator } from 'kysely';
+import { OperatorError } from '../config.js';
+import { createTables } from './migrations/0001-tables.js';
+
+const MIGRATIONS = { '0001-tables': createTables };
+
+export async function migrate(engine) {
+  const migrations = Object.fromEntries(
+    Object.entries(MIGRATIONS).map(([name, up]) => [name, { up: (db) => up(db, engine) }]),
+  );
+  const migrator = new Migrator({ db: engine.db, provider: { getMigrations: async () => migrations } });
+  const { error } = await migrator.migrateToLatest();
+  if (/previously executed migration .* is missing/.test(error?.message)) {
+    throw new OperatorError('This database was written by a newer release. Upgrade supply-teacher-jobs to open it.');
+  }
+  if (error) throw error;
+}

@@ -1,0 +1,50 @@
+import { Kysely, PostgresDialect, sql } from 'kysely';
+import pg from 'pg';
+import { createChannel } from './postgres-channel.js';
+
+const MATCHING_LOCK = 645;
+
+// Deadlock, and a row that another transaction added or removed after this one looked.
+const RACES = ['40P01', '23505', '23503'];
+
+export function openPostgres(connectionString) {
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+  const connection = { connectionString, types, connectionTimeoutMillis: 10_000, keepAlive: true };
+
+  const pool = new pg.Pool(connection);
+  // A dropped connection fails the query that is using it, and the pool opens another. Unheard, it ends the process.
+  pool.on('error', () => {});
+  pool.on('connect', (client) => client.on('error', () => {}));
+
+  const db = new Kysely({ dialect: new PostgresDialect({ pool }) });
+  const channel = createChannel(connection);
+
+  return {
+    name: 'postgres',
+    db,
+    anyOf: (values) => sql`= any(${values}::text[])`,
+    keyedTable: '',
+    within: (trx) => ({
+      lockRow: (table, id) => trx.selectFrom(table).select('id').where('id', '=', id).forNoKeyUpdate().execute(),
+      lockMatching: () => sql`select pg_advisory_xact_lock(${MATCHING_LOCK})`.execute(trx),
+      async insertMany(table, rows, onConflict = '') {
+        if (!rows.length) return;
+        const columns = sql.raw(Object.keys(rows[0]).join());
+        await sql`
+          insert into ${sql.table(table)} (${columns})
+          select ${columns} from json_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(rows)})
+          ${sql.raw(onConflict)}`.execute(trx);
+      },
+    }),
+    broadcast: channel.broadcast,
+    listen: channel.listen,
+    lostRace: (error) => RACES.includes(error.code),
+    // Autovacuum does it.
+    async refreshStatistics() {},
+    async close() {
+      await channel.close();
+      await db.destroy();
+    },
+  };
+}

@@ -1,0 +1,58 @@
+import Database from 'better-sqlite3';
+import { CompiledQuery, Kysely, sql, SqliteAdapter, SqliteDialect, SqliteDriver } from 'kysely';
+import { LRUCache } from 'lru-cache';
+
+// A transaction that reads and then writes fails at once if another process wrote in between, unless it takes the
+// write lock as it begins. That one lock also stands in for PostgreSQL's row and advisory locks.
+class ImmediateDriver extends SqliteDriver {
+  async beginTransaction(connection) {
+    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+  }
+}
+
+class TransactionalAdapter extends SqliteAdapter {
+  get supportsTransactionalDdl() {
+    return true;
+  }
+}
+
+export function openSqlite(file) {
+  const handle = new Database(file, { timeout: 10_000 });
+  for (const pragma of ['journal_mode = WAL', 'synchronous = FULL', 'foreign_keys = ON', 'secure_delete = ON']) {
+    handle.pragma(pragma);
+  }
+
+  const statements = new LRUCache({ max: 500, memoMethod: (text) => handle.prepare(text) });
+  const database = { prepare: (text) => statements.memo(text), close: () => handle.close() };
+  const dialect = Object.assign(new SqliteDialect({ database }), {
+    createDriver: () => new ImmediateDriver({ database }),
+    createAdapter: () => new TransactionalAdapter(),
+  });
+  const db = new Kysely({ dialect });
+
+  const transaction = {
+    async lockRow() {},
+    async lockMatching() {},
+    async insertMany(table, rows, onConflict = '') {
+      if (!rows.length) return;
+      const columns = Object.keys(rows[0]);
+      const insert = database.prepare(
+        `insert into ${table} (${columns}) values (${columns.map(() => '?')}) ${onConflict}`,
+      );
+      for (const row of rows) insert.run(columns.map((column) => row[column]));
+    },
+  };
+
+  return {
+    name: 'sqlite',
+    db,
+    anyOf: (values) => sql`in (select value from json_each(${JSON.stringify(values)}))`,
+    keyedTable: 'without rowid',
+    within: () => transaction,
+    async broadcast() {},
+    async listen() {},
+    lostRace: () => false,
+    refreshStatistics: () => sql`pragma optimize = 0x10002`.execute(db),
+    close: () => db.destroy(),
+  };
+}

@@ -1,0 +1,34 @@
+import { FILE_TOO_LARGE } from '../../rules/limits.js';
+
+/** A refusal whose message is fit to show to the person who caused it. */
+export class Refusal extends Error {
+  constructor(statusCode, code, message, fields) {
+    super(message);
+    Object.assign(this, { statusCode, code, fields });
+  }
+}
+
+export const invalid = (fields) => new Refusal(400, 'invalid', Object.values(fields)[0], fields);
+export const notFound = (what) => new Refusal(404, 'not_found', `That ${what} could not be found`);
+export const conflict = (code, message) => new Refusal(409, code, message);
+export const tooOften = (message) => new Refusal(429, 'too_often', message);
+
+export function found(row, what) {
+  if (!row) throw notFound(what);
+  return row;
+}
+
+/** What to tell the caller about any error. Faults of our own are logged, and their details stay here. */
+export function refusalFor(error, log) {
+  if (error instanceof Refusal) return error;
+  if (error.code === 'FST_REQ_FILE_TOO_LARGE') return new Refusal(413, 'too_large', FILE_TOO_LARGE);
+  if (error.statusCode === 413) return new Refusal(413, 'too_large', 'That request is too large');
+  if (error.statusCode < 500) return new Refusal(error.statusCode, 'invalid', 'That request could not be read');
+  log.error(error);
+  return new Refusal(500, 'server_error', 'Something went wrong on the server. Please try again');
+}
+
+export function handleError(error, request, reply) {
+  const { statusCode, code, message, fields } = refusalFor(error, request.log);
+  return reply.code(statusCode).type('application/json').send({ code, message, fields });
+}

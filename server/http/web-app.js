@@ -1,0 +1,27 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { allow, ANYONE } from './access.js';
+import { notFound, Refusal } from './errors.js';
+
+const WEB_DIR = fileURLToPath(new URL('../../web', import.meta.url));
+
+/** Serves the app's web build. Its scripts, fonts and pictures have their content's hash in their names. */
+export function webAppRoutes(app) {
+  const sendPage = (request, reply) => {
+    if (!existsSync(path.join(WEB_DIR, 'index.html'))) {
+      throw new Refusal(503, 'not_built', 'The web app has not been built. Run npm run build');
+    }
+    return reply.header('cache-control', 'no-cache').sendFile('index.html', WEB_DIR, { cacheControl: false });
+  };
+
+  app.get('/', allow(ANYONE, 'Go to the web app'), (request, reply) => reply.redirect('/app'));
+  app.get('/app', allow(ANYONE, 'The web app'), sendPage);
+  app.get('/app/*', allow(ANYONE, "The web app's screens and files"), (request, reply) => {
+    const file = request.params['*'];
+    if (file.includes('\0')) throw notFound('file');
+    if (!path.extname(file)) return sendPage(request, reply);
+    const hashed = /^(_expo|assets)\//.test(file);
+    return reply.sendFile(file, WEB_DIR, { preCompressed: true, immutable: hashed, maxAge: hashed ? '1y' : 0 });
+  });
+}
