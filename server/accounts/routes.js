@@ -1,0 +1,43 @@
+import * as field from '../../rules/fields.js';
+import { allow, SIGNED_IN } from '../http/access.js';
+import { found } from '../http/errors.js';
+import { deleteAccount, deletionWarnings } from './deletion.js';
+import { makePasswordLink } from './password-links.js';
+import { endSessions } from './sessions.js';
+import { describeUser, updateUser, userByEmail } from './users.js';
+
+const settings = field.record({ push_enabled: field.flag(), phone: field.phone() });
+const whose = field.record({ email: field.email().required('Enter their email address') });
+
+export function accountRoutes(app, ctx) {
+  app.get('/me', allow(SIGNED_IN, 'The signed-in user'), ({ user }) => describeUser(ctx, user));
+
+  app.patch('/me', allow(SIGNED_IN, 'Change settings', { body: settings }), async ({ user, body }) => {
+    await updateUser(ctx, user, body);
+    return describeUser(ctx, user);
+  });
+
+  app.get('/me/deletion', allow(SIGNED_IN, 'What deleting the account would leave undone'), ({ user }) =>
+    deletionWarnings(ctx, user),
+  );
+
+  app.delete('/me', allow(SIGNED_IN, 'Delete the account'), async ({ user }, reply) => {
+    await deleteAccount(ctx, user);
+    return reply.code(204).send();
+  });
+
+  app.post('/auth/sign-out', allow(SIGNED_IN, 'End this sign-in'), async ({ user }, reply) => {
+    await ctx.write((tx) => endSessions(tx, user.id, user.session_id));
+    return reply.code(204).send();
+  });
+
+  app.post(
+    '/coordinator/password-links',
+    allow('coordinator', 'Make a one-time password link for an applicant or teacher', { body: whose }),
+    async ({ body }, reply) => {
+      const user = await userByEmail(ctx, body.email);
+      found(user && user.role !== 'coordinator', 'applicant or teacher');
+      return reply.code(201).send(await makePasswordLink(ctx, user.id));
+    },
+  );
+}

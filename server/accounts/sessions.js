@@ -1,0 +1,78 @@
+import { sql } from 'kysely';
+import { v7 as newId } from 'uuid';
+import { minutesAfter } from '../../rules/time.js';
+import { first } from '../db/queries.js';
+import { digest, newSecret } from './secrets.js';
+
+export const ACCESS_MINUTES = 15;
+const IDLE_MINUTES = 90 * 24 * 60;
+
+/** Gives a new pair of tokens: for a new sign-in, or for the one that `session_id` names. */
+export async function issueTokens(ctx, { user_id, session_id }) {
+  const tokens = { access_token: newSecret(), refresh_token: newSecret(), expires_in: ACCESS_MINUTES * 60 };
+  const now = ctx.now();
+  const id = session_id ?? newId();
+  const expires_at = minutesAfter(now, IDLE_MINUTES);
+  const issued = await ctx.write(async (tx) => {
+    const write = session_id
+      ? tx.db.updateTable('sessions').set({ expires_at }).where('id', '=', id)
+      : tx.db.insertInto('sessions').values({ id, user_id, expires_at });
+    if (!(await write.returning('id').executeTakeFirst())) return false;
+    await tx.insertMany('tokens', [
+      {
+        access_hash: digest(tokens.access_token),
+        refresh_hash: digest(tokens.refresh_token),
+        session_id: id,
+        expires_at: minutesAfter(now, ACCESS_MINUTES),
+        used: session_id ? 0 : 1,
+      },
+    ]);
+    return true;
+  });
+  return issued ? tokens : undefined;
+}
+
+/**
+ * The first use of a pair proves that the phone received it. Only then do the sign-in's other refresh tokens stop
+ * working, so a reply lost on a bad signal signs nobody out.
+ */
+async function noteUse(ctx, { used, access_hash, session_id }) {
+  if (used) return;
+  await sql`
+    update tokens set used = 1, refresh_hash = case when access_hash = ${access_hash} then refresh_hash end
+    where session_id = ${session_id}`.execute(ctx.db);
+}
+
+/** The caller as the user record has them now. `standing` is the role, with former teachers told apart. */
+export async function userOfToken(ctx, accessToken) {
+  const user = await first(
+    ctx,
+    sql`select u.id, u.role, t.session_id, t.expires_at, t.access_hash, t.used,
+        case when u.role = 'applicant' and exists (select 1 from teacher_profiles p where p.user_id = u.id)
+          then 'former_teacher' else u.role end as standing
+      from tokens t join sessions s on s.id = t.session_id join users u on u.id = s.user_id
+      where t.access_hash = ${digest(accessToken)} and t.expires_at > ${ctx.now()}`,
+  );
+  if (user) await noteUse(ctx, user);
+  return user;
+}
+
+export async function sessionOfRefreshToken(ctx, refreshToken) {
+  const session = await first(
+    ctx,
+    sql`select s.user_id, t.session_id, t.access_hash, t.used from tokens t join sessions s on s.id = t.session_id
+      where t.refresh_hash = ${digest(refreshToken)} and s.expires_at > ${ctx.now()}`,
+  );
+  if (session) await noteUse(ctx, session);
+  return session;
+}
+
+/** Ends one of a user's sign-ins, or all of them: its tokens, its devices and its sockets. */
+export async function endSessions(tx, user_id, session_id) {
+  await tx.db
+    .deleteFrom('sessions')
+    .where('user_id', '=', user_id)
+    .$if(Boolean(session_id), (query) => query.where('id', '=', session_id))
+    .execute();
+  tx.publish({ type: 'signed_out', user_ids: [user_id], session_id });
+}

@@ -1,0 +1,82 @@
+import { hash, verify } from '@node-rs/argon2';
+import { sql } from 'kysely';
+import { v7 as newId } from 'uuid';
+import { first } from '../db/queries.js';
+import { invalid } from '../http/errors.js';
+import { countAttempt } from './attempts.js';
+
+export const hashPassword = (password) => hash(password.normalize('NFKC'));
+
+export const userByEmail = (ctx, email) =>
+  ctx.db.selectFrom('users').select(['id', 'role', 'password_hash']).where('email', '=', email).executeTakeFirst();
+
+export async function coordinatorIds(ctx) {
+  const rows = await ctx.db
+    .selectFrom('users')
+    .select('id')
+    .where(sql`role = 'coordinator'`)
+    .execute();
+  return rows.map((row) => row.id);
+}
+
+export async function createUser(ctx, { email, password_hash, role }) {
+  const id = newId();
+  const user = await ctx.db
+    .insertInto('users')
+    .values({ id, auth_id: id, role, email, password_hash, created_at: ctx.now() })
+    .onConflict((conflict) => conflict.column('email').doNothing())
+    .returning(['id', 'role'])
+    .executeTakeFirst();
+  if (!user) throw invalid({ email: 'There is already an account with this email address' });
+  return user;
+}
+
+export async function signUp(ctx, { email, password }, address) {
+  await countAttempt(ctx, 'signUpFromAddress', address);
+  return createUser(ctx, { email, password_hash: await hashPassword(password), role: 'applicant' });
+}
+
+export async function signIn(ctx, { email, password }, address) {
+  const refunds = [
+    await countAttempt(ctx, 'passwordFromAddress', email, address),
+    await countAttempt(ctx, 'passwordFromAnywhere', email),
+  ];
+  const user = await userByEmail(ctx, email);
+  if (!user || !(await verify(user.password_hash, password.normalize('NFKC')))) {
+    throw invalid({ password: 'That email address and password do not match' });
+  }
+  for (const refund of refunds) await refund();
+  return user;
+}
+
+export async function describeUser(ctx, user) {
+  const me = await first(
+    ctx,
+    sql`select u.id, u.auth_id, u.role, u.email, u.phone, u.created_at, u.push_enabled, a.legal_name as name,
+        a.status as application_status, p.user_id as has_profile
+      from users u left join applications a on a.user_id = u.id left join teacher_profiles p on p.user_id = u.id
+      where u.id = ${user.id}`,
+  );
+  return {
+    ...me,
+    push_enabled: Boolean(me?.push_enabled),
+    has_profile: Boolean(me?.has_profile),
+    agency: ctx.config.agency,
+  };
+}
+
+export const updateUser = (ctx, user, { push_enabled, phone }) =>
+  ctx.write(async (tx) => {
+    if (phone) await tx.db.updateTable('users').set({ phone }).where('id', '=', user.id).execute();
+    if (push_enabled === undefined) return;
+    await tx.db
+      .updateTable('users')
+      .set({ push_enabled: Number(push_enabled) })
+      .where('id', '=', user.id)
+      .execute();
+    if (!push_enabled) {
+      await sql`delete from deliveries where device_id in (select id from devices where user_id = ${user.id})`.execute(
+        tx.db,
+      );
+    }
+  });

@@ -1,0 +1,3 @@
+export async function roadTimesForJob() {}
+export async function roadTimesForTeacher() {}
+export async function roadTimesForSchool() {}
