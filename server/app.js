@@ -1,0 +1,89 @@
+import formbody from '@fastify/formbody';
+import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
+import staticFiles from '@fastify/static';
+import Fastify from 'fastify';
+import { sql } from 'kysely';
+import { accountRoutes } from './accounts/routes.js';
+import { signInRoutes } from './accounts/sign-in-routes.js';
+import { applicationRoutes } from './applications/routes.js';
+import { MULTIPART_LIMITS } from './files/uploads.js';
+import { allow, ANYONE, enforceAccess } from './http/access.js';
+import { handleError, notFound } from './http/errors.js';
+import { useYupSchemas } from './http/validation.js';
+import { webAppRoutes } from './http/web-app.js';
+import { coordinatorJobRoutes } from './jobs/coordinator-routes.js';
+import { teacherJobRoutes } from './jobs/teacher-routes.js';
+import { placeRoutes } from './places/routes.js';
+import { openLiveChannel } from './push/live.js';
+import { pushRoutes } from './push/routes.js';
+import { schoolRoutes } from './schools/routes.js';
+import { teacherRoutes } from './teachers/routes.js';
+import { timesheetRoutes } from './timesheets/routes.js';
+import { travelRoutes } from './travel/routes.js';
+
+const FEATURES = [
+  signInRoutes,
+  accountRoutes,
+  applicationRoutes,
+  teacherRoutes,
+  schoolRoutes,
+  placeRoutes,
+  travelRoutes,
+  teacherJobRoutes,
+  coordinatorJobRoutes,
+  pushRoutes,
+  timesheetRoutes,
+  webAppRoutes,
+];
+
+const SECURITY_HEADERS = {
+  contentSecurityPolicy: {
+    useDefaults: false,
+    directives: {
+      defaultSrc: ["'self'"],
+      styleSrc: ["'self'", "'unsafe-inline'"],
+      imgSrc: ["'self'", 'blob:', 'data:'],
+      connectSrc: ["'self'", 'blob:', 'data:'],
+      frameSrc: ['blob:'],
+      objectSrc: ['blob:'],
+      baseUri: ["'none'"],
+      frameAncestors: ["'none'"],
+    },
+  },
+};
+
+/** The HTTP API, the web app and the live channel, not yet listening. `onRoute` is told of each route. */
+export async function buildApp(ctx, { onRoute } = {}) {
+  const app = Fastify({
+    bodyLimit: 128 * 1024,
+    // Query strings carry sign-in codes and one-time links, so they stay out of the log.
+    logger: {
+      level: ctx.config.logLevel,
+      serializers: { req: ({ method, url }) => ({ method, url: url.split('?')[0] }) },
+    },
+    frameworkErrors: handleError,
+  });
+  if (onRoute) app.addHook('onRoute', onRoute);
+
+  await app.register(helmet, SECURITY_HEADERS);
+  await app.register(formbody);
+  await app.register(multipart, { limits: MULTIPART_LIMITS });
+  await app.register(staticFiles, { root: ctx.uploadsDir, serve: false });
+  useYupSchemas(app);
+  enforceAccess(app, ctx);
+  app.setErrorHandler(handleError);
+  app.setNotFoundHandler(async () => {
+    throw notFound('page');
+  });
+
+  ctx.log = app.log;
+  ctx.live = await openLiveChannel(app, ctx);
+
+  app.get('/health', allow(ANYONE, 'Whether the server and its database answer'), async () => {
+    await sql`select 1`.execute(ctx.db);
+    return { ok: true };
+  });
+  for (const routes of FEATURES) await app.register(async (scope) => routes(scope, ctx));
+  return app;
+}
