@@ -1,0 +1,37 @@
+import { text } from 'node:stream/consumers';
+import { check } from '../../rules/fields.js';
+import { credentialsForm } from '../../rules/forms.js';
+import { makePasswordLink } from '../accounts/password-links.js';
+import { newSecret } from '../accounts/secrets.js';
+import { createUser, hashPassword, userByEmail } from '../accounts/users.js';
+import { OperatorError } from '../config.js';
+import { withContext } from '../context.js';
+import { invalid } from '../http/errors.js';
+
+function readCredentials(email, password = newSecret()) {
+  const { value, fields } = check(credentialsForm, { email, password });
+  if (fields) throw invalid(fields);
+  return value;
+}
+
+async function printLink(ctx, user) {
+  console.log(`Set the password with this one-time link, within a day: ${(await makePasswordLink(ctx, user.id)).url}`);
+}
+
+export async function addCoordinatorCommand(config, typedEmail, { passwordStdin }) {
+  const typedPassword = passwordStdin && (await text(process.stdin)).replace(/\r?\n$/, '');
+  const { email, password } = readCredentials(typedEmail, typedPassword);
+  await withContext(config, async (ctx) => {
+    const user = await createUser(ctx, { email, password_hash: await hashPassword(password), role: 'coordinator' });
+    console.log(`Added coordinator ${email}`);
+    if (!passwordStdin) await printLink(ctx, user);
+  });
+}
+
+export const resetPasswordCommand = (config, typedEmail) =>
+  withContext(config, async (ctx) => {
+    const { email } = readCredentials(typedEmail);
+    const user = await userByEmail(ctx, email);
+    if (!user) throw new OperatorError(`There is no account for ${email}`);
+    await printLink(ctx, user);
+  });

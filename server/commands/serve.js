@@ -1,0 +1,16 @@
+import { once } from 'node:events';
+import { firstCoordinatorLink } from '../accounts/password-links.js';
+import { serve } from '../serve.js';
+
+export const toldToStop = () => Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
+
+export async function serveCommand(config) {
+  const stop = toldToStop();
+  const server = await serve(config);
+  const link = await firstCoordinatorLink(server.ctx);
+  console.log(`Data is in ${config.dataDir}${config.databaseUrl ? ' and in PostgreSQL' : ''}`);
+  if (link) console.log(`Create the first coordinator with this one-time link: ${link}`);
+  console.log(`Supply Teacher Jobs is at ${server.url}/app`);
+  await stop;
+  await server.close();
+}
