@@ -38,6 +38,8 @@ const FEATURES = [
 ];
 
 const SECURITY_HEADERS = {
+  // It would cut a sign-in window off from the app that opened it.
+  crossOriginOpenerPolicy: false,
   contentSecurityPolicy: {
     useDefaults: false,
     directives: {

@@ -38,9 +38,14 @@ export async function issueTokens(ctx, { user_id, session_id }) {
  */
 async function noteUse(ctx, { used, access_hash, session_id }) {
   if (used) return;
-  await sql`
-    update tokens set used = 1, refresh_hash = case when access_hash = ${access_hash} then refresh_hash end
-    where session_id = ${session_id}`.execute(ctx.db);
+  await ctx.write(async (tx) => {
+    // Two pairs first used at once would otherwise each end the other's refresh token.
+    await tx.lockRow('sessions', session_id);
+    await sql`
+      update tokens set used = 1, refresh_hash = case when access_hash = ${access_hash} then refresh_hash end
+      where session_id = ${session_id}
+        and exists (select 1 from tokens where access_hash = ${access_hash} and used = 0)`.execute(tx.db);
+  });
 }
 
 /** The caller as the user record has them now. `standing` is the role, with former teachers told apart. */

@@ -4,7 +4,8 @@ import * as field from '../../rules/fields.js';
 import { credentialsForm } from '../../rules/forms.js';
 import { publicUrlOf } from '../config.js';
 import { allow, ANYONE } from '../http/access.js';
-import { invalid, Refusal, refusalFor } from '../http/errors.js';
+import { Refusal, refusalFor } from '../http/errors.js';
+import { checked } from '../http/validation.js';
 import { createOAuth, redirectUris } from './oauth.js';
 import { readPasswordLink, usePasswordLink } from './password-links.js';
 import { signIn, signUp } from './users.js';
@@ -57,9 +58,7 @@ function pageRoutes(app, ctx, oauth) {
   async function submit(request, reply, [name, data], action) {
     const typed = { ...request.body, ...(data.fixedEmail && { email: data.fixedEmail }) };
     try {
-      const { value, fields } = field.check(credentialsForm, typed);
-      if (fields) throw invalid(fields);
-      return await action(value);
+      return await action(checked(credentialsForm, typed));
     } catch (error) {
       if (![400, 429].includes(error.statusCode)) throw error;
       const fields = error.fields ?? { password: error.message };
@@ -107,7 +106,10 @@ function tokenRoutes(app, oauth) {
       : await oauth.exchange(request.headers, { client_id: 'app', grant_type, ...request.body });
     return reply.code(status).header('cache-control', 'no-store').send(body);
   };
-  const options = (summary) => ({ ...allow(ANYONE, summary, { body: tokenBody }), attachValidation: true });
+  const options = (summary) => ({
+    ...allow(ANYONE, summary, { body: tokenBody, consumes: ['application/x-www-form-urlencoded'] }),
+    attachValidation: true,
+  });
   app.post('/auth/token', options('Exchange a sign-in code for tokens'), exchange('authorization_code'));
   app.post('/auth/refresh', options('Exchange a refresh token for new tokens'), exchange('refresh_token'));
 }

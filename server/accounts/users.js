@@ -5,7 +5,8 @@ import { first } from '../db/queries.js';
 import { invalid } from '../http/errors.js';
 import { countAttempt } from './attempts.js';
 
-export const hashPassword = (password) => hash(password.normalize('NFKC'));
+const normalised = (password) => password.normalize('NFKC');
+export const hashPassword = (password) => hash(normalised(password));
 
 export const userByEmail = (ctx, email) =>
   ctx.db.selectFrom('users').select(['id', 'role', 'password_hash']).where('email', '=', email).executeTakeFirst();
@@ -37,14 +38,16 @@ export async function signUp(ctx, { email, password }, address) {
 }
 
 export async function signIn(ctx, { email, password }, address) {
-  const refunds = [
-    await countAttempt(ctx, 'passwordFromAddress', email, address),
-    await countAttempt(ctx, 'passwordFromAnywhere', email),
-  ];
   const user = await userByEmail(ctx, email);
-  if (!user || !(await verify(user.password_hash, password.normalize('NFKC')))) {
-    throw invalid({ password: 'That email address and password do not match' });
-  }
+  // Tries count against the present password, so that setting a new one ends a lockout.
+  const target = user?.password_hash;
+  const refunds = [
+    await countAttempt(ctx, 'passwordFromAddress', email, target, address),
+    await countAttempt(ctx, 'passwordFromAnywhere', email, target),
+  ];
+  // An unknown address costs a hash too, so that the time taken does not tell who has an account.
+  const right = await (user ? verify(user.password_hash, normalised(password)) : hashPassword(password));
+  if (!user || !right) throw invalid({ password: 'That email address and password do not match' });
   for (const refund of refunds) await refund();
   return user;
 }

@@ -1,18 +1,13 @@
 import { text } from 'node:stream/consumers';
-import { check } from '../../rules/fields.js';
 import { credentialsForm } from '../../rules/forms.js';
 import { makePasswordLink } from '../accounts/password-links.js';
 import { newSecret } from '../accounts/secrets.js';
 import { createUser, hashPassword, userByEmail } from '../accounts/users.js';
 import { OperatorError } from '../config.js';
 import { withContext } from '../context.js';
-import { invalid } from '../http/errors.js';
+import { checked } from '../http/validation.js';
 
-function readCredentials(email, password = newSecret()) {
-  const { value, fields } = check(credentialsForm, { email, password });
-  if (fields) throw invalid(fields);
-  return value;
-}
+const readCredentials = (email, password = newSecret()) => checked(credentialsForm, { email, password });
 
 async function printLink(ctx, user) {
   console.log(`Set the password with this one-time link, within a day: ${(await makePasswordLink(ctx, user.id)).url}`);

@@ -5,15 +5,26 @@ import { invalid } from './errors.js';
 export const listQuery = (filters = {}) =>
   field.record({ cursor: field.text(4000), limit: field.whole(1, 100), ...filters });
 
+/** The input as `schema` cleans it. Throws the refusal that names the fields at fault. */
+export function checked(schema, input) {
+  let result;
+  try {
+    result = field.check(schema, input ?? {});
+  } catch {
+    // yup throws when it cannot turn a value into a string, as with {"toString": 1}.
+    result = { fields: { body: 'That request could not be read' } };
+  }
+  if (result.fields) throw invalid(result.fields);
+  return result.value;
+}
+
 /** Makes routes take the yup schemas that the app's forms use. */
 export function useYupSchemas(app) {
   app.setValidatorCompiler(({ schema }) => (input) => {
     try {
-      const { value, fields } = field.check(schema, input ?? {});
-      return fields ? { error: invalid(fields) } : { value };
-    } catch {
-      // yup throws when it cannot turn a value into a string, as with {"toString": 1}.
-      return { error: invalid({ body: 'That request could not be read' }) };
+      return { value: checked(schema, input) };
+    } catch (error) {
+      return { error };
     }
   });
 
