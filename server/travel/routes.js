@@ -1,1 +1,32 @@
-export function travelRoutes() {}
+import { TRANSPORT_MODES } from '../../rules/catalogue.js';
+import * as field from '../../rules/fields.js';
+import { allow } from '../http/access.js';
+import { invalid } from '../http/errors.js';
+import { SCHOOL_READERS } from '../schools/routes.js';
+import { stopRoads } from './background.js';
+import { directionsTo } from './directions.js';
+
+const travelQuery = field.record({
+  mode: field.optional(field.choice(TRANSPORT_MODES)),
+  from: field.optional(field.text().matches(/^[^,]+,[^,]+$/, 'Give latitude and longitude, such as 51.5842,-2.9977')),
+});
+
+const place = field.record({ lat: field.latitude(), lng: field.longitude() });
+
+function readFrom(text) {
+  const [lat, lng] = text.split(',');
+  const { value, fields } = field.check(place, { lat, lng });
+  if (fields) throw invalid({ from: fields.lat ?? fields.lng });
+  return { lat: value.lat, lng: value.lng };
+}
+
+export function travelRoutes(app, ctx) {
+  app.addHook('onClose', () => stopRoads(ctx));
+
+  app.get(
+    '/schools/:id/travel',
+    allow(SCHOOL_READERS, 'Minutes to a school in every mode, and the route of one', { querystring: travelQuery }),
+    ({ user, params, query }) =>
+      directionsTo(ctx, user, params.id, { mode: query.mode, from: query.from && readFrom(query.from) }),
+  );
+}
