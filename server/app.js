@@ -9,7 +9,10 @@ import { signInRoutes } from './accounts/sign-in-routes.js';
 import { applicationRoutes } from './applications/routes.js';
 import { MULTIPART_LIMITS } from './files/uploads.js';
 import { allow, ANYONE, enforceAccess } from './http/access.js';
+import { TIMEOUTS } from './http/connections.js';
 import { handleError, notFound } from './http/errors.js';
+import { loggerAt } from './http/log.js';
+import { serveOpenApi } from './http/openapi.js';
 import { useYupSchemas } from './http/validation.js';
 import { webAppRoutes } from './http/web-app.js';
 import { coordinatorJobRoutes } from './jobs/coordinator-routes.js';
@@ -59,11 +62,10 @@ const SECURITY_HEADERS = {
 export async function buildApp(ctx, { onRoute } = {}) {
   const app = Fastify({
     bodyLimit: 128 * 1024,
-    // Query strings carry sign-in codes and one-time links, so they stay out of the log.
-    logger: {
-      level: ctx.config.logLevel,
-      serializers: { req: ({ method, url }) => ({ method, url: url.split('?')[0] }) },
-    },
+    ...TIMEOUTS,
+    trustProxy: ctx.config.trustProxy,
+    return503OnClosing: false,
+    logger: loggerAt(ctx.config.logLevel),
     frameworkErrors: handleError,
   });
   if (onRoute) app.addHook('onRoute', onRoute);
@@ -82,6 +84,7 @@ export async function buildApp(ctx, { onRoute } = {}) {
   ctx.log = app.log;
   ctx.live = await openLiveChannel(app, ctx);
 
+  await serveOpenApi(app);
   app.get('/health', allow(ANYONE, 'Whether the server and its database answer'), async () => {
     await sql`select 1`.execute(ctx.db);
     return { ok: true };

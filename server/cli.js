@@ -1,6 +1,7 @@
 #!/usr/bin/env node
 import { program } from 'commander';
 import { OperatorError, readConfig } from './config.js';
+import { isDiskFull, isUnavailable } from './db/faults.js';
 import { Refusal } from './http/errors.js';
 
 // The data holds people's documents, so whatever a command writes is for its owner alone.
@@ -43,10 +44,15 @@ program
   .description('load a backup into an empty database of either kind')
   .action(run('backup', 'restoreCommand'));
 
+function explain(error) {
+  if (isDiskFull(error)) return 'The disk is full. Make room, and run this again';
+  const plain = error instanceof OperatorError || error instanceof Refusal || error.syscall || isUnavailable(error);
+  return plain ? error.message : error;
+}
+
 try {
   await program.parseAsync();
 } catch (error) {
-  const explained = error instanceof OperatorError || error instanceof Refusal || error.syscall;
-  console.error(explained ? error.message : error);
+  console.error(explain(error));
   process.exitCode = 1;
 }

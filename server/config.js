@@ -1,3 +1,4 @@
+import { isIP } from 'node:net';
 import { homedir } from 'node:os';
 import path from 'node:path';
 import * as field from '../rules/fields.js';
@@ -7,6 +8,13 @@ const { optional, text } = field;
 const address = (protocols, message) =>
   text(2000).test('address', message, (value) => !value || protocols.includes(URL.parse(value)?.protocol));
 
+const itemsOf = (list) => list.split(',').map((item) => item.trim());
+
+function isProxy(item) {
+  const [, ip, bits] = /^(.*?)(?:\/([1-9]\d*))?$/s.exec(item);
+  return item === 'loopback' || Number(bits ?? 1) <= { 4: 32, 6: 128 }[isIP(ip)];
+}
+
 const settings = field.record({
   PORT: optional(field.whole(0, 65535)),
   HOST: optional(text()),
@@ -15,6 +23,13 @@ const settings = field.record({
       'origin',
       'Must have no path',
       (value) => !URL.canParse(value) || new URL(value).pathname === '/',
+    ),
+  ),
+  TRUST_PROXY: optional(
+    text(2000).test(
+      'proxies',
+      'Must list your proxies’ IP addresses or ranges, such as 127.0.0.1,10.0.0.0/8',
+      (value) => !value || itemsOf(value).every(isProxy),
     ),
   ),
   DATA_DIR: optional(text(2000)),
@@ -27,6 +42,8 @@ const settings = field.record({
 
 /** A fault that the operator can mend. The command prints its message without a stack. */
 export class OperatorError extends Error {}
+
+export const wrongSetting = (name, reason, cause) => new OperatorError(`${name}: ${reason}`, { cause });
 
 export function readConfig(env) {
   const { value, fields } = field.check(settings, { ...env });
@@ -41,6 +58,7 @@ export function readConfig(env) {
     port: value.PORT ?? 3000,
     host: value.HOST ?? '127.0.0.1',
     publicUrl: value.PUBLIC_URL && new URL(value.PUBLIC_URL).origin,
+    trustProxy: value.TRUST_PROXY ? itemsOf(value.TRUST_PROXY) : false,
     dataDir: path.resolve(value.DATA_DIR ?? path.join(homedir(), '.supply-teacher-jobs')),
     databaseUrl: value.DATABASE_URL,
     logLevel: value.LOG_LEVEL ?? 'warn',

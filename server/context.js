@@ -1,6 +1,7 @@
 import { EventEmitter } from 'node:events';
-import { mkdir } from 'node:fs/promises';
+import { access, constants, mkdir } from 'node:fs/promises';
 import path from 'node:path';
+import { wrongSetting } from './config.js';
 import { openEngine } from './db/index.js';
 
 const WRITE_ATTEMPTS = 5;
@@ -14,7 +15,12 @@ const WRITE_ATTEMPTS = 5;
  */
 export async function openContext(config, { clock = Date.now } = {}) {
   const uploadsDir = path.join(config.dataDir, 'uploads');
-  await mkdir(uploadsDir, { recursive: true, mode: 0o700 });
+  try {
+    await mkdir(uploadsDir, { recursive: true, mode: 0o700 });
+    await access(uploadsDir, constants.W_OK);
+  } catch (error) {
+    throw wrongSetting('DATA_DIR', `Must be a folder that this user can write to (${error.message})`);
+  }
   const engine = await openEngine(config);
 
   const ctx = {

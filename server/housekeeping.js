@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { minutesAfter } from '../rules/time.js';
+import { removeAbandonedUploads } from './files/uploads.js';
 
 const EVERY_MS = 30_000;
 const WEEK_MINUTES = 7 * 24 * 60;
@@ -19,6 +20,7 @@ export async function withdrawEndedJobs(ctx, since) {
 }
 
 export async function dropExpired(ctx) {
+  await removeAbandonedUploads(ctx);
   const now = ctx.now();
   for (const table of ['sessions', 'sign_in_codes', 'password_links', 'attempts']) {
     await ctx.db.deleteFrom(table).where('expires_at', '<', now).execute();

@@ -5,6 +5,8 @@ import { serve } from '../serve.js';
 export const toldToStop = () => Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
 
 export async function serveCommand(config) {
+  // A log that cannot be written, as on a full disk, must not end the service.
+  process.stdout.on('error', () => {});
   const stop = toldToStop();
   const server = await serve(config);
   const link = await firstCoordinatorLink(server.ctx);

@@ -1,5 +1,8 @@
 import path from 'node:path';
+import { OperatorError, wrongSetting } from '../config.js';
 import { migrate } from './migrate.js';
+
+export const sqliteFileIn = (dataDir) => path.join(dataDir, 'database.sqlite');
 
 /**
  * An engine is a Kysely instance, `db`, with the few things that SQLite and PostgreSQL do differently:
@@ -14,14 +17,18 @@ import { migrate } from './migrate.js';
  * - `refreshStatistics()` and `close()`.
  */
 export async function openEngine({ databaseUrl, dataDir, inMemory }) {
-  const engine = databaseUrl
-    ? (await import('./postgres.js')).openPostgres(databaseUrl)
-    : (await import('./sqlite.js')).openSqlite(inMemory ? ':memory:' : path.join(dataDir, 'database.sqlite'));
+  let engine;
   try {
+    engine = databaseUrl
+      ? (await import('./postgres.js')).openPostgres(databaseUrl)
+      : (await import('./sqlite.js')).openSqlite(inMemory ? ':memory:' : sqliteFileIn(dataDir));
     await migrate(engine);
+    return engine;
   } catch (error) {
-    await engine.close();
-    throw error;
+    await engine?.close();
+    if (error instanceof OperatorError) throw error;
+    // A refusal from a host with several addresses has a code but no message.
+    const reason = `The database could not be opened (${error.message || error.code})`;
+    throw wrongSetting(databaseUrl ? 'DATABASE_URL' : 'DATA_DIR', reason, error);
   }
-  return engine;
 }

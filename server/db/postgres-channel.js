@@ -5,6 +5,7 @@ import pg from 'pg';
 const CHANNEL = 'supply_teacher_jobs';
 const USERS_PER_MESSAGE = 180; // NOTIFY takes 8,000 bytes.
 const RECONNECT_MS = 500;
+const HEARTBEAT_MS = 10_000;
 
 /** An event as messages of ids alone. Whatever it holds under `local` stays in this process. */
 function* messagesOf({ local: _local, user_ids, ...event }) {
@@ -20,17 +21,23 @@ export function createChannel(connection) {
   let client, retry, closed;
 
   async function connect(handlers) {
-    const opening = (client = new pg.Client(connection));
+    const opening = (client = new pg.Client({ ...connection, query_timeout: HEARTBEAT_MS }));
+    // A connection that only listens would never notice that the other end has gone without a word.
+    const heartbeat = setInterval(() => opening.query('select 1').catch(() => opening.end()), HEARTBEAT_MS);
     opening.on('error', handlers.onError);
     opening.on('notification', ({ payload }) => {
       const { from, event } = JSON.parse(payload);
       if (from !== self) handlers.onEvent(event);
     });
     opening.once('end', () => {
+      clearInterval(heartbeat);
       if (!closed) retry = setTimeout(() => connect(handlers).then(handlers.onGap, handlers.onError), RECONNECT_MS);
     });
     await opening.connect();
-    await opening.query(`listen ${CHANNEL}`);
+    await opening.query(`listen ${CHANNEL}`).catch(async (error) => {
+      await opening.end();
+      throw error;
+    });
   }
 
   return {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createWriteStream } from 'node:fs';
-import { rename, rm } from 'node:fs/promises';
+import { readdir, rename, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { fileTypeFromFile } from 'file-type';
@@ -18,6 +18,14 @@ export const MULTIPART_LIMITS = { fileSize: LIMITS.fileBytes, files: 1, fields: 
 export const uploadPath = (ctx, name) => path.join(ctx.uploadsDir, name);
 export const removeUploads = (ctx, names) =>
   Promise.all(names.filter(Boolean).map((name) => rm(uploadPath(ctx, name), { force: true })));
+
+/** Removes what a crash left of files that were arriving. No request lasts an hour. */
+export async function removeAbandonedUploads(ctx) {
+  for (const name of await readdir(ctx.uploadsDir)) {
+    const file = name.endsWith('.part') && (await stat(uploadPath(ctx, name)).catch(() => undefined));
+    if (file && file.mtimeMs < Date.now() - 3_600_000) await removeUploads(ctx, [name]);
+  }
+}
 
 /** Errors of the disk are ours. Any other while a body is read means that the body is broken. */
 function blameSender(error) {

@@ -1,0 +1,108 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { startAgency } from './support/agency.js';
+import { multipart, refused } from './support/client.js';
+import { contentsOf } from './support/contents.js';
+import { PASSWORD, PDF } from './support/people.js';
+import { phoneOf, until } from './support/phone.js';
+import { refresh, signUpAs, visitSignIn } from './support/sign-in.js';
+import { playStory } from './support/story.js';
+
+const PERSON = {
+  application: { legal_name: 'Zoë Quillfeather', phone: '07700 900777', postcode: '7 Heron Walk, Newport NP19 7ZZ' },
+  home_label: 'Heron Walk',
+  home_lat: 51.577123,
+  home_lng: -2.966321,
+};
+
+test('after deletion no table or upload holds the person, and their hours remain', async (t) => {
+  const agency = await startAgency(t);
+  const { teacher, timesheet } = await playStory(agency, PERSON);
+  await agency.coordinator.post('/coordinator/password-links', { email: teacher.email });
+  await visitSignIn(agency.url).codeFor({ email: teacher.email, password: PASSWORD });
+  const { file_path } = await agency.ctx.db.selectFrom('documents').select('file_path').executeTakeFirst();
+
+  const traces = [
+    teacher.id,
+    teacher.email,
+    'quillfeather',
+    '7700900777',
+    'heron walk',
+    'np19 7zz',
+    '51.577123',
+    '2.966321',
+    file_path,
+  ];
+  async function tracesLeft() {
+    const everything = JSON.stringify(await contentsOf(agency.ctx)).toLowerCase();
+    return traces.filter((trace) => everything.includes(trace));
+  }
+  assert.deepEqual(await tracesLeft(), traces);
+  assert.deepEqual(await teacher.get('/me/deletion'), { upcoming_jobs: 1, unapproved_timesheets: 1 });
+
+  await teacher.delete('/me');
+
+  assert.deepEqual(await tracesLeft(), []);
+  const [kept] = await agency.coordinator.list('/coordinator/timesheets');
+  assert.deepEqual(
+    [kept.id, kept.hours, kept.actual_start, kept.status, kept.job.id, kept.teacher_name, kept.note],
+    [timesheet.id, 6.5, '08:30', 'queried', timesheet.job_id, null, null],
+  );
+  await agency.coordinator.post(`/coordinator/timesheets/${kept.id}/decision`, { status: 'approved' });
+  const again = await signUpAs(agency.url, { email: teacher.email, password: PASSWORD });
+  assert.equal((await again.get('/me')).role, 'applicant');
+});
+
+test('deletion ends sign-ins and sockets, reopens coming jobs and tells the coordinators', async (t) => {
+  const agency = await startAgency(t);
+  const { teacher, held, worked } = await playStory(agency);
+  const colleague = await agency.teacher({ days: { [held.date]: 'full' } });
+  const tablet = await agency.signInAgain(teacher);
+  const [phone, second, desk, colleagues] = await Promise.all(
+    [teacher, tablet, agency.coordinator, colleague].map((person) => phoneOf(t, person)),
+  );
+
+  await teacher.delete('/me');
+
+  await until(() => phone.socket.disconnected && second.socket.disconnected);
+  await refused(tablet.send('GET', '/me'), 401);
+  assert.equal((await refresh(agency.url, tablet.tokens)).body.error, 'invalid_grant');
+
+  await until(() => colleagues.jobIds().includes(held.id));
+  const told = await until(() => desk.received.find((record) => record.kind === 'staffing'));
+  assert.equal(told.title, '1 job reopened');
+  assert.equal((await agency.coordinator.get(`/jobs/${worked.id}`)).status, 'completed');
+  assert.equal((await colleague.accept(held)).status, 200);
+});
+
+test('the last coordinator cannot be deleted, also when the last two try at once', async (t) => {
+  const agency = await startAgency(t);
+  await refused(agency.coordinator.send('DELETE', '/me'), 409, 'last_coordinator');
+  await agency.job();
+  const both = [agency.coordinator, await agency.account('coordinator')];
+  const replies = await Promise.all(both.map((coordinator) => coordinator.send('DELETE', '/me')));
+  assert.deepEqual(replies.map((reply) => reply.status).sort(), [204, 409]);
+});
+
+test('requests under way as an account is deleted are refused cleanly, and leave nothing', async (t) => {
+  const agency = await startAgency(t);
+  for (let round = 0; round < 10; round++) {
+    const [applicant, teacher] = [await agency.account(), await agency.teacher()];
+    const job = await agency.job();
+    const replies = await Promise.all([
+      applicant.send('POST', '/documents', multipart(PDF, { kind: 'id' })),
+      ...[applicant, teacher].map((person) => person.send('DELETE', '/me')),
+      applicant.send('PUT', '/applications/me', {}),
+      applicant.send('GET', '/me'),
+      teacher.accept(job),
+      teacher.send('PUT', '/me/availability', { days: [{ date: agency.day(2), slot: 'am' }] }),
+      teacher.send('POST', '/me/push', { device_id: 'phone', platform: 'ios' }),
+    ]);
+    assert.deepEqual(
+      replies.filter((reply) => reply.status >= 500).map((reply) => reply.body),
+      [],
+    );
+    assert.equal((await agency.coordinator.get(`/jobs/${job.id}`)).status, 'open');
+  }
+  assert.deepEqual((await contentsOf(agency.ctx)).uploads, {});
+});
