@@ -6,6 +6,7 @@ const CHANNEL = 'supply_teacher_jobs';
 const USERS_PER_MESSAGE = 180; // NOTIFY takes 8,000 bytes.
 const RECONNECT_MS = 500;
 const HEARTBEAT_MS = 10_000;
+const LISTENER = { application_name: 'supply-teacher-jobs events', query_timeout: HEARTBEAT_MS };
 
 /** An event as messages of ids alone. Whatever it holds under `local` stays in this process. */
 function* messagesOf({ local: _local, user_ids, ...event }) {
@@ -21,7 +22,7 @@ export function createChannel(connection) {
   let client, retry, closed;
 
   async function connect(handlers) {
-    const opening = (client = new pg.Client({ ...connection, query_timeout: HEARTBEAT_MS }));
+    const opening = (client = new pg.Client({ ...connection, ...LISTENER }));
     // A connection that only listens would never notice that the other end has gone without a word.
     const heartbeat = setInterval(() => opening.query('select 1').catch(() => opening.end()), HEARTBEAT_MS);
     opening.on('error', handlers.onError);

@@ -1,0 +1,141 @@
+import assert from 'node:assert/strict';
+import { mkdtemp, readdir, readFile, rm, truncate, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { test } from 'node:test';
+import Database from 'better-sqlite3';
+import { sql } from 'kysely';
+import { firstCoordinatorLink } from '../server/accounts/password-links.js';
+import { readConfig } from '../server/config.js';
+import { withContext } from '../server/context.js';
+import { uploadsInUse } from '../server/files/copy.js';
+import { serve } from '../server/serve.js';
+import { startAgency } from './support/agency.js';
+import { multipart } from './support/client.js';
+import { contentsOf } from './support/contents.js';
+import { PASSWORD, PDF } from './support/people.js';
+import { runCommand } from './support/processes.js';
+import { signInAs } from './support/sign-in.js';
+import { CLUSTER_URL, emptyStorage } from './support/storage.js';
+import { playStory } from './support/story.js';
+
+const POSTCODES = Number(process.env.BACKUP_POSTCODES ?? 12_000);
+const SQLITE = null;
+
+async function newFolder(t) {
+  const parent = await mkdtemp(path.join(tmpdir(), 'supply-backup-'));
+  t.after(() => rm(parent, { recursive: true }));
+  return path.join(parent, 'backup');
+}
+
+async function emptyTarget(t, clusterUrl) {
+  const { env, remove } = await emptyStorage(clusterUrl);
+  t.after(remove);
+  return { env, read: (work) => withContext(readConfig(env), work) };
+}
+
+/** Its heap could not hold the postcode table of the whole country. */
+async function succeed(args, env) {
+  const { code, stdout, stderr } = await runCommand(args, { ...env, NODE_OPTIONS: '--max-old-space-size=96' });
+  assert.equal(code, 0, stderr);
+  return stdout;
+}
+
+async function refusalOf(args, env) {
+  const { code, stderr } = await runCommand(args, env);
+  assert.equal(code, 1);
+  assert.doesNotMatch(stderr, /\n\s+at /);
+  return stderr;
+}
+
+test('a backup restores every row and upload into either engine, and people carry on', async (t) => {
+  const agency = await startAgency(t);
+  const { teacher, held } = await playStory(agency);
+  await sql`
+    with recursive counted (n) as (select 1 union all select n + 1 from counted where n < ${sql.lit(POSTCODES)})
+    insert into postcodes (generation, postcode, lat, lng)
+    select 1, 'P' || n, 50 + n / 7000003.0, -n / 3000001.0 from counted`.execute(agency.ctx.db);
+  const original = await contentsOf(agency.ctx);
+  const dir = await newFolder(t);
+  assert.match(await succeed(['backup', dir], agency.env), /2 accounts, 4 jobs, 3 uploads/);
+  assert.deepEqual(await readdir(dir), ['backup.sqlite', 'uploads']);
+
+  for (const clusterUrl of CLUSTER_URL ? [CLUSTER_URL, SQLITE] : [SQLITE]) {
+    const target = await emptyTarget(t, clusterUrl);
+    // A server that was only started has written this, and it does not count as data.
+    await target.read(firstCoordinatorLink);
+    await succeed(['restore', dir], target.env);
+    assert.deepEqual(await target.read(contentsOf), original);
+
+    const server = await serve(readConfig({ ...target.env, PORT: '0' }), { clock: () => Date.parse(agency.ctx.now()) });
+    try {
+      const back = await signInAs(server.url, { email: teacher.email, password: PASSWORD });
+      assert.deepEqual(await back.get(`/jobs/${held.id}/lesson-plan`), PDF);
+      const [offered] = await back.list('/jobs/matched');
+      assert.equal((await back.post(`/jobs/${offered.id}/accept`)).state, 'yours');
+    } finally {
+      await server.close();
+    }
+  }
+});
+
+test('a backup taken while jobs and files come and go is whole', async (t) => {
+  const agency = await startAgency(t);
+  await agency.teacher();
+  let busy = true;
+  async function churn() {
+    const job = await agency.job();
+    while (busy) {
+      await agency.coordinator.post(`/coordinator/jobs/${job.id}/lesson-plan`, multipart(PDF));
+      await agency.job();
+    }
+  }
+  const churning = Promise.all([churn(), churn(), churn()]);
+  const dirs = [await newFolder(t), await newFolder(t)];
+  await Promise.all(dirs.map((dir) => succeed(['backup', dir], agency.env))).finally(() => (busy = false));
+  await churning;
+
+  for (const dir of dirs) {
+    const target = await emptyTarget(t);
+    await succeed(['restore', dir], target.env);
+    const { tables, uploads } = await target.read(contentsOf);
+    const named = (await target.read(uploadsInUse)).sort();
+    assert.deepEqual([Object.keys(uploads), await readdir(path.join(dir, 'uploads'))], [named, named]);
+    assert.deepEqual(Object.values(uploads), Array(4).fill(PDF.toString('latin1')));
+    assert.equal(tables.notifications.filter((row) => row.includes('"match"')).length, tables.jobs.length);
+  }
+});
+
+test('neither command overwrites anything, and a backup that is not whole says so', async (t) => {
+  const agency = await startAgency(t);
+  await agency.applicant();
+  const [dir, other, target] = [await newFolder(t), await newFolder(t), await emptyTarget(t)];
+  await succeed(['backup', dir], agency.env);
+  await agency.job();
+  const before = await contentsOf(agency.ctx);
+
+  const refusals = await Promise.all([
+    refusalOf(['backup', dir], agency.env),
+    refusalOf(['restore', dir], agency.env),
+    refusalOf(['restore', other], target.env),
+    refusalOf(['backup', other], { DATA_DIR: other }),
+  ]);
+  [/is not empty/, /already holds data/, /not a finished backup/, /^DATA_DIR: There is no database/].forEach(
+    (expected, index) => assert.match(refusals[index], expected),
+  );
+  assert.deepEqual(await contentsOf(agency.ctx), before);
+
+  const [lost] = Object.keys(before.uploads);
+  await rm(path.join(agency.ctx.uploadsDir, lost));
+  assert.match(await refusalOf(['backup', other], agency.env), new RegExp(`missing.*${lost}`));
+
+  const file = path.join(dir, 'backup.sqlite');
+  const bytes = await readFile(file);
+  await truncate(file, bytes.length / 2);
+  assert.match(await refusalOf(['restore', dir], target.env), /is damaged/);
+
+  await writeFile(file, bytes);
+  new Database(file).exec(`insert into kysely_migration values ('9999-later', '2099-01-01T00:00:00.000Z')`).close();
+  assert.match(await refusalOf(['restore', dir], target.env), /newer release/);
+  assert.deepEqual((await target.read(contentsOf)).tables.users, []);
+});
