@@ -1,0 +1,3 @@
+// npm runs this before it packs the package or installs it from git, which both need the web app. It also runs it
+// after `npm ci`, which must work whether or not the app builds.
+if (process.env.npm_command !== 'ci') await import('./build-web.js');
