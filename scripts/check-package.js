@@ -68,7 +68,7 @@ async function checkDemo(url) {
   );
   const coordinator = await signInAs(url, { email, password });
   assert.ok((await coordinator.list('/coordinator/jobs')).length);
-  assert.ok((await coordinator.get('/places?q=Newport')).items.length);
+  assert.ok((await coordinator.get('/places?search=Newport')).items.length);
 }
 
 async function checkServe(url, output) {
