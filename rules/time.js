@@ -24,6 +24,8 @@ export const formatInstant = (instant, pattern = 'D MMM YYYY, HH:mm') => moment.
 
 /** The YYYY-MM-DD for a date as people in the UK type it, day first; undefined if there is no such day. */
 export function readDate(text) {
+  // A calendar is saved as 90 dates that are already spelled this way, and trying every format on each is slow.
+  if (/^20\d\d-\d\d-\d\d$/.test(text) && new Date(text).toJSON()?.startsWith(text)) return text;
   const unpadded = text.trim().replace(/\b0(\d)\b/g, '$1');
   const date = moment.utc(unpadded, TYPED_DATES, true);
   return date.isValid() && date.year() >= 2000 ? date.format(DATE) : undefined;

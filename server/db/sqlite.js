@@ -1,10 +1,32 @@
 import Database from 'better-sqlite3';
 import { CompiledQuery, Kysely, sql, SqliteAdapter, SqliteDialect, SqliteDriver } from 'kysely';
 import { LRUCache } from 'lru-cache';
+import { fixStatistics } from './sqlite-statistics.js';
+import { createUpkeep } from './sqlite-upkeep.js';
+
+const PRAGMAS = [
+  'journal_mode = WAL',
+  'synchronous = FULL',
+  'foreign_keys = ON',
+  'secure_delete = ON',
+  'temp_store = MEMORY',
+  // Upkeep checkpoints well before this, so that no commit has to.
+  'wal_autocheckpoint = 4000',
+];
 
 // A transaction that reads and then writes fails at once if another process wrote in between, unless it takes the
 // write lock as it begins. That one lock also stands in for PostgreSQL's row and advisory locks.
 class ImmediateDriver extends SqliteDriver {
+  constructor(database, afterCommit) {
+    super({ database });
+    this.afterCommit = afterCommit;
+  }
+
+  async commitTransaction(connection) {
+    await super.commitTransaction(connection);
+    this.afterCommit();
+  }
+
   async beginTransaction(connection) {
     await connection.executeQuery(CompiledQuery.raw('begin immediate'));
   }
@@ -18,17 +40,16 @@ class TransactionalAdapter extends SqliteAdapter {
 
 export function openSqlite(file) {
   const handle = new Database(file, { timeout: 10_000 });
-  for (const pragma of ['journal_mode = WAL', 'synchronous = FULL', 'foreign_keys = ON', 'secure_delete = ON']) {
-    handle.pragma(pragma);
-  }
+  for (const pragma of PRAGMAS) handle.pragma(pragma);
 
   const statements = new LRUCache({ max: 500, memoMethod: (text) => handle.prepare(text) });
   const database = { prepare: (text) => statements.memo(text), close: () => handle.close() };
   const dialect = Object.assign(new SqliteDialect({ database }), {
-    createDriver: () => new ImmediateDriver({ database }),
+    createDriver: () => new ImmediateDriver(database, () => upkeep.schedule()),
     createAdapter: () => new TransactionalAdapter(),
   });
   const db = new Kysely({ dialect });
+  const upkeep = createUpkeep(db);
 
   const transaction = {
     async lockRow() {},
@@ -52,7 +73,10 @@ export function openSqlite(file) {
     async broadcast() {},
     async listen() {},
     lostRace: () => false,
-    refreshStatistics: () => sql`pragma optimize = 0x10002`.execute(db),
-    close: () => db.destroy(),
+    refreshStatistics: () => fixStatistics(db),
+    async close() {
+      await upkeep.stop();
+      await db.destroy();
+    },
   };
 }

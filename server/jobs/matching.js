@@ -9,8 +9,24 @@ const SCHOOL = ['s.lat', 's.lng'];
 export const ROAD_TIME = `left join travel_estimates te
   on te.user_id = p.user_id and te.school_id = s.id and te.mode = p.transport_mode`;
 
+const HOME = ['p.home_lat', 'p.home_lng'];
+const AREA = ['area.lat', 'area.lng'];
+
+// The estimate names the distance several times, and this way it is worked out once.
 const TRAVEL_MIN = `coalesce(te.minutes,
-  ${estimatedMinutes('p.transport_mode', distanceKm(['p.home_lat', 'p.home_lng'], SCHOOL))})`;
+  (select ${estimatedMinutes('p.transport_mode', 'km')} from (select ${distanceKm(HOME, SCHOOL)} as km) as trip))`;
+
+/**
+ * False for most points that are over `km` from s, and for none that is not, without any trigonometry. Up to the north
+ * of Shetland, a degree of latitude is over 111 km and one of longitude over 53.
+ */
+const mayBeWithin = ([lat, lng], km) => `abs(${lat} - s.lat) * 111 <= ${km} and abs(${lng} - s.lng) * 53 <= ${km}`;
+
+// No estimate covers as much as a kilometre a minute.
+const IN_RANGE = `(
+  (te.minutes is not null or ${mayBeWithin(HOME, 'p.max_travel_min')}) and ${TRAVEL_MIN} <= p.max_travel_min
+  or exists (select 1 from preferred_areas area where area.user_id = p.user_id
+    and ${mayBeWithin(AREA, 'area.radius_km')} and ${distanceKm(AREA, SCHOOL)} <= area.radius_km))`;
 
 /** True if the teacher holds another job at some of j's time. Times that only touch do not clash. */
 export const clashFor = (teacher) => `exists (
@@ -26,25 +42,25 @@ export const TEACHER_COLUMNS = `p.user_id, p.transport_mode as travel_mode, ${TR
   case when exists (select 1 from favourite_schools f where f.user_id = p.user_id and f.school_id = s.id)
     then 1 else 0 end as favourite`;
 
-/** Joins j to each teacher p who meets every condition but the one on place. Ends inside a where clause. */
+/**
+ * Joins j to each teacher p who meets every condition but the one on place. Ends inside a where clause.
+ * SQLite never moves a table ahead of a cross join, so the two checks that nearly everyone passes come after place.
+ */
 export const CANDIDATES = `
   join schools s on s.id = j.school_id
-  join teacher_subjects ts on ts.subject = j.subject
-  join teacher_year_groups ty on ty.user_id = ts.user_id and ty.year_group = j.year_group
-  join availability a on a.user_id = ts.user_id and a.date = j.date and a.slot in ('full', j.slot)
-  join teacher_profiles p on p.user_id = ts.user_id
-  join users u on u.id = p.user_id and u.role = 'teacher'
+  join teacher_lessons tl on tl.subject = j.subject and tl.year_group = j.year_group
+  join availability a on a.user_id = tl.user_id and a.date = j.date and (a.slot = j.slot or a.slot = 'full')
+  join teacher_profiles p on p.user_id = tl.user_id
   ${ROAD_TIME}
-  where not exists (select 1 from job_responses r where r.job_id = j.id and r.user_id = p.user_id)`;
+  cross join users u
+  left join job_responses answer on answer.job_id = j.id and answer.user_id = u.id
+  where u.id = p.user_id and u.role = 'teacher' and answer.user_id is null`;
 
 /**
  * A row for each job and each teacher whom it suits, whether or not it is still open. Any response rules a teacher
  * out: either they rejected the job, or they hold it, or they held it and were released.
  */
-export const SUITED = sql.raw(`(select ${JOB_COLUMNS}, ${TEACHER_COLUMNS} from jobs j ${CANDIDATES}
-  and (${TRAVEL_MIN} <= p.max_travel_min or exists (
-    select 1 from preferred_areas area
-    where area.user_id = p.user_id and ${distanceKm(['area.lat', 'area.lng'], SCHOOL)} <= area.radius_km)))`);
+export const SUITED = sql.raw(`(select ${JOB_COLUMNS}, ${TEACHER_COLUMNS} from jobs j ${CANDIDATES} and ${IN_RANGE})`);
 
 /** The spec's rule. Filter it by `id` for a job's teachers, or by `user_id` for a teacher's jobs. */
 export const matches = (ctx) =>

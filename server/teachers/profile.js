@@ -32,7 +32,8 @@ export async function readProfile(ctx, user) {
       ctx,
       sql`select ${sql.raw(columns)} from ${sql.table(table)} where user_id = ${user.id} order by ${sql.ref(order)}`,
     );
-  const valuesOf = async (table, column) => (await rowsOf(table, column, column)).map((row) => row[column]);
+  const taught = async (column) =>
+    (await rowsOf('teacher_lessons', `distinct ${column}`, column)).map((row) => row[column]);
 
   const favourite_schools = await all(
     ctx,
@@ -40,8 +41,8 @@ export async function readProfile(ctx, user) {
       where f.user_id = ${user.id} order by s.search_name`,
   );
   return {
-    subjects: await valuesOf('teacher_subjects', 'subject'),
-    year_groups: await valuesOf('teacher_year_groups', 'year_group'),
+    subjects: await taught('subject'),
+    year_groups: await taught('year_group'),
     preferred_areas: await rowsOf('preferred_areas', 'id, label, lat, lng, radius_km', 'id'),
     favourite_school_ids: favourite_schools.map((school) => school.id),
     favourite_schools,
@@ -54,8 +55,7 @@ export async function saveProfile(ctx, user, form) {
   const { subjects, year_groups, preferred_areas, favourite_school_ids, ...columns } = form;
   const user_id = user.id;
   const lists = {
-    teacher_subjects: subjects.map((subject) => ({ user_id, subject })),
-    teacher_year_groups: year_groups.map((year_group) => ({ user_id, year_group })),
+    teacher_lessons: subjects.flatMap((subject) => year_groups.map((year_group) => ({ user_id, subject, year_group }))),
     preferred_areas: preferred_areas?.map((area) => ({ user_id, id: newId(), ...area })),
     favourite_schools: favourite_school_ids?.map((school_id) => ({ user_id, school_id })),
   };

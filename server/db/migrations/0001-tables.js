@@ -35,7 +35,8 @@ const ACCOUNTS = (keyed) => `
     decided_by text references users on delete set null, version integer not null,
     submitted_at text, updated_at text not null
   );
-  create index applications_queue on applications (status, submitted_at, id);
+  create index applications_queue on applications (status, submitted_at, id, search_name);
+  create index applications_sent on applications (submitted_at, id, status, search_name);
   create index applications_decider on applications (decided_by);
 
   create table application_steps (
@@ -53,7 +54,7 @@ const SCHOOLS = (keyed) => `
   create table schools (
     id text primary key, name text not null, search_name text not null, type text not null, address text not null,
     lat double precision not null, lng double precision not null, procedures text
-  );
+  ) ${keyed};
   create index schools_name on schools (search_name, id);
 
   create table school_contacts (
@@ -66,16 +67,17 @@ const SCHOOLS = (keyed) => `
   ) ${keyed};
   create index school_photos_school on school_photos (school_id)`;
 
+// teacher_lessons has a row for each of a teacher's subjects in each of their year groups.
 const TEACHERS = (keyed) => `
   create table teacher_profiles (
     ${OWNER} primary key, max_travel_min integer not null, transport_mode text not null,
     home_label text, home_lat double precision not null, home_lng double precision not null
   ) ${keyed};
 
-  create table teacher_subjects (${OWNER}, subject text not null, primary key (user_id, subject)) ${keyed};
-  create index teacher_subjects_subject on teacher_subjects (subject, user_id);
-
-  create table teacher_year_groups (${OWNER}, year_group integer not null, primary key (user_id, year_group)) ${keyed};
+  create table teacher_lessons (
+    ${OWNER}, subject text not null, year_group integer not null, primary key (user_id, subject, year_group)
+  ) ${keyed};
+  create index teacher_lessons_lesson on teacher_lessons (subject, year_group, user_id);
 
   create table preferred_areas (
     ${OWNER}, id text not null, label text not null, lat double precision not null, lng double precision not null,
@@ -87,7 +89,7 @@ const TEACHERS = (keyed) => `
   ) ${keyed};
 
   create table availability (date text not null, ${OWNER}, slot text not null, primary key (date, user_id)) ${keyed};
-  create index availability_user on availability (user_id, date, slot);
+  create index availability_user on availability (user_id, date);
 
   create table travel_estimates (
     ${OWNER}, school_id text not null references schools, mode text not null, minutes integer,
@@ -104,9 +106,11 @@ const JOBS = (keyed) => `
     created_by text references users on delete set null, idempotency_key text, version integer not null,
     unique (created_by, idempotency_key)
   );
-  create index jobs_open on jobs (subject, year_group, ends_at) where status = 'open';
+  create index jobs_open on jobs (subject, year_group, ends_at, date, slot, school_id, id, start_time, starts_at, status)
+    where status = 'open';
   create index jobs_holder on jobs (assigned_to, ends_at) where assigned_to is not null;
-  create index jobs_end on jobs (ends_at, id);
+  create index jobs_end on jobs (ends_at, id, status);
+  create index jobs_school on jobs (school_id) where status = 'open';
 
   create table job_responses (
     job_id text not null references jobs, ${OWNER}, response text not null, reason text, at text not null,
@@ -121,6 +125,7 @@ const JOBS = (keyed) => `
     coordinator_note text, version integer not null, submitted_at text not null
   );
   create index timesheets_queue on timesheets (status, submitted_at, id);
+  create index timesheets_sent on timesheets (submitted_at, id);
   create index timesheets_user on timesheets (user_id);
 
   create table feedback (
@@ -128,27 +133,30 @@ const JOBS = (keyed) => `
   );
   create index feedback_user on feedback (user_id)`;
 
-const PUSH = (keyed) => `
+// sqlite-upkeep.js explains `filed`.
+const PUSH = (keyed, byOwner) => `
   create table notifications (
     id text primary key, ${OWNER}, job_id text references jobs, kind text not null, title text, body text,
-    sent_at text not null, read integer not null default 0, delivered_at text, opened_at text, chase_until text
+    sent_at text not null, read integer not null default 0, delivered_at text, opened_at text, chase_until text,
+    filed integer not null default 0
   ) ${keyed};
   create unique index notifications_one_match on notifications (job_id, user_id) where kind = 'match';
-  create index notifications_user on notifications (user_id, id, read);
+  create index notifications_user on notifications (${byOwner('user_id')}, id, read);
   create index notifications_chase on notifications (chase_until) where chase_until is not null;
 
   create table devices (
     id text primary key, ${OWNER}, session_id text not null references sessions on delete cascade,
     platform text not null
   ) ${keyed};
-  create index devices_user on devices (user_id);
+  create index devices_user on devices (user_id, id);
   create index devices_session on devices (session_id);
 
   create table deliveries (
     notification_id text not null references notifications on delete cascade,
-    device_id text not null references devices on delete cascade, primary key (notification_id, device_id)
+    device_id text not null references devices on delete cascade, filed integer not null default 0,
+    primary key (notification_id, device_id)
   ) ${keyed};
-  create index deliveries_device on deliveries (device_id)`;
+  create index deliveries_device on deliveries (${byOwner('device_id')})`;
 
 // An import fills a new generation beside the old one, which stays in use until the new one is finished.
 const PLACES = (keyed) => `
@@ -160,7 +168,8 @@ const PLACES = (keyed) => `
   ) ${keyed}`;
 
 export async function createTables(db, engine) {
+  const byOwner = (column) => (engine.name === 'sqlite' ? `filed, ${column}` : column);
   for (const group of [ACCOUNTS, SCHOOLS, TEACHERS, JOBS, PUSH, PLACES]) {
-    for (const statement of group(engine.keyedTable).split(';')) await sql.raw(statement).execute(db);
+    for (const statement of group(engine.keyedTable, byOwner).split(';')) await sql.raw(statement).execute(db);
   }
 }
