@@ -15,14 +15,16 @@ export const sqliteFileIn = (dataDir) => path.join(dataDir, 'database.sqlite');
  * - `broadcast(trx, events)` and `listen({onEvent, onGap, onError})`: events between server processes.
  * - `lostRace(error)`: whether running the transaction again may succeed.
  * - `refreshStatistics()` and `close()`.
+ *
+ * Opening migrates to the newest format. Tests name an older `format` to make a database as an earlier release did.
  */
-export async function openEngine({ databaseUrl, dataDir, inMemory }) {
+export async function openEngine({ databaseUrl, dataDir, inMemory, format }) {
   let engine;
   try {
     engine = databaseUrl
       ? (await import('./postgres.js')).openPostgres(databaseUrl)
       : (await import('./sqlite.js')).openSqlite(inMemory ? ':memory:' : sqliteFileIn(dataDir));
-    await migrate(engine);
+    await migrate(engine, format);
     return engine;
   } catch (error) {
     await engine?.close();
