@@ -97,13 +97,11 @@ async function makeRoom(tx, tables) {
 
 async function load(backup, live, uploadsDir) {
   const [tables, names] = [await tablesOf(backup), await uploadsInUse(backup)];
-  const result = await live.write(async (tx) => {
+  return live.write(async (tx) => {
     await makeRoom(tx, tables);
     const counts = await copyTables(tables, backup, tx);
     return { counts, files: names.length, missing: await copyUploads(names, uploadsDir, live.uploadsDir) };
   });
-  await sql`analyze`.execute(live.db);
-  return result;
 }
 
 export async function restoreCommand(config, dir) {

@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { OperatorError, wrongSetting } from '../config.js';
+import { isDiskFull } from './faults.js';
 import { migrate } from './migrate.js';
 
 export const sqliteFileIn = (dataDir) => path.join(dataDir, 'database.sqlite');
@@ -28,7 +29,7 @@ export async function openEngine({ databaseUrl, dataDir, inMemory, format }) {
     return engine;
   } catch (error) {
     await engine?.close();
-    if (error instanceof OperatorError) throw error;
+    if (error instanceof OperatorError || isDiskFull(error)) throw error;
     // A refusal from a host with several addresses has a code but no message.
     const reason = `The database could not be opened (${error.message || error.code})`;
     throw wrongSetting(databaseUrl ? 'DATABASE_URL' : 'DATA_DIR', reason, error);
