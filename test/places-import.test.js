@@ -61,10 +61,11 @@ test('the Code-Point zip is read past its documents, and its grid references are
     'Doc/Code-Point_Open_Column_Headers.csv': 'PC,PQ,EA,NO\nPostcode,Positional_quality_indicator,Eastings,Northings\n',
     'Doc/licence.txt': 'A licence',
     'Data/CSV/zy.csv': gridRow('ZY1 1AA', 400_000, 300_000) + gridRow('ZY1 1AB', 0, 0),
-    'Data/CSV/zz.csv': gridRow('ZZ101AA', 538_885, 177_320),
+    'Data/CSV/zz.csv': gridRow('Z?10 1AA', 538_000, 177_000) + gridRow('ZZ101AA', 538_885, 177_320),
   });
   const output = await imported(agency, 'postcodes', await scratchFile(agency, 'codepo_gb.zip', zip));
   assert.match(output, /Imported 2 postcodes\n {2}1 skipped: no position, first at row 2 of .*Data\/CSV\/zy\.csv/);
+  assert.match(output, /1 skipped: not a postcode, first at row 1 of .*zz\.csv/);
   const greenwichObservatory = { lat: 51.4778, lng: -0.0015 };
   assert.ok(metres(await placeOfPostcode(agency.ctx, 'ZZ10 1AA'), greenwichObservatory) < 30);
 });
@@ -105,6 +106,7 @@ test('a bad file names its fault and leaves the table whole', async (t) => {
     ['postcode,town\nZZ1 1AA,Newport\n', /heading that names postcode, latitude and longitude/],
     ['postcode,lat,lng\n', /no rows below its heading/],
     ['postcode,lat,lng\nZZ1 1AA,-1.25,52.5\n', /swapped/],
+    [gridRow('ZZ1 1AA', '"400,000"', '"300,000"'), /not whole metres/],
     [`${PLAIN}"ZZ1 1AB,52,-1\n`, /quote/i],
     [gzipSync(PLAIN).subarray(0, -12), /cut short/],
     [zipOf({ 'a.csv': PLAIN }).subarray(0, -30), /cut short/],

@@ -7,10 +7,12 @@ import { readPostcode } from '../../rules/postcodes.js';
 export const NO_POSITION = 'no position';
 const NO_POSTCODE = 'not a postcode';
 const NO_NUMBER = 'a coordinate is not a number';
+const NO_METRES = 'the easting or northing is not whole metres, such as 330405';
 const OUTSIDE_UK = 'outside the UK (are the coordinates swapped?)';
 const TOO_WIDE = 'more cells than the heading has (is a comma unquoted?)';
 
 const ONS_NO_LATITUDE = 99.999999;
+const QUALITIES = [10, 20, 30, 40, 50, 60, 90];
 const HEADINGS = [/^(postcodes?|postalcode|pcd[s278]?)$/, /^lat(itude)?$/, /^(lng|lon|long|longitude)$/];
 
 /** The form's own limits. Running yup on each of two million rows would take longer than the rest of the import. */
@@ -26,11 +28,11 @@ function placed(text, lat, lng) {
   return isLatitude(lat) && isLongitude(lng) ? { postcode, lat, lng } : OUTSIDE_UK;
 }
 
-const isMetres = (cell) => /^\s*\d+(\.0+)?\s*$/.test(cell);
+const isWhole = (cell) => Boolean(cell?.trim()) && Number.isInteger(Number(cell)) && Number(cell) >= 0;
 const toMetre = (degrees) => Math.round(degrees * 1e5) / 1e5;
 
 function codePointRow([postcode, _quality, easting, northing]) {
-  if (!isMetres(easting) || !isMetres(northing)) return NO_NUMBER;
+  if (!isWhole(easting) || !isWhole(northing)) return NO_METRES;
   const [east, north] = [Number(easting), Number(northing)];
   if (!east && !north) return NO_POSITION;
   // The edges of the National Grid, beyond which OsGridRef throws.
@@ -39,9 +41,9 @@ function codePointRow([postcode, _quality, easting, northing]) {
   return placed(postcode, toMetre(lat), toMetre(lon));
 }
 
-/** Code-Point Open has no heading. Its rows are postcode, quality (10 to 90), easting, northing and area codes. */
+/** Code-Point Open has no heading. Its rows are postcode, quality, easting, northing and area codes. */
 export const codePointLayout = (cells) =>
-  readPostcode(cells[0]) && /^\s*[1-9]0\s*$/.test(cells[1]) && isMetres(cells[2]) ? codePointRow : undefined;
+  cells.length >= 4 && readPostcode(cells[0]) && QUALITIES.includes(Number(cells[1])) ? codePointRow : undefined;
 
 const degreesOf = (cell) => Number(cell.replace(',', '.').replace('−', '-'));
 

@@ -20,9 +20,13 @@ const rowsOf = (table, options) => joined(table.open(), parse({ ...CSV, ...optio
 /** Finds where the data starts, below any title, and how to read it. */
 async function layoutOf(table) {
   for (const delimiter of DELIMITERS) {
+    const firstLineOfWidth = {};
     for await (const { record, info } of rowsOf(table, { delimiter, info: true })) {
+      firstLineOfWidth[record.length] ??= info.lines;
       const [headed, bare] = [headedLayout(record), codePointLayout(record)];
-      if (headed || bare) return { read: headed ?? bare, delimiter, from_line: info.lines + (headed ? 1 : 0) };
+      if (headed) return { read: headed, delimiter, from_line: info.lines + 1 };
+      // With no heading, a row above that is as wide as this one is damaged data, to be reported, and not a title.
+      if (bare) return { read: bare, delimiter, from_line: firstLineOfWidth[record.length] };
       if (info.records > TITLE_ROWS) break;
     }
   }
