@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { sql } from 'kysely';
 import { all } from '../db/queries.js';
 import { CANDIDATES } from '../jobs/matching.js';
@@ -54,10 +55,12 @@ async function missingTrips(ctx, { scope, jobs, prelude = sql`` }) {
 
 /** Works in short rounds, so that whoever stops waiting has all but the last round's times. */
 async function fill(ctx, wanted, signal) {
-  while (!signal?.aborted) {
+  for (let lastRound; !signal?.aborted;) {
     const graph = currentGraph(ctx.config);
     const trips = graph ? await missingTrips(ctx, wanted) : [];
-    if (!trips.length) return;
+    // The same round twice means that its times cannot be stored.
+    if (!trips.length || isDeepStrictEqual(lastRound, { graph, trips })) return;
+    lastRound = { graph, trips };
 
     const times = [];
     const roundEnds = performance.now() + ROUND_MS;
