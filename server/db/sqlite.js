@@ -4,6 +4,8 @@ import { LRUCache } from 'lru-cache';
 import { fixStatistics } from './sqlite-statistics.js';
 import { createUpkeep } from './sqlite-upkeep.js';
 
+const BATCH_ROWS = 50;
+
 const PRAGMAS = [
   'journal_mode = WAL',
   'synchronous = FULL',
@@ -57,10 +59,23 @@ export function openSqlite(file) {
     async insertMany(table, rows, onConflict = '') {
       if (!rows.length) return;
       const columns = Object.keys(rows[0]);
-      const insert = database.prepare(
-        `insert into ${table} (${columns}) values (${columns.map(() => '?')}) ${onConflict}`,
-      );
-      for (const row of rows) insert.run(columns.map((column) => row[column]));
+      const blanks = `(${columns.map(() => '?')})`;
+      const insertOf = (count) =>
+        database.prepare(`insert into ${table} (${columns}) values ${Array(count).fill(blanks)} ${onConflict}`);
+
+      // Many rows to a statement is quicker, and only two sizes of statement need to be kept.
+      const inBatches = rows.length - (rows.length % BATCH_ROWS);
+      for (const [size, part] of [
+        [BATCH_ROWS, rows.slice(0, inBatches)],
+        [1, rows.slice(inBatches)],
+      ]) {
+        const insert = part.length && insertOf(size);
+        const values = [];
+        for (const row of part) {
+          for (const column of columns) values.push(row[column]);
+          if (values.length === size * columns.length) insert.run(...values.splice(0));
+        }
+      }
     },
   };
 

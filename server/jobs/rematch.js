@@ -30,14 +30,11 @@ async function alertTo(tx, pairs) {
   );
   const jobs = new Map(rows.map((row) => [row.id, row]));
   const now = tx.now();
+  // Each teacher's columns are laid over the job's one row in turn, which saves a thousand copies of it.
+  const jobFor = (pair) => presentForTeacher(Object.assign(jobs.get(pair.id), pair), now);
   await notify(
     tx,
-    pairs.map((pair) => ({
-      user_id: pair.user_id,
-      job_id: pair.id,
-      kind: 'match',
-      job: presentForTeacher({ ...jobs.get(pair.id), ...pair }, now),
-    })),
+    pairs.map((pair) => ({ user_id: pair.user_id, job_id: pair.id, kind: 'match', job: jobFor(pair) })),
   );
 }
 

@@ -1,4 +1,4 @@
-import { setImmediate as afterReplies } from 'node:timers/promises';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { all } from '../db/queries.js';
 import { SUITED } from '../jobs/matching.js';
@@ -7,10 +7,16 @@ import { openSockets } from './sockets.js';
 
 const ACK_BATCH_MS = 100;
 
+/** Lets the reply go out, and then any request that came in meanwhile, so that an accept is not held up by a fan-out. */
+const afterReplies = () => nextTurn().then(nextTurn);
+
 /** Turns the events of committed transactions, from this process or another, into socket messages. */
 export async function openLiveChannel(app, ctx) {
   const report = (error) => ctx.log.error(error);
-  const sockets = openSockets(app.server, ctx, (socket) => catchUp([socket]).catch(report));
+
+  // Phones that connect together, as after a restart, are caught up together.
+  const arrivals = [];
+  const sockets = openSockets(app.server, ctx, (socket) => arrivals.push(socket) === 1 && onEvent({ type: 'arrived' }));
 
   // Acknowledgements are stored in batches. One lost in a crash only makes its notification go out again.
   let acks = [];
@@ -64,6 +70,7 @@ export async function openLiveChannel(app, ctx) {
     (await all(ctx, sql`select user_id from ${SUITED} as m where m.id = ${jobId}`)).map((row) => row.user_id);
 
   const handlers = {
+    arrived: () => catchUp(arrivals.splice(0)),
     // Those who are owed nothing have alerts off, and still need their lists to change.
     async notified({ user_ids, local }) {
       const targets = sockets.of(user_ids);

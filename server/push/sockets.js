@@ -9,6 +9,8 @@ const NONE = new Set();
 /** Who is connected. A socket is let in with a valid access token, and closed when that token expires. */
 export function openSockets(httpServer, ctx, onConnect) {
   const io = new Server(httpServer, { transports: ['websocket'], serveClient: false, maxHttpBufferSize: 4096 });
+  // No message holds binary data, and searching each for it takes a tenth of the time that sending does.
+  io.encoder.encode = (packet) => [io.encoder.encodeAsString(packet)];
   const byUser = new Map();
   const of = (userId) => byUser.get(userId) ?? NONE;
 
