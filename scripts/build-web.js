@@ -14,12 +14,13 @@ const sources = [
   'scripts/build-web.js',
   'mobile/index.js',
   'mobile/app.json',
+  'mobile/app.config.js',
   ...['mobile/src', 'mobile/assets', 'mobile/public', 'rules'].flatMap(filesIn),
 ];
 
 await whenStale('web/.built', sources, () => {
   const args = ['export', '--platform', 'web', '--output-dir', '../web'];
-  if (!expo('Building the web app. The first time takes about a minute', args)) return false;
+  if (!expo('Building the web app. The first time takes about a minute', args, { WEB_BASE_URL: '/app' })) return false;
   for (const file of filesIn('web').filter((name) => /\.(js|css|ttf)$/.test(name))) {
     const target = path.join(ROOT, file);
     const bytes = readFileSync(target);

@@ -22,8 +22,8 @@ export function step(title, args, { cwd = ROOT, env, progress } = {}) {
   return spawnSync(process.execPath, args, { cwd, stdio, env: { ...process.env, ...env } }).status === 0;
 }
 
-export function expo(title, args) {
-  const env = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+export function expo(title, args, settings) {
+  const env = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...settings };
   return step(title, [installed('expo/bin/cli'), ...args], { cwd: path.join(ROOT, 'mobile'), env, progress: true });
 }
 

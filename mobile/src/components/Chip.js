@@ -1,0 +1,36 @@
+import { StyleSheet } from 'react-native';
+import { palette, TOUCH } from '@/helpers/theme';
+import Icon from './Icon';
+import Text from './Text';
+import Touchable from './Touchable';
+
+/** A value that can be chosen or, with `removable`, one that has been. */
+export default function Chip({ title, chosen, removable, role = 'radio', ...props }) {
+  const state = removable ? { label: `Remove ${title}` } : { role, 'aria-checked': Boolean(chosen) };
+  return (
+    <Touchable style={[styles.chip, removable && styles.removable, chosen && styles.chosen]} {...state} {...props}>
+      {chosen && <Icon name="checkmark" size={16} color={palette.paper} />}
+      <Text kind="smallStrong" color={chosen ? palette.paper : palette.ink}>
+        {title}
+      </Text>
+      {removable && <Icon name="close" size={18} />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    minHeight: TOUCH,
+    maxWidth: '100%',
+    paddingHorizontal: 12,
+    borderRadius: 12,
+    borderWidth: 1,
+    borderColor: palette.line,
+    backgroundColor: palette.field,
+  },
+  removable: { borderColor: palette.meadow, backgroundColor: palette.mist },
+  chosen: { borderColor: palette.leafDeep, backgroundColor: palette.leafFill },
+});

@@ -1,0 +1,112 @@
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { AVAILABILITY_SLOTS } from '@rules/catalogue';
+import { formatDate, weekdayOf } from '@rules/time';
+import { palette, tones } from '@/helpers/theme';
+import Button from './Button';
+import Card from './Card';
+import Icon from './Icon';
+import { Wrap } from './Row';
+import Text from './Text';
+
+// Each mark has its own word as well as its colour.
+const MARKS = {
+  full: { word: 'Full', ground: palette.leafFill, text: palette.paper },
+  am: { word: 'AM', ground: palette.meadow, text: palette.ink },
+  pm: { word: 'PM', ground: tones.news.tint, text: tones.news.text },
+  none: { word: 'Off', ground: tones.bad.tint, text: tones.bad.text },
+  unset: { word: '–', ground: palette.field, text: palette.ink },
+};
+
+const Fixed = (props) => <Text kind="smallStrong" centred allowFontScaling={false} {...props} />;
+
+function Day({ date, slot, booked, onCycle }) {
+  const { word, ground, text } = MARKS[slot ?? 'unset'];
+  const cycle = () => onCycle(date);
+  return (
+    <GestureDetector gesture={Gesture.Tap().runOnJS(true).maxDistance(12).onStart(cycle)} touchAction="pan-y">
+      <View
+        accessible
+        role="button"
+        aria-label={`${formatDate(date, 'dddd D MMMM')}: ${AVAILABILITY_SLOTS[slot] ?? 'Not set'}${booked ? ', booked' : ''}`}
+        accessibilityActions={[{ name: 'activate' }]}
+        onAccessibilityAction={cycle}
+        style={styles.cell}
+      >
+        <View style={[styles.day, { backgroundColor: ground }]}>
+          <Fixed color={text} style={styles.number}>
+            {Number(date.slice(8))}
+          </Fixed>
+          <Fixed color={text} style={styles.word}>
+            {word}
+          </Fixed>
+          {booked && <Icon name="briefcase" size={10} color={text} style={styles.booked} />}
+        </View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+export function Legend() {
+  return (
+    <Wrap>
+      {Object.entries(AVAILABILITY_SLOTS).map(([slot, title]) => (
+        <View key={slot} style={[styles.key, { backgroundColor: MARKS[slot].ground }]}>
+          <Text kind="smallStrong" color={MARKS[slot].text}>
+            {slot === 'none' ? `Off: ${title.toLowerCase()}` : title}
+          </Text>
+        </View>
+      ))}
+      <Icon name="briefcase" size={14} color={palette.ink} />
+      <Text kind="smallStrong">Booked</Text>
+    </Wrap>
+  );
+}
+
+/** `dates` are the days of one month that can be marked, and `slots` maps a date to its mark. */
+export default function Month({ dates, slots, booked, onCycle, onMark }) {
+  const name = formatDate(dates[0], 'MMMM');
+  const unmarkedWeekdays = dates.filter((date) => weekdayOf(date) < 5 && !slots[date]);
+  return (
+    <Card style={styles.month}>
+      <View style={styles.header}>
+        <Wrap spread>
+          <Text kind="heading">{formatDate(dates[0], 'MMMM YYYY')}</Text>
+          <Button
+            small
+            look="plain"
+            title="Fill weekdays"
+            label={`Fill weekdays in ${name}`}
+            disabled={!unmarkedWeekdays.length}
+            onPress={() => onMark(unmarkedWeekdays, 'full')}
+          />
+        </Wrap>
+      </View>
+      <View style={styles.grid}>
+        {['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'].map((weekday) => (
+          <Fixed key={weekday} aria-hidden muted style={[styles.cell, styles.word]}>
+            {weekday}
+          </Fixed>
+        ))}
+        <View style={{ width: `${weekdayOf(dates[0]) * SEVENTH}%` }} />
+        {dates.map((date) => (
+          <Day key={date} date={date} slot={slots[date]} booked={booked.includes(date)} onCycle={onCycle} />
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const SEVENTH = 14.28;
+
+const styles = StyleSheet.create({
+  month: { marginHorizontal: -12, paddingHorizontal: 2, paddingVertical: 12 },
+  header: { paddingHorizontal: 12 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+  cell: { width: `${SEVENTH}%`, padding: 2, cursor: 'pointer' },
+  day: { height: 48, justifyContent: 'center', borderRadius: 12 },
+  number: { fontSize: 16, lineHeight: 20 },
+  word: { fontSize: 12, lineHeight: 16 },
+  booked: { position: 'absolute', top: 3, right: 4 },
+  key: { paddingHorizontal: 10, paddingVertical: 3, borderRadius: 10 },
+});

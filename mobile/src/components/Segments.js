@@ -1,0 +1,44 @@
+import { Pressable, StyleSheet, View } from 'react-native';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
+import { palette, TOUCH } from '@/helpers/theme';
+import Text from './Text';
+
+/** A grey track with a sliding thumb. `options` maps each value to its title. */
+export default function Segments({ label, options, value, onChange }) {
+  const values = Object.keys(options);
+  const share = 100 / values.length;
+  const slide = useReducedMotion() ? null : { transitionProperty: 'left', transitionDuration: 200 };
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.track}>
+      <Animated.View style={[styles.thumb, slide, { width: `${share}%`, left: `${values.indexOf(value) * share}%` }]} />
+      {values.map((each) => (
+        <Pressable
+          key={each}
+          role="radio"
+          aria-checked={each === value}
+          style={styles.segment}
+          onPress={() => onChange(each)}
+        >
+          <Text kind="smallStrong" centred color={each === value ? palette.paper : palette.ink} style={styles.title}>
+            {options[each]}
+          </Text>
+        </Pressable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { flexDirection: 'row', borderRadius: 16, backgroundColor: '#F1F1F1' },
+  thumb: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    borderRadius: 16,
+    borderBottomWidth: 4,
+    borderColor: palette.leafDeep,
+    backgroundColor: palette.leafFill,
+  },
+  segment: { flex: 1, minHeight: TOUCH + 4, justifyContent: 'center', padding: 4 },
+  title: { width: '100%' },
+});

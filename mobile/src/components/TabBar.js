@@ -1,0 +1,91 @@
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Svg, { Path } from 'react-native-svg';
+import { COLUMN, palette } from '@/helpers/theme';
+import Icon from './Icon';
+import Text from './Text';
+
+const HEIGHT = 64;
+const NOTCH = 116;
+const BUTTON = 56;
+const NOTCH_PATH = `M0 0C14 0 20 4 24 14C30 30 42 39 58 39C74 39 86 30 92 14C96 4 102 0 116 0V${HEIGHT}H0Z`;
+
+function Tab({ title, icon, raised, selected, onPress }) {
+  const size = useWindowDimensions().width < 360 ? styles.narrow : styles.label;
+  const color = selected ? palette.leafDeep : palette.grey;
+  return (
+    <Pressable
+      role="tab"
+      aria-selected={selected}
+      style={({ pressed }) => [styles.tab, raised && styles.middle, pressed && styles.pressed]}
+      onPress={onPress}
+    >
+      {raised ? (
+        <View style={styles.button}>
+          <Icon name={icon} size={26} color={palette.paper} />
+        </View>
+      ) : (
+        <Icon name={selected ? icon : `${icon}-outline`} size={24} color={color} />
+      )}
+      <Text kind="smallStrong" color={color} allowFontScaling={false} style={size}>
+        {title}
+      </Text>
+      <View style={[styles.dot, selected && styles.selected]} />
+    </Pressable>
+  );
+}
+
+/** White, with a notch for the raised button of the middle tab. */
+export default function TabBar({ state, descriptors, navigation }) {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <View style={styles.bar}>
+      <View style={styles.ground}>
+        <View style={styles.wing} />
+        <Svg aria-hidden width={NOTCH} height={HEIGHT}>
+          <Path d={NOTCH_PATH} fill={palette.paper} />
+        </Svg>
+        <View style={styles.wing} />
+      </View>
+      <View role="tablist" style={styles.tabs}>
+        {state.routes.map(({ key, name }, index) => (
+          <Tab
+            key={key}
+            {...descriptors[key].options}
+            raised={index === (state.routes.length - 1) / 2}
+            selected={index === state.index}
+            onPress={() => navigation.navigate(name)}
+          />
+        ))}
+      </View>
+      <View style={{ height: bottom, backgroundColor: palette.paper }} />
+    </View>
+  );
+}
+
+/** For what sits just above the bar: room for the raised button. */
+export const CLEAR_OF_TABS = { paddingBottom: 16 };
+
+const styles = StyleSheet.create({
+  bar: { backgroundColor: palette.meadow },
+  ground: { position: 'absolute', top: 0, left: 0, right: 0, height: HEIGHT, flexDirection: 'row' },
+  wing: { flex: 1, marginHorizontal: -0.5, backgroundColor: palette.paper },
+  tabs: { ...COLUMN, flexDirection: 'row', height: HEIGHT },
+  tab: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', gap: 1, paddingBottom: 2 },
+  middle: { flexGrow: 0, flexShrink: 0, flexBasis: BUTTON + 4, marginTop: -BUTTON / 2 },
+  pressed: { opacity: 0.6 },
+  button: {
+    width: BUTTON,
+    height: BUTTON,
+    marginBottom: 8,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: BUTTON / 2,
+    backgroundColor: palette.leafFill,
+    boxShadow: `0 4px 0 ${palette.leafDeep}`,
+  },
+  label: { fontSize: 12, lineHeight: 16, flexShrink: 0 },
+  narrow: { fontSize: 10.5, lineHeight: 16, flexShrink: 0, letterSpacing: -0.3 },
+  dot: { width: 4, height: 4, borderRadius: 2 },
+  selected: { backgroundColor: palette.leafDeep },
+});

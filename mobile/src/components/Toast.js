@@ -1,0 +1,76 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+import { AccessibilityInfo, Pressable, StyleSheet, View } from 'react-native';
+import Animated, { SlideInUp } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDispatch, useSelector } from 'react-redux';
+import { hideToast } from '@/context/toast';
+import { COLUMN, GUTTER, palette, tones } from '@/helpers/theme';
+import { IconButton } from './Button';
+import Icon from './Icon';
+import Text from './Text';
+
+const DROP = SlideInUp.duration(160);
+const SHOWN_MS = { good: 3500, news: 6000, warn: 10_000, bad: 6000 };
+
+/** Results and alerts drop from the top, over whatever is open. */
+export default function Toast() {
+  const toast = useSelector((state) => state.toast);
+  const dispatch = useDispatch();
+  const insets = useSafeAreaInsets();
+
+  useEffect(() => {
+    if (!toast) return undefined;
+    AccessibilityInfo.announceForAccessibility([toast.title, toast.body].filter(Boolean).join('. '));
+    const timer = setTimeout(() => dispatch(hideToast()), SHOWN_MS[toast.tone]);
+    return () => clearTimeout(timer);
+  }, [toast, dispatch]);
+
+  if (!toast) return null;
+  const { fill, text, icon } = tones[toast.tone];
+  const hide = () => dispatch(hideToast());
+  function open() {
+    hide();
+    if (toast.opens) router.navigate(toast.opens);
+  }
+
+  return (
+    <Animated.View key={toast.id} role="alert" entering={DROP} style={styles.toast}>
+      <LinearGradient colors={[text, fill]} style={[styles.gradient, { paddingTop: insets.top }]}>
+        <View style={styles.row}>
+          <Pressable role="button" style={styles.message} onPress={open}>
+            <Icon name={icon} size={26} color={palette.paper} />
+            <View style={styles.words}>
+              <Text kind="strong" color={palette.paper}>
+                {toast.title}
+              </Text>
+              {Boolean(toast.body) && (
+                <Text kind="small" color={palette.paper} numberOfLines={4}>
+                  {toast.body}
+                </Text>
+              )}
+            </View>
+          </Pressable>
+          <IconButton icon="close" color={palette.paper} label="Dismiss" onPress={hide} />
+        </View>
+      </LinearGradient>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: { position: 'absolute', top: 0, left: 0, right: 0 },
+  gradient: { borderBottomLeftRadius: 20, borderBottomRightRadius: 20 },
+  row: { ...COLUMN, flexDirection: 'row', alignItems: 'center', paddingRight: 6 },
+  message: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    minHeight: 64,
+    paddingVertical: 10,
+    paddingLeft: GUTTER,
+  },
+  words: { flex: 1 },
+});

@@ -1,0 +1,46 @@
+import { useRef, useState } from 'react';
+import { Pressable } from 'react-native';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
+import { useDispatch } from 'react-redux';
+import { showProblem } from '@/context/toast';
+
+const Springy = Animated.createAnimatedComponent(Pressable);
+const SPRING = { transitionProperty: 'transform', transitionDuration: 120 };
+
+/**
+ * Anything that can be pressed. While a promise from `onPress` is pending, further presses are ignored and a function
+ * given as `children` is told so. If it rejects, the banner says why.
+ */
+export default function Touchable({ onPress, role = 'button', label, style, children, ...props }) {
+  const dispatch = useDispatch();
+  const still = useReducedMotion();
+  const [pressed, setPressed] = useState(false);
+  const [busy, setBusy] = useState(false);
+  const working = useRef(false);
+
+  async function press() {
+    const result = working.current || onPress();
+    if (!result?.then) return;
+    working.current = true;
+    setBusy(true);
+    await result.then(undefined, (error) => dispatch(showProblem(error)));
+    working.current = false;
+    setBusy(false);
+  }
+
+  const look = still ? { opacity: pressed ? 0.6 : 1 } : { ...SPRING, transform: [{ scale: pressed ? 0.96 : 1 }] };
+  return (
+    <Springy
+      role={role}
+      aria-label={label}
+      aria-busy={busy}
+      onPress={press}
+      onPressIn={() => setPressed(true)}
+      onPressOut={() => setPressed(false)}
+      style={[style, look]}
+      {...props}
+    >
+      {typeof children === 'function' ? children(busy) : children}
+    </Springy>
+  );
+}

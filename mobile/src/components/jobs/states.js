@@ -1,0 +1,24 @@
+import { REFUSALS } from '@rules/catalogue';
+
+/** What a teacher is told in place of the Accept button, by the job's state, with its tone. */
+export const STANDINGS = {
+  yours: ['You have this job', 'good'],
+  taken: ['Taken by another teacher', 'plain'],
+  overlap: [REFUSALS.overlap, 'warn'],
+  cancelled: [REFUSALS.cancelled, 'bad'],
+  expired: [REFUSALS.expired, 'plain'],
+  not_matched: ['No longer a match for you', 'plain'],
+  rejected: ['You rejected this job', 'plain'],
+  released: ['You are no longer booked for this job', 'bad'],
+};
+
+export const TIMESHEET_TONES = { submitted: 'news', queried: 'warn', approved: 'good' };
+
+/** A job's status as coordinators see it, with its tone. */
+export function deskStatusOf(job) {
+  if (job.unfilled) return ['Unfilled', 'bad'];
+  if (job.status === 'open') return job.alerted_anyone ? ['Open', 'news'] : ['Open, nobody alerted', 'warn'];
+  if (job.status === 'cancelled') return ['Cancelled', 'plain'];
+  const name = job.teacher?.name ?? 'a deleted account';
+  return [job.status === 'assigned' ? `Booked: ${name}` : `Completed by ${name}`, 'good'];
+}

@@ -1,0 +1,66 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { palette } from '@/helpers/theme';
+import { IconButton } from '../Button';
+import ServerImage from '../ServerImage';
+import Text from '../Text';
+
+const SWIPE = 40;
+
+/** Swipe, or use the arrows. */
+export default function Carousel({ photos, name }) {
+  const [width, setWidth] = useState(0);
+  const [index, setIndex] = useState(0);
+  const shift = useSharedValue(0);
+  const sliding = useAnimatedStyle(() => ({ transform: [{ translateX: shift.get() }] }));
+
+  function go(steps) {
+    const next = Math.min(Math.max(index + steps, 0), photos.length - 1);
+    setIndex(next);
+    shift.set(withTiming(-next * width));
+  }
+  const pan = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX([-10, 10])
+    .onUpdate(({ translationX }) => shift.set(translationX - index * width))
+    .onEnd(({ translationX }) => go(Math.abs(translationX) > SWIPE ? -Math.sign(translationX) : 0));
+
+  return (
+    <View style={styles.frame} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+      <GestureDetector gesture={pan} touchAction="pan-y">
+        <Animated.View style={[styles.strip, { width: width * photos.length }, sliding]}>
+          {photos.map((path, place) => (
+            <View key={path} style={[styles.slide, { width }]}>
+              <ServerImage path={path} alt={`${name}, photo ${place + 1}`} style={styles.photo} />
+            </View>
+          ))}
+        </Animated.View>
+      </GestureDetector>
+      {photos.length > 1 && (
+        <View style={styles.controls}>
+          <IconButton icon="chevron-back" label="Previous photo" onPress={() => go(-1)} />
+          <Text kind="smallStrong">{`${index + 1} of ${photos.length}`}</Text>
+          <IconButton icon="chevron-forward" label="Next photo" onPress={() => go(1)} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { aspectRatio: 5 / 3, overflow: 'hidden', borderRadius: 20, backgroundColor: palette.mint },
+  strip: { flex: 1, flexDirection: 'row' },
+  slide: { pointerEvents: 'none' },
+  photo: { flex: 1 },
+  controls: {
+    position: 'absolute',
+    right: 8,
+    bottom: 8,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: 22,
+    backgroundColor: palette.paper,
+  },
+});

@@ -1,0 +1,26 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { launchImageLibraryAsync } from 'expo-image-picker';
+import { FILE_TOO_LARGE, LIMITS } from '@rules/limits';
+
+// Each picker gives a file that the server will take, or undefined if the person changed their mind.
+
+/** iPhones keep photos as HEIC, which the server cannot read. */
+async function asJpeg({ uri, name }) {
+  const image = await ImageManipulator.manipulate(uri)
+    .renderAsync()
+    .catch(() => Promise.reject(new Error('This picture could not be read. Save it as a JPEG and try again')));
+  const jpeg = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.8 });
+  return { uri: jpeg.uri, name: name.replace(/(\.\w+)?$/, '.jpg'), mimeType: 'image/jpeg' };
+}
+
+async function prepare({ assets }) {
+  if (!assets?.length) return undefined;
+  const [asset] = assets;
+  const file = { ...asset, name: asset.name ?? asset.fileName ?? 'photo.jpg' };
+  if ((asset.size ?? asset.fileSize) > LIMITS.fileBytes) throw new Error(FILE_TOO_LARGE);
+  return /^image\/(?!jpeg|png|webp)/.test(asset.mimeType) ? asJpeg(file) : file;
+}
+
+export const pickFile = async () => prepare(await getDocumentAsync({ type: ['application/pdf', 'image/*'] }));
+export const pickPhoto = async () => prepare(await launchImageLibraryAsync({ mediaTypes: 'images', quality: 0.8 }));
