@@ -44,6 +44,8 @@ export const credentialsForm = record({
   password: field.password(),
 });
 
+export const passwordLinkForm = record({ email: field.email().required('Enter their email address') });
+
 const applicationFields = {
   legal_name: text(),
   phone: field.phone(),

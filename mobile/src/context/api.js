@@ -1,0 +1,89 @@
+import { createApi } from '@reduxjs/toolkit/query/react';
+import { appendFile } from '@/device/files';
+import { problemOf } from '@/helpers/problems';
+import { http } from './http';
+
+const UPLOAD_TIMEOUT_MS = 5 * 60_000; // 10 MB on a weak signal outlasts the usual 15 seconds.
+
+async function asMultipart({ file, fields = {}, onProgress, ...request }) {
+  const data = new FormData();
+  for (const [name, value] of Object.entries(fields)) data.append(name, value);
+  await appendFile(data, file);
+  return {
+    ...request,
+    data,
+    timeout: UPLOAD_TIMEOUT_MS,
+    headers: { 'Content-Type': 'multipart/form-data' },
+    onUploadProgress: ({ progress = 0 }) => onProgress?.(progress),
+  };
+}
+
+/** A request is a path, or axios's options; with `file`, it is an upload. */
+async function baseQuery(request) {
+  try {
+    return { data: (await http(request.file ? await asMultipart(request) : request)).data };
+  } catch (error) {
+    return { error: problemOf(error) };
+  }
+}
+
+export const TAGS = [
+  'Me',
+  'Application',
+  'Profile',
+  'Availability',
+  'Matched',
+  'Mine',
+  'Job',
+  'Inbox',
+  'Schools',
+  'Desk',
+  'Reach',
+];
+
+/** The one cache of server data. Each feature adds its own endpoints. */
+export const api = createApi({ baseQuery, tagTypes: TAGS, refetchOnMountOrArgChange: true, endpoints: () => ({}) });
+
+export const read = (build, query, ...providesTags) => build.query({ query, providesTags });
+
+/** A list that loads page by page. Its argument holds the filters, and `id` for a `url` that needs one. */
+export const paged = (build, url, providesTags, options) =>
+  build.infiniteQuery({
+    infiniteQueryOptions: { initialPageParam: '', getNextPageParam: (last) => last.next },
+    query: ({ queryArg: { id, ...filters } = {}, pageParam }) => ({
+      url: url.replace(':id', id),
+      params: { ...filters, cursor: pageParam || undefined },
+    }),
+    providesTags,
+    ...options,
+  });
+
+export const itemsOf = (data) => data?.pages.flatMap((page) => page.items) ?? [];
+
+/** A write whose argument is its body, with `id` for a route that needs one. A reply refreshes the tags, even a refusal. */
+export function change(build, route, tags = [], options) {
+  const [method, url] = route.split(' ');
+  return build.mutation({
+    query: ({ id, headers, ...body } = {}) => ({
+      method,
+      url: url.replace(':id', id),
+      headers,
+      ...(body.file ? body : { data: body }),
+    }),
+    invalidatesTags: (_result, error) => (error && !error.status ? [] : tags),
+    ...options,
+  });
+}
+
+/** For endpoints whose data is saved for use offline. */
+export const KEPT = { keepUnusedDataFor: Infinity };
+
+/** Makes a write's reply the cached value of the read that `target(reply)` names as `[endpoint, argument]`. */
+export const replacing = (target) => ({
+  async onQueryStarted(_argument, { dispatch, queryFulfilled }) {
+    const { data: value } = await queryFulfilled.catch(() => ({}));
+    if (!value) return;
+    const [endpointName, arg] = target(value);
+    dispatch(api.util.upsertQueryEntries([{ endpointName, arg, value }]));
+  },
+});

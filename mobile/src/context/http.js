@@ -1,0 +1,78 @@
+import { create } from 'axios';
+import { stored } from '@/device/storage';
+import { isUnreachable } from '@/helpers/problems';
+import { SERVER_URL } from '@/helpers/server-address';
+
+/** The app's one connection to the API. Pass `anonymous: true` to send no token. */
+export const http = create({ baseURL: SERVER_URL, timeout: 15_000 });
+
+/** The store fills these in. A background check runs without it. */
+export const listeners = { onContact() {}, onRefused() {} };
+
+const signedOut = () => Object.assign(new Error('Please sign in again'), { code: 'signed_out' });
+
+let held; // `{access_token, refresh_token, user_id, device_id}`; null when signed out; undefined until read.
+let refreshing;
+
+export const requestTokens = async (path, fields) =>
+  (await http.post(path, new URLSearchParams({ client_id: 'app', ...fields }).toString(), { anonymous: true })).data;
+
+async function refresh(old) {
+  const tokens = await requestTokens('/auth/refresh', { refresh_token: old.refresh_token }).catch(async (error) => {
+    // Only the server's refusal signs anyone out. A bad signal never does.
+    if (error.response?.data?.error !== 'invalid_grant') throw error;
+    if (held === old) await credentials.set(null).then(listeners.onRefused);
+    throw signedOut();
+  });
+  if (held !== old) throw signedOut();
+  await credentials.set({ ...old, ...tokens });
+}
+
+export const credentials = {
+  /** Throws if the keychain is locked, which is not the same as being signed out. */
+  async get() {
+    if (held !== undefined) return held;
+    const read = await stored.credentials.read();
+    if (held === undefined) held = read;
+    return held;
+  },
+
+  /** Stored before use: using a new token ends the old refresh token, which is all that a restart would find. */
+  async set(value) {
+    if (!value) held = null;
+    await (value ? stored.credentials.write(value) : stored.credentials.remove());
+    held = value;
+  },
+
+  /** Gets past `staleToken`. However many requests and sockets ask at once, there is one refresh. */
+  async renew(staleToken) {
+    const old = await credentials.get();
+    if (!old) throw signedOut();
+    if (old.access_token !== staleToken) return;
+    await (refreshing ??= refresh(old).finally(() => (refreshing = undefined)));
+  },
+};
+
+http.interceptors.request.use(async (request) => {
+  if (request.anonymous) return request;
+  const current = await credentials.get();
+  // A retry must never go out as whoever signed in meanwhile.
+  if (!current || current.device_id !== (request.sentAs ?? current).device_id) throw signedOut();
+  request.headers.setAuthorization(`Bearer ${current.access_token}`);
+  return { ...request, sentAs: current };
+});
+
+http.interceptors.response.use(
+  (response) => {
+    listeners.onContact(true);
+    return response;
+  },
+  async (error) => {
+    if (!error.isAxiosError) throw error;
+    listeners.onContact(!isUnreachable(error));
+    const { config: request, response } = error;
+    if (response?.status !== 401 || request.anonymous || request.retried) throw error;
+    await credentials.renew(request.sentAs.access_token);
+    return http({ ...request, retried: true });
+  },
+);

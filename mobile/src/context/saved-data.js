@@ -1,0 +1,96 @@
+import * as yup from 'yup';
+import { stored } from '@/device/storage';
+import { api } from './api';
+import { boardRestored, selectMatched, selectMine } from './board';
+import { draftsRestored } from './drafts';
+import { schoolApi } from './school-api';
+
+// The copy on the device that the app starts from, and shows when it is offline.
+
+const FORMAT = 1;
+const SAVE_AFTER_MS = 300;
+const SAVED_PAGES = 4;
+const LISTS = ['matchedJobs', 'myJobs'];
+
+// Enough of each shape to know that the screens can draw it.
+const named = yup.object({ name: yup.string().required() }).required();
+const list = yup.object({ pages: yup.array(yup.object({ items: yup.array().required() })).required() });
+const SHAPES = {
+  me: yup.object({ role: yup.string().required(), agency: named }),
+  school: named.shape({ contacts: yup.array().required(), photos: yup.array().required() }),
+  matchedJobs: list,
+  myJobs: list,
+};
+const isReadable = (entry) => SHAPES[entry?.endpointName]?.required().isValidSync(entry.value, { strict: true });
+
+const schoolIdsOf = (jobs) => [...new Set(jobs.map((job) => job.school_id))];
+const listedSchoolIds = (state) => schoolIdsOf([...selectMine(state), ...selectMatched(state)]);
+
+function snapshotOf(state) {
+  const schools = new Set(listedSchoolIds(state));
+  const entries = Object.values(state.api.queries).flatMap(({ endpointName, originalArgs: arg, data }) => {
+    if (!data || !SHAPES[endpointName] || (endpointName === 'school' && !schools.has(arg))) return [];
+    const value = LISTS.includes(endpointName)
+      ? { pages: data.pages.slice(0, SAVED_PAGES), pageParams: data.pageParams.slice(0, SAVED_PAGES) }
+      : data;
+    return [{ endpointName, arg, value }];
+  });
+  return { format: FORMAT, userId: state.session.userId, entries, ...state.board };
+}
+
+export const restoreSavedData = (userId) => async (dispatch) => {
+  const [saved, drafts] = await Promise.all(
+    [stored.savedData, stored.drafts(userId)].map((slot) => slot.read().catch(() => null)),
+  );
+  dispatch(draftsRestored({ ...drafts }));
+  if (saved?.format !== FORMAT || saved.userId !== userId || !Array.isArray(saved.entries)) return;
+
+  dispatch(api.util.upsertQueryEntries(saved.entries.filter(isReadable)));
+  const news = Object.entries({ ...saved.news }).map(([id, item]) => [
+    id,
+    item?.closed ? { ...item, gone: true } : { ...item },
+  ]);
+  const accepts = Object.keys({ ...saved.accepts }).map((id) => [id, 'unsure']);
+  dispatch(boardRestored({ news: Object.fromEntries(news), accepts: Object.fromEntries(accepts) }));
+};
+
+/** Keeps the device's copy in step with the store. Returns the function that stops it. */
+export function keepSaved(store) {
+  let last = store.getState();
+  let timer;
+  // A full disk must not stop the app: it only loses the copy for offline use.
+  const save = (slot, value) => slot.write(value).catch((error) => console.warn(error));
+
+  const unsubscribe = store.subscribe(() => {
+    const state = store.getState();
+    if (state.drafts !== last.drafts) save(stored.drafts(state.session.userId), state.drafts);
+    if (state.api.queries !== last.api.queries || state.board !== last.board) {
+      timer ??= setTimeout(() => {
+        timer = undefined;
+        save(stored.savedData, snapshotOf(store.getState()));
+      }, SAVE_AFTER_MS);
+    }
+    last = state;
+  });
+  return () => {
+    unsubscribe();
+    clearTimeout(timer);
+  };
+}
+
+const DAY_MS = 24 * 60 * 60_000;
+
+/** Fetches, one at a time, the listed jobs' schools that are not saved, so that they are there at the gate. */
+export const saveSchools = () => async (dispatch, getState) => {
+  const { school } = schoolApi.endpoints;
+  for (const id of listedSchoolIds(getState())) {
+    const { data, fulfilledTimeStamp } = school.select(id)(getState());
+    if (data && Date.now() - fulfilledTimeStamp < DAY_MS) continue;
+    if ((await dispatch(school.initiate(id, { subscribe: false, forceRefetch: true }))).isError) return;
+  }
+};
+
+/** A booked job's school is fetched afresh at each start and each booking, in case its contacts have changed. */
+export const refreshSchools = (jobs) => (dispatch) => {
+  for (const id of schoolIdsOf(jobs)) dispatch(schoolApi.util.prefetch('school', id, { force: true }));
+};

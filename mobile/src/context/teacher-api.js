@@ -1,0 +1,48 @@
+import { api, change, KEPT, paged, read, replacing } from './api';
+
+export const SEGMENTS = { upcoming: 'Upcoming', completed: 'Completed', history: 'History' };
+
+export const teacherApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    profile: read(build, () => '/me/profile', 'Profile'),
+    saveProfile: change(
+      build,
+      'PUT /me/profile',
+      ['Me', 'Matched'],
+      replacing(() => ['profile']),
+    ),
+    availability: read(build, () => '/me/availability', 'Availability'),
+    saveAvailability: change(
+      build,
+      'PUT /me/availability',
+      ['Matched', 'Inbox'],
+      replacing(() => ['availability']),
+    ),
+
+    matchedJobs: paged(build, '/jobs/matched', ['Matched'], KEPT),
+    myJobs: paged(build, '/jobs/mine', ['Mine'], KEPT),
+    job: build.query({ query: (id) => `/jobs/${id}`, providesTags: (_job, _error, id) => [{ type: 'Job', id }] }),
+    openJob: change(build, 'POST /jobs/:id/opened', ['Inbox']),
+    acceptJob: change(build, 'POST /jobs/:id/accept'),
+    rejectJob: change(build, 'POST /jobs/:id/reject', ['Job', 'Inbox']),
+
+    submitTimesheet: change(build, 'POST /timesheets', ['Mine', 'Job']),
+    editTimesheet: change(build, 'PUT /timesheets/:id', ['Mine', 'Job']),
+    leaveFeedback: change(build, 'POST /feedback', ['Mine', 'Job']),
+  }),
+});
+
+export const {
+  useProfileQuery,
+  useSaveProfileMutation,
+  useAvailabilityQuery,
+  useSaveAvailabilityMutation,
+  useMatchedJobsInfiniteQuery,
+  useMyJobsInfiniteQuery,
+  useJobQuery,
+  useOpenJobMutation,
+  useRejectJobMutation,
+  useSubmitTimesheetMutation,
+  useEditTimesheetMutation,
+  useLeaveFeedbackMutation,
+} = teacherApi;

@@ -1,0 +1,4 @@
+import { useSelector } from 'react-redux';
+import { selectOffline } from '@/context/network';
+
+export const useOffline = () => useSelector(selectOffline);

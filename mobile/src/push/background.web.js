@@ -1,0 +1,3 @@
+// A browser runs nothing once its tab is closed.
+export async function startBackgroundAlerts() {}
+export async function stopBackgroundAlerts() {}

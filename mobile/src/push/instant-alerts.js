@@ -1,0 +1,2 @@
+/** Only Android lets an app keep its socket open in the background. */
+export const instantAlerts = undefined;
