@@ -1,0 +1,5 @@
+import SettingsScreen from '@/screens/account/SettingsScreen';
+
+export default function Settings() {
+  return <SettingsScreen home />;
+}

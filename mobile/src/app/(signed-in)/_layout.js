@@ -1,0 +1,53 @@
+import { Stack } from 'expo-router';
+import Interlude from '@/components/Interlude';
+import Loaded from '@/components/Loaded';
+import { useMeQuery } from '@/context/account-api';
+import { useAlertTaps } from '@/hooks/useAlertTaps';
+import { useOfflineCopy } from '@/hooks/useOfflineCopy';
+
+function OfflineCopy() {
+  useOfflineCopy();
+  return null;
+}
+
+function Screens({ me: { role, has_profile } }) {
+  useAlertTaps();
+  const coordinator = role === 'coordinator';
+  const teaching = role === 'teacher' && has_profile;
+  const openTo = {
+    index: true,
+    application: role === 'applicant',
+    setup: role === 'teacher' && !has_profile,
+    '(tabs)': coordinator || teaching,
+    account: !coordinator && !teaching,
+    worked: role === 'applicant' && has_profile,
+    'job/[id]': coordinator || has_profile,
+    'timesheet/[id]': has_profile,
+    'school/[id]': coordinator || teaching,
+    'review/[id]': coordinator,
+    'job-form': coordinator,
+    'school-form': coordinator,
+  };
+  return (
+    <>
+      {teaching && <OfflineCopy />}
+      <Stack screenOptions={{ headerShown: false }}>
+        {Object.entries(openTo).map(([name, guard]) => (
+          <Stack.Protected key={name} guard={guard}>
+            <Stack.Screen name={name} />
+          </Stack.Protected>
+        ))}
+      </Stack>
+    </>
+  );
+}
+
+export default function SignedInLayout() {
+  const query = useMeQuery();
+  if (query.data) return <Screens me={query.data} />;
+  return (
+    <Interlude>
+      <Loaded query={query} />
+    </Interlude>
+  );
+}

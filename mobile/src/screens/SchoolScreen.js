@@ -1,0 +1,73 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { SCHOOL_TYPES } from '@rules/catalogue';
+import { IconButton } from '@/components/Button';
+import Card from '@/components/Card';
+import Contact from '@/components/Contact';
+import Loaded from '@/components/Loaded';
+import Carousel from '@/components/school/Carousel';
+import Directions from '@/components/school/Directions';
+import PhotoEditor from '@/components/school/PhotoEditor';
+import Screen, { Body } from '@/components/Screen';
+import Tag from '@/components/Tag';
+import Text from '@/components/Text';
+import Toggle from '@/components/Toggle';
+import { useAddFavouriteMutation, useRemoveFavouriteMutation, useSchoolQuery } from '@/context/school-api';
+import { useMe } from '@/hooks/useMe';
+import { useOffline } from '@/hooks/useOffline';
+
+export default function SchoolScreen() {
+  const { id } = useLocalSearchParams();
+  const coordinating = useMe().role === 'coordinator';
+  const offline = useOffline();
+  const query = useSchoolQuery(id);
+  const [addFavourite] = useAddFavouriteMutation();
+  const [removeFavourite] = useRemoveFavouriteMutation();
+
+  const favour = (on) => (on ? addFavourite : removeFavourite)({ id }).unwrap().then(query.refetch);
+  const edit = () => router.push({ pathname: '/school-form', params: { id } });
+
+  return (
+    <Screen
+      title="School"
+      actions={coordinating && <IconButton icon="create-outline" label="Edit school" onPress={edit} />}
+    >
+      <Body>
+        <Loaded query={query}>
+          {(school) => (
+            <>
+              {school.photos.length > 0 && !offline && (
+                <Carousel key={school.photos.join()} photos={school.photos} name={school.name} />
+              )}
+              <Card title={school.name}>
+                <Tag tone="good">{SCHOOL_TYPES[school.type]}</Tag>
+                {!coordinating && (
+                  <Toggle
+                    icon={school.favourite ? 'heart' : 'heart-outline'}
+                    title="Favourite"
+                    detail="Its jobs come first in your list"
+                    value={school.favourite}
+                    onChange={favour}
+                  />
+                )}
+              </Card>
+              <Directions school={school} />
+              {school.contacts.length > 0 && (
+                <Card title="Contacts">
+                  {school.contacts.map((contact) => (
+                    <Contact key={contact.id} name={contact.role} phone={contact.phone} email={contact.email} />
+                  ))}
+                </Card>
+              )}
+              {Boolean(school.procedures) && (
+                <Card title="Procedures">
+                  <Text selectable>{school.procedures}</Text>
+                </Card>
+              )}
+              {coordinating && <PhotoEditor school={school} onRemoved={query.refetch} />}
+            </>
+          )}
+        </Loaded>
+      </Body>
+    </Screen>
+  );
+}

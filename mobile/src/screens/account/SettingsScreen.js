@@ -1,0 +1,66 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
+import AlertSettings from '@/components/AlertSettings';
+import Card from '@/components/Card';
+import { useConfirm } from '@/components/Confirm';
+import Contact from '@/components/Contact';
+import { Credits } from '@/components/form/PlaceSheet';
+import Row from '@/components/Row';
+import Screen, { Body } from '@/components/Screen';
+import { signOut } from '@/context/lifecycle';
+import { palette } from '@/helpers/theme';
+import { useMe } from '@/hooks/useMe';
+import PasswordLinkSheet from '../coordinator/PasswordLinkSheet';
+
+const ROLES = { applicant: 'Applicant', teacher: 'Teacher', coordinator: 'Coordinator' };
+
+export default function SettingsScreen({ home }) {
+  const me = useMe();
+  const confirm = useConfirm();
+  const [resetting, setResetting] = useState(false);
+  const hasDrafts = useSelector((state) => Object.keys(state.drafts).length > 0);
+
+  async function leave() {
+    const question = {
+      title: 'Sign out and lose your draft?',
+      message: 'You have a draft that has not been sent. Signing out removes it from this device.',
+      yes: 'Sign out anyway',
+    };
+    if (!hasDrafts || (await confirm(question))) await signOut();
+  }
+
+  return (
+    <Screen home={home} title="Settings">
+      <Body>
+        <AlertSettings />
+        {me.role === 'coordinator' && (
+          <Card>
+            <Row
+              icon="key"
+              title="Reset someone’s password"
+              detail="Make a one-time link for an applicant or teacher"
+              onPress={() => setResetting(true)}
+            />
+            {resetting && <PasswordLinkSheet onClose={() => setResetting(false)} />}
+          </Card>
+        )}
+        <Card title="Account">
+          <Row icon="person" title={me.name ?? ROLES[me.role]} detail={me.email} />
+          <Row icon="log-out" title="Sign out" onPress={leave} />
+          <Row
+            icon="trash"
+            title="Delete account"
+            color={palette.redDeep}
+            onPress={() => router.push('/delete-account')}
+          />
+        </Card>
+        <Card title="About">
+          <Row icon="business" title={me.agency.name} detail="Your agency" />
+          <Contact {...me.agency} name="Coordinator" />
+          {me.role !== 'applicant' && <Credits />}
+        </Card>
+      </Body>
+    </Screen>
+  );
+}

@@ -1,0 +1,72 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { formatDate, londonDate } from '@rules/time';
+import Button, { IconButton } from '@/components/Button';
+import Card from '@/components/Card';
+import Loaded from '@/components/Loaded';
+import Notice from '@/components/Notice';
+import Row from '@/components/Row';
+import Screen, { Body } from '@/components/Screen';
+import Timeline, { APPLICATION_TONES } from '@/components/Timeline';
+import { useApplicationQuery } from '@/context/account-api';
+import { palette } from '@/helpers/theme';
+import { useMe } from '@/hooks/useMe';
+import { useNow } from '@/hooks/useNow';
+import ApplicationForm from './ApplicationForm';
+
+const NEWS = {
+  submitted: ['Your application is with us', 'A coordinator will look at it soon. We will tell you what they decide.'],
+  in_review: ['A coordinator is reading your application', 'We will tell you what they decide.'],
+  info_needed: ['We need more information'],
+  approved: ['You are approved'],
+  rejected: ['Your application was not successful'],
+};
+
+export const SettingsButton = () => (
+  <IconButton icon="settings" color={palette.leafDeep} label="Settings" onPress={() => router.push('/account')} />
+);
+
+function Progress({ application }) {
+  const today = londonDate(useNow());
+  const [reapplying, setReapplying] = useState(false);
+  const { status, coordinator_note, reapply_from } = application;
+  const [title, detail = coordinator_note] = NEWS[status] ?? [];
+  const editable = ['draft', 'info_needed'].includes(status) || (status === 'rejected' && reapplying);
+
+  return (
+    <>
+      {title && <Notice tone={APPLICATION_TONES[status]} title={title} detail={detail} />}
+      {reapply_from && !reapplying && (
+        <Card>
+          <Row icon="calendar" title={`You can apply again from ${formatDate(reapply_from, 'D MMMM YYYY')}`} />
+          {today >= reapply_from && <Button title="Apply again" onPress={() => setReapplying(true)} />}
+        </Card>
+      )}
+      {editable && <ApplicationForm application={application} />}
+      {status !== 'draft' && <Timeline application={application} />}
+    </>
+  );
+}
+
+/** The form while it can be changed, and its status from then on. */
+export default function ApplicationScreen() {
+  const query = useApplicationQuery();
+  const me = useMe();
+  return (
+    <Screen home title="Application" actions={<SettingsButton />}>
+      <Body>
+        <Loaded query={query}>{(application) => <Progress application={application} />}</Loaded>
+        {me.has_profile && (
+          <Card>
+            <Row
+              icon="time"
+              title="Jobs you have worked"
+              detail="You can still send their timesheets"
+              onPress={() => router.push('/worked')}
+            />
+          </Card>
+        )}
+      </Body>
+    </Screen>
+  );
+}

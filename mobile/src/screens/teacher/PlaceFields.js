@@ -1,0 +1,103 @@
+import { useFormikContext } from 'formik';
+import { useState } from 'react';
+import { LIMITS } from '@rules/limits';
+import Button, { IconButton } from '@/components/Button';
+import Card from '@/components/Card';
+import Chip from '@/components/Chip';
+import { useFormField } from '@/components/form/Field';
+import { SheetField } from '@/components/form/PickerField';
+import PlaceSheet from '@/components/form/PlaceSheet';
+import SchoolSheet from '@/components/form/SchoolSheet';
+import TextField from '@/components/form/TextField';
+import Row, { Wrap } from '@/components/Row';
+import Text from '@/components/Text';
+import { palette } from '@/helpers/theme';
+
+// The parts of Preferences that are about places.
+
+const USUAL_RADIUS_KM = 10;
+
+export function HomeField({ hint }) {
+  const { values, setValues } = useFormikContext();
+  const errors = [useFormField('home_lat').error, useFormField('home_lng').error];
+  const pick = ({ label, lat, lng }) => setValues({ ...values, home_label: label, home_lat: lat, home_lng: lng });
+  return (
+    <SheetField
+      label="Home"
+      hint={values.home_lat ? 'Travel times are from here.' : hint}
+      error={errors.find(Boolean)}
+      chosen={values.home_lat ? (values.home_label ?? `${values.home_lat}, ${values.home_lng}`) : undefined}
+      sheet={(close) => <PlaceSheet title="Where do you live?" onPick={pick} onClose={close} />}
+    />
+  );
+}
+
+export function AreasCard() {
+  const { value: areas, set } = useFormField('preferred_areas');
+  const [adding, setAdding] = useState(false);
+  return (
+    <Card title="Preferred areas">
+      <Text kind="small" muted>
+        {`Up to ${LIMITS.areas}. Schools in these areas match however long the journey is.`}
+      </Text>
+      {areas.map((area, index) => [
+        <Row key={`${index} name`} icon="location" title={area.label}>
+          <IconButton
+            icon="trash-outline"
+            color={palette.redDeep}
+            label={`Remove ${area.label}`}
+            onPress={() => set(areas.filter((other) => other !== area))}
+          />
+        </Row>,
+        <TextField
+          key={`${index} radius`}
+          name={`preferred_areas[${index}].radius_km`}
+          label={`Radius around ${area.label} (km)`}
+          inputMode="numeric"
+        />,
+      ])}
+      <Button
+        small
+        look="plain"
+        icon="add"
+        title="Add an area"
+        disabled={areas.length >= LIMITS.areas}
+        onPress={() => setAdding(true)}
+      />
+      {adding && (
+        <PlaceSheet
+          title="Add an area"
+          onPick={(place) => set([...areas, { ...place, radius_km: USUAL_RADIUS_KM }])}
+          onClose={() => setAdding(false)}
+        />
+      )}
+    </Card>
+  );
+}
+
+export function FavouritesCard() {
+  const { values, setValues } = useFormikContext();
+  const [adding, setAdding] = useState(false);
+  const schools = values.favourite_schools;
+  const without = ({ id }) => schools.filter((school) => school.id !== id);
+  const set = (next) =>
+    void setValues({ ...values, favourite_schools: next, favourite_school_ids: next.map((school) => school.id) });
+  return (
+    <Card title="Favourite schools">
+      <Text kind="small" muted>
+        Their jobs come first in your list.
+      </Text>
+      {schools.length > 0 && (
+        <Wrap>
+          {schools.map((school) => (
+            <Chip key={school.id} removable title={school.name} onPress={() => set(without(school))} />
+          ))}
+        </Wrap>
+      )}
+      <Button small look="plain" icon="add" title="Add a school" onPress={() => setAdding(true)} />
+      {adding && (
+        <SchoolSheet onPick={(school) => set([...without(school), school])} onClose={() => setAdding(false)} />
+      )}
+    </Card>
+  );
+}
