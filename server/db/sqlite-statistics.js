@@ -9,7 +9,7 @@ import { sql } from 'kysely';
 const SHAPE = {
   users: { users: '10000 1', users_coordinators: '5 1' },
   applications: { applications_queue: '10000 2000 1 1 1', applications_sent: '10000 1 1 1 1' },
-  schools: { schools_name: '2000 1 1' },
+  schools: { schools_name: '2000 1 1', schools_place: '2000 1 1 1' },
   teacher_profiles: { teacher_profiles: '10000 1' },
   teacher_lessons: { teacher_lessons: '90000 9 5 1', teacher_lessons_lesson: '90000 4000 500 1' },
   preferred_areas: { preferred_areas: '8000 2 1' },

@@ -1,12 +1,12 @@
 import { sql } from 'kysely';
 
-// Writing that can wait until just after a commit, done in steps of a few milliseconds.
+// Writing that can wait for a lull in commits, done in steps of a few milliseconds.
 //
 // In an index by user, a thousand new alerts land on a thousand pages, and the commit waits for each to reach the disk.
 // So the indexes by user and by device start with `filed`. New rows have 0, which keeps them together on a few pages,
 // and are moved among the rest here. Queries need not know: the planner looks under both values (a skip-scan).
 
-const PAUSE_MS = 40;
+const LULL_MS = 40;
 const ROWS_PER_STEP = 150;
 const PAGES_PER_CHECKPOINT = 200;
 
@@ -34,7 +34,6 @@ export function createUpkeep(db) {
   let timer, running, stopped;
 
   function step() {
-    timer = undefined;
     // Nothing is lost if a step fails, and the next real write reports a full or broken disk.
     running = fileSome(db)
       .then(() => checkpoint(db))
@@ -43,7 +42,7 @@ export function createUpkeep(db) {
 
   return {
     schedule() {
-      if (!stopped) timer ??= setTimeout(step, PAUSE_MS).unref();
+      if (!stopped) timer = timer?.refresh() ?? setTimeout(step, LULL_MS).unref();
     },
     async stop() {
       stopped = true;

@@ -12,7 +12,7 @@ const PRAGMAS = [
   'foreign_keys = ON',
   'secure_delete = ON',
   'temp_store = MEMORY',
-  // Upkeep checkpoints well before this, so that no commit has to.
+  // Upkeep checkpoints well before this, unless commits come without a lull.
   'wal_autocheckpoint = 4000',
 ];
 

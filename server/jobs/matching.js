@@ -22,8 +22,18 @@ const TRAVEL_MIN = `coalesce(te.minutes,
  */
 const mayBeWithin = ([lat, lng], km) => `abs(${lat} - s.lat) * 111 <= ${km} and abs(${lng} - s.lng) * 53 <= ${km}`;
 
-// No estimate covers as much as a kilometre a minute.
-const IN_RANGE = `(
+/**
+ * Notes how far from home a school in range can be, so that the rule can dismiss most with one comparison. Call it when
+ * a profile or its areas change. No drive covers two kilometres a minute, and no other journey or estimate one.
+ */
+export const measureCatchments = (tx, userIds) =>
+  sql`update teacher_profiles as p set catchment_km = (select max(km) from (
+      select p.max_travel_min * case p.transport_mode when 'car' then 2 else 1 end as km
+      union all select ${sql.raw(distanceKm(HOME, AREA))} + area.radius_km
+      from preferred_areas area where area.user_id = p.user_id
+    ) as bounds) where p.user_id ${tx.anyOf(userIds)}`.execute(tx.db);
+
+const IN_RANGE = `${mayBeWithin(HOME, 'p.catchment_km')} and (
   (te.minutes is not null or ${mayBeWithin(HOME, 'p.max_travel_min')}) and ${TRAVEL_MIN} <= p.max_travel_min
   or exists (select 1 from preferred_areas area where area.user_id = p.user_id
     and ${mayBeWithin(AREA, 'area.radius_km')} and ${distanceKm(AREA, SCHOOL)} <= area.radius_km))`;
@@ -44,17 +54,18 @@ export const TEACHER_COLUMNS = `p.user_id, p.transport_mode as travel_mode, ${TR
 
 /**
  * Joins j to each teacher p who meets every condition but the one on place. Ends inside a where clause.
- * SQLite never moves a table ahead of a cross join, so the two checks that nearly everyone passes come after place.
+ * SQLite never moves a table ahead of a cross join, so the checks that rule out most people are made first.
  */
 export const CANDIDATES = `
   join schools s on s.id = j.school_id
   join teacher_lessons tl on tl.subject = j.subject and tl.year_group = j.year_group
-  join availability a on a.user_id = tl.user_id and a.date = j.date and (a.slot = j.slot or a.slot = 'full')
   join teacher_profiles p on p.user_id = tl.user_id
+  cross join availability a
   ${ROAD_TIME}
   cross join users u
   left join job_responses answer on answer.job_id = j.id and answer.user_id = u.id
-  where u.id = p.user_id and u.role = 'teacher' and answer.user_id is null`;
+  where a.user_id = p.user_id and a.date = j.date and (a.slot = j.slot or a.slot = 'full')
+    and u.id = p.user_id and u.role = 'teacher' and answer.user_id is null`;
 
 /**
  * A row for each job and each teacher whom it suits, whether or not it is still open. Any response rules a teacher

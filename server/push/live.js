@@ -30,6 +30,12 @@ export async function openLiveChannel(app, ctx) {
     return storing;
   }
 
+  // Made apart from `send`, so that waiting for an acknowledgement keeps no record in memory.
+  const onAck = (notification_id, device_id) => () => {
+    acks.push({ notification_id, device_id });
+    ackTimer ??= setTimeout(storeAcks, ACK_BATCH_MS);
+  };
+
   /** Sends each socket what `owed` has for its device, and returns the sockets for which it had nothing. */
   function send(targets, owed) {
     const byDevice = new Map();
@@ -43,10 +49,7 @@ export async function openLiveChannel(app, ctx) {
       records.forEach((record, index) => {
         sent.add(record.id);
         // `more` counts those that follow at once, so that a phone can sum them up without a timer.
-        socket.emit('notification', { ...record, more: records.length - 1 - index }, () => {
-          acks.push({ notification_id: record.id, device_id });
-          ackTimer ??= setTimeout(storeAcks, ACK_BATCH_MS);
-        });
+        socket.emit('notification', { ...record, more: records.length - 1 - index }, onAck(record.id, device_id));
       });
       return !records.length;
     });

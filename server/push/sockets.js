@@ -22,7 +22,12 @@ export function openSockets(httpServer, ctx, onConnect) {
     socket.data = { user, device_id, sent: new Set() };
   }
 
+  // Socket.IO would look up every sign-in that one connection sends. The app sends one, and reconnects for another.
+  const asked = new WeakSet();
+
   io.use(async (socket, next) => {
+    if (asked.has(socket.conn)) return socket.conn.close();
+    asked.add(socket.conn);
     const code = await refusal(socket).catch((error) => {
       ctx.log.error(error);
       return 'server_error';

@@ -4,12 +4,18 @@ import { LIMITS } from '../../rules/limits.js';
 import { applicationOf } from '../applications/applications.js';
 import { all, first } from '../db/queries.js';
 import { conflict, invalid } from '../http/errors.js';
+import { measureCatchments } from '../jobs/matching.js';
 import { rematch } from '../jobs/rematch.js';
 import { placeOfPostcode } from '../places/lookup.js';
 import { schoolRow } from '../schools/schools.js';
 import { roadTimesForTeacher } from '../travel/road-times.js';
 
-const profileRow = (ctx, userId) => first(ctx, sql`select * from teacher_profiles where user_id = ${userId}`);
+const profileRow = (ctx, userId) =>
+  first(
+    ctx,
+    sql`select user_id, max_travel_min, transport_mode, home_label, home_lat, home_lng
+      from teacher_profiles where user_id = ${userId}`,
+  );
 
 /** Before a first save, what the application already says. */
 async function suggestedProfile(ctx, user_id) {
@@ -79,6 +85,7 @@ export async function saveProfile(ctx, user, form) {
       await tx.db.deleteFrom(table).where('user_id', '=', user_id).execute();
       await tx.insertMany(table, rows);
     }
+    await measureCatchments(tx, [user_id]);
   }
 
   await ctx.write((tx) => rematch(tx, { user_id }, 'none', () => save(tx)));

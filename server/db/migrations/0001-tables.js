@@ -54,7 +54,8 @@ const SCHOOLS = (keyed) => `
   create table schools (
     id text primary key, name text not null, search_name text not null, type text not null, address text not null,
     lat double precision not null, lng double precision not null, procedures text
-  ) ${keyed};
+  );
+  create unique index schools_place on schools (id, lat, lng);
   create index schools_name on schools (search_name, id);
 
   create table school_contacts (
@@ -71,7 +72,8 @@ const SCHOOLS = (keyed) => `
 const TEACHERS = (keyed) => `
   create table teacher_profiles (
     ${OWNER} primary key, max_travel_min integer not null, transport_mode text not null,
-    home_label text, home_lat double precision not null, home_lng double precision not null
+    home_label text, home_lat double precision not null, home_lng double precision not null,
+    catchment_km double precision not null default 2000
   ) ${keyed};
 
   create table teacher_lessons (
