@@ -21,8 +21,7 @@ const listOf = (kind, places, notice = null) => ({
 });
 
 async function search(ctx, text) {
-  // findPostcode mends an O typed for a 0, so it would take Poole for P0 0LE.
-  const postcode = /\d/.test(text) && findPostcode(text);
+  const postcode = findPostcode(text);
   if (!postcode) return listOf('town', await findTowns(text));
 
   const place = await placeOfPostcode(ctx, postcode);

@@ -42,7 +42,7 @@ test('postcodes, alone or inside an address', () => {
   for (const typed of ['np204ur', ' NP20  4UR ', 'Flat 2, 10 High St, Newport np20 4ur, Wales']) {
     assert.equal(findPostcode(typed), 'NP20 4UR');
   }
-  assert.equal(findPostcode('10 High Street, Newport'), undefined);
+  for (const typed of ['10 High Street, Newport', 'Poole']) assert.equal(findPostcode(typed), undefined);
   assert.match(field.check(forms.applicationDraftForm, { postcode: 'NP20 4' }).fields.postcode, /full postcode/);
 });
 

@@ -10,6 +10,8 @@ export default function Chip({ title, chosen, removable, role = 'radio', ...prop
   return (
     <Touchable style={[styles.chip, removable && styles.removable, chosen && styles.chosen]} {...state} {...props}>
       {chosen && <Icon name="checkmark" size={16} color={palette.paper} />}
+      {/* Holds the tick's place, so that choosing one of many does not shuffle the rest. */}
+      {!chosen && role === 'checkbox' && <Icon name="add" size={16} />}
       <Text kind="smallStrong" color={chosen ? palette.paper : palette.ink}>
         {title}
       </Text>

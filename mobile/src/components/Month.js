@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { AVAILABILITY_SLOTS } from '@rules/catalogue';
 import { formatDate, weekdayOf } from '@rules/time';
@@ -65,10 +65,12 @@ export function Legend() {
 
 /** `dates` are the days of one month that can be marked, and `slots` maps a date to its mark. */
 export default function Month({ dates, slots, booked, onCycle, onMark }) {
+  // Seven days of 44 points need all of a small phone's width.
+  const narrow = useWindowDimensions().width < 360;
   const name = formatDate(dates[0], 'MMMM');
   const unmarkedWeekdays = dates.filter((date) => weekdayOf(date) < 5 && !slots[date]);
   return (
-    <Card style={styles.month}>
+    <Card style={[styles.month, narrow && styles.edgeToEdge]}>
       <View style={styles.header}>
         <Wrap spread>
           <Text kind="heading">{formatDate(dates[0], 'MMMM YYYY')}</Text>
@@ -100,7 +102,8 @@ export default function Month({ dates, slots, booked, onCycle, onMark }) {
 const SEVENTH = 14.28;
 
 const styles = StyleSheet.create({
-  month: { marginHorizontal: -12, paddingHorizontal: 2, paddingVertical: 12 },
+  month: { paddingHorizontal: 6, paddingVertical: 12 },
+  edgeToEdge: { marginHorizontal: -16 },
   header: { paddingHorizontal: 12 },
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
   cell: { width: `${SEVENTH}%`, padding: 2, cursor: 'pointer' },

@@ -1,4 +1,5 @@
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useIsFocused } from 'expo-router';
+import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { goBack } from '@/helpers/destinations';
 import { COLUMN, GUTTER, palette } from '@/helpers/theme';
@@ -22,10 +23,12 @@ function OfflineBanner() {
 /** The frame of every signed-in screen. A `home` screen has the logo and the bell; any other, a way back. */
 export default function Screen({ title, home, actions, children }) {
   const insets = useSafeAreaInsets();
+  // In a browser, tabs that are not in front stay in the page, where the keyboard could reach an unseen Accept.
+  const behind = !useIsFocused() && Platform.OS === 'web';
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      style={[styles.screen, { backgroundColor: home ? palette.meadow : palette.mist }]}
+      style={[styles.screen, { backgroundColor: home ? palette.meadow : palette.mist }, behind && styles.behind]}
     >
       <View style={[styles.header, { marginTop: insets.top }, !home && styles.inner]}>
         {home ? <Logo /> : <IconButton icon="chevron-back" label="Back" onPress={goBack} />}
@@ -61,6 +64,7 @@ export const Footer = ({ style, children }) => (
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
+  behind: { visibility: 'hidden' },
   header: {
     ...COLUMN,
     flexDirection: 'row',

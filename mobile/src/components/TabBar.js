@@ -21,8 +21,10 @@ function Tab({ title, icon, raised, selected, onPress }) {
       onPress={onPress}
     >
       {raised ? (
-        <View style={styles.button}>
-          <Icon name={icon} size={26} color={palette.paper} />
+        <View style={styles.ring}>
+          <View style={styles.button}>
+            <Icon name={icon} size={26} color={palette.paper} />
+          </View>
         </View>
       ) : (
         <Icon name={selected ? icon : `${icon}-outline`} size={24} color={color} />
@@ -64,7 +66,7 @@ export default function TabBar({ state, descriptors, navigation }) {
 }
 
 /** For what sits just above the bar: room for the raised button. */
-export const CLEAR_OF_TABS = { paddingBottom: 16 };
+export const CLEAR_OF_TABS = { paddingBottom: 22 };
 
 const styles = StyleSheet.create({
   bar: { backgroundColor: palette.meadow },
@@ -72,12 +74,13 @@ const styles = StyleSheet.create({
   wing: { flex: 1, marginHorizontal: -0.5, backgroundColor: palette.paper },
   tabs: { ...COLUMN, flexDirection: 'row', height: HEIGHT },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', gap: 1, paddingBottom: 2 },
-  middle: { flexGrow: 0, flexShrink: 0, flexBasis: BUTTON + 4, marginTop: -BUTTON / 2 },
+  middle: { flexGrow: 0, flexShrink: 0, flexBasis: BUTTON + 4, marginTop: -BUTTON / 2 - 4 },
   pressed: { opacity: 0.6 },
+  // It sets the button apart from a green Accept that scrolls behind it, and catches the taps that just miss.
+  ring: { padding: 7, paddingBottom: 9, borderRadius: 40, backgroundColor: palette.meadow },
   button: {
     width: BUTTON,
     height: BUTTON,
-    marginBottom: 8,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: BUTTON / 2,

@@ -10,13 +10,14 @@ function OfflineCopy() {
   return null;
 }
 
+// No route's name may start with "app": on the web, expo-router would cut that off as the base address, /app.
 function Screens({ me: { role, has_profile } }) {
   useAlertTaps();
   const coordinator = role === 'coordinator';
   const teaching = role === 'teacher' && has_profile;
   const openTo = {
     index: true,
-    application: role === 'applicant',
+    join: role === 'applicant',
     setup: role === 'teacher' && !has_profile,
     '(tabs)': coordinator || teaching,
     account: !coordinator && !teaching,

@@ -5,7 +5,7 @@ import { palette } from '@/helpers/theme';
 import Icon from '../Icon';
 import Text from '../Text';
 
-const MODE_ICONS = { car: 'car-outline', transit: 'bus-outline', bike: 'bicycle-outline', walk: 'walk-outline' };
+export const MODE_ICONS = { car: 'car-outline', transit: 'bus-outline', bike: 'bicycle-outline', walk: 'walk-outline' };
 
 const Line = ({ icon, children }) => (
   <View style={styles.line}>

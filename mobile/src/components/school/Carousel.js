@@ -30,9 +30,9 @@ export default function Carousel({ photos, name }) {
   return (
     <View style={styles.frame} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       <GestureDetector gesture={pan} touchAction="pan-y">
-        <Animated.View style={[styles.strip, { width: width * photos.length }, sliding]}>
+        <Animated.View style={[styles.strip, { width: `${100 * photos.length}%` }, sliding]}>
           {photos.map((path, place) => (
-            <View key={path} style={[styles.slide, { width }]}>
+            <View key={path} style={styles.slide}>
               <ServerImage path={path} alt={`${name}, photo ${place + 1}`} style={styles.photo} />
             </View>
           ))}
@@ -52,7 +52,7 @@ export default function Carousel({ photos, name }) {
 const styles = StyleSheet.create({
   frame: { aspectRatio: 5 / 3, overflow: 'hidden', borderRadius: 20, backgroundColor: palette.mint },
   strip: { flex: 1, flexDirection: 'row' },
-  slide: { pointerEvents: 'none' },
+  slide: { flex: 1, pointerEvents: 'none' },
   photo: { flex: 1 },
   controls: {
     position: 'absolute',

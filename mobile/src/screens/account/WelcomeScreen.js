@@ -23,6 +23,7 @@ export default function WelcomeScreen() {
           <WelcomePicture />
         </View>
       </View>
+      <View style={styles.lawn} />
       <View style={[styles.sheet, { paddingBottom: insets.bottom + 28 }]}>
         <Text kind="display" centred>
           The right job, in one tap
@@ -43,5 +44,6 @@ const styles = StyleSheet.create({
   column: { ...COLUMN, flexGrow: 1 },
   brand: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 10, padding: 24 },
   picture: { flexGrow: 1, minHeight: 150 },
+  lawn: { height: 60, marginTop: -1, marginBottom: -44, backgroundColor: palette.leaf },
   sheet: { gap: 14, padding: 28, borderTopLeftRadius: 44, borderTopRightRadius: 44, backgroundColor: palette.paper },
 });

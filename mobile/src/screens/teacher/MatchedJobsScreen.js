@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { memo, useState } from 'react';
+import { memo, useRef, useState } from 'react';
 import { Platform, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import AlertPrompts from '@/components/AlertPrompts';
@@ -28,9 +28,17 @@ export default function MatchedJobsScreen() {
   const now = useNow();
   const jobs = useSelector(selectMatched).filter((job) => job.ends_at > now);
 
-  // All that can push the cards up or down, besides other cards.
+  // All that can push the cards up or down, besides the cards above them.
   const [promptHeight, setPromptHeight] = useState(0);
-  const above = `${useOffline()} ${promptHeight}`;
+  const [slips, setSlips] = useState(0);
+  const above = `${useOffline()} ${promptHeight} ${slips}`;
+
+  // A scrolled list slips down when a card further on leaves it too short.
+  const view = useRef({ top: 0, height: 0 });
+  function noteHeight(_width, height) {
+    if (height < view.current.height && view.current.top > 0) setSlips(slips + 1);
+    view.current.height = height;
+  }
 
   return (
     <Screen
@@ -46,6 +54,8 @@ export default function MatchedJobsScreen() {
       <PagedList
         query={query}
         items={jobs}
+        onScroll={({ nativeEvent }) => (view.current.top = nativeEvent.contentOffset.y)}
+        onContentSizeChange={noteHeight}
         header={
           <View onLayout={({ nativeEvent }) => setPromptHeight(nativeEvent.layout.height)}>
             <AlertPrompts />

@@ -5,7 +5,7 @@ import { useMe } from '@/hooks/useMe';
 const TABS = [
   { name: 'my-jobs', title: 'My jobs', icon: 'checkmark-circle', only: 'teacher' },
   { name: 'availability', title: 'Availability', icon: 'calendar', only: 'teacher' },
-  { name: 'applications', title: 'Applications', icon: 'people', only: 'coordinator' },
+  { name: 'queue', title: 'Applications', icon: 'people', only: 'coordinator' },
   { name: 'schools', title: 'Schools', icon: 'school', only: 'coordinator' },
   { name: 'jobs', title: 'Jobs', icon: 'briefcase' },
   { name: 'preferences', title: 'Preferences', icon: 'options', only: 'teacher' },

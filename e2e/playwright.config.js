@@ -1,0 +1,22 @@
+import { defineConfig } from '@playwright/test';
+import { findChromium } from './support/chromium.js';
+
+export default defineConfig({
+  outputDir: '../test-results',
+  fullyParallel: true,
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: {
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    // Far from London, so that any use of the browser's own zone shows.
+    timezoneId: 'Pacific/Auckland',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    // The full browser, since Playwright's own headless shell has no notifications.
+    channel: 'chromium',
+    launchOptions: { executablePath: findChromium() },
+  },
+});

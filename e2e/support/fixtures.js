@@ -1,0 +1,84 @@
+import { test as base, expect } from '@playwright/test';
+import { londonDate, londonTime } from '../../rules/time.js';
+import { startAgency } from '../../test/support/agency.js';
+import { PASSWORD } from '../../test/support/people.js';
+
+export { expect };
+
+/** Screens that are open behind the one in front are still in the page, hidden. */
+export const text = (page, words, options) => page.getByText(words, options).filter({ visible: true });
+export const button = (page, name) => page.getByRole('button', { name, exact: true });
+export const tab = (page, name) => page.getByRole('tab', { name, exact: true });
+export const field = (page, name) => page.getByRole('textbox', { name, exact: true });
+export const card = (page, job) => page.getByTestId(`job-${job.id}`).filter({ visible: true });
+
+export async function pick(page, label, ...choices) {
+  await page.getByRole('button', { name: `${label}:` }).click();
+  for (const choice of choices) await page.getByRole('dialog').getByText(choice, { exact: true }).click();
+}
+
+export async function attach(page, name, file) {
+  const choosing = page.waitForEvent('filechooser');
+  await button(page, name).click();
+  await (await choosing).setFiles(file);
+}
+
+export async function enterCredentials(page, email, action) {
+  await page.getByLabel('Email address').fill(email);
+  await page.getByLabel(/password/i).fill(PASSWORD);
+  await button(page, action).click();
+}
+
+export const test = base.extend({
+  /** Takes the functions to call when the test ends, as Node's test context does. */
+  // eslint-disable-next-line no-empty-pattern
+  async t({}, use) {
+    const endings = [];
+    await use({ after: (ending) => endings.unshift(ending) });
+    for (const ending of endings) await ending();
+  },
+
+  /** The real server, at the real time, which the browser shares. */
+  agency: async ({ t }, use) =>
+    use(await startAgency(t, { startAt: Date.now(), env: { AGENCY_PHONE: '01632 960000' } })),
+
+  /** A teacher who worked a job two days ago. */
+  async worked({ agency }, use) {
+    const date = agency.day(-2);
+    agency.setClock(date, '06:45');
+    const teacher = await agency.teacher({ days: { [date]: 'full', [agency.day(1)]: 'full' } });
+    const job = await agency.job({ date });
+    await teacher.accept(job);
+    agency.setClock(londonDate(Date.now()), londonTime(Date.now()));
+    await use({ teacher, job });
+  },
+
+  /** Gives `open(url)`, a browser of its own at that address. An error or another host in any of them fails the test. */
+  async open({ browser, t }, use) {
+    const faults = [];
+    await use(async (url, options) => {
+      const context = await browser.newContext({ permissions: ['notifications'], ...options });
+      t.after(() => context.close());
+      const page = await context.newPage();
+      page.on('pageerror', (error) => faults.push(error.stack));
+      page.on(
+        'request',
+        (request) => /^https?:\/\/(?!localhost[:/])/.test(request.url()) && faults.push(request.url()),
+      );
+      await page.goto(url);
+      return page;
+    });
+    expect(faults).toEqual([]);
+  },
+
+  /** Gives `signIn(person)`, a browser in which they have signed in through the real page. */
+  signIn: ({ open }, use) =>
+    use(async (person, options) => {
+      const page = await open(person.url, options);
+      await button(page, 'Sign in').click();
+      const registered = page.waitForResponse('**/me/push/poll');
+      await enterCredentials(page, person.email, 'Sign in');
+      await registered;
+      return page;
+    }),
+});
