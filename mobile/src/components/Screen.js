@@ -32,7 +32,7 @@ export default function Screen({ title, home, actions, children }) {
     >
       <View style={[styles.header, { marginTop: insets.top }, !home && styles.inner]}>
         {home ? <Logo /> : <IconButton icon="chevron-back" label="Back" onPress={goBack} />}
-        <Text kind="title" style={styles.title} maxFontSizeMultiplier={1.5}>
+        <Text kind="title" style={styles.title} most={1.4}>
           {title}
         </Text>
         {actions}

@@ -65,8 +65,8 @@ export default function TabBar({ state, descriptors, navigation }) {
   );
 }
 
-/** For what sits just above the bar: room for the raised button. */
-export const CLEAR_OF_TABS = { paddingBottom: 22 };
+/** For a Footer just above the bar: the notch's own colour, and room for the raised button. */
+export const CLEAR_OF_TABS = { paddingBottom: 22, borderTopLeftRadius: 0, borderTopRightRadius: 0, backgroundColor: palette.meadow };
 
 const styles = StyleSheet.create({
   bar: { backgroundColor: palette.meadow },

@@ -1,19 +1,16 @@
 import { Text as NativeText } from 'react-native';
-import { palette, type } from '@/helpers/theme';
+import { growingTo, palette, type } from '@/helpers/theme';
 
 const HEADINGS = { display: 1, title: 1, heading: 2 };
 
-/** `kind` is a step of the type scale. */
-export default function Text({ kind = 'body', color = palette.ink, muted, centred, style, ...props }) {
+/** `kind` is a step of the type scale. `most` limits how many times larger the system's text size can make it. */
+export default function Text({ kind = 'body', color = palette.ink, muted, centred, most, style, ...props }) {
+  const limit = most && growingTo(most, kind);
   return (
     <NativeText
       {...(HEADINGS[kind] && { role: 'heading', 'aria-level': HEADINGS[kind] })}
-      style={[
-        type[kind],
-        { color: muted ? palette.grey : color, flexShrink: 1 },
-        centred && { textAlign: 'center' },
-        style,
-      ]}
+      {...limit}
+      style={[type[kind], { color: muted ? palette.grey : color, flexShrink: 1 }, centred && { textAlign: 'center' }, limit?.style, style]}
       {...props}
     />
   );

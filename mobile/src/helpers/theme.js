@@ -55,6 +55,12 @@ export const type = {
   smallStrong: face('Inter_600SemiBold', 14, 20),
 };
 
+/** For the few labels that have no room to wrap: props that let text grow with the system's size only so far. */
+export const growingTo = (most, kind) =>
+  web
+    ? { style: { fontSize: `min(${type[kind].fontSize}, ${parseFloat(type[kind].fontSize) * 16 * most}px)` } }
+    : { maxFontSizeMultiplier: most };
+
 export const TOUCH = 44;
 export const GUTTER = 16;
 export const COLUMN = { width: '100%', maxWidth: 620, alignSelf: 'center' };

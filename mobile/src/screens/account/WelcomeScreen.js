@@ -23,7 +23,7 @@ export default function WelcomeScreen() {
           <WelcomePicture />
         </View>
       </View>
-      <View style={styles.lawn} />
+      <View style={styles.lawn}>
       <View style={[styles.sheet, { paddingBottom: insets.bottom + 28 }]}>
         <Text kind="display" centred>
           The right job, in one tap
@@ -34,16 +34,16 @@ export default function WelcomeScreen() {
         {notice && <Notice tone="news" icon="information-circle" title={notice} />}
         <Button title="Sign in" onPress={() => openSignIn()} />
         <Button title="Apply to join" look="plain" onPress={() => openSignIn('create')} />
-      </View>
+      </View></View>
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   screen: { backgroundColor: palette.meadow },
-  column: { ...COLUMN, flexGrow: 1 },
+  column: { flexGrow: 1 },
   brand: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 10, padding: 24 },
   picture: { flexGrow: 1, minHeight: 150 },
-  lawn: { height: 60, marginTop: -1, marginBottom: -44, backgroundColor: palette.leaf },
-  sheet: { gap: 14, padding: 28, borderTopLeftRadius: 44, borderTopRightRadius: 44, backgroundColor: palette.paper },
+  lawn: { paddingTop: 16, marginTop: -1, backgroundColor: palette.leaf },
+  sheet: { ...COLUMN, gap: 14, padding: 28, borderTopLeftRadius: 44, borderTopRightRadius: 44, backgroundColor: palette.paper },
 });

@@ -41,7 +41,7 @@ function Timesheet({ sheet, index }) {
         <Tag>{`Booked ${job.start_time}–${job.end_time}`}</Tag>
         <Tag tone={TIMESHEET_TONES[status]}>{`Claimed ${sheet.actual_start}–${sheet.actual_end}`}</Tag>
       </Wrap>
-      <Fact icon="time-outline">{`${countOf(sheet.hours, 'hour')}, after a ${sheet.break_min} min break`}</Fact>
+      <Fact icon="time-outline">{`${countOf(sheet.hours, 'hour')}, ${sheet.break_min ? `after a ${sheet.break_min} min break` : 'with no break'}`}</Fact>
       {Boolean(sheet.note) && <Fact icon="chatbox-outline">{sheet.note}</Fact>}
       {feedback && (
         <Fact icon="star-outline">

@@ -8,12 +8,11 @@ import Button, { ButtonRow, WIDE } from '@/components/Button';
 import Card from '@/components/Card';
 import Loaded from '@/components/Loaded';
 import Month, { Legend } from '@/components/Month';
-import Notice from '@/components/Notice';
 import Screen, { Body, Footer } from '@/components/Screen';
 import { CLEAR_OF_TABS } from '@/components/TabBar';
 import Text from '@/components/Text';
 import { useAvailabilityQuery, useSaveAvailabilityMutation } from '@/context/teacher-api';
-import { showDone } from '@/context/toast';
+import { showDone, showToast } from '@/context/toast';
 import { useNow } from '@/hooks/useNow';
 
 const CYCLE = Object.keys(AVAILABILITY_SLOTS);
@@ -38,12 +37,17 @@ function Calendar({ days, booked }) {
   const changes = Object.entries(edits)
     .filter(([date, slot]) => date >= today && saved[date] !== slot)
     .map(([date, slot]) => ({ date, slot }));
-  const stillBooked = changes.filter(({ date, slot }) => slot !== 'full' && booked.includes(date));
 
-  const cycle = (date) =>
-    setEdits((old) => ({ ...old, [date]: CYCLE[(CYCLE.indexOf(old[date] ?? saved[date]) + 1) % CYCLE.length] }));
   const mark = (dates, slot) =>
     setEdits((old) => ({ ...old, ...Object.fromEntries(dates.map((date) => [date, slot])) }));
+
+  function cycle(date) {
+    const slot = CYCLE[(CYCLE.indexOf(edits[date] ?? saved[date]) + 1) % CYCLE.length];
+    mark([date], slot);
+    if (slot === 'full' || !booked.includes(date)) return;
+    const title = `You are still booked on ${formatDate(date)}`;
+    dispatch(showToast({ tone: 'warn', title, body: 'To give a job up, contact your coordinator.' }));
+  }
 
   async function submit() {
     await save({ days: changes }).unwrap();
@@ -72,12 +76,6 @@ function Calendar({ days, booked }) {
       </Body>
       {changes.length > 0 && (
         <Footer style={CLEAR_OF_TABS}>
-          {stillBooked.length > 0 && (
-            <Notice
-              title={`You are still booked on ${stillBooked.map(({ date }) => formatDate(date)).join(', ')}`}
-              detail="To give a job up, contact your coordinator."
-            />
-          )}
           <ButtonRow>
             <Button look="plain" title="Undo" onPress={() => setEdits({})} />
             <Button online title={`Save ${countOf(changes.length, 'day')}`} style={WIDE} onPress={submit} />
