@@ -94,7 +94,7 @@ test('of 60 sockets that one user opens at once, 20 are let in, and others are u
   assert.equal(await open(agency.coordinator), 'open');
 });
 
-test('a socket that pipelines its sign-ins is dropped', { todo: 'sockets.js answers each of them' }, async (t) => {
+test('a socket that pipelines its sign-ins is dropped', async (t) => {
   const agency = await startAgency(t);
   for (const token of [agency.coordinator.token, 'made up']) {
     const socket = new WebSocket(`${agency.url.replace('http', 'ws')}/socket.io/?EIO=4&transport=websocket`);
