@@ -6,6 +6,9 @@ import { invalid } from '../http/errors.js';
 import { rematch } from '../jobs/rematch.js';
 import { roadTimesForTeacher } from '../travel/road-times.js';
 
+const REMARK =
+  'on conflict (date, user_id) do update set slot = excluded.slot where availability.slot <> excluded.slot';
+
 /** The marks from today on, and the days on which the teacher holds a job. Marking a day never undoes a booking. */
 export async function readAvailability(ctx, user) {
   const today = londonDate(ctx.now());
@@ -36,9 +39,5 @@ export async function saveAvailability(ctx, user, days) {
   const rows = days.map((day) => ({ user_id, ...day }));
   const dates = days.filter((day) => day.slot !== 'none').map((day) => day.date);
   await roadTimesForTeacher(ctx, user_id, { alert: 'new', dates });
-  await ctx.write((tx) =>
-    rematch(tx, { user_id }, 'new', () =>
-      tx.insertMany('availability', rows, 'on conflict (date, user_id) do update set slot = excluded.slot'),
-    ),
-  );
+  await ctx.write((tx) => rematch(tx, { user_id }, 'new', () => tx.insertMany('availability', rows, REMARK)));
 }
