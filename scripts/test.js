@@ -11,8 +11,11 @@ const filesIn = (folder) =>
     .filter((name) => name.endsWith('.test.js'))
     .map((name) => path.join(folder, name));
 
+// The soak imports the app's push service, whose package leaves its module type to Metro.
+const QUIET = '--disable-warning=MODULE_TYPELESS_PACKAGE_JSON';
+
 const nodeTests = (title, folders, env) =>
-  step(title, ['--test', '--test-reporter=spec', ...folders.flatMap(filesIn)], { env });
+  step(title, [QUIET, '--test', '--test-reporter=spec', ...folders.flatMap(filesIn)], { env });
 
 /** A missing program skips its suite on a laptop, and fails the run in CI. */
 function missing(advice) {

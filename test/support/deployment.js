@@ -16,7 +16,7 @@ export async function deploy(t, { processes = 1, clusterUrl, env: settings, node
   const storage = await emptyStorage(clusterUrl);
   const env = { ...storage.env, ...settings };
   const PORT = String(await freePort());
-  const start = (index) => spawnServer(index ? env : { ...env, PORT }, { nodeArgs });
+  const start = (index, options) => spawnServer(index ? env : { ...env, PORT }, { nodeArgs, ...options });
 
   const starts = await Promise.allSettled(Array.from({ length: processes }, (_, index) => start(index)));
   const servers = starts.flatMap(({ value }) => value ?? []);
@@ -29,6 +29,6 @@ export async function deploy(t, { processes = 1, clusterUrl, env: settings, node
   for (const { reason } of starts) if (reason) throw reason;
 
   const { url } = servers[0];
-  const restart = async () => (servers[0] = await start(0));
+  const restart = async (options) => (servers[0] = await start(0, options));
   return { env, ctx, url, servers, restart, stranger: apiClient(url), ...(await populate(ctx, url)) };
 }

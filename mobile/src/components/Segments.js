@@ -19,7 +19,13 @@ export default function Segments({ label, options, value, onChange }) {
           style={styles.segment}
           onPress={() => onChange(each)}
         >
-          <Text kind="smallStrong" most={1.3} centred color={each === value ? palette.paper : palette.ink} style={styles.title}>
+          <Text
+            kind="smallStrong"
+            most={1.3}
+            centred
+            color={each === value ? palette.paper : palette.ink}
+            style={styles.title}
+          >
             {options[each]}
           </Text>
         </Pressable>

@@ -66,7 +66,12 @@ export default function TabBar({ state, descriptors, navigation }) {
 }
 
 /** For a Footer just above the bar: the notch's own colour, and room for the raised button. */
-export const CLEAR_OF_TABS = { paddingBottom: 22, borderTopLeftRadius: 0, borderTopRightRadius: 0, backgroundColor: palette.meadow };
+export const CLEAR_OF_TABS = {
+  paddingBottom: 22,
+  borderTopLeftRadius: 0,
+  borderTopRightRadius: 0,
+  backgroundColor: palette.meadow,
+};
 
 const styles = StyleSheet.create({
   bar: { backgroundColor: palette.meadow },

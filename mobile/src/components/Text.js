@@ -10,7 +10,13 @@ export default function Text({ kind = 'body', color = palette.ink, muted, centre
     <NativeText
       {...(HEADINGS[kind] && { role: 'heading', 'aria-level': HEADINGS[kind] })}
       {...limit}
-      style={[type[kind], { color: muted ? palette.grey : color, flexShrink: 1 }, centred && { textAlign: 'center' }, limit?.style, style]}
+      style={[
+        type[kind],
+        { color: muted ? palette.grey : color, flexShrink: 1 },
+        centred && { textAlign: 'center' },
+        limit?.style,
+        style,
+      ]}
       {...props}
     />
   );

@@ -20,7 +20,7 @@ export const requestTokens = async (path, fields) =>
 async function refresh(old) {
   const tokens = await requestTokens('/auth/refresh', { refresh_token: old.refresh_token }).catch(async (error) => {
     // Only the server's refusal signs anyone out. A bad signal never does.
-    if (error.response?.data?.error !== 'invalid_grant') throw error;
+    if (error.response?.status !== 400 || !error.response.data?.error) throw error;
     if (held === old) await credentials.set(null).then(listeners.onRefused);
     throw signedOut();
   });

@@ -22,6 +22,7 @@ let stops = [];
 
 export async function beginSession(userId) {
   await dispatch(restoreSavedData(userId));
+  if (status() === 'signed_in') return;
   dispatch(signedIn(userId));
   stops = [keepSaved(store), followLiveChannel(store)];
   dispatch(settleAccepts());

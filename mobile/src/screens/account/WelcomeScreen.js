@@ -24,17 +24,18 @@ export default function WelcomeScreen() {
         </View>
       </View>
       <View style={styles.lawn}>
-      <View style={[styles.sheet, { paddingBottom: insets.bottom + 28 }]}>
-        <Text kind="display" centred>
-          The right job, in one tap
-        </Text>
-        <Text muted centred>
-          Hear about supply work that suits you as soon as it is posted. Accept first, and it is yours.
-        </Text>
-        {notice && <Notice tone="news" icon="information-circle" title={notice} />}
-        <Button title="Sign in" onPress={() => openSignIn()} />
-        <Button title="Apply to join" look="plain" onPress={() => openSignIn('create')} />
-      </View></View>
+        <View style={[styles.sheet, { paddingBottom: insets.bottom + 28 }]}>
+          <Text kind="display" centred>
+            The right job, in one tap
+          </Text>
+          <Text muted centred>
+            Hear about supply work that suits you as soon as it is posted. Accept first, and it is yours.
+          </Text>
+          {notice && <Notice tone="news" icon="information-circle" title={notice} />}
+          <Button title="Sign in" onPress={() => openSignIn()} />
+          <Button title="Apply to join" look="plain" onPress={() => openSignIn('create')} />
+        </View>
+      </View>
     </ScrollView>
   );
 }
@@ -45,5 +46,12 @@ const styles = StyleSheet.create({
   brand: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 10, padding: 24 },
   picture: { flexGrow: 1, minHeight: 150 },
   lawn: { paddingTop: 16, marginTop: -1, backgroundColor: palette.leaf },
-  sheet: { ...COLUMN, gap: 14, padding: 28, borderTopLeftRadius: 44, borderTopRightRadius: 44, backgroundColor: palette.paper },
+  sheet: {
+    ...COLUMN,
+    gap: 14,
+    padding: 28,
+    borderTopLeftRadius: 44,
+    borderTopRightRadius: 44,
+    backgroundColor: palette.paper,
+  },
 });

@@ -1,0 +1,25 @@
+const ESM_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@?expo',
+  'standard-navigation',
+  'immer',
+  'react-redux',
+  '@reduxjs',
+];
+
+const project = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/test/*.test.js'],
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/native-modules.js'],
+  transformIgnorePatterns: [`/node_modules/(?!${ESM_PACKAGES.join('|')})`],
+  moduleNameMapper: {
+    '^@/(.*)': '<rootDir>/src/$1',
+    '^@rules/(.*)': '<rootDir>/../rules/$1',
+    // The tests talk to the real server, and Jest has no XMLHttpRequest.
+    '^axios$': require.resolve('axios'),
+  },
+});
+
+module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 120_000, maxWorkers: 2 };

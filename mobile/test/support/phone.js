@@ -1,0 +1,139 @@
+import { randomUUID } from 'node:crypto';
+import { EventEmitter } from 'node:events';
+import path from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { startAgency } from './agency';
+
+export async function until(check) {
+  for (const deadline = Date.now() + 30_000; Date.now() < deadline; await sleep(20)) {
+    if (await check()) return;
+  }
+  throw new Error(`Still waiting for ${check}`);
+}
+
+// Killing the app takes its timers with it.
+const timers = new Set();
+for (const name of ['setTimeout', 'setInterval']) {
+  const start = global[name];
+  global[name] = (...args) => {
+    const timer = start(...args);
+    timers.add(timer);
+    return timer;
+  };
+}
+
+/** What a phone keeps while the app comes and goes, and the ways that a person or the system can start the app. */
+function createPhone(agency) {
+  let app;
+  const phone = {
+    online: true,
+    permission: 'granted',
+    answerToPrompt: 'granted',
+    disk: new Map(),
+    keychain: new Map(),
+    tray: new Map(),
+    channels: new Map(),
+    categories: new Map(),
+    scheduled: new Map(),
+    tasks: {},
+    sounded: [],
+    titles: () => [...phone.tray.values()].map(({ request }) => request.content.title),
+
+    /** Once this run of the app is killed, none of these functions ever returns to it. */
+    untilKilled(functions) {
+      const run = app;
+      const guard =
+        (work) =>
+        (...args) =>
+          app === run ? work(...args) : new Promise(() => {});
+      return Object.fromEntries(Object.entries(functions).map(([name, work]) => [name, guard(work)]));
+    },
+
+    listen(event, listener) {
+      const { events } = app;
+      events.on(event, listener);
+      return { remove: () => events.off(event, listener) };
+    },
+
+    holdsSignInOf(person) {
+      const value = JSON.stringify({ ...person.tokens, user_id: person.id, device_id: randomUUID() });
+      phone.keychain.set('credentials', { value, options: { keychainAccessible: 1 } });
+    },
+
+    /** Starts the app's JavaScript with no screen, as the system does for a background task. */
+    startHeadless() {
+      phone.kill();
+      jest.resetModules();
+      process.env.EXPO_PUBLIC_SERVER_URL = agency.url;
+      app = { events: new EventEmitter() };
+      require('react-native').AppState.addEventListener = (_event, listener) => phone.listen('state', listener);
+      require('@/push/background');
+      return Object.assign(app, require('@/push/service'), require('@/context/http'));
+    },
+
+    runBackgroundTask: () => phone.tasks['check-for-alerts'](),
+
+    /** Starts the whole app, through its real routes. Returns the testing library's `screen` with `press` and `see`. */
+    open() {
+      phone.startHeadless();
+      phone.inFront = true;
+      const { render, fireEvent, configure } = require('@testing-library/react-native/pure');
+      const { ExpoRoot, router } = require('expo-router');
+      const routes = require('expo-router/build/testing-library/require-context-ponyfill').default;
+      const { createElement } = require('react');
+      const context = routes(path.join(__dirname, '../../src/app'));
+      const screen = render(createElement(ExpoRoot, { context, location: '/' }));
+      configure({ asyncUtilTimeout: 30_000 });
+      // The server's replies change the screen whenever they come, not inside act().
+      global.IS_REACT_ACT_ENVIRONMENT = false;
+      Object.assign(app, { screen });
+      return {
+        ...screen,
+        ...app,
+        router,
+        fireEvent,
+        see: (words) => screen.findByText(words),
+        press: async (name, role = 'button') =>
+          fireEvent.press(await screen.findByRole(role, { name, disabled: false })),
+      };
+    },
+
+    /** As when the system ends the process: nothing is cleared up, and the tray stays as it is. */
+    kill() {
+      const old = app;
+      app = undefined;
+      phone.inFront = false;
+      old?.screen?.unmount();
+      old?.pushService.unregister();
+      for (const timer of timers) clearTimeout(timer);
+      timers.clear();
+    },
+
+    /** Taps the only notification in the tray, or one of its buttons. */
+    tap(actionIdentifier = 'expo.modules.notifications.actions.DEFAULT') {
+      const [notification] = phone.tray.values();
+      phone.lastResponse = { actionIdentifier, notification };
+      app?.events.emit('response', phone.lastResponse);
+      return phone.lastResponse;
+    },
+
+    comeToFront: () => app.events.emit('state', 'active'),
+  };
+  return phone;
+}
+
+/** Gives each test a new server, a new phone, and a teacher who is signed in on it and matches `agency.job()`. */
+export function setUpPhone() {
+  const world = {};
+  beforeEach(async () => {
+    world.agency = await startAgency();
+    world.teacher = await world.agency.signInAgain(await world.agency.teacher(), { expiring: true });
+    world.phone = global.phone = createPhone(world.agency);
+    world.phone.holdsSignInOf(world.teacher);
+  });
+  afterEach(async () => {
+    world.phone.kill();
+    await world.agency.stop();
+  });
+  return world;
+}
