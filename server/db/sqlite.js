@@ -60,21 +60,16 @@ export function openSqlite(file) {
       if (!rows.length) return;
       const columns = Object.keys(rows[0]);
       const blanks = `(${columns.map(() => '?')})`;
-      const insertOf = (count) =>
-        database.prepare(`insert into ${table} (${columns}) values ${Array(count).fill(blanks)} ${onConflict}`);
+      const prepareFor = (size) =>
+        database.prepare(`insert into ${table} (${columns}) values ${Array(size).fill(blanks)} ${onConflict}`);
+      const inserts = {};
 
-      // Many rows to a statement is quicker, and only two sizes of statement need to be kept.
-      const inBatches = rows.length - (rows.length % BATCH_ROWS);
-      for (const [size, part] of [
-        [BATCH_ROWS, rows.slice(0, inBatches)],
-        [1, rows.slice(inBatches)],
-      ]) {
-        const insert = part.length && insertOf(size);
+      // Many rows to a statement is quicker. Those left over go singly, so that only two statements are prepared.
+      for (let done = 0; done < rows.length;) {
+        const size = rows.length - done < BATCH_ROWS ? 1 : BATCH_ROWS;
         const values = [];
-        for (const row of part) {
-          for (const column of columns) values.push(row[column]);
-          if (values.length === size * columns.length) insert.run(...values.splice(0));
-        }
+        for (const row of rows.slice(done, (done += size))) for (const column of columns) values.push(row[column]);
+        (inserts[size] ??= prepareFor(size)).run(...values);
       }
     },
   };
