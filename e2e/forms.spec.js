@@ -182,3 +182,18 @@ test('deleting an account leaves nothing in the browser', async ({ agency, signI
   expect(await phone.evaluate(() => Object.keys(sessionStorage))).toEqual([]);
   expect((await teacher.send('GET', '/me')).status).toBe(401);
 });
+
+test('a withdrawn approval takes a teacher’s jobs off the screen and the device, also with alerts off', async ({
+  agency,
+  signIn,
+}) => {
+  const teacher = await agency.teacher();
+  await teacher.patch('/me', { push_enabled: false });
+  const job = await agency.job();
+  const phone = await signIn(teacher);
+  const saved = () => phone.evaluate(() => sessionStorage.getItem('saved-data'));
+  await expect.poll(saved).toContain(job.id);
+  await agency.coordinator.post(`/coordinator/applications/${teacher.application.id}/decision`, { status: 'rejected' });
+  await expect(text(phone, 'Your application was not successful')).toBeVisible();
+  await expect.poll(saved).not.toContain(job.id);
+});

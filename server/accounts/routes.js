@@ -1,4 +1,5 @@
 import * as field from '../../rules/fields.js';
+import { passwordLinkForm } from '../../rules/forms.js';
 import { allow, SIGNED_IN } from '../http/access.js';
 import { found } from '../http/errors.js';
 import { deleteAccount, deletionWarnings } from './deletion.js';
@@ -7,7 +8,6 @@ import { endSessions } from './sessions.js';
 import { describeUser, updateUser, userByEmail } from './users.js';
 
 const settings = field.record({ push_enabled: field.flag(), phone: field.phone() });
-const whose = field.record({ email: field.email().required('Enter their email address') });
 
 export function accountRoutes(app, ctx) {
   app.get('/me', allow(SIGNED_IN, 'The signed-in user'), ({ user }) => describeUser(ctx, user));
@@ -33,7 +33,7 @@ export function accountRoutes(app, ctx) {
 
   app.post(
     '/coordinator/password-links',
-    allow('coordinator', 'Make a one-time password link for an applicant or teacher', { body: whose }),
+    allow('coordinator', 'Make a one-time password link for an applicant or teacher', { body: passwordLinkForm }),
     async ({ body }, reply) => {
       const user = await userByEmail(ctx, body.email);
       found(user && user.role !== 'coordinator', 'applicant or teacher');

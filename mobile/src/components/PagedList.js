@@ -20,8 +20,8 @@ export default function PagedList({ query, items = itemsOf(query.currentData), h
       contentContainerStyle={[styles.content, style]}
       keyboardShouldPersistTaps="handled"
       initialNumToRender={6}
-      maxToRenderPerBatch={4}
-      windowSize={7}
+      maxToRenderPerBatch={2}
+      windowSize={5}
       onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
       refreshControl={
         Platform.OS === 'web' ? undefined : (

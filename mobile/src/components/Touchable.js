@@ -1,11 +1,12 @@
 import { useRef, useState } from 'react';
-import { Pressable } from 'react-native';
+import { Platform, Pressable } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useDispatch } from 'react-redux';
 import { showProblem } from '@/context/toast';
 
-const Springy = Animated.createAnimatedComponent(Pressable);
-const SPRING = { transitionProperty: 'transform', transitionDuration: 120 };
+// A browser runs the transition by itself, which makes a long list of cards much cheaper to draw.
+const Springy = Platform.OS === 'web' ? Pressable : Animated.createAnimatedComponent(Pressable);
+const SPRING = { transitionProperty: 'transform', transitionDuration: '120ms' };
 
 /**
  * Anything that can be pressed. While a promise from `onPress` is pending, further presses are ignored and a function

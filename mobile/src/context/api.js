@@ -19,10 +19,12 @@ async function asMultipart({ file, fields = {}, onProgress, ...request }) {
 }
 
 /** A request is a path, or axios's options; with `file`, it is an upload. */
-async function baseQuery(request) {
+async function baseQuery(request, { dispatch }) {
   try {
     return { data: (await http(request.file ? await asMultipart(request) : request)).data };
   } catch (error) {
+    // The role has changed, as when an approval is withdrawn. Fetching the user again changes the screens.
+    if (error.response?.status === 403) dispatch(api.util.invalidateTags(['Me']));
     return { error: problemOf(error) };
   }
 }

@@ -44,13 +44,15 @@ export const board = createSlice({
 
 export const { boardRestored, jobsArrived, jobClosed, cardLeft, acceptProgressed } = board.actions;
 
+const ascending = (a, b) => (a > b) - (a < b);
+
 /** The server's order, for placing a card that has just arrived. */
 const byRank = (a, b) =>
   b.favourite - a.favourite ||
-  a.date.localeCompare(b.date) ||
+  ascending(a.date, b.date) ||
   a.travel_min - b.travel_min ||
-  a.start_time.localeCompare(b.start_time) ||
-  a.id.localeCompare(b.id);
+  ascending(a.start_time, b.start_time) ||
+  ascending(a.id, b.id);
 
 const dataOf = (select) => (state) => select(state).data;
 

@@ -1,5 +1,6 @@
 import * as yup from 'yup';
 import { stored } from '@/device/storage';
+import { selectMe } from './account-api';
 import { api } from './api';
 import { boardRestored, selectMatched, selectMine } from './board';
 import { draftsRestored } from './drafts';
@@ -27,6 +28,11 @@ const schoolIdsOf = (jobs) => [...new Set(jobs.map((job) => job.school_id))];
 const listedSchoolIds = (state) => schoolIdsOf([...selectMine(state), ...selectMatched(state)]);
 
 function snapshotOf(state) {
+  const { userId } = state.session;
+  const me = selectMe(state);
+  // Only a teacher has jobs to keep, and one whose approval is withdrawn keeps none.
+  if (me?.role !== 'teacher') return { format: FORMAT, userId, entries: [{ endpointName: 'me', value: me }] };
+
   const schools = new Set(listedSchoolIds(state));
   const entries = Object.values(state.api.queries).flatMap(({ endpointName, originalArgs: arg, data }) => {
     if (!data || !SHAPES[endpointName] || (endpointName === 'school' && !schools.has(arg))) return [];
@@ -35,7 +41,7 @@ function snapshotOf(state) {
       : data;
     return [{ endpointName, arg, value }];
   });
-  return { format: FORMAT, userId: state.session.userId, entries, ...state.board };
+  return { format: FORMAT, userId, entries, ...state.board };
 }
 
 export const restoreSavedData = (userId) => async (dispatch) => {
