@@ -98,8 +98,11 @@ describe('with roads imported', { skip: NO_VALHALLA }, () => {
   test('a school that moves gets new times', async (t) => {
     const { at, post, school, coordinator } = await riverside(t);
     const teacher = await at({ lat: 52.1, lng: -1.02 });
+    const across = await at(WEST);
     await post();
     assert.deepEqual(await offers(teacher), NOT_OFFERED);
+    await coordinator.put(`/coordinator/schools/${school.id}`, { ...school, lat: 52.001 });
+    assert.deepEqual(await offers(across), NOT_OFFERED, 'in range only by the estimate');
     await coordinator.put(`/coordinator/schools/${school.id}`, { ...school, ...WEST });
     assert.deepEqual(await offers(teacher), OFFERED);
   });

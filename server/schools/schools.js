@@ -3,6 +3,7 @@ import { v7 as newId } from 'uuid';
 import { all, containsWords, first, page, searchable } from '../db/queries.js';
 import { found } from '../http/errors.js';
 import { rematch } from '../jobs/rematch.js';
+import { currentGraph } from '../travel/graph.js';
 import { roadTimesForSchool } from '../travel/road-times.js';
 
 const present = ({ search_name: _name, ...school }) => school;
@@ -66,7 +67,8 @@ export async function editSchool(ctx, school_id, form) {
       await replaceContacts(tx, school_id, form.contacts);
       if (moving) await tx.db.deleteFrom('travel_estimates').where('school_id', '=', school_id).execute();
     }
-    await (moving ? rematch(tx, { school_id }, 'new', save) : save());
+    // With roads, alerts wait for the new road times, which may overturn a match on the estimate.
+    await (moving ? rematch(tx, { school_id }, currentGraph(tx.config) ? 'none' : 'all', save) : save());
     return moving;
   });
   if (moved) await roadTimesForSchool(ctx, school_id);

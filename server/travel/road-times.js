@@ -104,7 +104,13 @@ export const roadTimesForTeacher = (ctx, user_id, { alert, dates }) =>
     prelude: dates && asIfFree(ctx, user_id, dates),
   }));
 
-export const roadTimesForSchool = (ctx, schoolId) => fillBriefly(ctx, () => openAtSchool(ctx, schoolId, 'new'));
+/** For a school that has moved. Its matches are alerted once their times are in, or routing has failed. */
+export const roadTimesForSchool = (ctx, school_id) =>
+  withRoads(ctx, (_graph, signal) =>
+    fill(ctx, openAtSchool(ctx, school_id, 'none'), signal).finally(() =>
+      ctx.write((tx) => rematch(tx, { school_id }, 'all', () => {})),
+    ),
+  );
 
 /** For every open job, however long it takes. New roads update teachers' lists without a push. */
 export async function roadTimesForOpenJobs(ctx) {
