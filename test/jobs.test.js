@@ -110,3 +110,12 @@ test('availability outside the calendar is refused, and changes no other day', a
   }
   assert.deepEqual((await teacher.get('/me/availability')).days, [{ date: agency.day(1), slot: 'full' }]);
 });
+
+test('with no agency contact set, a teacher is given a coordinator’s address, and an applicant is not', async (t) => {
+  const agency = await startAgency(t);
+  const contactOf = async (person) => (await person.get('/me')).agency.email;
+  assert.deepEqual(
+    [await contactOf(await agency.teacher()), await contactOf(await agency.account())],
+    [agency.coordinator.email, null],
+  );
+});

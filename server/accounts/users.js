@@ -52,6 +52,16 @@ export async function signIn(ctx, { email, password }, address) {
   return user;
 }
 
+/** A teacher must be able to reach someone about a booking, so with no contact set they get a coordinator's address. */
+async function agencyFor(ctx, user) {
+  const { agency } = ctx.config;
+  if (agency.phone || agency.email || user.role !== 'teacher') return agency;
+  return {
+    ...agency,
+    ...(await first(ctx, sql`select email from users where role = 'coordinator' order by id limit 1`)),
+  };
+}
+
 export async function describeUser(ctx, user) {
   const me = await first(
     ctx,
@@ -64,7 +74,7 @@ export async function describeUser(ctx, user) {
     ...me,
     push_enabled: Boolean(me?.push_enabled),
     has_profile: Boolean(me?.has_profile),
-    agency: ctx.config.agency,
+    agency: await agencyFor(ctx, user),
   };
 }
 
