@@ -4,6 +4,9 @@ import { openContext } from './context.js';
 import { startHousekeeping } from './housekeeping.js';
 import { watchConnections } from './http/connections.js';
 
+// After a restart, every phone reconnects at once.
+const BACKLOG = 4096;
+
 function explainListening({ host, port }, error) {
   if (error.code === 'EADDRINUSE')
     return wrongSetting('PORT', `${port} is in use. Stop what is using it, or choose another`);
@@ -27,7 +30,7 @@ export async function serve(config, { clock, onRoute } = {}) {
     const app = await buildApp(ctx, { onRoute });
     drain = watchConnections(app);
     await app.ready();
-    await app.listen({ port: config.port, host: config.host }).catch((error) => {
+    await app.listen({ port: config.port, host: config.host, backlog: BACKLOG }).catch((error) => {
       throw explainListening(config, error);
     });
     ctx.config.port = app.server.address().port;
