@@ -15,7 +15,7 @@ export const sqliteFileIn = (dataDir) => path.join(dataDir, 'database.sqlite');
  *   - `insertMany(table, rows, onConflict?)` takes rows that all have the same keys.
  * - `broadcast(trx, events)` and `listen({onEvent, onGap, onError})`: events between server processes.
  * - `lostRace(error)`: whether running the transaction again may succeed.
- * - `refreshStatistics()` and `close()`.
+ * - `refreshStatistics()` and `noteBulkLoad(table)`, for the planner; and `close()`.
  *
  * Opening migrates to the newest format. Tests name an older `format` to make a database as an earlier release did.
  */

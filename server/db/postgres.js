@@ -41,7 +41,13 @@ class PreparingClient extends pg.Client {
 export function openPostgres(connectionString) {
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
-  const connection = { connectionString, types, connectionTimeoutMillis: 10_000, keepAlive: true };
+  const connection = {
+    connectionString,
+    types,
+    connectionTimeoutMillis: 10_000,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+  };
 
   // Idle connections are kept, and their plans with them.
   const pool = new pg.Pool({ ...connection, Client: PreparingClient, idleTimeoutMillis: 0 });
@@ -74,6 +80,7 @@ export function openPostgres(connectionString) {
     lostRace: (error) => RACES.includes(error.code),
     // Autovacuum does it.
     async refreshStatistics() {},
+    noteBulkLoad: (table) => sql`analyze ${sql.table(table)}`.execute(db),
     async close() {
       await channel.close();
       await db.destroy();

@@ -84,6 +84,7 @@ export function openSqlite(file) {
     async listen() {},
     lostRace: () => false,
     refreshStatistics: () => fixStatistics(db),
+    async noteBulkLoad() {},
     async close() {
       await upkeep.stop();
       await db.destroy();

@@ -44,8 +44,8 @@ async function finish(ctx, generation) {
 async function deleteGeneration(ctx, generation) {
   if (!(await first(ctx, sql`select min(postcode) as lowest from postcodes where generation = ${generation}`)).lowest)
     return;
-  // Until it has counted the rows, PostgreSQL sorts them all to find each batch's edge. On SQLite this stalls writers.
-  if (ctx.engine.name === 'postgres') await sql`analyze postcodes`.execute(ctx.db);
+  // A planner that has not counted the rows sorts them all to find each batch's edge.
+  await ctx.engine.noteBulkLoad('postcodes');
   for (let after = ''; after !== undefined;) {
     const rest = sql`from postcodes where generation = ${generation} and postcode > ${after}`;
     const edge = await first(

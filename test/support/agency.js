@@ -11,11 +11,11 @@ const MONDAY_MORNING = Date.parse('2027-01-11T06:45:00Z');
  * The real server in this process, on an empty database, with a clock that tests can move. `t.after` is given the
  * function that ends it.
  */
-export async function startAgency(t, { env, startAt = MONDAY_MORNING, onRoute } = {}) {
+export async function startAgency(t, { env, startAt = MONDAY_MORNING, onRoute, inMemory } = {}) {
   const storage = await emptyStorage();
   let offset = startAt - Date.now();
   const config = readConfig({ PORT: '0', LOG_LEVEL: 'error', ...storage.env, ...env });
-  const server = await serve(config, { clock: () => Date.now() + offset, onRoute });
+  const server = await serve({ ...config, inMemory }, { clock: () => Date.now() + offset, onRoute });
   t.after(async () => {
     await server.close();
     await storage.remove();

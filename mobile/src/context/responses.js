@@ -10,6 +10,7 @@ import { showDone, showToast } from './toast';
 // Accepting a job, and seeing a card off the list.
 
 const LINGER_MS = 2500;
+const REFRESH_AFTER_MS = 150;
 const ASK_AGAIN_MS = 3000;
 
 /** The card says what became of the job, in its place, and then leaves. */
@@ -22,7 +23,8 @@ export const closeCard = (job_id, reason) => (dispatch) => {
 const won = (job) => (dispatch) => {
   dispatch(closeCard(job.id, 'yours'));
   dispatch(showDone('Job is yours', `${headlineOf(job)}\n${job.school.name}`));
-  dispatch(api.util.invalidateTags(['Mine', 'Availability', 'Inbox']));
+  // The result is drawn first.
+  setTimeout(() => dispatch(api.util.invalidateTags(['Mine', 'Availability', 'Inbox'])), REFRESH_AFTER_MS);
 };
 
 const lost = (id, code, message) => (dispatch) => {

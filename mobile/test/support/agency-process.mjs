@@ -1,9 +1,12 @@
 import { apiClient } from '../../../test/support/client.js';
 import { startAgency } from '../../../test/support/agency.js';
 
-// The real server, in a process of its own, doing what the messages from a Jest test ask.
+// The real server, on in-memory SQLite in a process of its own, doing what the messages from a Jest test ask.
 
-const agency = await startAgency({ after: (end) => process.once('disconnect', end) }, { startAt: Date.now() });
+const agency = await startAgency(
+  { after: (end) => process.once('disconnect', end) },
+  { startAt: Date.now(), inMemory: true },
+);
 
 const commands = {
   ...agency,

@@ -58,7 +58,7 @@ const firstMessage = (errors) =>
         .find(Boolean);
 
 /** Why the last try failed. The field at fault may have scrolled out of sight, so its message is repeated here. */
-export function FormProblem() {
+function FormProblem() {
   const { status, errors, submitCount } = useFormikContext();
   const message = (submitCount > 0 && firstMessage(errors)) || status;
   return message ? <Notice tone="bad" title={message} /> : null;

@@ -2,7 +2,7 @@ import { Platform, StyleSheet, TextInput } from 'react-native';
 import { palette, type } from '@/helpers/theme';
 import Field, { box, useFormField } from './Field';
 
-export function Input({ label, faulty, multiline, ...props }) {
+function Input({ label, faulty, multiline, ...props }) {
   return (
     <TextInput
       aria-label={label}
