@@ -34,11 +34,12 @@ test('2. Coordinator approves', async ({ agency, signIn }) => {
 test('3. Matching job appears', async ({ agency, signIn }) => {
   const [phone, desk] = [await signIn(await agency.teacher()), await signIn(agency.coordinator)];
   await expect(text(phone, EMPTY)).toBeVisible();
+  await expect(button(phone, 'Notifications, 1 unread')).toBeVisible();
   await postThroughScreens(desk, agency.day(1));
 
   await expect(phone.getByRole('alert')).toContainText(/Maths, Year 9 · .* 08:30–15:30/);
   await expect(phone.getByRole('link', { name: /Maths, Year 9.*Uskside High School.*about 8 min/ })).toBeVisible();
-  await expect(button(phone, 'Notifications, 1 unread')).toBeVisible();
+  await expect(button(phone, 'Notifications, 2 unread')).toBeVisible();
   await expect(desk.getByRole('group', { name: 'Delivered: 1' })).toBeVisible();
 });
 

@@ -44,9 +44,12 @@ for (const [arrived, result] of [
     await agency.job();
     const phone = await signIn(teacher);
     await expect(button(phone, 'Accept')).toBeEnabled();
+    let cut = false;
     await phone.route(isApi, async (route) => {
-      if (arrived && route.request().url().endsWith('/accept')) await route.fetch();
-      await route.abort();
+      const accepting = route.request().url().endsWith('/accept');
+      cut ||= accepting;
+      if (accepting && arrived) await route.fetch();
+      await (cut ? route.abort() : route.continue());
     });
     await button(phone, 'Accept').click();
     await expect(text(phone, 'Checking whether it is yours')).toBeVisible();

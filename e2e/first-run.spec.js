@@ -1,7 +1,7 @@
 import { londonDate, addDays, formatDate } from '../rules/time.js';
 import { freePort, spawnServer } from '../test/support/processes.js';
 import { emptyStorage } from '../test/support/storage.js';
-import { attach, button, enterCredentials, expect, field, pick, tab, test, text } from './support/fixtures.js';
+import { attach, button, dismiss, enterCredentials, expect, field, pick, tab, test, text } from './support/fixtures.js';
 import { applyThroughScreens, PDF_FILE, postThroughScreens } from './support/journeys.js';
 
 test('from an empty folder to an accepted job by the screens alone, and it is there after a restart', async ({
@@ -35,7 +35,7 @@ test('from an empty folder to an accepted job by the screens alone, and it is th
   await field(desk, 'Longitude').fill('-2.9765');
   await button(desk, 'Save school').click();
   await expect(button(desk, 'Add a photo')).toBeVisible();
-  await button(desk, 'Dismiss').click();
+  await dismiss(desk);
   await button(desk, 'Back').click();
 
   const phone = await open(server.url);
@@ -46,7 +46,7 @@ test('from an empty folder to an accepted job by the screens alone, and it is th
   await text(desk, 'Siân O’Sample').click();
   await button(desk, 'Approve').click();
   await button(desk, 'Approve application').click();
-  await button(desk, 'Dismiss').click();
+  await dismiss(desk);
   await button(desk, 'Back').click();
 
   await pick(phone, 'Year groups', 'Year 9', 'Done');

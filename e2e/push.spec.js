@@ -1,4 +1,4 @@
-import { button, card, expect, tab, test, text } from './support/fixtures.js';
+import { button, card, dismiss, expect, tab, test, text } from './support/fixtures.js';
 
 /** Records what becomes of the browser's real notifications. */
 async function watchTray(page) {
@@ -30,7 +30,7 @@ test('a real notification is raised, and withdrawn with its card when someone el
   await expect.poll(tray).toEqual([{ ...alert, state: 'show' }]);
 
   const fetched = [];
-  await expect(button(phone, 'Notifications, 1 unread').or(button(phone, 'Notifications, 2 unread'))).toBeVisible();
+  await expect(button(phone, 'Notifications, 2 unread')).toBeVisible();
   phone.on('request', (request) => fetched.push(request.url()));
   await rival.accept(job);
   await expect(card(phone, job)).toContainText('Taken by another teacher');
@@ -68,7 +68,7 @@ test('many matches at once make one alert, and the list has each', async ({ agen
 
   await expect(phone.getByRole('alert')).toContainText('5 new jobs match you');
   expect((await tray()).map(({ title }) => title)).toEqual(['5 new jobs match you']);
-  await button(phone, 'Dismiss').click();
+  await dismiss(phone);
   await phone.getByRole('button', { name: /^Notifications/ }).click();
   await expect(phone.getByRole('button', { name: /Maths, Year 9.*New/ })).toHaveCount(5);
 });
@@ -78,7 +78,7 @@ test('with permission denied or alerts off, jobs still arrive in the list', asyn
   await expect(text(phone, 'Notifications are off')).toBeVisible();
   await expect(card(phone, await agency.job())).toBeVisible();
 
-  await button(phone, 'Dismiss').click();
+  await dismiss(phone);
   await tab(phone, 'Settings').click();
   await phone.getByRole('switch', { name: /^Notifications/ }).click();
   await expect(phone.getByRole('switch', { name: /^Notifications/ })).not.toBeChecked();
@@ -96,7 +96,7 @@ test('a card that slides under a finger ignores the press', async ({ agency, sig
 
   // Time stands still, so the press lands within the moment however slow this machine is.
   await phone.clock.install();
-  await phone.clock.pauseAt(Date.now() + 1000);
+  await phone.clock.pauseAt(Date.now() + 5000);
   const sooner = await agency.job();
   await expect(card(phone, sooner)).toBeVisible();
   await phone.mouse.click(x + 100, y + 20);

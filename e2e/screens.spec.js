@@ -1,6 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import { spawnServer } from '../test/support/processes.js';
-import { attach, button, enterCredentials, expect, pick, tab, test, text } from './support/fixtures.js';
+import { attach, button, dismiss, enterCredentials, expect, pick, tab, test, text } from './support/fixtures.js';
 import { applyThroughScreens, PDF_FILE } from './support/journeys.js';
 
 // A day for each kind of user, on the demo's data. Every screen is checked by axe and for anything cut off at its
@@ -54,7 +54,6 @@ for (const [size, { viewport, textSize }] of Object.entries(SIZES)) {
       await button(page, 'Back').click();
     };
     const close = (page) => page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
-    const dismiss = (page) => button(page, 'Dismiss').evaluateAll((buttons) => buttons.forEach((each) => each.click()));
     const link = (page, name) => page.getByRole('link', { name }).first();
     async function as(sample, options) {
       const page = await open(demo.url, { viewport, ...options });

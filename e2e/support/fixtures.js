@@ -12,6 +12,10 @@ export const tab = (page, name) => page.getByRole('tab', { name, exact: true });
 export const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 export const card = (page, job) => page.getByTestId(`job-${job.id}`).filter({ visible: true });
 
+/** Closes the banner, unless it has already gone by itself. */
+export const dismiss = (page) =>
+  button(page, 'Dismiss').evaluateAll((buttons) => buttons.forEach((each) => each.click()));
+
 export async function pick(page, label, ...choices) {
   await page.getByRole('button', { name: `${label}:` }).click();
   for (const choice of choices) await page.getByRole('dialog').getByText(choice, { exact: true }).click();
@@ -71,14 +75,16 @@ export const test = base.extend({
     expect(faults).toEqual([]);
   },
 
-  /** Gives `signIn(person)`, a browser in which they have signed in through the real page. */
+  /** Gives `signIn(person)`, a browser in which they have signed in through the real page, and the app is at rest. */
   signIn: ({ open }, use) =>
     use(async (person, options) => {
       const page = await open(person.url, options);
       await button(page, 'Sign in').click();
-      const registered = page.waitForResponse('**/me/push/poll');
+      // The user is fetched on signing in, on starting, and last of all once the socket has connected.
+      let fetched = 0;
+      const settled = page.waitForResponse((response) => response.url().endsWith('/me') && ++fetched === 3);
       await enterCredentials(page, person.email, 'Sign in');
-      await registered;
+      await settled;
       return page;
     }),
 });
