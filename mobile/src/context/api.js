@@ -46,6 +46,9 @@ export const TAGS = [
 /** The one cache of server data. Each feature adds its own endpoints. */
 export const api = createApi({ baseQuery, tagTypes: TAGS, refetchOnMountOrArgChange: true, endpoints: () => ({}) });
 
+/** An id may come from a link, so it is never let to add to the path. */
+export const withId = (url, id) => url.replace(':id', encodeURIComponent(id));
+
 export const read = (build, query, ...providesTags) => build.query({ query, providesTags });
 
 /** A list that loads page by page. Its argument holds the filters, and `id` for a `url` that needs one. */
@@ -53,7 +56,7 @@ export const paged = (build, url, providesTags, options) =>
   build.infiniteQuery({
     infiniteQueryOptions: { initialPageParam: '', getNextPageParam: (last) => last.next },
     query: ({ queryArg: { id, ...filters } = {}, pageParam }) => ({
-      url: url.replace(':id', id),
+      url: withId(url, id),
       params: { ...filters, cursor: pageParam || undefined },
     }),
     providesTags,
@@ -68,7 +71,7 @@ export function change(build, route, tags = [], options) {
   return build.mutation({
     query: ({ id, headers, ...body } = {}) => ({
       method,
-      url: url.replace(':id', id),
+      url: withId(url, id),
       headers,
       ...(body.file ? body : { data: body }),
     }),

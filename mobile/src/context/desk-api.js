@@ -1,4 +1,4 @@
-import { api, change, paged, read } from './api';
+import { api, change, paged, read, withId } from './api';
 
 // What coordinators do.
 
@@ -34,13 +34,13 @@ export const {
     attachPlan: change(build, 'POST /coordinator/jobs/:id/lesson-plan', ['Job']),
     removePlan: change(build, 'DELETE /coordinator/jobs/:id/lesson-plan', ['Job']),
 
-    reach: read(build, (id) => `/coordinator/jobs/${id}/reach`, 'Reach'),
+    reach: read(build, (id) => withId('/coordinator/jobs/:id/reach', id), 'Reach'),
     reachGroup: paged(build, '/coordinator/jobs/:id/reach/teachers', ['Reach']),
     unopened: paged(build, '/coordinator/unopened', ['Desk']),
     markTold: change(build, 'POST /coordinator/unopened/:id/told', ['Desk']),
 
     applications: paged(build, '/coordinator/applications', ['Desk']),
-    review: read(build, (id) => `/coordinator/applications/${id}`, 'Desk'),
+    review: read(build, (id) => withId('/coordinator/applications/:id', id), 'Desk'),
     decideApplication: change(build, 'POST /coordinator/applications/:id/decision', ['Desk']),
     makePasswordLink: change(build, 'POST /coordinator/password-links'),
 

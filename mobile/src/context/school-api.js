@@ -1,4 +1,4 @@
-import { api, change, KEPT, paged, read, replacing } from './api';
+import { api, change, KEPT, paged, read, replacing, withId } from './api';
 
 const itsProfile = replacing((school) => ['school', school.id]);
 
@@ -6,8 +6,8 @@ export const schoolApi = api.injectEndpoints({
   endpoints: (build) => ({
     schools: paged(build, '/schools', ['Schools']),
     // It has no tag, because invalidating a profile that is not on screen would drop the saved copy.
-    school: build.query({ query: (id) => `/schools/${id}`, ...KEPT }),
-    travel: read(build, ({ id, ...params }) => ({ url: `/schools/${id}/travel`, params })),
+    school: build.query({ query: (id) => withId('/schools/:id', id), ...KEPT }),
+    travel: read(build, ({ id, ...params }) => ({ url: withId('/schools/:id/travel', id), params })),
     addFavourite: change(build, 'PUT /me/favourites/:id', ['Profile', 'Matched']),
     removeFavourite: change(build, 'DELETE /me/favourites/:id', ['Profile', 'Matched']),
 

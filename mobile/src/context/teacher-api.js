@@ -1,4 +1,4 @@
-import { api, change, KEPT, paged, read, replacing } from './api';
+import { api, change, KEPT, paged, read, replacing, withId } from './api';
 
 export const SEGMENTS = { upcoming: 'Upcoming', completed: 'Completed', history: 'History' };
 
@@ -21,7 +21,10 @@ export const teacherApi = api.injectEndpoints({
 
     matchedJobs: paged(build, '/jobs/matched', ['Matched'], KEPT),
     myJobs: paged(build, '/jobs/mine', ['Mine'], KEPT),
-    job: build.query({ query: (id) => `/jobs/${id}`, providesTags: (_job, _error, id) => [{ type: 'Job', id }] }),
+    job: build.query({
+      query: (id) => withId('/jobs/:id', id),
+      providesTags: (_job, _error, id) => [{ type: 'Job', id }],
+    }),
     openJob: change(build, 'POST /jobs/:id/opened', ['Inbox']),
     acceptJob: change(build, 'POST /jobs/:id/accept'),
     rejectJob: change(build, 'POST /jobs/:id/reject', ['Job', 'Inbox']),
