@@ -112,6 +112,6 @@ export default function Directions({ school }) {
 }
 
 const styles = StyleSheet.create({
-  mode: { flexGrow: 1, minWidth: '45%', padding: 10, borderRadius: 12, backgroundColor: palette.field },
+  mode: { flexGrow: 1, minWidth: '48%', padding: 10, borderRadius: 12, backgroundColor: palette.field },
   chosen: { backgroundColor: palette.leafFill },
 });
