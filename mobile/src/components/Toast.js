@@ -2,7 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { AccessibilityInfo, Pressable, StyleSheet, View } from 'react-native';
-import Animated, { SlideInUp } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
 import { hideToast } from '@/context/toast';
@@ -11,8 +11,19 @@ import { IconButton } from './Button';
 import Icon from './Icon';
 import Text from './Text';
 
-const DROP = SlideInUp.duration(160);
 const SHOWN_MS = { good: 3500, news: 6000, warn: 10_000, bad: 6000 };
+
+// It starts partly in sight, so that a result can be read from its first frame.
+function Drop({ children }) {
+  const lift = useSharedValue(-48);
+  useEffect(() => lift.set(withTiming(0, { duration: 160 })), [lift]);
+  const dropping = useAnimatedStyle(() => ({ transform: [{ translateY: lift.get() }] }));
+  return (
+    <Animated.View role="alert" style={[styles.toast, dropping]}>
+      {children}
+    </Animated.View>
+  );
+}
 
 /** Results and alerts drop from the top, over whatever is open. */
 export default function Toast() {
@@ -36,7 +47,7 @@ export default function Toast() {
   }
 
   return (
-    <Animated.View key={toast.id} role="alert" entering={DROP} style={styles.toast}>
+    <Drop key={toast.id}>
       <LinearGradient colors={[text, fill]} style={[styles.gradient, { paddingTop: insets.top }]}>
         <View style={styles.row}>
           <Pressable role="button" style={styles.message} onPress={open}>
@@ -55,7 +66,7 @@ export default function Toast() {
           <IconButton icon="close" color={palette.paper} label="Dismiss" onPress={hide} />
         </View>
       </LinearGradient>
-    </Animated.View>
+    </Drop>
   );
 }
 

@@ -54,7 +54,9 @@ export function followLiveChannel({ dispatch, getState }) {
 
     pushService.onEvent((name, payload) => {
       const me = selectMe(getState());
-      if (name === 'job:closed') dispatch(closeCard(payload.job_id, payload.reason));
+      // A job that is being accepted here is closed by the answer to that.
+      if (name === 'job:closed' && getState().board.accepts[payload.job_id] !== 'sending')
+        dispatch(closeCard(payload.job_id, payload.reason));
       if (name === 'reach:changed') refreshSoon('Reach');
       if (name === 'jobs:changed')
         refreshSoon(...(me?.role === 'teacher' ? ['Matched', 'Mine', 'Job', 'Inbox'] : TAGS));

@@ -21,13 +21,17 @@ export const closeCard = (job_id, reason) => (dispatch) => {
 };
 
 const won = (job) => (dispatch) => {
-  dispatch(closeCard(job.id, 'yours'));
   dispatch(showDone('Job is yours', `${headlineOf(job)}\n${job.school.name}`));
-  // The result is drawn first.
-  setTimeout(() => dispatch(api.util.invalidateTags(['Mine', 'Availability', 'Inbox'])), REFRESH_AFTER_MS);
+  // The result is drawn first, and the lists after it.
+  setTimeout(() => {
+    dispatch(acceptProgressed({ id: job.id }));
+    dispatch(closeCard(job.id, 'yours'));
+    dispatch(api.util.invalidateTags(['Mine', 'Availability', 'Inbox']));
+  }, REFRESH_AFTER_MS);
 };
 
 const lost = (id, code, message) => (dispatch) => {
+  dispatch(acceptProgressed({ id }));
   dispatch(showToast({ tone: 'bad', title: message, opens: code === 'changed' ? `/job/${id}` : undefined }));
   if (['taken', 'cancelled', 'expired', 'not_matched'].includes(code)) dispatch(closeCard(id, code));
   else dispatch(api.util.invalidateTags(['Matched', 'Job']));
@@ -44,7 +48,7 @@ export const settleAccepts = () => async (dispatch, getState) => {
     if (!job && !selectOffline(getState())) setTimeout(() => dispatch(settleAccepts()), ASK_AGAIN_MS);
     if (!job) return;
     if (!isUnsure(id)) continue;
-    dispatch(acceptProgressed({ id }));
+    dispatch(acceptProgressed({ id, progress: 'sending' }));
     const message = REFUSALS[job.state] ?? 'Your accept did not get through. Check the job and try again';
     dispatch(job.state === 'yours' ? won(job) : lost(id, job.state, message));
   }
@@ -59,7 +63,7 @@ export const acceptJob =
     const { data, error } = await dispatch(teacherApi.endpoints.acceptJob.initiate({ id, version }, { track: false }));
 
     const answered = data || error.status < 500 || error.code === 'signed_out';
-    dispatch(acceptProgressed({ id, progress: answered ? undefined : 'unsure' }));
-    if (!answered) return dispatch(settleAccepts());
-    dispatch(data ? won(data) : lost(id, error.code, error.message));
+    if (answered) return dispatch(data ? won(data) : lost(id, error.code, error.message));
+    dispatch(acceptProgressed({ id, progress: 'unsure' }));
+    await dispatch(settleAccepts());
   };
