@@ -80,8 +80,10 @@ test('a timesheet draft outlasts a restart and an expired sign-in, and is nobody
     await enterCredentials(phone, person.email, 'Sign in');
     await tab(phone, 'Settings').click();
   }
+  // The sign-in ends while the app is closed.
+  await phone.goto(`${agency.url}/health`);
   await agency.ctx.db.deleteFrom('sessions').where('user_id', '=', worked.teacher.id).execute();
-  await phone.reload();
+  await phone.goto(form);
   await expect(text(phone, 'Your sign-in has ended')).toBeVisible();
   await signInAs(other);
   await button(phone, 'Sign out').click();
