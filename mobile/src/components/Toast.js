@@ -15,7 +15,7 @@ const SHOWN_MS = { good: 3500, news: 6000, warn: 10_000, bad: 6000 };
 
 // It starts partly in sight, so that a result can be read from its first frame.
 function Drop({ children }) {
-  const lift = useSharedValue(-48);
+  const lift = useSharedValue(-10);
   useEffect(() => lift.set(withTiming(0, { duration: 160 })), [lift]);
   const dropping = useAnimatedStyle(() => ({ transform: [{ translateY: lift.get() }] }));
   return (
