@@ -70,6 +70,9 @@ export const APPLICATION_STATUSES = {
 
 export const TIMESHEET_STATUSES = { submitted: 'Submitted', queried: 'Queried', approved: 'Approved' };
 
+/** Whether a job is still on offer to the teacher who sees it, with or without a clash. */
+export const isOnOffer = (job) => job?.state === 'available' || job?.state === 'overlap';
+
 /** Why a teacher cannot accept a job, by the code that the API answers with. */
 export const REFUSALS = {
   taken: 'Job already taken',

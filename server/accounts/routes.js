@@ -2,6 +2,7 @@ import * as field from '../../rules/fields.js';
 import { passwordLinkForm } from '../../rules/forms.js';
 import { allow, SIGNED_IN } from '../http/access.js';
 import { found } from '../http/errors.js';
+import { noContent } from '../http/replies.js';
 import { deleteAccount, deletionWarnings } from './deletion.js';
 import { makePasswordLink } from './password-links.js';
 import { endSessions } from './sessions.js';
@@ -21,15 +22,17 @@ export function accountRoutes(app, ctx) {
     deletionWarnings(ctx, user),
   );
 
-  app.delete('/me', allow(SIGNED_IN, 'Delete the account'), async ({ user }, reply) => {
-    await deleteAccount(ctx, user);
-    return reply.code(204).send();
-  });
+  app.delete(
+    '/me',
+    allow(SIGNED_IN, 'Delete the account'),
+    noContent(({ user }) => deleteAccount(ctx, user)),
+  );
 
-  app.post('/auth/sign-out', allow(SIGNED_IN, 'End this sign-in'), async ({ user }, reply) => {
-    await ctx.write((tx) => endSessions(tx, user.id, user.session_id));
-    return reply.code(204).send();
-  });
+  app.post(
+    '/auth/sign-out',
+    allow(SIGNED_IN, 'End this sign-in'),
+    noContent(({ user }) => ctx.write((tx) => endSessions(tx, user.id, user.session_id))),
+  );
 
   app.post(
     '/coordinator/password-links',

@@ -8,6 +8,9 @@ import { addDays, formatDate, londonDate } from '../../rules/time.js';
 import { first, searchable } from '../db/queries.js';
 import { conflict, invalid } from '../http/errors.js';
 
+/** Sent, and not yet decided. */
+export const WAITING = ['submitted', 'in_review'];
+
 export const APPLICATIONS = sql`select a.*, u.email, u.phone from applications a join users u on u.id = a.user_id`;
 
 export const applicationOf = (ctx, userId) => first(ctx, sql`${APPLICATIONS} where a.user_id = ${userId}`);
@@ -92,7 +95,7 @@ export const submitApplication = (ctx, user) =>
   ctx.write(async (tx) => {
     await tx.lockRow('users', user.id);
     // A second tap, or a retry after a lost reply.
-    if (['submitted', 'in_review'].includes((await applicationOf(tx, user.id))?.status)) return;
+    if (WAITING.includes((await applicationOf(tx, user.id))?.status)) return;
 
     const application = await withDetails(tx, await editableApplication(tx, user));
     const faults = check(applicationForm, application).fields ?? {};

@@ -5,9 +5,7 @@ import { conflict, found } from '../http/errors.js';
 import { releaseJobsOf } from '../jobs/lifecycle.js';
 import { rematch } from '../jobs/rematch.js';
 import { notify } from '../push/notify.js';
-import { APPLICATIONS, moveTo, summarise, withDetails } from './applications.js';
-
-const WAITING = ['submitted', 'in_review'];
+import { APPLICATIONS, moveTo, summarise, WAITING, withDetails } from './applications.js';
 
 /** Drafts are the applicant's own until they submit them. */
 const SENT = Object.keys(APPLICATION_STATUSES).filter((status) => status !== 'draft');

@@ -2,6 +2,7 @@ import * as field from '../../rules/fields.js';
 import { applicationDecisionForm, applicationDraftForm } from '../../rules/forms.js';
 import { sendUpload } from '../files/uploads.js';
 import { allow, APPLICANTS, SIGNED_IN } from '../http/access.js';
+import { noContent } from '../http/replies.js';
 import { listQuery } from '../http/validation.js';
 import { readOwnApplication, saveDraft, submitApplication } from './applications.js';
 import { addDocument, documentFor, removeDocument } from './documents.js';
@@ -36,10 +37,11 @@ export function applicationRoutes(app, ctx) {
     async ({ user, params }, reply) => sendUpload(ctx, reply, (await documentFor(ctx, user, params.id)).file_path),
   );
 
-  app.delete('/documents/:id', allow(APPLICANTS, 'Remove a document'), async ({ user, params }, reply) => {
-    await removeDocument(ctx, user, params.id);
-    return reply.code(204).send();
-  });
+  app.delete(
+    '/documents/:id',
+    allow(APPLICANTS, 'Remove a document'),
+    noContent(({ user, params }) => removeDocument(ctx, user, params.id)),
+  );
 
   app.get(
     '/coordinator/applications',

@@ -2,6 +2,7 @@ import * as field from '../../rules/fields.js';
 import { jobForm, version } from '../../rules/forms.js';
 import { allow } from '../http/access.js';
 import { invalid } from '../http/errors.js';
+import { noContent } from '../http/replies.js';
 import { listQuery } from '../http/validation.js';
 import { markTold, REACH_GROUPS, reachCounts, reachGroup, unopenedNotices } from '../push/reach.js';
 import { DESK_SEGMENTS, deskJob, deskJobs } from './desk.js';
@@ -86,9 +87,6 @@ export function coordinatorJobRoutes(app, ctx) {
   app.post(
     '/coordinator/unopened/:id/told',
     desk('Note that the holder was told another way'),
-    async ({ params }, reply) => {
-      await markTold(ctx, params.id);
-      return reply.code(204).send();
-    },
+    noContent(({ params }) => markTold(ctx, params.id)),
   );
 }

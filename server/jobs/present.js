@@ -1,3 +1,5 @@
+import { isOnOffer } from '../../rules/catalogue.js';
+
 // Turns rows with JOB_COLUMNS into what the API answers with.
 
 /** Completion is worked out on reading, so it holds even if no server was running when the job ended. */
@@ -44,6 +46,6 @@ export function presentForTeacher(row, now) {
   job.favourite = Boolean(row.favourite);
   job.clash = job.state === 'overlap';
   if (row.assigned_to !== row.user_id) job.assigned_to = null;
-  if (!['available', 'overlap', 'yours'].includes(job.state)) job.notes = job.lesson_plan_path = null;
+  if (!isOnOffer(job) && job.state !== 'yours') job.notes = job.lesson_plan_path = null;
   return job;
 }

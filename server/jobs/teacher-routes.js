@@ -3,6 +3,7 @@ import { rejectionForm, version } from '../../rules/forms.js';
 import { sendUpload } from '../files/uploads.js';
 import { allow, WORKERS } from '../http/access.js';
 import { found } from '../http/errors.js';
+import { noContent } from '../http/replies.js';
 import { listQuery } from '../http/validation.js';
 import { markOpened } from '../push/inbox.js';
 import { deskJob } from './desk.js';
@@ -48,9 +49,6 @@ export function teacherJobRoutes(app, ctx) {
   app.post(
     '/jobs/:id/opened',
     allow(WORKERS, 'Mark this job’s notifications as opened'),
-    async ({ user, params }, reply) => {
-      await ctx.write((tx) => markOpened(tx, user, { job_id: params.id }));
-      return reply.code(204).send();
-    },
+    noContent(({ user, params }) => ctx.write((tx) => markOpened(tx, user, { job_id: params.id }))),
   );
 }

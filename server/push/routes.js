@@ -4,6 +4,7 @@ import { countAttempt } from '../accounts/attempts.js';
 import { first } from '../db/queries.js';
 import { allow, SIGNED_IN } from '../http/access.js';
 import { found } from '../http/errors.js';
+import { noContent } from '../http/replies.js';
 import { listQuery } from '../http/validation.js';
 import { acknowledge, owedTo, stillStanding } from './deliveries.js';
 import { deviceId, registerDevice, requireDevice } from './devices.js';
@@ -18,10 +19,6 @@ const registration = field.record({
 
 export function pushRoutes(app, ctx) {
   const signedIn = (summary, schemas) => allow(SIGNED_IN, summary, schemas);
-  const noContent = (work) => async (request, reply) => {
-    await work(request);
-    return reply.code(204).send();
-  };
 
   app.post('/me/push', signedIn('Register this device for alerts', { body: registration }), async ({ user, body }) => {
     await registerDevice(ctx, user, body);

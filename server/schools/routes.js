@@ -2,6 +2,7 @@ import * as field from '../../rules/fields.js';
 import { schoolForm } from '../../rules/forms.js';
 import { sendUpload } from '../files/uploads.js';
 import { allow } from '../http/access.js';
+import { noContent } from '../http/replies.js';
 import { listQuery } from '../http/validation.js';
 import { addPhoto, photoRow, removePhoto } from './photos.js';
 import { createSchool, editSchool, listSchools, readSchool } from './schools.js';
@@ -47,8 +48,9 @@ export function schoolRoutes(app, ctx) {
     },
   );
 
-  app.delete('/coordinator/photos/:id', allow('coordinator', 'Remove a school photo'), async ({ params }, reply) => {
-    await removePhoto(ctx, params.id);
-    return reply.code(204).send();
-  });
+  app.delete(
+    '/coordinator/photos/:id',
+    allow('coordinator', 'Remove a school photo'),
+    noContent(({ params }) => removePhoto(ctx, params.id)),
+  );
 }

@@ -1,4 +1,5 @@
 import { useSelector } from 'react-redux';
+import { isOnOffer } from '@rules/catalogue';
 import { selectListedJob } from '@/context/board';
 import { useJobQuery } from '@/context/teacher-api';
 import { useNow } from './useNow';
@@ -7,7 +8,7 @@ import { useNow } from './useNow';
 export function asOf(job, now) {
   if (job.ends_at > now) return job;
   if (job.status === 'assigned') return { ...job, status: 'completed' };
-  return ['available', 'overlap'].includes(job.state) ? { ...job, state: 'expired' } : job;
+  return isOnOffer(job) ? { ...job, state: 'expired' } : job;
 }
 
 /** The query for one job. Until the server answers, or if it cannot, the job is taken from a saved list. */
@@ -21,6 +22,6 @@ export function useTeacherJob(id) {
   const closed = useSelector((state) => state.board.news[id]?.closed);
 
   const job = query.error?.status === 404 ? undefined : (query.currentData ?? listed);
-  const overtaken = closed && ['available', 'overlap'].includes(job?.state);
+  const overtaken = closed && isOnOffer(job);
   return { ...query, currentData: job && asOf(overtaken ? { ...job, state: closed } : job, now) };
 }

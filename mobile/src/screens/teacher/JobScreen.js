@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useDispatch } from 'react-redux';
+import { isOnOffer } from '@rules/catalogue';
 import { rejectionForm } from '@rules/forms';
 import Button, { ButtonRow, WIDE } from '@/components/Button';
 import Contact from '@/components/Contact';
@@ -72,7 +73,7 @@ function Actions({ job }) {
   return (
     <>
       <ButtonRow>
-        {['available', 'overlap'].includes(job.state) && <Reject job={job} />}
+        {isOnOffer(job) && <Reject job={job} />}
         <AcceptButton job={job} style={WIDE} />
       </ButtonRow>
       {mine && <ContactCoordinator />}
