@@ -1,7 +1,7 @@
-import AxeBuilder from '@axe-core/playwright';
 import { spawnServer } from '../test/support/processes.js';
 import { attach, button, dismiss, enterCredentials, expect, pick, tab, test, text } from './support/fixtures.js';
 import { applyThroughScreens, PDF_FILE } from './support/journeys.js';
+import { lookAt } from './support/look.js';
 
 // A day for each kind of user, on the demo's data. Every screen is checked by axe and for anything cut off at its
 // side, and its picture is left in test-results/screens.
@@ -13,11 +13,6 @@ const SIZES = {
   desktop: { viewport: { width: 1280, height: 800 } },
 };
 
-const overflowing = () =>
-  [...document.querySelectorAll('[dir=auto], input, h1, h2, p')]
-    .filter((node) => node.checkVisibility() && node.getBoundingClientRect().right > window.innerWidth + 1)
-    .map((node) => node.textContent);
-
 for (const [size, { viewport, textSize }] of Object.entries(SIZES)) {
   test(`every screen, at ${size} size`, async ({ t, open }) => {
     test.slow();
@@ -28,26 +23,7 @@ for (const [size, { viewport, textSize }] of Object.entries(SIZES)) {
     async function look(page, name, waitFor) {
       await expect(typeof waitFor === 'string' ? text(page, waitFor).first() : waitFor).toBeVisible();
       if (textSize) await page.addStyleTag({ content: `html { font-size: ${textSize} }` });
-      await page.evaluate(() =>
-        Promise.all([
-          document.fonts.ready,
-          ...document
-            .getAnimations()
-            .filter((each) => each.effect.getTiming().iterations === 1)
-            .map((each) => each.finished.catch(() => {})),
-        ]),
-      );
-      await page.screenshot({ path: `test-results/screens/${size}/${String(++count).padStart(2, '0')}-${name}.png` });
-      expect.soft(await page.evaluate(overflowing), name).toEqual([]);
-      if (size !== 'phone') return;
-      const { violations } = await new AxeBuilder({ page }).exclude('iframe').analyze();
-      const serious = violations.filter(({ impact }) => ['serious', 'critical'].includes(impact));
-      expect
-        .soft(
-          serious.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.failureSummary} ${node.html}`)),
-          name,
-        )
-        .toEqual([]);
+      await lookAt(page, `${size}/${String(++count).padStart(2, '0')}-${name}`, { axe: size === 'phone' });
     }
     const back = async (page) => {
       await dismiss(page);

@@ -6,6 +6,8 @@ const ESM_PACKAGES = [
   'immer',
   'react-redux',
   '@reduxjs',
+  'p-limit',
+  'yocto-queue',
 ];
 
 const project = (platform) => ({

@@ -8,6 +8,7 @@ export const LIMITS = {
   shortText: 200,
   longText: 5000,
   calendarDays: 90,
+  runDays: 60,
   jobDaysAhead: 400,
   reapplyDays: 90,
   breakMinutes: 120,

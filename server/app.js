@@ -5,31 +5,39 @@ import staticFiles from '@fastify/static';
 import Fastify from 'fastify';
 import { sql } from 'kysely';
 import { accountRoutes } from './accounts/routes.js';
+import { userOfToken } from './accounts/sessions.js';
 import { signInRoutes } from './accounts/sign-in-routes.js';
 import { applicationRoutes } from './applications/routes.js';
 import { MULTIPART_LIMITS } from './files/uploads.js';
 import { allow, ANYONE, enforceAccess } from './http/access.js';
 import { TIMEOUTS } from './http/connections.js';
-import { handleError, notFound } from './http/errors.js';
+import { handleError } from './http/errors.js';
+import { notFound } from './errors.js';
 import { loggerAt } from './http/log.js';
 import { serveOpenApi } from './http/openapi.js';
 import { useYupSchemas } from './http/validation.js';
 import { webAppRoutes } from './http/web-app.js';
 import { coordinatorJobRoutes } from './jobs/coordinator-routes.js';
 import { teacherJobRoutes } from './jobs/teacher-routes.js';
+import { leavingRoutes } from './leaving/routes.js';
+import { offerRoutes } from './offers/routes.js';
 import { placeRoutes } from './places/routes.js';
 import { openLiveChannel } from './push/live.js';
 import { pushRoutes } from './push/routes.js';
 import { schoolRoutes } from './schools/routes.js';
+import { directoryRoutes } from './teachers/directory-routes.js';
 import { teacherRoutes } from './teachers/routes.js';
 import { timesheetRoutes } from './timesheets/routes.js';
-import { travelRoutes } from './travel/routes.js';
+import { travelRoutes } from './schools/travel-routes.js';
 
 const FEATURES = [
   signInRoutes,
   accountRoutes,
+  leavingRoutes,
+  offerRoutes,
   applicationRoutes,
   teacherRoutes,
+  directoryRoutes,
   schoolRoutes,
   placeRoutes,
   travelRoutes,
@@ -75,7 +83,7 @@ export async function buildApp(ctx, { onRoute } = {}) {
   await app.register(multipart, { limits: MULTIPART_LIMITS });
   await app.register(staticFiles, { root: ctx.uploadsDir, serve: false });
   useYupSchemas(app);
-  enforceAccess(app, ctx);
+  enforceAccess(app, (token) => userOfToken(ctx, token));
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(async () => {
     throw notFound('page');

@@ -1,8 +1,8 @@
 #!/usr/bin/env node
 import { program } from 'commander';
-import { OperatorError, readConfig } from './config.js';
+import { readConfig } from './config.js';
 import { isDiskFull, isUnavailable } from './db/faults.js';
-import { Refusal } from './http/errors.js';
+import { OperatorError, Refusal } from './errors.js';
 
 // The data holds people's documents, so whatever a command writes is for its owner alone.
 process.umask(0o077);

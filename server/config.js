@@ -2,6 +2,7 @@ import { isIP } from 'node:net';
 import { homedir } from 'node:os';
 import path from 'node:path';
 import * as field from '../rules/fields.js';
+import { OperatorError } from './errors.js';
 
 const { optional, text } = field;
 
@@ -39,11 +40,6 @@ const settings = field.record({
   AGENCY_EMAIL: optional(field.email()),
   LOG_LEVEL: optional(field.choice(['info', 'warn', 'error', 'silent'])),
 });
-
-/** A fault that the operator can mend. The command prints its message without a stack. */
-export class OperatorError extends Error {}
-
-export const wrongSetting = (name, reason, cause) => new OperatorError(`${name}: ${reason}`, { cause });
 
 export function readConfig(env) {
   const { value, fields } = field.check(settings, { ...env });

@@ -1,7 +1,8 @@
+import { AsyncLocalStorage } from 'node:async_hooks';
 import { EventEmitter } from 'node:events';
 import { access, constants, mkdir } from 'node:fs/promises';
 import path from 'node:path';
-import { wrongSetting } from './config.js';
+import { wrongSetting } from './errors.js';
 import { openEngine } from './db/index.js';
 
 const WRITE_ATTEMPTS = 5;
@@ -11,7 +12,8 @@ const WRITE_ATTEMPTS = 5;
  *
  * `ctx.write(work)` runs `work(tx)` in one transaction. `tx` is a context too, so any function that only reads takes
  * either. What `tx.publish(event)` is given reaches `ctx.events` in every server process, if and when it commits.
- * `work` may be run again after a deadlock, so it must touch nothing but the database.
+ * `work` may be run again after a deadlock, so it must touch nothing but the database, and leave all else to
+ * `tx.afterCommit(action)`. Inside it, `ctx.write` and `ctx.db` throw, since each would wait for it for ever.
  */
 export async function openContext(config, { clock = Date.now } = {}) {
   const uploadsDir = path.join(config.dataDir, 'uploads');
@@ -23,17 +25,28 @@ export async function openContext(config, { clock = Date.now } = {}) {
   }
   const engine = await openEngine(config);
 
+  const transactions = new AsyncLocalStorage();
+
+  function refuseInsideWrite() {
+    if (transactions.getStore()?.open) throw new Error('A transaction is already open here. Use its tx');
+  }
+
   const ctx = {
     config,
     uploadsDir,
     engine,
-    db: engine.db,
     anyOf: engine.anyOf,
     events: new EventEmitter(),
     now: () => new Date(clock()).toISOString(),
     close: () => engine.close(),
 
+    get db() {
+      refuseInsideWrite();
+      return engine.db;
+    },
+
     async write(work) {
+      refuseInsideWrite();
       for (let attempt = 1; ; attempt++) {
         try {
           return await transact(work);
@@ -42,16 +55,27 @@ export async function openContext(config, { clock = Date.now } = {}) {
         }
       }
     },
+
+    writeInTurn: (work) => ctx.write(work),
   };
 
   async function transact(work) {
-    const events = [];
+    const [events, actions] = [[], []];
     const result = await engine.db.transaction().execute(async (db) => {
-      const outcome = await work({ ...ctx, ...engine.within(db), db, publish: (event) => events.push(event) });
+      const tx = {
+        ...ctx,
+        ...engine.within(db),
+        db,
+        publish: (event) => events.push(event),
+        afterCommit: (action) => actions.push(action),
+      };
+      const state = { open: true };
+      const outcome = await transactions.run(state, async () => work(tx)).finally(() => (state.open = false));
       await engine.broadcast(db, events);
       return outcome;
     });
     for (const event of events) ctx.events.emit('event', event);
+    for (const action of actions) await action();
     return result;
   }
 

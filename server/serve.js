@@ -1,8 +1,11 @@
 import { buildApp } from './app.js';
-import { publicUrlOf, wrongSetting } from './config.js';
+import { publicUrlOf } from './config.js';
+import { wrongSetting } from './errors.js';
 import { openContext } from './context.js';
-import { startHousekeeping } from './housekeeping.js';
+import { startWorker } from './due/worker.js';
+import { startHousekeeping } from './housekeeping/index.js';
 import { watchConnections } from './http/connections.js';
+import { TASKS } from './tasks.js';
 
 // After a restart, every phone reconnects at once.
 const BACKLOG = 4096;
@@ -17,10 +20,11 @@ function explainListening({ host, port }, error) {
 /** Opens the data and listens. `close()` lets requests under way finish first. */
 export async function serve(config, { clock, onRoute } = {}) {
   const ctx = await openContext({ ...config }, { clock });
-  let drain, stopHousekeeping;
+  let drain, stopHousekeeping, worker;
 
   async function close() {
     stopHousekeeping?.();
+    await worker?.stop();
     await drain?.();
     await ctx.close();
   }
@@ -35,7 +39,8 @@ export async function serve(config, { clock, onRoute } = {}) {
     });
     ctx.config.port = app.server.address().port;
     stopHousekeeping = startHousekeeping(ctx);
-    return { ctx, app, url: publicUrlOf(ctx.config), close };
+    worker = startWorker(ctx, TASKS);
+    return { ctx, app, worker, url: publicUrlOf(ctx.config), close };
   } catch (error) {
     await close();
     throw error;

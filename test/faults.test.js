@@ -5,7 +5,7 @@ import { test } from 'node:test';
 import { sql } from 'kysely';
 import { all } from '../server/db/queries.js';
 import { uploadPath } from '../server/files/uploads.js';
-import { dropExpired } from '../server/housekeeping.js';
+import { dropExpired } from '../server/housekeeping/index.js';
 import { startAgency } from './support/agency.js';
 import { multipart, refused } from './support/client.js';
 import { deploy } from './support/deployment.js';

@@ -1,9 +1,8 @@
 import assert from 'node:assert/strict';
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { readConfig } from '../server/config.js';
 import { withContext } from '../server/context.js';
-import { FORMATS } from '../server/db/migrate.js';
 import { serve } from '../server/serve.js';
 import { PASSWORD } from './support/people.js';
 import { signInAs } from './support/sign-in.js';
@@ -13,7 +12,9 @@ import { emptyStorage } from './support/storage.js';
 
 const SAVED_AT = Date.parse('2027-01-12T18:30:00Z');
 
-for (const format of FORMATS) {
+const RELEASED = readdirSync(new URL('formats', import.meta.url)).map((file) => file.replace('.jsonl', ''));
+
+for (const format of RELEASED) {
   test(`a database in format ${format} opens, with its people, jobs and timesheets`, async (t) => {
     const lines = readFileSync(new URL(`formats/${format}.jsonl`, import.meta.url), 'utf8');
     const rows = lines

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { withdrawEndedJobs } from '../server/housekeeping.js';
+import { withdrawEndedJobs } from '../server/housekeeping/index.js';
 import { startAgency } from './support/agency.js';
 import { refused } from './support/client.js';
 import { CLUSTER_URL } from './support/storage.js';

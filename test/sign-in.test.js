@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { createHook } from 'node:async_hooks';
 import { test } from 'node:test';
 import { newSecret } from '../server/accounts/secrets.js';
-import { dropExpired } from '../server/housekeeping.js';
+import { dropExpired } from '../server/housekeeping/index.js';
 import { startAgency } from './support/agency.js';
 import { apiClient, refused } from './support/client.js';
 import { PASSWORD } from './support/people.js';

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { minutesAfter } from '../../rules/time.js';
 import { first } from '../db/queries.js';
-import { tooOften } from '../http/errors.js';
+import { tooOften } from '../errors.js';
 import { digest } from './secrets.js';
 
 // Counted in the database, so that the limits hold across processes and restarts. Wrong passwords are counted per

@@ -1,6 +1,6 @@
 import { minutesAfter } from '../../rules/time.js';
 import { publicUrlOf } from '../config.js';
-import { Refusal } from '../http/errors.js';
+import { Refusal } from '../errors.js';
 import { digest, newSecret } from './secrets.js';
 import { endSessions } from './sessions.js';
 import { coordinatorIds, createUser, hashPassword } from './users.js';

@@ -1,9 +1,8 @@
 import * as field from '../../rules/fields.js';
 import { passwordLinkForm } from '../../rules/forms.js';
 import { allow, SIGNED_IN } from '../http/access.js';
-import { found } from '../http/errors.js';
+import { found } from '../errors.js';
 import { noContent } from '../http/replies.js';
-import { deleteAccount, deletionWarnings } from './deletion.js';
 import { makePasswordLink } from './password-links.js';
 import { endSessions } from './sessions.js';
 import { describeUser, updateUser, userByEmail } from './users.js';
@@ -17,16 +16,6 @@ export function accountRoutes(app, ctx) {
     await updateUser(ctx, user, body);
     return describeUser(ctx, user);
   });
-
-  app.get('/me/deletion', allow(SIGNED_IN, 'What deleting the account would leave undone'), ({ user }) =>
-    deletionWarnings(ctx, user),
-  );
-
-  app.delete(
-    '/me',
-    allow(SIGNED_IN, 'Delete the account'),
-    noContent(({ user }) => deleteAccount(ctx, user)),
-  );
 
   app.post(
     '/auth/sign-out',

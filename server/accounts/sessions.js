@@ -48,13 +48,13 @@ async function noteUse(ctx, { used, access_hash, session_id }) {
   });
 }
 
-/** The caller as the user record has them now. `standing` is the role, with former teachers told apart. */
+/** The caller as the user record has them now. `access` is the role, with former teachers told apart. */
 export async function userOfToken(ctx, accessToken) {
   const user = await first(
     ctx,
     sql`select u.id, u.role, t.session_id, t.expires_at, t.access_hash, t.used,
         case when u.role = 'applicant' and exists (select 1 from teacher_profiles p where p.user_id = u.id)
-          then 'former_teacher' else u.role end as standing
+          then 'former_teacher' else u.role end as access
       from tokens t join sessions s on s.id = t.session_id join users u on u.id = s.user_id
       where t.access_hash = ${digest(accessToken)} and t.expires_at > ${ctx.now()}`,
   );

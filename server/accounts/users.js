@@ -2,7 +2,7 @@ import { hash, verify } from '@node-rs/argon2';
 import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
 import { first } from '../db/queries.js';
-import { invalid } from '../http/errors.js';
+import { invalid } from '../errors.js';
 import { countAttempt } from './attempts.js';
 
 const normalised = (password) => password.normalize('NFKC');
@@ -82,14 +82,14 @@ export const updateUser = (ctx, user, { push_enabled, phone }) =>
   ctx.write(async (tx) => {
     if (phone) await tx.db.updateTable('users').set({ phone }).where('id', '=', user.id).execute();
     if (push_enabled === undefined) return;
-    await tx.db
+    const switched = await tx.db
       .updateTable('users')
       .set({ push_enabled: Number(push_enabled) })
       .where('id', '=', user.id)
-      .execute();
-    if (!push_enabled) {
-      await sql`delete from deliveries where device_id in (select id from devices where user_id = ${user.id})`.execute(
-        tx.db,
-      );
-    }
+      .where('push_enabled', '<>', Number(push_enabled))
+      .returning('id')
+      .executeTakeFirst();
+    // Devices are owed nothing that was written while alerts were off.
+    if (!switched || !push_enabled) return;
+    await tx.db.updateTable('devices').set({ owed_after: newId() }).where('user_id', '=', user.id).execute();
   });

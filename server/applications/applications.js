@@ -5,8 +5,9 @@ import { applicationForm } from '../../rules/forms.js';
 import { LIMITS, NO_DOCUMENTS } from '../../rules/limits.js';
 import { findPostcode, readPostcode } from '../../rules/postcodes.js';
 import { addDays, formatDate, londonDate } from '../../rules/time.js';
-import { first, searchable } from '../db/queries.js';
-import { conflict, invalid } from '../http/errors.js';
+import { first } from '../db/queries.js';
+import { searchable } from '../db/search.js';
+import { conflict, invalid } from '../errors.js';
 
 /** Sent, and not yet decided. */
 export const WAITING = ['submitted', 'in_review'];

@@ -4,8 +4,8 @@ import { DOCUMENT_KINDS } from '../../rules/catalogue.js';
 import * as field from '../../rules/fields.js';
 import { LIMITS } from '../../rules/limits.js';
 import { first } from '../db/queries.js';
-import { PDFS_AND_IMAGES, receiveUpload, removeUploads } from '../files/uploads.js';
-import { conflict, found, invalid } from '../http/errors.js';
+import { DOCUMENTS, receiveUpload, removeUploads } from '../files/uploads.js';
+import { conflict, found, invalid } from '../errors.js';
 import { editableApplication, presentDocument } from './applications.js';
 
 const details = field.record({
@@ -14,7 +14,7 @@ const details = field.record({
 });
 
 export const addDocument = (ctx, request) =>
-  receiveUpload(ctx, request, PDFS_AND_IMAGES, ({ file_path, size_bytes, filename, fields: sent }) => {
+  receiveUpload(ctx, request, DOCUMENTS, ({ file_path, size_bytes, filename, fields: sent }) => {
     const name = [...(filename || 'Document')].slice(-LIMITS.shortText / 2).join('');
     const { value, fields } = field.check(details, { kind: sent.kind, name });
     if (fields) throw invalid(fields);

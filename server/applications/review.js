@@ -1,8 +1,9 @@
 import { sql } from 'kysely';
 import { APPLICATION_STATUSES } from '../../rules/catalogue.js';
-import { containsWords, first, page } from '../db/queries.js';
-import { conflict, found } from '../http/errors.js';
-import { releaseJobsOf } from '../jobs/lifecycle.js';
+import { first, page } from '../db/queries.js';
+import { containsWords } from '../db/search.js';
+import { conflict, found } from '../errors.js';
+import { replaceJobsOf } from '../jobs/replacing.js';
 import { rematch } from '../jobs/rematch.js';
 import { notify } from '../push/notify.js';
 import { APPLICATIONS, moveTo, summarise, WAITING, withDetails } from './applications.js';
@@ -73,7 +74,7 @@ export const decide = (ctx, coordinator, id, decision) =>
     await rematch(tx, { user_id }, 'none', () =>
       tx.db.updateTable('users').set({ role }).where('id', '=', user_id).execute(),
     );
-    if (application.status === 'approved') await releaseJobsOf(tx, user_id, 'starts_at');
+    if (application.status === 'approved') await replaceJobsOf(tx, user_id, 'withdrawn');
 
     const [title, body] = NEWS[status];
     await notify(tx, [{ user_id, kind: 'application', title, body: note ?? body }]);

@@ -3,9 +3,8 @@ import { credentialsForm } from '../../rules/forms.js';
 import { makePasswordLink } from '../accounts/password-links.js';
 import { newSecret } from '../accounts/secrets.js';
 import { createUser, hashPassword, userByEmail } from '../accounts/users.js';
-import { OperatorError } from '../config.js';
 import { withContext } from '../context.js';
-import { checked } from '../http/validation.js';
+import { checked, OperatorError } from '../errors.js';
 
 const readCredentials = (email, password = newSecret()) => checked(credentialsForm, { email, password });
 

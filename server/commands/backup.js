@@ -2,7 +2,7 @@ import { chmod, copyFile, mkdir, mkdtemp, readdir, rename, rm, stat } from 'node
 import path from 'node:path';
 import { sql } from 'kysely';
 import { countOf } from '../../rules/wording.js';
-import { OperatorError, wrongSetting } from '../config.js';
+import { OperatorError, wrongSetting } from '../errors.js';
 import { withContext } from '../context.js';
 import { copyTables, inSnapshot, tablesOf } from '../db/copy.js';
 import { sqliteFileIn } from '../db/index.js';

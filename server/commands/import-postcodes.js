@@ -1,4 +1,4 @@
-import { OperatorError } from '../config.js';
+import { OperatorError } from '../errors.js';
 import { withContext } from '../context.js';
 import { describeSkipped, readPostcodes } from '../places/postcode-reader.js';
 import { replacePostcodes } from '../places/postcode-table.js';

@@ -2,11 +2,11 @@ import { existsSync } from 'node:fs';
 import { mkdir, readdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { v7 as newId, validate as isId } from 'uuid';
-import { OperatorError } from '../config.js';
+import { OperatorError } from '../errors.js';
 import { withContext } from '../context.js';
 import { buildGraph } from '../travel/build-graph.js';
 import { roadsDir, switchToGraph } from '../travel/graph.js';
-import { roadTimesForOpenJobs } from '../travel/road-times.js';
+import { roadTimesForOpenJobs } from '../jobs/road-times.js';
 
 const remove = (folder) => rm(folder, { recursive: true, force: true });
 

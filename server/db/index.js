@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { OperatorError, wrongSetting } from '../config.js';
+import { OperatorError, wrongSetting } from '../errors.js';
 import { isDiskFull } from './faults.js';
 import { migrate } from './migrate.js';
 

@@ -1,16 +1,23 @@
+import { readdirSync } from 'node:fs';
 import { Migrator } from 'kysely';
-import { OperatorError } from '../config.js';
-import { createTables } from './migrations/0001-tables.js';
+import { OperatorError } from '../errors.js';
 
-const MIGRATIONS = { '0001-tables': createTables };
+const FOLDER = new URL('migrations/', import.meta.url);
 
-/** The stored formats, oldest first. */
-export const FORMATS = Object.keys(MIGRATIONS);
+/** The stored formats, oldest first. Each is a file in migrations/ that exports one function, `(db, engine)`. */
+export const FORMATS = readdirSync(FOLDER)
+  .map((file) => file.replace(/\.js$/, ''))
+  .sort();
+
+const migrationTo = (format, engine) => ({
+  async up(db) {
+    const [change] = Object.values(await import(new URL(`${format}.js`, FOLDER)));
+    await change(db, engine);
+  },
+});
 
 export async function migrate(engine, format = FORMATS.at(-1)) {
-  const migrations = Object.fromEntries(
-    Object.entries(MIGRATIONS).map(([name, up]) => [name, { up: (db) => up(db, engine) }]),
-  );
+  const migrations = Object.fromEntries(FORMATS.map((name) => [name, migrationTo(name, engine)]));
   const migrator = new Migrator({ db: engine.db, provider: { getMigrations: async () => migrations } });
   const { error } = await migrator.migrateTo(format);
   if (/previously executed migration .* is missing/.test(error?.message)) {

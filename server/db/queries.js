@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { invalid } from '../http/errors.js';
+import { invalid } from '../errors.js';
 
 // Small pieces that the features' queries share.
 
@@ -10,24 +10,6 @@ export const first = async (ctx, query) => (await all(ctx, query))[0];
 
 /** A condition as 1 or 0, which is how both engines give back true and false. */
 export const bit = (condition) => sql`case when ${condition} then 1 else 0 end`;
-
-/** A name without case, accents or punctuation, so that "st marys" finds "St. Mary’s". */
-export const searchable = (name) =>
-  name
-    .normalize('NFD')
-    .toLowerCase()
-    .replace(/[^\p{L}\p{N}\s]/gu, '')
-    .replace(/\s+/g, ' ')
-    .trim();
-
-/** True where a column of searchable() names holds every word of `typed`. */
-export function containsWords(column, typed) {
-  const words = searchable(typed ?? '').split(' ');
-  return sql.join(
-    words.map((word) => sql`${sql.ref(column)} like ${`%${word}%`}`),
-    sql` and `,
-  );
-}
 
 const FITS = {
   text: (value) => typeof value === 'string' && !value.includes('\0'),

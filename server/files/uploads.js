@@ -5,13 +5,15 @@ import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { fileTypeFromFile } from 'file-type';
 import { FILE_TOO_LARGE, LIMITS } from '../../rules/limits.js';
-import { invalid, Refusal } from '../http/errors.js';
+import { invalid, Refusal } from '../errors.js';
 
 export const IMAGES = { extensions: ['jpg', 'png', 'webp'], message: 'Choose a JPEG, PNG or WebP picture' };
-export const PDFS_AND_IMAGES = {
+export const DOCUMENTS = {
   extensions: ['pdf', ...IMAGES.extensions],
   message: 'Choose a PDF, or a JPEG, PNG or WebP picture',
 };
+
+export const LESSON_PLANS = DOCUMENTS;
 
 export const MULTIPART_LIMITS = { fileSize: LIMITS.fileBytes, files: 1, fields: 10, fieldSize: 1000 };
 

@@ -1,23 +1,6 @@
 import { FILE_TOO_LARGE } from '../../rules/limits.js';
 import { isDiskFull, isUnavailable, isVanishedRow } from '../db/faults.js';
-
-/** A refusal whose message is fit to show to the person who caused it. */
-export class Refusal extends Error {
-  constructor(statusCode, code, message, fields) {
-    super(message);
-    Object.assign(this, { statusCode, code, fields });
-  }
-}
-
-export const invalid = (fields) => new Refusal(400, 'invalid', Object.values(fields)[0], fields);
-export const notFound = (what) => new Refusal(404, 'not_found', `That ${what} could not be found`);
-export const conflict = (code, message) => new Refusal(409, code, message);
-export const tooOften = (message) => new Refusal(429, 'too_often', message);
-
-export function found(row, what) {
-  if (!row) throw notFound(what);
-  return row;
-}
+import { conflict, Refusal } from '../errors.js';
 
 /** What to tell the caller about any error. Faults of our own are logged, and their details stay here. */
 export function refusalFor(error, log) {

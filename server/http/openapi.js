@@ -22,7 +22,7 @@ function describeRoute({ url, schema, route }) {
   const guarded = access !== ANYONE && {
     description: `For: ${access.join(', ')}`,
     security: [{ bearer: [] }],
-    response: { '2xx': { description: 'Done' }, default: REFUSAL },
+    response: { '2xx': { description: 'Done' }, ...schema.response, default: REFUSAL },
   };
   return {
     url,

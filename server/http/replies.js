@@ -1,3 +1,15 @@
+// The pieces of a reply's JSON Schema. A field that can be null needs maybe(), or it is sent as '', 0 or false.
+
+export const text = { type: 'string' };
+export const whole = { type: 'integer' };
+export const number = { type: 'number' };
+export const flag = { type: 'boolean' };
+
+export const maybe = (schema) => ({ ...schema, type: [schema.type, 'null'] });
+export const listOf = (items) => ({ type: 'array', items });
+export const record = (properties) => ({ type: 'object', properties });
+export const pageOf = (item, more) => record({ items: listOf(item), next: maybe(text), ...more });
+
 /** A handler that does `work(request)` and answers 204. */
 export const noContent = (work) => async (request, reply) => {
   await work(request);

@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { allow, ANYONE } from './access.js';
-import { notFound, Refusal } from './errors.js';
+import { notFound, Refusal } from '../errors.js';
 
 const WEB_DIR = fileURLToPath(new URL('../../web', import.meta.url));
 

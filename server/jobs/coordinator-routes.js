@@ -1,12 +1,13 @@
 import * as field from '../../rules/fields.js';
 import { jobForm, version } from '../../rules/forms.js';
 import { allow } from '../http/access.js';
-import { invalid } from '../http/errors.js';
+import { invalid } from '../errors.js';
 import { noContent } from '../http/replies.js';
 import { listQuery } from '../http/validation.js';
-import { markTold, REACH_GROUPS, reachCounts, reachGroup, unopenedNotices } from '../push/reach.js';
+import { markTold, REACH_GROUPS, reachCounts, reachGroup, unopenedNotices } from './reach.js';
 import { DESK_SEGMENTS, deskJob, deskJobs } from './desk.js';
-import { cancelJob, jobRow, reopenJob } from './lifecycle.js';
+import { cancelJob, reopenJob } from './lifecycle.js';
+import { jobRow } from './rows.js';
 import { createJob, editJob, endJobNow, setLessonPlan } from './posting.js';
 
 export function coordinatorJobRoutes(app, ctx) {

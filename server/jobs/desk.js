@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 import { first, page } from '../db/queries.js';
-import { found } from '../http/errors.js';
-import { JOB_COLUMNS } from './matching.js';
-import { presentJob } from './present.js';
+import { found } from '../errors.js';
+import { JOB_COLUMNS } from '../matching/rule.js';
+import { presentJob } from '../matching/present.js';
 
 // Jobs as coordinators see them.
 

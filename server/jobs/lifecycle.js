@@ -1,23 +1,11 @@
 import { sql } from 'kysely';
 import { REFUSALS } from '../../rules/catalogue.js';
-import { headlineOf } from '../../rules/wording.js';
-import { all, first } from '../db/queries.js';
-import { conflict, found } from '../http/errors.js';
+import { first } from '../db/queries.js';
+import { conflict } from '../errors.js';
 import { notify } from '../push/notify.js';
-import { roadTimesForJob } from '../travel/road-times.js';
-import { JOB_COLUMNS } from './matching.js';
+import { roadTimesForJob } from './road-times.js';
 import { rematch } from './rematch.js';
-
-export const describe = (job) => `${headlineOf(job)} at ${job.school_name}`;
-
-export const jobRow = async (ctx, id) =>
-  found(
-    await first(
-      ctx,
-      sql`select ${sql.raw(JOB_COLUMNS)} from jobs j join schools s on s.id = j.school_id where j.id = ${id}`,
-    ),
-    'job',
-  );
+import { describe, jobRow } from './rows.js';
 
 /** Reads a job that is about to be changed. Until the transaction ends, neither it nor its holder's diary can move. */
 export async function lockJob(tx, id) {
@@ -51,7 +39,7 @@ export const cancelJob = (ctx, id) =>
     tx.publish({ type: 'desk' });
   });
 
-async function reopen(tx, job) {
+export async function reopen(tx, job) {
   await rematch(tx, { job_id: job.id }, 'all', () => setStatus(tx, job, { status: 'open', assigned_to: null }));
   if (job.assigned_to) await tellHolder(tx, job, 'released', 'You are no longer booked for this job', describe(job));
   tx.publish({ type: 'desk' });
@@ -64,20 +52,4 @@ export async function reopenJob(ctx, id) {
     if (job.ends_at <= tx.now()) throw conflict('expired', REFUSALS.expired);
     if (job.status !== 'open') await reopen(tx, job);
   });
-}
-
-/** Reopens a teacher's jobs whose `edge`, starts_at or ends_at, is still to come. Returns their descriptions. */
-export async function releaseJobsOf(tx, userId, edge) {
-  const held = await all(
-    tx,
-    sql`select id from jobs where assigned_to = ${userId} and status = 'assigned' and ${sql.ref(edge)} > ${tx.now()}
-      order by starts_at`,
-  );
-  const released = [];
-  for (const { id } of held) {
-    const job = await lockJob(tx, id);
-    await reopen(tx, job);
-    released.push(describe(job));
-  }
-  return released;
 }

@@ -3,11 +3,12 @@ import { v7 as newId } from 'uuid';
 import { LIMITS } from '../../rules/limits.js';
 import { addDays, instantOf, londonDate, londonTime } from '../../rules/time.js';
 import { first } from '../db/queries.js';
-import { PDFS_AND_IMAGES, receiveUpload, removeUploads } from '../files/uploads.js';
-import { conflict, invalid } from '../http/errors.js';
-import { roadTimesForJob } from '../travel/road-times.js';
-import { describe, lockJob, refuseIfPaid, tellHolder } from './lifecycle.js';
-import { clashFor } from './matching.js';
+import { LESSON_PLANS, receiveUpload, removeUploads } from '../files/uploads.js';
+import { conflict, invalid } from '../errors.js';
+import { roadTimesForJob } from './road-times.js';
+import { lockJob, refuseIfPaid, tellHolder } from './lifecycle.js';
+import { describe } from './rows.js';
+import { clashFor } from '../matching/rule.js';
 import { rematch } from './rematch.js';
 
 /** What a teacher agrees to by accepting. A change to any of these makes a new version. */
@@ -110,5 +111,5 @@ export async function setLessonPlan(ctx, id, request) {
     });
     await removeUploads(ctx, [replaced]);
   }
-  await (request ? receiveUpload(ctx, request, PDFS_AND_IMAGES, keep) : keep({ file_path: null }));
+  await (request ? receiveUpload(ctx, request, LESSON_PLANS, keep) : keep({ file_path: null }));
 }

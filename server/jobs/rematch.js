@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 import { all, bit } from '../db/queries.js';
 import { notify } from '../push/notify.js';
-import { JOB_COLUMNS, matches } from './matching.js';
-import { presentForTeacher } from './present.js';
+import { JOB_COLUMNS, matches } from '../matching/rule.js';
+import { presentForTeacher } from '../matching/present.js';
 
 const COLUMN_OF = { job_id: 'm.id', user_id: 'm.user_id', school_id: 'm.school_id' };
 

@@ -1,10 +1,10 @@
 import { sql } from 'kysely';
 import { REFUSALS } from '../../rules/catalogue.js';
 import { first } from '../db/queries.js';
-import { conflict, found } from '../http/errors.js';
+import { conflict, found } from '../errors.js';
 import { markOpened } from '../push/inbox.js';
-import { matches } from './matching.js';
-import { presentForTeacher, stateOf } from './present.js';
+import { matches } from '../matching/rule.js';
+import { presentForTeacher, stateOf } from '../matching/present.js';
 import { standingWith, visibleJob } from './teacher-view.js';
 
 const refuse = (code) => conflict(code, REFUSALS[code]);

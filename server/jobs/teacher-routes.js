@@ -2,12 +2,12 @@ import * as field from '../../rules/fields.js';
 import { rejectionForm, version } from '../../rules/forms.js';
 import { sendUpload } from '../files/uploads.js';
 import { allow, WORKERS } from '../http/access.js';
-import { found } from '../http/errors.js';
+import { found } from '../errors.js';
 import { noContent } from '../http/replies.js';
 import { listQuery } from '../http/validation.js';
 import { markOpened } from '../push/inbox.js';
 import { deskJob } from './desk.js';
-import { jobRow } from './lifecycle.js';
+import { jobRow } from './rows.js';
 import { acceptJob, rejectJob } from './respond.js';
 import { matchedJobs, myJobs, readJob, SEGMENTS } from './teacher-view.js';
 

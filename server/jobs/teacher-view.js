@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
 import { all, bit, first, page } from '../db/queries.js';
-import { found } from '../http/errors.js';
+import { found } from '../errors.js';
 import { timesheetsFor } from '../timesheets/timesheets.js';
-import { JOB_COLUMNS, matches, ROAD_TIME, SUITED, TEACHER_COLUMNS } from './matching.js';
-import { presentForTeacher } from './present.js';
+import { JOB_COLUMNS, matches, ROAD_TIME, SUITED, TEACHER_COLUMNS } from '../matching/rule.js';
+import { presentForTeacher } from '../matching/present.js';
 
 /** Every job as it stands for one teacher, matching or not. Follow it with a where clause. */
 const standing = (userId) => sql`
@@ -20,7 +20,7 @@ export const standingWith = (ctx, userId, jobId) => first(ctx, sql`${standing(us
 /** A teacher may see a job that suits them, or that they were alerted to or answered. */
 export async function visibleJob(ctx, user, jobId) {
   const row = found(await standingWith(ctx, user.id, jobId), 'job');
-  if (user.standing === 'former_teacher') return found(row.response === 'accepted' && row, 'job');
+  if (user.access === 'former_teacher') return found(row.response === 'accepted' && row, 'job');
   if (row.suited || row.response) return row;
   const alerted = sql`select 1 from notifications where kind = 'match' and job_id = ${jobId} and user_id = ${user.id}`;
   return found((await first(ctx, alerted)) && row, 'job');

@@ -3,7 +3,7 @@ import { pipeline } from 'node:stream';
 import { createGunzip } from 'node:zlib';
 import { fileTypeFromFile } from 'file-type';
 import unzipper from 'unzipper';
-import { OperatorError } from '../config.js';
+import { OperatorError } from '../errors.js';
 
 const NOT_DATA = /(^|\/)(Doc|Documents|__MACOSX)\//i;
 const SPREADSHEETS = ['xlsx', 'ods', 'cfb', 'numbers'];

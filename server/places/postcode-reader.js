@@ -1,5 +1,5 @@
 import { parse } from 'csv-parse';
-import { OperatorError } from '../config.js';
+import { OperatorError } from '../errors.js';
 import { joined, tablesIn } from './postcode-files.js';
 import { codePointLayout, headedLayout, NO_POSITION } from './postcode-layouts.js';
 

@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
-import { OperatorError } from '../config.js';
+import { OperatorError } from '../errors.js';
 import { all, first } from '../db/queries.js';
 import { importInUse } from './lookup.js';
 

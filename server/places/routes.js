@@ -1,7 +1,6 @@
 import * as field from '../../rules/fields.js';
 import { findPostcode } from '../../rules/postcodes.js';
-import { allow } from '../http/access.js';
-import { SCHOOL_READERS } from '../schools/routes.js';
+import { allow, SCHOOL_READERS } from '../http/access.js';
 import { currentGraph } from '../travel/graph.js';
 import { importInUse, placeOfPostcode } from './lookup.js';
 import { findTowns } from './towns.js';

@@ -1,7 +1,7 @@
 import { execFile } from 'node:child_process';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
-import { searchable } from '../db/queries.js';
+import { searchable } from '../db/search.js';
 
 const MOST_TOWNS = 20;
 const PRINT_TOWNS = fileURLToPath(new URL('print-towns.js', import.meta.url));

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { all } from '../db/queries.js';
-import { matches } from '../jobs/matching.js';
-import { presentForTeacher } from '../jobs/present.js';
+import { matches } from '../matching/rule.js';
+import { presentForTeacher } from '../matching/present.js';
 import { recordMaker } from './records.js';
 
 // A row in deliveries means that a device has not yet acknowledged a notification.

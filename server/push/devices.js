@@ -1,5 +1,5 @@
 import * as field from '../../rules/fields.js';
-import { conflict, tooOften } from '../http/errors.js';
+import { conflict, tooOften } from '../errors.js';
 
 const DEVICES_PER_SIGN_IN = 20;
 

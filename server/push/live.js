@@ -1,7 +1,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { all } from '../db/queries.js';
-import { SUITED } from '../jobs/matching.js';
+import { SUITED } from '../matching/rule.js';
 import { acknowledge, owedTo } from './deliveries.js';
 import { openSockets } from './sockets.js';
 

@@ -3,7 +3,7 @@ import * as field from '../../rules/fields.js';
 import { countAttempt } from '../accounts/attempts.js';
 import { first } from '../db/queries.js';
 import { allow, SIGNED_IN } from '../http/access.js';
-import { found } from '../http/errors.js';
+import { found } from '../errors.js';
 import { noContent } from '../http/replies.js';
 import { listQuery } from '../http/validation.js';
 import { acknowledge, owedTo, stillStanding } from './deliveries.js';

@@ -5,7 +5,7 @@ import { v7 as newId } from 'uuid';
 import { LIMITS } from '../../rules/limits.js';
 import { first } from '../db/queries.js';
 import { IMAGES, receiveUpload, removeUploads, uploadPath } from '../files/uploads.js';
-import { conflict, found, invalid } from '../http/errors.js';
+import { conflict, found, invalid } from '../errors.js';
 import { schoolRow } from './schools.js';
 
 const LONGEST_SIDE = 1600;

@@ -1,13 +1,11 @@
 import * as field from '../../rules/fields.js';
 import { schoolForm } from '../../rules/forms.js';
 import { sendUpload } from '../files/uploads.js';
-import { allow } from '../http/access.js';
+import { allow, SCHOOL_READERS } from '../http/access.js';
 import { noContent } from '../http/replies.js';
 import { listQuery } from '../http/validation.js';
 import { addPhoto, photoRow, removePhoto } from './photos.js';
 import { createSchool, editSchool, listSchools, readSchool } from './schools.js';
-
-export const SCHOOL_READERS = ['teacher', 'coordinator'];
 
 export function schoolRoutes(app, ctx) {
   app.get(

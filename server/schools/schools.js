@@ -1,10 +1,11 @@
 import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
-import { all, containsWords, first, page, searchable } from '../db/queries.js';
-import { found } from '../http/errors.js';
+import { all, first, page } from '../db/queries.js';
+import { containsWords, searchable } from '../db/search.js';
+import { found } from '../errors.js';
 import { rematch } from '../jobs/rematch.js';
 import { currentGraph } from '../travel/graph.js';
-import { roadTimesForSchool } from '../travel/road-times.js';
+import { roadTimesForSchool } from '../jobs/road-times.js';
 
 const present = ({ search_name: _name, ...school }) => school;
 

@@ -2,9 +2,9 @@ import { sql } from 'kysely';
 import { LIMITS } from '../../rules/limits.js';
 import { addDays, formatDate, londonDate } from '../../rules/time.js';
 import { all } from '../db/queries.js';
-import { invalid } from '../http/errors.js';
+import { invalid } from '../errors.js';
 import { rematch } from '../jobs/rematch.js';
-import { roadTimesForTeacher } from '../travel/road-times.js';
+import { roadTimesForTeacher } from '../jobs/road-times.js';
 
 const REMARK =
   'on conflict (date, user_id) do update set slot = excluded.slot where availability.slot <> excluded.slot';

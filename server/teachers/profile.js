@@ -3,12 +3,12 @@ import { v7 as newId } from 'uuid';
 import { LIMITS } from '../../rules/limits.js';
 import { applicationOf } from '../applications/applications.js';
 import { all, first } from '../db/queries.js';
-import { conflict, invalid } from '../http/errors.js';
-import { measureCatchments } from '../jobs/matching.js';
+import { conflict, invalid } from '../errors.js';
+import { measureCatchments } from '../matching/rule.js';
 import { rematch } from '../jobs/rematch.js';
 import { placeOfPostcode } from '../places/lookup.js';
 import { schoolRow } from '../schools/schools.js';
-import { roadTimesForTeacher } from '../travel/road-times.js';
+import { roadTimesForTeacher } from '../jobs/road-times.js';
 
 const profileRow = (ctx, userId) =>
   first(

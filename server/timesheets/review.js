@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { page } from '../db/queries.js';
-import { conflict, found } from '../http/errors.js';
-import { describe, jobRow } from '../jobs/lifecycle.js';
+import { conflict, found } from '../errors.js';
+import { describe, jobRow } from '../jobs/rows.js';
 import { notify } from '../push/notify.js';
 import { timesheetRow } from './timesheets.js';
 

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
 import { workedHours } from '../../rules/time.js';
 import { all, first } from '../db/queries.js';
-import { conflict, found } from '../http/errors.js';
+import { conflict, found } from '../errors.js';
 
 export const timesheetRow = (ctx, id) => first(ctx, sql`select * from timesheets where id = ${id}`);
 

@@ -3,7 +3,7 @@ import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
-import { OperatorError } from '../config.js';
+import { OperatorError } from '../errors.js';
 import { valhallaConfig } from './valhalla-config.js';
 
 const run = promisify(execFile);

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
-import { useUnreadQuery } from '@/context/account-api';
+import { useUnreadQuery } from '@/context/inbox-api';
 import { palette } from '@/helpers/theme';
 import { IconButton } from './Button';
 import Text from './Text';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { DOCUMENT_KINDS } from '@rules/catalogue';
 import { LIMITS } from '@rules/limits';
-import { useAddDocumentMutation, useRemoveDocumentMutation } from '@/context/account-api';
+import { useAddDocumentMutation, useRemoveDocumentMutation } from '@/context/people-api';
 import { pickFile, pickPhoto } from '@/device/pickers';
 import { problemOf } from '@/helpers/problems';
 import { palette } from '@/helpers/theme';

@@ -1,7 +1,7 @@
 import { createApi } from '@reduxjs/toolkit/query/react';
 import { appendFile } from '@/device/files';
 import { problemOf } from '@/helpers/problems';
-import { http } from './http';
+import { http } from '@/net/http';
 
 const UPLOAD_TIMEOUT_MS = 5 * 60_000; // 10 MB on a weak signal outlasts the usual 15 seconds.
 
@@ -41,6 +41,8 @@ export const TAGS = [
   'Schools',
   'Desk',
   'Reach',
+  'People',
+  'Timesheets',
 ];
 
 /** The one cache of server data. Each feature adds its own endpoints. */

@@ -1,6 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 import { SERVER_URL } from '@/helpers/server-address';
-import { http, listeners } from './http';
+import { http, listeners } from '@/net/http';
 import { networkChanged, selectOffline } from './network';
 
 const PROBE_EVERY_MS = 3000;

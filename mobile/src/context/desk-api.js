@@ -17,12 +17,6 @@ export const {
   useReachGroupInfiniteQuery,
   useUnopenedInfiniteQuery,
   useMarkToldMutation,
-  useApplicationsInfiniteQuery,
-  useReviewQuery,
-  useDecideApplicationMutation,
-  useMakePasswordLinkMutation,
-  useTimesheetsInfiniteQuery,
-  useDecideTimesheetMutation,
 } = api.injectEndpoints({
   endpoints: (build) => ({
     deskJobs: paged(build, '/coordinator/jobs', ['Desk']),
@@ -38,13 +32,5 @@ export const {
     reachGroup: paged(build, '/coordinator/jobs/:id/reach/teachers', ['Reach']),
     unopened: paged(build, '/coordinator/unopened', ['Desk']),
     markTold: change(build, 'POST /coordinator/unopened/:id/told', ['Desk']),
-
-    applications: paged(build, '/coordinator/applications', ['Desk']),
-    review: read(build, (id) => withId('/coordinator/applications/:id', id), 'Desk'),
-    decideApplication: change(build, 'POST /coordinator/applications/:id/decision', ['Desk']),
-    makePasswordLink: change(build, 'POST /coordinator/password-links'),
-
-    timesheets: paged(build, '/coordinator/timesheets', ['Desk']),
-    decideTimesheet: change(build, 'POST /coordinator/timesheets/:id/decision', ['Desk']),
   }),
 });

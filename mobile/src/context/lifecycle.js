@@ -1,11 +1,11 @@
 import { AppState } from 'react-native';
 import { forgetFiles } from '@/device/files';
 import { forgetSignIn, stored } from '@/device/storage';
+import { credentials, http, listeners } from '@/net/http';
 import { startBackgroundAlerts, stopBackgroundAlerts } from '@/push/background';
 import { pushService } from '@/push/service';
 import { api } from './api';
 import { watchConnectivity } from './connectivity';
-import { credentials, http, listeners } from './http';
 import { followLiveChannel, refreshEverything } from './live';
 import { selectOffline } from './network';
 import { settleAccepts } from './responses';

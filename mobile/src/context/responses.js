@@ -1,8 +1,8 @@
 import { REFUSALS } from '@rules/catalogue';
 import { headlineOf } from '@rules/wording';
+import { http } from '@/net/http';
 import { api } from './api';
 import { acceptProgressed, cardLeft, jobClosed } from './board';
-import { http } from './http';
 import { selectOffline } from './network';
 import { teacherApi } from './teacher-api';
 import { showDone, showToast } from './toast';

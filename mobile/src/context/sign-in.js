@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { Platform } from 'react-native';
 import { stored } from '@/device/storage';
 import { SERVER_URL } from '@/helpers/server-address';
-import { credentials, http, requestTokens } from './http';
+import { credentials, http, requestTokens } from '@/net/http';
 import { beginSession } from './lifecycle';
 
 const redirectUri = Platform.OS === 'web' ? `${SERVER_URL}/app/callback` : 'supplyteacherjobs://callback';

@@ -28,10 +28,6 @@ export const teacherApi = api.injectEndpoints({
     openJob: change(build, 'POST /jobs/:id/opened', ['Inbox']),
     acceptJob: change(build, 'POST /jobs/:id/accept'),
     rejectJob: change(build, 'POST /jobs/:id/reject', ['Job', 'Inbox']),
-
-    submitTimesheet: change(build, 'POST /timesheets', ['Mine', 'Job']),
-    editTimesheet: change(build, 'PUT /timesheets/:id', ['Mine', 'Job']),
-    leaveFeedback: change(build, 'POST /feedback', ['Mine', 'Job']),
   }),
 });
 
@@ -45,7 +41,4 @@ export const {
   useJobQuery,
   useOpenJobMutation,
   useRejectJobMutation,
-  useSubmitTimesheetMutation,
-  useEditTimesheetMutation,
-  useLeaveFeedbackMutation,
 } = teacherApi;

@@ -1,5 +1,5 @@
 import { headlineOf } from '@rules/wording';
-import { http } from '@/context/http';
+import { http } from '@/net/http';
 import { handlerSet } from './create-service';
 
 /** A PushService with no socket and no tray, for tests: `emit(jobId)` alerts the app to that job. */

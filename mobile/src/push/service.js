@@ -1,5 +1,5 @@
 import { Platform } from 'react-native';
-import { credentials, http } from '@/context/http';
+import { credentials, http } from '@/net/http';
 import { stored } from '@/device/storage';
 import { SERVER_URL } from '@/helpers/server-address';
 import { createPushService } from './create-service';

@@ -68,7 +68,7 @@ function createPhone(agency) {
       app = { events: new EventEmitter() };
       require('react-native').AppState.addEventListener = (_event, listener) => phone.listen('state', listener);
       require('@/push/background');
-      return Object.assign(app, require('@/push/service'), require('@/context/http'));
+      return Object.assign(app, require('@/push/service'), require('@/net/http'));
     },
 
     runBackgroundTask: () => phone.tasks['check-for-alerts'](),

@@ -24,8 +24,11 @@ function Screens({ me: { role, has_profile } }) {
     worked: role === 'applicant' && has_profile,
     'job/[id]': coordinator || has_profile,
     'timesheet/[id]': has_profile,
+    'feedback/[id]': has_profile,
     'school/[id]': coordinator || teaching,
     'review/[id]': coordinator,
+    'teacher/[id]': coordinator,
+    'hours/[id]': coordinator,
     'job-form': coordinator,
     'school-form': coordinator,
   };

@@ -6,7 +6,7 @@ import Loaded from '@/components/Loaded';
 import Notice from '@/components/Notice';
 import { Fact } from '@/components/Row';
 import Screen, { Body } from '@/components/Screen';
-import { useDeletionWarningsQuery } from '@/context/account-api';
+import { useDeletionWarningsQuery } from '@/context/timesheet-api';
 import { deleteAccount } from '@/context/lifecycle';
 
 export default function DeleteAccountScreen() {

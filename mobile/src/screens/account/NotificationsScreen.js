@@ -13,7 +13,7 @@ import {
   useNotificationsInfiniteQuery,
   useOpenNotificationMutation,
   useReadAllNotificationsMutation,
-} from '@/context/account-api';
+} from '@/context/inbox-api';
 import { destinationOf } from '@/helpers/destinations';
 
 const ICONS = {

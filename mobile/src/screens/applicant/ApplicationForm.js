@@ -8,7 +8,7 @@ import ChipsField, { optionsOf } from '@/components/form/ChipsField';
 import Form, { Submit } from '@/components/form/Form';
 import PickerField from '@/components/form/PickerField';
 import TextField from '@/components/form/TextField';
-import { useSaveApplicationMutation, useSubmitApplicationMutation } from '@/context/account-api';
+import { useSaveApplicationMutation, useSubmitApplicationMutation } from '@/context/people-api';
 import { draftDropped } from '@/context/drafts';
 import { showDone } from '@/context/toast';
 import { spokenPhone } from '@/helpers/links';

@@ -8,7 +8,7 @@ import Notice from '@/components/Notice';
 import Row from '@/components/Row';
 import Screen, { Body } from '@/components/Screen';
 import Timeline, { APPLICATION_TONES } from '@/components/Timeline';
-import { useApplicationQuery } from '@/context/account-api';
+import { useApplicationQuery } from '@/context/people-api';
 import { palette } from '@/helpers/theme';
 import { useMe } from '@/hooks/useMe';
 import { useNow } from '@/hooks/useNow';

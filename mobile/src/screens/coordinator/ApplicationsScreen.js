@@ -12,7 +12,7 @@ import Screen from '@/components/Screen';
 import Tag from '@/components/Tag';
 import Text from '@/components/Text';
 import { APPLICATION_TONES } from '@/components/Timeline';
-import { useApplicationsInfiniteQuery } from '@/context/desk-api';
+import { useApplicationsInfiniteQuery } from '@/context/people-api';
 import { useSearch } from '@/hooks/useSettled';
 
 const FILTERS = [

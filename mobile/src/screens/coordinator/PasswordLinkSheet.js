@@ -6,7 +6,7 @@ import Form, { Submit } from '@/components/form/Form';
 import TextField from '@/components/form/TextField';
 import Sheet from '@/components/Sheet';
 import Text from '@/components/Text';
-import { useMakePasswordLinkMutation } from '@/context/desk-api';
+import { useMakePasswordLinkMutation } from '@/context/people-api';
 
 /** For an applicant or teacher who has forgotten their password. */
 export default function PasswordLinkSheet({ email = '', onClose }) {

@@ -14,7 +14,7 @@ import Row from '@/components/Row';
 import Screen, { Body } from '@/components/Screen';
 import Tag from '@/components/Tag';
 import Timeline, { APPLICATION_TONES } from '@/components/Timeline';
-import { useDecideApplicationMutation, useReviewQuery } from '@/context/desk-api';
+import { useDecideApplicationMutation, useReviewQuery } from '@/context/people-api';
 import { showDone } from '@/context/toast';
 import PasswordLinkSheet from './PasswordLinkSheet';
 

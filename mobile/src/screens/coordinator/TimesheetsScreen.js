@@ -14,7 +14,7 @@ import Row, { Fact, Wrap } from '@/components/Row';
 import Screen from '@/components/Screen';
 import Segments from '@/components/Segments';
 import Tag from '@/components/Tag';
-import { useDecideTimesheetMutation, useTimesheetsInfiniteQuery } from '@/context/desk-api';
+import { useDecideTimesheetMutation, useTimesheetsInfiniteQuery } from '@/context/timesheet-api';
 import { showDone } from '@/context/toast';
 import { useSteady } from '@/hooks/useSettled';
 

@@ -5,7 +5,7 @@ import Field, { useFormField } from '@/components/form/Field';
 import Form, { Submit } from '@/components/form/Form';
 import TextField from '@/components/form/TextField';
 import { Wrap } from '@/components/Row';
-import { useLeaveFeedbackMutation } from '@/context/teacher-api';
+import { useLeaveFeedbackMutation } from '@/context/timesheet-api';
 import { palette } from '@/helpers/theme';
 
 function Stars() {

@@ -14,7 +14,7 @@ import Loaded from '@/components/Loaded';
 import Notice from '@/components/Notice';
 import Screen, { Body } from '@/components/Screen';
 import { timesheetDraft } from '@/context/drafts';
-import { useEditTimesheetMutation, useSubmitTimesheetMutation } from '@/context/teacher-api';
+import { useEditTimesheetMutation, useSubmitTimesheetMutation } from '@/context/timesheet-api';
 import { showDone } from '@/context/toast';
 import { useMe } from '@/hooks/useMe';
 import { useOffline } from '@/hooks/useOffline';

@@ -1,12 +1,12 @@
 import { isDeepStrictEqual } from 'node:util';
 import { sql } from 'kysely';
 import { all } from '../db/queries.js';
-import { CANDIDATES } from '../jobs/matching.js';
-import { rematch } from '../jobs/rematch.js';
-import { withRoads } from './background.js';
-import { distanceKm, estimatedMinutes } from './estimate.js';
-import { currentGraph } from './graph.js';
-import { ROAD_MODES, roadRoute } from './router.js';
+import { CANDIDATES } from '../matching/rule.js';
+import { rematch } from './rematch.js';
+import { withRoads } from '../travel/background.js';
+import { distanceKm, estimatedMinutes } from '../travel/estimate.js';
+import { currentGraph } from '../travel/graph.js';
+import { ROAD_MODES, roadRoute } from '../travel/router.js';
 
 const TRIPS_PER_ROUND = 100;
 const ROUND_MS = 250;

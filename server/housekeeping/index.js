@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
-import { minutesAfter } from '../rules/time.js';
-import { removeAbandonedUploads } from './files/uploads.js';
+import { minutesAfter } from '../../rules/time.js';
+import { removeAbandonedUploads } from '../files/uploads.js';
 
 const EVERY_MS = 30_000;
 const WEEK_MINUTES = 7 * 24 * 60;

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { first, page } from '../db/queries.js';
-import { clashFor, matches } from '../jobs/matching.js';
+import { clashFor, matches } from '../matching/rule.js';
 
 // How far the news of a job has got. With no push vendor, a coordinator's phone call is the last resort.
 

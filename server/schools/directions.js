@@ -2,12 +2,12 @@ import polyline from '@googlemaps/polyline-codec';
 import { sql } from 'kysely';
 import { TRANSPORT_MODES } from '../../rules/catalogue.js';
 import { all, first } from '../db/queries.js';
-import { invalid } from '../http/errors.js';
-import { schoolRow } from '../schools/schools.js';
-import { withRoads } from './background.js';
-import { distanceKm, estimatedMinutes, point } from './estimate.js';
-import { storeRoadTimes } from './road-times.js';
-import { ROAD_MODES, roadRoute } from './router.js';
+import { invalid } from '../errors.js';
+import { schoolRow } from './schools.js';
+import { withRoads } from '../travel/background.js';
+import { distanceKm, estimatedMinutes, point } from '../travel/estimate.js';
+import { storeRoadTimes } from '../jobs/road-times.js';
+import { ROAD_MODES, roadRoute } from '../travel/router.js';
 
 const MODES = Object.keys(TRANSPORT_MODES);
 const KM = distanceKm(['from_lat', 'from_lng'], ['to_lat', 'to_lng']);

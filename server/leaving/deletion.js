@@ -2,11 +2,11 @@ import { sql } from 'kysely';
 import { countOf } from '../../rules/wording.js';
 import { all, first } from '../db/queries.js';
 import { removeUploads } from '../files/uploads.js';
-import { conflict } from '../http/errors.js';
-import { releaseJobsOf } from '../jobs/lifecycle.js';
+import { conflict } from '../errors.js';
+import { replaceJobsOf } from '../jobs/replacing.js';
 import { notify } from '../push/notify.js';
-import { endSessions } from './sessions.js';
-import { coordinatorIds } from './users.js';
+import { endSessions } from '../accounts/sessions.js';
+import { coordinatorIds } from '../accounts/users.js';
 
 /** What the person should know before they delete their account. */
 export function deletionWarnings(ctx, user) {
@@ -30,7 +30,7 @@ export async function deleteAccount(ctx, user) {
       throw conflict('last_coordinator', 'You are the only coordinator. Add another before you delete this account');
     }
 
-    const reopened = await releaseJobsOf(tx, user.id, 'ends_at');
+    const reopened = await replaceJobsOf(tx, user.id, 'left');
     if (reopened.length) {
       const title = `${countOf(reopened.length, 'job')} reopened`;
       const body = `A teacher deleted their account. Reopened: ${reopened.join('; ')}`;

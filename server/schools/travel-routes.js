@@ -1,9 +1,8 @@
 import { TRANSPORT_MODES } from '../../rules/catalogue.js';
 import * as field from '../../rules/fields.js';
-import { allow } from '../http/access.js';
-import { invalid } from '../http/errors.js';
-import { SCHOOL_READERS } from '../schools/routes.js';
-import { stopRoads } from './background.js';
+import { invalid } from '../errors.js';
+import { allow, SCHOOL_READERS } from '../http/access.js';
+import { stopRoads } from '../travel/background.js';
 import { directionsTo } from './directions.js';
 
 const travelQuery = field.record({

@@ -1,0 +1,10 @@
+import * as field from '../fields.js';
+
+const { record } = field;
+
+export const credentialsForm = record({
+  email: field.email().required('Enter your email address'),
+  password: field.password(),
+});
+
+export const passwordLinkForm = record({ email: field.email().required('Enter their email address') });

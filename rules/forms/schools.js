@@ -1,0 +1,23 @@
+import { SCHOOL_TYPES } from '../catalogue.js';
+import * as field from '../fields.js';
+import { LIMITS } from '../limits.js';
+
+const { choice, list, optional, record, text } = field;
+
+const contact = record({
+  role: text().required('Say who this is, such as Cover manager'),
+  phone: optional(field.phone()).test('reachable', 'Give a phone number or an email address', (phone, { parent }) => {
+    return Boolean(phone || parent.email);
+  }),
+  email: optional(field.email()),
+});
+
+export const schoolForm = record({
+  name: text().required("Enter the school's name"),
+  type: choice(SCHOOL_TYPES, 'Choose a type').required('Choose a type'),
+  address: text().required('Enter the address'),
+  lat: field.latitude().required('Enter a latitude such as 51.5842'),
+  lng: field.longitude().required('Enter a longitude such as -2.9977'),
+  procedures: optional(field.longText()),
+  contacts: list(contact, LIMITS.contacts),
+});
