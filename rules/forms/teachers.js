@@ -1,7 +1,7 @@
 import { AVAILABILITY_SLOTS, TRANSPORT_MODES, YEAR_GROUPS } from '../catalogue.js';
 import * as field from '../fields.js';
 import { LIMITS } from '../limits.js';
-import { atLeastOne, subjects, yearGroup } from './shared.js';
+import { atLeastOne, subjects, version, yearGroup } from './shared.js';
 
 const { choice, list, optional, record, text, whole } = field;
 
@@ -22,6 +22,7 @@ export const profileForm = record({
   home_lng: field.longitude().required('Choose where you live'),
   preferred_areas: list(area, LIMITS.areas),
   favourite_school_ids: list(field.id(), LIMITS.favourites),
+  revision: version(),
 });
 
 export const availabilityForm = record({

@@ -1,30 +1,32 @@
 import { sql } from 'kysely';
 import { LIMITS } from '../../rules/limits.js';
 import { addDays, formatDate, londonDate } from '../../rules/time.js';
-import { all } from '../db/queries.js';
+import { all, first } from '../db/queries.js';
 import { invalid } from '../errors.js';
 import { rematch } from '../jobs/rematch.js';
-import { roadTimesForTeacher } from '../jobs/road-times.js';
+import { marksExtended } from './reminder.js';
 
 const REMARK =
   'on conflict (date, user_id) do update set slot = excluded.slot where availability.slot <> excluded.slot';
 
 /** The marks from today on, and the days on which the teacher holds a job. Marking a day never undoes a booking. */
-export async function readAvailability(ctx, user) {
+export async function readAvailability(ctx, userId) {
   const today = londonDate(ctx.now());
-  const days = await all(
+  const rows = await all(
     ctx,
-    sql`select date, slot from availability where user_id = ${user.id} and date >= ${today} order by date`,
+    sql`select date, slot from availability where user_id = ${userId} and date >= ${today}
+      union select date, 'booked' from jobs
+        where assigned_to = ${userId} and status = 'assigned' and ends_at > ${ctx.now()}
+      order by date`,
   );
-  const booked = await all(
-    ctx,
-    sql`select distinct date from jobs
-      where assigned_to = ${user.id} and status = 'assigned' and ends_at > ${ctx.now()} order by date`,
-  );
-  return { today, days, booked: booked.map((job) => job.date) };
+  return {
+    today,
+    days: rows.filter((row) => row.slot !== 'booked'),
+    booked: rows.filter((row) => row.slot === 'booked').map((row) => row.date),
+  };
 }
 
-export async function saveAvailability(ctx, user, days) {
+export function checkDays(ctx, days) {
   const today = londonDate(ctx.now());
   const last = addDays(today, LIMITS.calendarDays);
   const seen = new Set();
@@ -34,10 +36,22 @@ export async function saveAvailability(ctx, user, days) {
     if (seen.has(date)) throw refuse('is given twice');
     seen.add(date);
   });
+}
 
-  const user_id = user.id;
+/** Takes days that have passed `checkDays`. */
+export async function saveAvailability(tx, user_id, days) {
+  if (!days.length) return;
   const rows = days.map((day) => ({ user_id, ...day }));
-  const dates = days.filter((day) => day.slot !== 'none').map((day) => day.date);
-  await roadTimesForTeacher(ctx, user_id, { alert: 'new', dates });
-  await ctx.write((tx) => rematch(tx, { user_id }, 'new', () => tx.insertMany('availability', rows, REMARK)));
+  const last = days
+    .map((day) => day.date)
+    .sort()
+    .at(-1);
+  await rematch(tx, { user_id }, 'new', async () => {
+    const covered = await first(
+      tx,
+      sql`select 1 from availability where user_id = ${user_id} and date >= ${last} limit 1`,
+    );
+    await tx.insertMany('availability', rows, REMARK);
+    if (!covered) await marksExtended(tx, user_id, last);
+  });
 }

@@ -1,1 +1,3 @@
-export const teacherTasks = {};
+import { remindToMark } from './reminder.js';
+
+export const teacherTasks = { availability: remindToMark };

@@ -1,0 +1,45 @@
+import { AVAILABILITY_SLOTS } from './catalogue.js';
+import { LIMITS } from './limits.js';
+import { addDays, formatDate, weekdayOf } from './time.js';
+
+// A teacher's calendar. `slots` maps a date to its mark.
+
+/** Marks are about to run out from this many days before the last of them. */
+export const WARNING_DAYS = 5;
+
+const CYCLE = Object.keys(AVAILABILITY_SLOTS);
+
+export const calendarFrom = (today) =>
+  Array.from({ length: LIMITS.calendarDays }, (_, offset) => addDays(today, offset));
+
+export const allMarked = (dates, slot) => Object.fromEntries(dates.map((date) => [date, slot]));
+
+/** The marks after a tap on these dates together. Dates that differ start again from Full day. */
+export function cycled(slots, dates) {
+  const alike = dates.every((date) => slots[date] === slots[dates[0]]);
+  return allMarked(dates, CYCLE[alike ? (CYCLE.indexOf(slots[dates[0]]) + 1) % CYCLE.length : 0]);
+}
+
+/** Where the seven days that count as `date`'s week begin: on its Monday, or today if that has gone. */
+export function weekStartOf(date, today) {
+  const monday = addDays(date, -weekdayOf(date));
+  return monday < today ? today : monday;
+}
+
+/** The marks that repeat the seven days from `start` to the end of `calendar`. A day off is never overwritten. */
+export function repeated(slots, calendar, start) {
+  const dates = calendar.filter((date) => date >= start);
+  const copies = dates.map((date, index) => [date, slots[dates[index % 7]]]);
+  return Object.fromEntries(copies.filter(([date, slot]) => slot && slot !== slots[date] && slots[date] !== 'none'));
+}
+
+export const isRunningOut = (last, today) => !last || last <= addDays(today, WARNING_DAYS);
+
+/** What a teacher whose last marked day is `last` is told. */
+export function runningOutWords(last, today) {
+  const end = last === today ? 'today' : `on ${formatDate(last)}`;
+  return {
+    title: last >= today ? `Your marked days end ${end}` : 'You have no days marked',
+    body: 'You are offered jobs only on days that you mark.',
+  };
+}

@@ -1,0 +1,69 @@
+import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
+import { test } from 'node:test';
+import { readConfig } from '../server/config.js';
+import { withContext } from '../server/context.js';
+import { serve } from '../server/serve.js';
+import { startAgency } from './support/agency.js';
+import { emptyStorage } from './support/storage.js';
+
+async function remindersAt(agency, teacher, day, time) {
+  agency.setClock(agency.day(day), time);
+  await agency.worker.catchUp();
+  return (await teacher.alerts('availability')).map(({ title, read }) => [title, read]);
+}
+
+test('one reminder goes out as marks run out, and another only after they are extended', async (t) => {
+  const agency = await startAgency(t);
+  const teacher = await agency.teacher({ days: { [agency.day(8)]: 'full' } });
+  await teacher.mark({ [agency.day(10)]: 'none' });
+  const reminder = 'Your marked days end on Thu 21 Jan';
+
+  assert.deepEqual(await remindersAt(agency, teacher, 5, '16:00'), []);
+  assert.deepEqual(await remindersAt(agency, teacher, 5, '17:00'), [[reminder, false]]);
+  await teacher.mark({ [agency.day(9)]: 'am', [agency.day(10)]: 'pm' });
+  assert.deepEqual(await remindersAt(agency, teacher, 12, '17:00'), [[reminder, false]]);
+
+  await teacher.mark({ [agency.day(14)]: 'full' });
+  assert.deepEqual(await remindersAt(agency, teacher, 14, '16:00'), [[reminder, true]]);
+  assert.deepEqual((await remindersAt(agency, teacher, 14, '17:00'))[0], ['Your marked days end today', false]);
+});
+
+test('a teacher who has left or been withdrawn is not reminded', async (t) => {
+  const agency = await startAgency(t);
+  const [left, withdrawn] = [await agency.teacher(), await agency.teacher()];
+  await left.delete('/me');
+  await agency.coordinator.post(`/coordinator/applications/${withdrawn.application.id}/decision`, {
+    status: 'rejected',
+    note: 'Checks have lapsed',
+  });
+  assert.deepEqual(await remindersAt(agency, withdrawn, 1, '17:00'), []);
+  assert.deepEqual(
+    await agency.ctx.db.selectFrom('due_work').selectAll().where('kind', '=', 'availability').execute(),
+    [],
+  );
+});
+
+test('days marked before the upgrade get their reminder', async (t) => {
+  const format = '0001-tables';
+  const lines = readFileSync(new URL(`formats/${format}.jsonl`, import.meta.url), 'utf8')
+    .trim()
+    .split('\n');
+  const { env, remove } = await emptyStorage();
+  const config = readConfig({ ...env, PORT: '0' });
+  await withContext({ ...config, format }, (ctx) =>
+    ctx.write(async (tx) => {
+      for (const [table, row] of lines.map((line) => JSON.parse(line))) await tx.insertMany(table, [row]);
+    }),
+  );
+
+  const server = await serve(config, { clock: () => Date.parse('2027-01-12T18:30:00Z') });
+  t.after(() => server.close().then(remove));
+  await server.worker.catchUp();
+  const sent = await server.ctx.db
+    .selectFrom('notifications')
+    .select('title')
+    .where('kind', '=', 'availability')
+    .execute();
+  assert.deepEqual(sent, [{ title: 'Your marked days end on Thu 14 Jan' }]);
+});
