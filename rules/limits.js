@@ -11,6 +11,7 @@ export const LIMITS = {
   runDays: 60,
   jobDaysAhead: 400,
   reapplyDays: 90,
+  draftDays: 90,
   breakMinutes: 120,
 };
 

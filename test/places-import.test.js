@@ -1,11 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { crc32, gzipSync } from 'node:zlib';
+import { gzipSync } from 'node:zlib';
 import { placeOfPostcode } from '../server/places/lookup.js';
 import { replacePostcodes } from '../server/places/postcode-table.js';
 import { startAgency } from './support/agency.js';
 import { imported, metres, publicData, scratchFile } from './support/geography.js';
 import { runCommand } from './support/processes.js';
+import { zipOf } from './support/zip.js';
 
 const PLAIN = 'postcode,lat,lng\nZZ1 1AA,52.5,-1.25\nZZ10 2BB,54.75,0.5\n';
 const PLAIN_ROWS = [
@@ -19,22 +20,6 @@ const gridRow = (postcode, easting, northing) =>
 async function tableOf({ ctx }) {
   const rows = await ctx.db.selectFrom('postcodes').select(['postcode', 'lat', 'lng']).orderBy('lat').execute();
   return rows.map((row) => ({ ...row }));
-}
-
-/** A zip that stores each file as it is. */
-function zipOf(files) {
-  const words = (...values) => Buffer.from(Uint32Array.from(values).buffer);
-  const [entries, directory] = [[], []];
-  for (const [name, text] of Object.entries(files)) {
-    const offset = Buffer.concat(entries).length;
-    const about = Buffer.concat([Buffer.alloc(10), words(crc32(text), text.length, text.length, name.length)]);
-    entries.push(words(0x04034b50), about, Buffer.from(name + text));
-    directory.push(words(0x02014b50), Buffer.alloc(2), about, Buffer.alloc(10), words(offset), Buffer.from(name));
-  }
-  const [body, listing] = [Buffer.concat(entries), Buffer.concat(directory)];
-  const count = Object.keys(files).length;
-  const end = words(0x06054b50, 0, count * 0x10001, listing.length, body.length);
-  return Buffer.concat([body, listing, end, Buffer.alloc(2)]);
 }
 
 test('a file gives the same table however it was saved', async (t) => {

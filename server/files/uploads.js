@@ -1,19 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { createWriteStream } from 'node:fs';
-import { readdir, rename, rm, stat } from 'node:fs/promises';
+import { readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
-import { fileTypeFromFile } from 'file-type';
 import { FILE_TOO_LARGE, LIMITS } from '../../rules/limits.js';
 import { invalid, Refusal } from '../errors.js';
+import { extensionOf, isPicture } from './kinds.js';
+import { redraw } from './pictures.js';
+import { withRoomFor } from './room.js';
 
-export const IMAGES = { extensions: ['jpg', 'png', 'webp'], message: 'Choose a JPEG, PNG or WebP picture' };
-export const DOCUMENTS = {
-  extensions: ['pdf', ...IMAGES.extensions],
-  message: 'Choose a PDF, or a JPEG, PNG or WebP picture',
-};
+export { DOCUMENTS, LESSON_PLANS, PHOTOS } from './kinds.js';
 
-export const LESSON_PLANS = DOCUMENTS;
+const PRIVATE = { mode: 0o600, flush: true };
 
 export const MULTIPART_LIMITS = { fileSize: LIMITS.fileBytes, files: 1, fields: 10, fieldSize: 1000 };
 
@@ -35,33 +33,50 @@ function blameSender(error) {
   throw invalid({ file: 'Attach one file' });
 }
 
-/**
- * Streams the request's file to disk, judges its type by its content, and calls `keep` to record it.
- * Unless `keep` succeeds, nothing of the file stays.
- */
-export async function receiveUpload(ctx, request, accepted, keep) {
-  const part = await request.file().catch(blameSender);
-  if (!part) throw invalid({ file: 'Attach one file' });
-
-  const stem = randomUUID();
-  let stored = `${stem}.part`;
+/** React Native percent-encodes a file's name, and browsers do not. Only what it could have written is decoded. */
+function nameOf({ filename }) {
   try {
-    const target = createWriteStream(uploadPath(ctx, stored), { mode: 0o600, flush: true });
-    await pipeline(part.file, target).catch(blameSender);
-    if (part.file.truncated) throw new Refusal(413, 'too_large', FILE_TOO_LARGE);
-
-    const type = await fileTypeFromFile(uploadPath(ctx, stored));
-    if (!accepted.extensions.includes(type?.ext)) throw invalid({ file: accepted.message });
-    await rename(uploadPath(ctx, stored), uploadPath(ctx, `${stem}.${type.ext}`));
-    stored = `${stem}.${type.ext}`;
-
-    const fields = Object.fromEntries(Object.entries(part.fields).map(([name, { value }]) => [name, value]));
-    return await keep({ file_path: stored, size_bytes: target.bytesWritten, filename: part.filename, fields });
-  } catch (error) {
-    await removeUploads(ctx, [stored]);
-    throw error;
+    const decoded = decodeURIComponent(filename);
+    return encodeURIComponent(decoded) === filename ? decoded : filename;
+  } catch {
+    return filename;
   }
 }
+
+/** Judges a file by its content, leaves it as it is to be stored, and gives its extension. */
+async function prepare(file, kind) {
+  const extension = await extensionOf(file);
+  if (!kind.extensions.includes(extension)) throw invalid({ file: kind.message });
+  if (!kind.longestSide || !isPicture(extension)) return extension;
+  await writeFile(file, await redraw(file, kind.longestSide), PRIVATE);
+  return 'jpg';
+}
+
+/** Streams the request's file to disk, and calls `keep` to record it. Unless `keep` succeeds, nothing of it stays. */
+export const receiveUpload = (ctx, request, kind, keep) =>
+  withRoomFor(ctx, request, async () => {
+    const part = await request.file().catch(blameSender);
+    if (!part) throw invalid({ file: 'Attach one file' });
+
+    const stem = randomUUID();
+    let stored = `${stem}.part`;
+    try {
+      const arrived = uploadPath(ctx, stored);
+      await pipeline(part.file, createWriteStream(arrived, PRIVATE)).catch(blameSender);
+      if (part.file.truncated) throw new Refusal(413, 'too_large', FILE_TOO_LARGE);
+
+      const file_path = `${stem}.${await prepare(arrived, kind)}`;
+      const { size } = await stat(arrived);
+      await rename(arrived, uploadPath(ctx, file_path));
+      stored = file_path;
+
+      const fields = Object.fromEntries(Object.entries(part.fields).map(([name, { value }]) => [name, value]));
+      return await keep({ file_path, size_bytes: size, filename: nameOf(part), fields });
+    } catch (error) {
+      await removeUploads(ctx, [stored]);
+      throw error;
+    }
+  });
 
 /** Sends a stored file so that no browser will run it as a page. */
 export const sendUpload = (ctx, reply, name) =>

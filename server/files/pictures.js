@@ -1,0 +1,33 @@
+import pLimit from 'p-limit';
+import { invalid } from '../errors.js';
+
+// A camera's JPEG is shrunk as it is read. Any other picture may be held whole, at up to eight bytes a pixel.
+const MOST_MEGAPIXELS = { fromCamera: 210, other: 25 };
+
+const oneAtATime = pLimit(1);
+
+function refuseAsDamaged() {
+  throw invalid({ file: 'This picture is damaged. Save it again, or choose another' });
+}
+
+/** The picture as a JPEG: upright, no larger than `longestSide`, and with no metadata, its location included. */
+export const redraw = (file, longestSide) =>
+  oneAtATime(async () => {
+    const { default: sharp } = await import('sharp');
+    sharp.cache(false);
+    // Some phone cameras write JPEGs that the decoder warns of, and reads whole.
+    const picture = sharp(file, { failOn: 'error', limitInputPixels: false });
+
+    const { format, isProgressive, width, height } = await picture.metadata().catch(refuseAsDamaged);
+    const most = MOST_MEGAPIXELS[format === 'jpeg' && !isProgressive ? 'fromCamera' : 'other'];
+    if (width * height > most * 1e6) {
+      throw invalid({ file: `This picture has too many pixels. Save it at under ${most} megapixels` });
+    }
+    return picture
+      .resize(longestSide, longestSide, { fit: 'inside', withoutEnlargement: true })
+      .autoOrient()
+      .flatten({ background: 'white' })
+      .jpeg({ quality: 80 })
+      .toBuffer()
+      .catch(refuseAsDamaged);
+  });

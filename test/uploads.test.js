@@ -1,0 +1,142 @@
+import assert from 'node:assert/strict';
+import { readdir } from 'node:fs/promises';
+import { test } from 'node:test';
+import sharp from 'sharp';
+import { startAgency } from './support/agency.js';
+import { multipart, refused } from './support/client.js';
+import { APPLICATION, PDF } from './support/people.js';
+import { zipOf } from './support/zip.js';
+
+const MB = 1024 * 1024;
+
+const picture = (width, height) => sharp({ create: { width, height, channels: 3, background: 'green' } });
+const after = (lead, bytes) => Buffer.concat([Buffer.from(lead), bytes]);
+const addDocument = (person, bytes, name) => person.send('POST', '/documents', multipart(bytes, { kind: 'id' }, name));
+const addPhoto = ({ coordinator, usualSchool }, bytes) =>
+  coordinator.send('POST', `/coordinator/schools/${usualSchool.id}/photos`, multipart(bytes));
+const addPlan = ({ coordinator }, job, bytes) =>
+  coordinator.send('POST', `/coordinator/jobs/${job.id}/lesson-plan`, multipart(bytes));
+
+const officeFile = (part, type) =>
+  zipOf({ '[Content_Types].xml': `<Types><Override PartName="/${part}" ContentType="${type}.main+xml"/></Types>` });
+
+test('a PDF may have up to 1,024 bytes before its mark, and is stored as it came', async (t) => {
+  const person = await (await startAgency(t)).account();
+  for (const lead of ['\r\n', '\ufeff', ' '.repeat(1024)]) {
+    const { body } = await addDocument(person, after(lead, PDF));
+    const stored = await person.send('GET', `/documents/${body.id}`);
+    assert.deepEqual([stored.headers.get('content-type'), stored.body], ['application/pdf', after(lead, PDF)]);
+  }
+  for (const bytes of [after(' '.repeat(1025), PDF), zipOf({ 'a.pdf': '%PDF-1.4' }), '']) {
+    assert.match((await refused(addDocument(person, bytes), 400)).fields.file, /Choose a PDF/);
+  }
+});
+
+test('a name is decoded if React Native encoded it, and left whole if a browser sent it', async (t) => {
+  const agency = await startAgency(t);
+  const [onPhone, inBrowser] = [await agency.account(), await agency.account()];
+  for (const name of ['DBS check.pdf', 'Siân (QTS).pdf', '100%.pdf', '50%25 off.pdf', 'a%41.pdf']) {
+    assert.equal((await addDocument(onPhone, PDF, encodeURIComponent(name))).body.name, name);
+    assert.equal((await addDocument(inBrowser, PDF, name)).body.name, name);
+  }
+});
+
+test('Word and PowerPoint files are lesson plans, but no other office file is, and none is a document', async (t) => {
+  const agency = await startAgency(t);
+  const job = await agency.job();
+  const office = 'application/vnd.openxmlformats-officedocument';
+  for (const [part, type] of [
+    ['word/document.xml', `${office}.wordprocessingml.document`],
+    ['ppt/presentation.xml', `${office}.presentationml.presentation`],
+  ]) {
+    await addPlan(agency, job, officeFile(part, type));
+    const stored = await agency.coordinator.send('GET', `/jobs/${job.id}/lesson-plan`);
+    assert.deepEqual([stored.headers.get('content-type'), stored.body], [type, officeFile(part, type)]);
+    await refused(addDocument(await agency.account(), officeFile(part, type)), 400, 'invalid');
+  }
+  for (const other of [
+    officeFile('word/document.xml', 'application/vnd.ms-word.document.macroEnabled'),
+    officeFile('xl/workbook.xml', `${office}.spreadsheetml.sheet`),
+  ]) {
+    assert.match((await refused(addPlan(agency, job, other), 400)).fields.file, /\.docx.*\.pptx/);
+  }
+});
+
+test('a JPEG that the decoder only warns of is stored, and one cut short is refused', async (t) => {
+  const agency = await startAgency(t);
+  const noise = { type: 'gaussian', mean: 128, sigma: 30 };
+  const whole = await sharp({ create: { width: 200, height: 200, channels: 3, noise } })
+    .jpeg()
+    .toBuffer();
+  // Some Samsung cameras end the scan's header with zeros: "Invalid SOS parameters for sequential JPEG".
+  const odd = Buffer.from(whole);
+  odd[odd.indexOf('ffda', 0, 'hex') + 12] = 0;
+  await assert.rejects(sharp(odd).toBuffer(), /Invalid SOS/);
+
+  assert.equal((await addPhoto(agency, odd)).status, 201);
+  assert.match((await refused(addPhoto(agency, whole.subarray(0, whole.length / 2)), 400)).message, /damaged/);
+});
+
+test('a photographed lesson plan is turned upright, and loses its position', async (t) => {
+  const agency = await startAgency(t);
+  const job = await agency.job();
+  for (const format of ['jpeg', 'png', 'webp']) {
+    const taken = await picture(30, 20)
+      .withExif({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '51/1 35/1 0/1' } })
+      .withMetadata({ orientation: 6 })
+      .toFormat(format)
+      .toBuffer();
+    assert.ok((await sharp(taken).metadata()).exif);
+    await addPlan(agency, job, taken);
+    const { width, height, exif } = await sharp(await agency.coordinator.get(`/jobs/${job.id}/lesson-plan`)).metadata();
+    assert.deepEqual([width, height, exif], [20, 30, undefined], format);
+  }
+});
+
+test('a picture that would be held whole in memory is refused by its header, and a camera’s is shrunk', async (t) => {
+  const agency = await startAgency(t);
+  const progressive = await picture(8, 8).jpeg({ progressive: true }).toBuffer();
+  const frame = progressive.indexOf('ffc2', 0, 'hex');
+  progressive.writeUInt16BE(9000, frame + 5);
+  progressive.writeUInt16BE(12_000, frame + 7);
+  assert.match((await refused(addPhoto(agency, progressive), 400)).fields.file, /under 25 megapixels/);
+  assert.deepEqual(await readdir(agency.ctx.uploadsDir), []);
+
+  const { body } = await addPhoto(agency, await picture(6400, 4800).jpeg({ optimiseCoding: false }).toBuffer());
+  const { width, height } = await sharp(await agency.coordinator.get(body.photos[0])).metadata();
+  assert.deepEqual([width, height], [1600, 1200]);
+});
+
+test('drafts share a limited space, however many upload at once, and submitting gives it back', async (t) => {
+  const agency = await startAgency(t, { env: { DRAFT_SPACE_MB: '3', LOG_LEVEL: 'silent' } });
+  const large = Buffer.concat([PDF, Buffer.alloc(0.9 * MB)]);
+  const asked = await agency.applicant();
+  const decision = { status: 'info_needed', note: 'Send your DBS certificate' };
+  await agency.coordinator.post(`/coordinator/applications/${asked.application.id}/decision`, decision);
+
+  const people = await Promise.all(Array.from({ length: 8 }, () => agency.account()));
+  const replies = await Promise.all(people.map((person) => addDocument(person, large)));
+  const holders = people.filter((_person, index) => replies[index].status === 201);
+  assert.ok(holders.length >= 1 && holders.length <= 3, `${holders.length} were stored`);
+  for (let held = holders.length; held < 3; held++) assert.equal((await addDocument(holders[0], large)).status, 201);
+
+  const latecomer = await agency.account();
+  assert.match((await refused(addDocument(latecomer, large), 507, 'no_room')).message, /tell the agency/);
+  assert.equal((await addDocument(asked, large)).status, 201);
+  assert.ok((await addPlan(agency, await agency.job(), large)).status < 300);
+
+  await holders[0].put('/applications/me', APPLICATION);
+  await holders[0].post('/applications/me/submit');
+  assert.equal((await addDocument(latecomer, large)).status, 201);
+});
+
+test('uploads stop while the disk still has room for accepts', async (t) => {
+  const agency = await startAgency(t, { env: { LOG_LEVEL: 'silent' } });
+  const [teacher, person, job] = [await agency.teacher(), await agency.account(), await agency.job()];
+  const files = await readdir(agency.ctx.uploadsDir);
+  agency.ctx.config.diskReserveMb = Number.MAX_SAFE_INTEGER / MB;
+
+  for (const upload of [addDocument(person, PDF), addPlan(agency, job, PDF)]) await refused(upload, 507, 'disk_full');
+  assert.deepEqual(await readdir(agency.ctx.uploadsDir), files);
+  assert.equal((await teacher.accept(job)).status, 200);
+});
