@@ -1,8 +1,8 @@
 import { Image } from 'expo-image';
-import { useFileQuery } from '@/context/account-api';
+import { useDownloadQuery } from '@/context/file-api';
 
-/** A picture that needs the user's token. It is kept in memory only, so none outlasts a sign-out. */
+/** A picture that needs the user's token. It stays out of expo-image's disk cache, which would outlast a sign-out. */
 export default function ServerImage({ path, alt, ...props }) {
-  const { data } = useFileQuery(path, { refetchOnMountOrArgChange: false });
+  const { data } = useDownloadQuery({ path }, { refetchOnMountOrArgChange: false });
   return <Image source={data?.uri} alt={alt} accessibilityLabel={alt} cachePolicy="memory" {...props} />;
 }

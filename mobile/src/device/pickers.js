@@ -2,6 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { FILE_TOO_LARGE, LIMITS } from '@rules/limits';
+import { TYPES } from './file-types';
 
 // Each picker gives a file that the server will take, or undefined if the person changed their mind.
 
@@ -22,5 +23,15 @@ async function prepare({ assets }) {
   return /^image\/(?!jpeg|png|webp)/.test(asset.mimeType) ? asJpeg(file) : file;
 }
 
-export const pickFile = async () => prepare(await getDocumentAsync({ type: ['application/pdf', 'image/*'] }));
+export const pickFile = async () => prepare(await getDocumentAsync({ type: [TYPES.pdf, 'image/*'] }));
 export const pickPhoto = async () => prepare(await launchImageLibraryAsync({ mediaTypes: 'images', quality: 0.8 }));
+
+const PLAN_TYPES = [TYPES.pdf, TYPES.docx, TYPES.pptx];
+
+/** A picker's filter can be switched off, and a computer without Office gives a .docx no type. */
+export async function pickLessonPlan() {
+  const file = await prepare(await getDocumentAsync({ type: [...PLAN_TYPES, 'image/*'] }));
+  if (!file || PLAN_TYPES.includes(file.mimeType) || file.mimeType?.startsWith('image/')) return file;
+  if (/\.(pdf|docx|pptx|jpe?g|png|webp)$/i.test(file.name)) return file;
+  throw new Error('Choose a PDF, a picture, or a Word (.docx) or PowerPoint (.pptx) file');
+}

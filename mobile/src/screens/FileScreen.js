@@ -1,33 +1,83 @@
+import { Image } from 'expo-image';
 import { Redirect, useLocalSearchParams } from 'expo-router';
-import { StyleSheet } from 'react-native';
+import { Platform } from 'react-native';
+import Button from '@/components/Button';
+import EmptyState from '@/components/EmptyState';
 import Loaded from '@/components/Loaded';
 import PdfView from '@/components/PdfView';
-import Screen from '@/components/Screen';
-import ServerImage from '@/components/ServerImage';
-import { useFileQuery } from '@/context/account-api';
+import Screen, { Body, Footer } from '@/components/Screen';
+import Zoom from '@/components/Zoom';
+import { useDownloadQuery } from '@/context/file-api';
+import { TYPES } from '@/device/file-types';
+import { handOver } from '@/device/files';
 
 // The path comes from a link, and the request carries the user's token, so it must be one of our own files.
 const OUR_FILES = /^\/(documents\/[\w-]+|jobs\/[\w-]+\/lesson-plan(\?file=[\w.-]+)?)$/;
+const inBrowser = Platform.OS === 'web';
+
+function ForAnotherApp({ file }) {
+  return (
+    <Body>
+      <EmptyState
+        icon="document-attach-outline"
+        title={file.type === TYPES.pptx ? 'This is a PowerPoint presentation' : 'This is a Word document'}
+        detail={inBrowser ? 'It is saved to your downloads, and opens from there.' : undefined}
+      >
+        <Button title="Open in another app" icon="open-outline" onPress={() => handOver(file)} />
+      </EmptyState>
+    </Body>
+  );
+}
+
+function Viewer({ file, title }) {
+  return (
+    <>
+      {file.type === TYPES.pdf ? (
+        <PdfView uri={file.uri} />
+      ) : (
+        <Zoom>
+          {(size) => (
+            <Image
+              source={file.uri}
+              alt={title}
+              accessibilityLabel={title}
+              cachePolicy="memory"
+              contentFit="contain"
+              allowDownscaling={false}
+              style={size}
+            />
+          )}
+        </Zoom>
+      )}
+      <Footer>
+        <Button
+          title={inBrowser ? 'Save a copy' : 'Save or share'}
+          icon="download-outline"
+          look="plain"
+          onPress={() => handOver(file)}
+        />
+      </Footer>
+    </>
+  );
+}
 
 /** A lesson plan or a document. */
 export default function FileScreen() {
   const { path, title = 'File' } = useLocalSearchParams();
   const ours = OUR_FILES.test(path);
-  const query = useFileQuery(path, { skip: !ours, refetchOnMountOrArgChange: false });
+  const query = useDownloadQuery({ path, name: String(title) }, { skip: !ours, refetchOnMountOrArgChange: false });
   if (!ours) return <Redirect href="/" />;
   return (
     <Screen title={title}>
       <Loaded query={query}>
-        {({ uri, isPdf }) =>
-          isPdf ? (
-            <PdfView uri={uri} title={title} />
+        {(file) =>
+          [TYPES.docx, TYPES.pptx].includes(file.type) ? (
+            <ForAnotherApp file={file} />
           ) : (
-            <ServerImage path={path} alt={title} contentFit="contain" style={styles.picture} />
+            <Viewer file={file} title={title} />
           )
         }
       </Loaded>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ picture: { flex: 1 } });
