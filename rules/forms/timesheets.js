@@ -1,7 +1,8 @@
+import { APPROVED_TOGETHER, endsInFuture, FUTURE_END } from '../claims.js';
 import * as field from '../fields.js';
 import { LIMITS } from '../limits.js';
-import { workedHours } from '../time.js';
-import { decision, endAfter, isTime } from './shared.js';
+import { readDate, workedHours } from '../time.js';
+import { decision, endAfter, isTime, version } from './shared.js';
 
 const { optional, record, whole } = field;
 
@@ -18,6 +19,34 @@ export const timesheetForm = record({
       return !readable || !Number.isInteger(minutes) || workedHours(parent) > 0;
     }),
   note: optional(field.longText()),
+});
+
+/** The form for a job on `date`. `now()` gives the instant. */
+export const timesheetFormOn = (date, now) =>
+  timesheetForm.shape({
+    actual_end: endAfter('actual_start').test(
+      'past',
+      FUTURE_END,
+      (end) => !isTime(end) || !endsInFuture(date, end, now()),
+    ),
+  });
+
+export const approvalsForm = record({
+  timesheets: field
+    .list(
+      record({ id: field.id().required('Name the timesheet'), version: version().required('Give its version') }),
+      APPROVED_TOGETHER,
+    )
+    .required('Name the timesheets'),
+});
+
+const isDate = (value) => typeof value === 'string' && readDate(value) === value;
+
+export const rangeForm = record({
+  from: field.date(),
+  to: field.date().test('order', 'The last date must not be before the first', (to, { parent: { from } }) => {
+    return !isDate(to) || !isDate(from) || to >= from;
+  }),
 });
 
 export const timesheetDecisionForm = decision(['approved', 'queried'], 'queried', 'Say what needs checking');

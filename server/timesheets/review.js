@@ -1,52 +1,85 @@
-import { sql } from 'kysely';
-import { page } from '../db/queries.js';
-import { conflict, found } from '../errors.js';
-import { describe, jobRow } from '../jobs/rows.js';
+import { differencesOf, hoursOf } from '../../rules/claims.js';
+import { formatDate } from '../../rules/time.js';
+import { found, refuseIfStale } from '../errors.js';
 import { notify } from '../push/notify.js';
-import { timesheetRow } from './timesheets.js';
+import { dayOfTimesheet, describeDay } from './days.js';
 
-const present = ({ subject, year_group, date, start_time, end_time, school_name, rating, comment, ...timesheet }) => ({
-  ...timesheet,
-  job: { id: timesheet.job_id, subject, year_group, date, start_time, end_time, school: { name: school_name } },
-  feedback: rating && { rating, comment },
-});
+const SINCE = {
+  submitted: 'The teacher has changed this timesheet since you opened it. Check it again',
+  queried: 'This timesheet has been queried since you opened it. Check it again',
+  approved: 'This timesheet has been approved since you opened it. Check it again',
+};
 
-/** Those that wait come oldest first; the approved, newest first. */
-export const listTimesheets = (ctx, { status, ...query }) =>
-  page(
-    ctx,
-    sql`select t.*, a.legal_name as teacher_name, j.subject, j.year_group, j.date, j.start_time, j.end_time,
-        s.name as school_name, f.rating, f.comment
-      from timesheets t join jobs j on j.id = t.job_id join schools s on s.id = j.school_id
-      left join applications a on a.user_id = t.user_id left join feedback f on f.job_id = t.job_id
-      ${status ? sql`where t.status = ${status}` : sql``}`,
-    { ...query, order: { submitted_at: 'text', id: 'text' }, newestFirst: !status || status === 'approved', present },
-  );
+async function lockDay(tx, id) {
+  await tx.lockRow('timesheets', id);
+  return dayOfTimesheet(tx, id);
+}
 
-export const decideTimesheet = (ctx, id, { status, note, version }) =>
-  ctx.write(async (tx) => {
-    await tx.lockRow('timesheets', id);
-    const timesheet = found(await timesheetRow(tx, id), 'timesheet');
-    if (version && version !== timesheet.version) {
-      throw conflict('changed', 'This timesheet has changed since you opened it. Check it again');
+/** Whether this very decision has been made on the version that was seen, as after a lost reply. */
+const isMade = (day, { status, note, version = day.version }) =>
+  day.status === status &&
+  (status === 'approved' || day.coordinator_note === note) &&
+  [day.version, day.version - 1, null].includes(version);
+
+async function record(tx, coordinatorId, day, { status, note = null }) {
+  const version = day.version + 1;
+  await tx.db
+    .updateTable('timesheets')
+    .set({ status, coordinator_note: note, version })
+    .where('id', '=', day.id)
+    .execute();
+  await tx.insertMany('timesheet_decisions', [
+    { timesheet_id: day.id, version, status, note, hours: day.hours, decided_by: coordinatorId, decided_at: tx.now() },
+  ]);
+}
+
+/** Takes each teacher's `[day, title, body]`. */
+async function tell(tx, news) {
+  const drafts = news
+    .filter(([day]) => day.user_id)
+    .map(([{ user_id, job_id }, title, body]) => ({ user_id, job_id, kind: 'timesheet', title, body }));
+  await notify(tx, drafts);
+  tx.publish({ type: 'changed', user_ids: drafts.map((draft) => draft.user_id) });
+  tx.publish({ type: 'desk' });
+}
+
+function newsOf(day, { status, note }) {
+  const queried = day.status === 'approved' ? 'Your approved timesheet is now queried' : 'Your timesheet was queried';
+  const title = status === 'approved' ? `Timesheet approved: ${hoursOf(day.hours)}` : queried;
+  return [day, title, [describeDay(day), note].filter(Boolean).join('\n')];
+}
+
+function newsOfApprovals(days) {
+  if (days.length === 1) return newsOf(days[0], { status: 'approved' });
+  const hours = days.reduce((sum, day) => sum + day.hours, 0);
+  const dates = [...new Set(days.map((day) => day.date))].sort().map((date) => formatDate(date));
+  return [days.at(-1), `${days.length} timesheets approved: ${hoursOf(hours)}`, dates.join(', ')];
+}
+
+/** A query on an approved timesheet takes the approval back. Returns the id of the timesheet's job. */
+export async function decideTimesheet(tx, coordinatorId, id, decision) {
+  const day = found(await lockDay(tx, id), 'timesheet');
+  if (!isMade(day, decision)) {
+    refuseIfStale(decision.version, day.version, SINCE[day.status]);
+    await record(tx, coordinatorId, day, decision);
+    await tell(tx, [newsOf(day, decision)]);
+  }
+  return day.job_id;
+}
+
+/** Approves those of `seen`, each `{id, version}`, that are unchanged and agree with their bookings. Skips the rest. */
+export async function approveTogether(tx, coordinatorId, seen) {
+  const [approved, skipped, byTeacher] = [[], [], new Map()];
+  // Two coordinators then lock the same rows in the same order.
+  for (const [id, version] of new Map(seen.map((each) => [each.id, each.version]).sort())) {
+    const day = await lockDay(tx, id);
+    const due = day?.status === 'submitted' && day.version === version && !differencesOf(day).length;
+    if (due) {
+      await record(tx, coordinatorId, day, { status: 'approved' });
+      byTeacher.set(day.user_id, [...(byTeacher.get(day.user_id) ?? []), day]);
     }
-    if (timesheet.status === 'approved') {
-      if (status === 'approved') return timesheet;
-      throw conflict('approved', 'This timesheet is already approved');
-    }
-
-    const { user_id, job_id } = timesheet;
-    if (user_id && status === 'queried') {
-      const body = `${describe(await jobRow(tx, job_id))}\n${note}`;
-      await notify(tx, [{ user_id, job_id, kind: 'timesheet', title: 'Your timesheet was queried', body }]);
-    } else if (user_id) {
-      tx.publish({ type: 'changed', user_ids: [user_id] });
-    }
-    tx.publish({ type: 'desk' });
-    return tx.db
-      .updateTable('timesheets')
-      .set({ status, coordinator_note: note })
-      .where('id', '=', id)
-      .returningAll()
-      .executeTakeFirst();
-  });
+    (due || (day && isMade(day, { status: 'approved', version })) ? approved : skipped).push(id);
+  }
+  await tell(tx, [...byTeacher.values()].map(newsOfApprovals));
+  return { approved, skipped };
+}

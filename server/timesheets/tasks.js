@@ -1,1 +1,19 @@
-export const timesheetTasks = {};
+import { sql } from 'kysely';
+import { first } from '../db/queries.js';
+import { notify } from '../push/notify.js';
+import { dayOfJob, describeDay } from './days.js';
+
+async function remind(tx, job_id) {
+  await tx.lockRow('jobs', job_id);
+  const day = await dayOfJob(tx, job_id);
+  if (day?.status !== 'missing' || !day.user_id) return;
+  tx.publish({ type: 'desk' });
+
+  // Editing a finished job makes this due again.
+  const { user_id } = day;
+  const earlier = sql`select 1 from notifications where user_id = ${user_id} and job_id = ${job_id} and kind = 'timesheet'`;
+  if (await first(tx, earlier)) return;
+  await notify(tx, [{ user_id, job_id, kind: 'timesheet', title: 'Send your timesheet', body: describeDay(day) }]);
+}
+
+export const timesheetTasks = { 'timesheet-reminder': remind };

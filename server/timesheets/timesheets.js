@@ -1,10 +1,11 @@
 import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
+import { endsInFuture, FUTURE_END } from '../../rules/claims.js';
 import { workedHours } from '../../rules/time.js';
 import { all, first } from '../db/queries.js';
-import { conflict, found } from '../errors.js';
+import { conflict, found, invalid, refuseIfStale } from '../errors.js';
 
-export const timesheetRow = (ctx, id) => first(ctx, sql`select * from timesheets where id = ${id}`);
+const timesheetOf = (ctx, jobId) => first(ctx, sql`select * from timesheets where job_id = ${jobId}`);
 
 /** Maps each of these jobs to its `{timesheet, has_feedback}`. */
 export async function timesheetsFor(ctx, jobIds) {
@@ -16,49 +17,61 @@ export async function timesheetsFor(ctx, jobIds) {
   return paperwork;
 }
 
-/**
- * Adds the one row that `table` may hold for a job the user has worked. Sending the same values again, as a double
- * tap or a retry does, answers with the first row.
- */
-const addOnce = (ctx, user, table, { values, extra, repeated }) =>
-  ctx.write(async (tx) => {
-    await tx.lockRow('jobs', values.job_id);
-    const job = await first(
+/** Locks and returns a job that this teacher has finished. */
+export async function lockWorkedJob(tx, userId, jobId) {
+  await tx.lockRow('jobs', jobId);
+  const job = await first(
+    tx,
+    sql`select status, date, ends_at, school_id from jobs j where id = ${jobId} and (assigned_to = ${userId}
+      or status = 'cancelled' and exists (select 1 from bookings b where b.job_id = j.id and b.user_id = ${userId}))`,
+  );
+  if (found(job, 'job').status !== 'assigned') throw conflict('cancelled', 'This job was cancelled');
+  if (job.ends_at > tx.now()) throw conflict('not_completed', 'This job has not finished yet');
+  return job;
+}
+
+/** Whether a stored row already says what was sent, as after a double tap or a lost reply. */
+export const holds = (row, values) => Object.keys(values).every((name) => row[name] === values[name]);
+
+export function announce(tx, userId) {
+  tx.publish({ type: 'desk' });
+  tx.publish({ type: 'changed', user_ids: [userId] });
+}
+
+function submitted(tx, date, form) {
+  if (endsInFuture(date, form.actual_end, tx.now())) throw invalid({ actual_end: FUTURE_END });
+  return { ...form, hours: workedHours(form), status: 'submitted', submitted_at: tx.now() };
+}
+
+export async function submitTimesheet(tx, userId, { job_id, ...form }) {
+  const job = await lockWorkedJob(tx, userId, job_id);
+  const earlier = await timesheetOf(tx, job_id);
+  if (earlier && holds(earlier, form)) return earlier;
+  if (earlier) throw conflict('exists', 'You have already sent a timesheet for this job');
+
+  await tx.insertMany('timesheets', [
+    { id: newId(), job_id, user_id: userId, version: 1, ...submitted(tx, job.date, form) },
+  ]);
+  announce(tx, userId);
+  return timesheetOf(tx, job_id);
+}
+
+export async function editTimesheet(tx, userId, id, { version, ...form }) {
+  await tx.lockRow('timesheets', id);
+  const timesheet = found(
+    await first(
       tx,
-      sql`select status, ends_at from jobs where id = ${values.job_id} and assigned_to = ${user.id}`,
-    );
-    if (found(job, 'job').status !== 'assigned') throw conflict('cancelled', 'This job was cancelled');
-    if (job.ends_at > tx.now()) throw conflict('not_completed', 'This job has not finished yet');
+      sql`select t.*, j.date from timesheets t join jobs j on j.id = t.job_id where t.id = ${id} and t.user_id = ${userId}`,
+    ),
+    'timesheet',
+  );
+  const overtaken = version && version < timesheet.version && timesheet.status === 'approved';
+  if (holds(timesheet, form) && (timesheet.status === 'submitted' || overtaken)) return timesheet;
+  if (timesheet.status === 'approved')
+    throw conflict('approved', 'This timesheet is approved, so it cannot be changed');
+  refuseIfStale(version, timesheet.version, 'This timesheet has changed since you opened it');
 
-    const stored = () => first(tx, sql`select * from ${sql.table(table)} where job_id = ${values.job_id}`);
-    const earlier = await stored();
-    if (earlier && Object.keys(values).some((name) => earlier[name] !== values[name]))
-      throw conflict('exists', repeated);
-    if (!earlier) await tx.insertMany(table, [{ id: newId(), user_id: user.id, ...values, ...extra }]);
-    tx.publish({ type: 'desk' });
-    return stored();
-  });
-
-const submitted = (ctx, form) => ({ hours: workedHours(form), status: 'submitted', submitted_at: ctx.now() });
-
-export const submitTimesheet = (ctx, user, values) =>
-  addOnce(ctx, user, 'timesheets', {
-    values,
-    extra: { ...submitted(ctx, values), version: 1 },
-    repeated: 'You have already sent a timesheet for this job',
-  });
-
-export const leaveFeedback = (ctx, user, values) =>
-  addOnce(ctx, user, 'feedback', { values, repeated: 'You have already left feedback for this job' });
-
-export const editTimesheet = (ctx, user, id, form) =>
-  ctx.write(async (tx) => {
-    await tx.lockRow('timesheets', id);
-    const timesheet = await timesheetRow(tx, id);
-    found(timesheet?.user_id === user.id, 'timesheet');
-    if (timesheet.status === 'approved')
-      throw conflict('approved', 'This timesheet is approved, so it cannot be changed');
-    const columns = { ...form, ...submitted(tx, form), version: timesheet.version + 1 };
-    tx.publish({ type: 'desk' });
-    return tx.db.updateTable('timesheets').set(columns).where('id', '=', id).returningAll().executeTakeFirst();
-  });
+  const columns = { ...submitted(tx, timesheet.date, form), version: timesheet.version + 1 };
+  announce(tx, userId);
+  return tx.db.updateTable('timesheets').set(columns).where('id', '=', id).returningAll().executeTakeFirst();
+}
