@@ -7,10 +7,14 @@ import { digest } from './secrets.js';
 // Counted in the database, so that the limits hold across processes and restarts. Wrong passwords are counted per
 // account, never per address alone: a staffroom shares one address.
 const WRONG = 'Too many wrong passwords. Try again in 15 minutes';
+const ENOUGH_MAIL = 'That is enough emails for now. Look in your spam folder, or try again in 15 minutes';
 export const RATES = {
   passwordFromAddress: { tries: 10, minutes: 15, message: WRONG },
   passwordFromAnywhere: { tries: 100, minutes: 15, message: WRONG },
   signUpFromAddress: { tries: 2000, minutes: 60, message: 'Too many new accounts from here. Try again in an hour' },
+  mailToAddress: { tries: 3, minutes: 15, message: ENOUGH_MAIL },
+  mailToAddressDaily: { tries: 10, minutes: 24 * 60, message: 'That is enough emails for today. Ask your coordinator' },
+  resetFromAddress: { tries: 100, minutes: 15, message: ENOUGH_MAIL },
   testAlert: { tries: 20, minutes: 15, message: 'That is enough test alerts for now. Try again in 15 minutes' },
 };
 

@@ -64,7 +64,7 @@ export function createOAuth(ctx) {
     revokeToken: async () => true,
 
     async saveToken(_proposed, tokenClient, user) {
-      const tokens = await issueTokens(ctx, user);
+      const tokens = await ctx.write((tx) => issueTokens(tx, user));
       if (!tokens) throw new OAuth2Server.InvalidGrantError('Invalid grant: this sign-in has ended');
       return { accessToken: tokens.access_token, refreshToken: tokens.refresh_token, client: tokenClient, user };
     },

@@ -1,21 +1,48 @@
 import * as field from '../../rules/fields.js';
 import { passwordLinkForm } from '../../rules/forms.js';
-import { allow, SIGNED_IN } from '../http/access.js';
 import { found } from '../errors.js';
-import { noContent } from '../http/replies.js';
+import { allow, ANYONE, SIGNED_IN } from '../http/access.js';
+import { flag, maybe, noContent, record, text, whole } from '../http/replies.js';
+import { mailTrouble } from '../mail/outbox.js';
+import { askToConfirm } from './addresses.js';
+import { describeUser, updateUser } from './me.js';
 import { makePasswordLink } from './password-links.js';
 import { endSessions } from './sessions.js';
-import { describeUser, updateUser, userByEmail } from './users.js';
+import { userByEmail } from './users.js';
 
-const settings = field.record({ push_enabled: field.flag(), phone: field.phone() });
+const settings = field.record({ push_enabled: field.flag(), mail_enabled: field.flag(), phone: field.phone() });
+
+const AGENCY = record({ name: text, phone: maybe(text), email: maybe(text) });
+const ME = record({
+  id: text,
+  auth_id: text,
+  role: text,
+  email: text,
+  phone: maybe(text),
+  created_at: text,
+  push_enabled: flag,
+  name: maybe(text),
+  application_status: maybe(text),
+  has_profile: flag,
+  mail: record({ available: flag, confirmed: flag, enabled: flag }),
+  agency: AGENCY,
+});
 
 export function accountRoutes(app, ctx) {
-  app.get('/me', allow(SIGNED_IN, 'The signed-in user'), ({ user }) => describeUser(ctx, user));
+  app.get('/agency', allow(ANYONE, 'The agency’s name and contacts', { reply: AGENCY }), async () => ctx.config.agency);
 
-  app.patch('/me', allow(SIGNED_IN, 'Change settings', { body: settings }), async ({ user, body }) => {
-    await updateUser(ctx, user, body);
+  app.get('/me', allow(SIGNED_IN, 'The signed-in user', { reply: ME }), ({ user }) => describeUser(ctx, user));
+
+  app.patch('/me', allow(SIGNED_IN, 'Change settings', { body: settings, reply: ME }), async ({ user, body }) => {
+    await ctx.write((tx) => updateUser(tx, user, body));
     return describeUser(ctx, user);
   });
+
+  app.post(
+    '/me/email/confirm',
+    allow(SIGNED_IN, 'Mail oneself the link that confirms one’s address'),
+    noContent(({ user }) => ctx.write((tx) => askToConfirm(tx, user))),
+  );
 
   app.post(
     '/auth/sign-out',
@@ -25,11 +52,22 @@ export function accountRoutes(app, ctx) {
 
   app.post(
     '/coordinator/password-links',
-    allow('coordinator', 'Make a one-time password link for an applicant or teacher', { body: passwordLinkForm }),
+    allow('coordinator', 'Make a one-time password link for an applicant or teacher', {
+      body: passwordLinkForm,
+      reply: record({ url: text, expires_at: text }),
+    }),
     async ({ body }, reply) => {
       const user = await userByEmail(ctx, body.email);
       found(user && user.role !== 'coordinator', 'applicant or teacher');
-      return reply.code(201).send(await makePasswordLink(ctx, user.id));
+      return reply.code(201).send(await ctx.write((tx) => makePasswordLink(tx, user.id)));
     },
+  );
+
+  app.get(
+    '/coordinator/mail',
+    allow('coordinator', 'Whether email is failing, and why', {
+      reply: record({ failing_since: maybe(text), reason: maybe(text), waiting: whole }),
+    }),
+    () => mailTrouble(ctx),
   );
 }

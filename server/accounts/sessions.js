@@ -8,28 +8,27 @@ export const ACCESS_MINUTES = 15;
 const IDLE_MINUTES = 90 * 24 * 60;
 
 /** Gives a new pair of tokens: for a new sign-in, or for the one that `session_id` names. */
-export async function issueTokens(ctx, { user_id, session_id }) {
-  const tokens = { access_token: newSecret(), refresh_token: newSecret(), expires_in: ACCESS_MINUTES * 60 };
-  const now = ctx.now();
+export async function issueTokens(tx, { user_id, session_id }) {
+  const now = tx.now();
   const id = session_id ?? newId();
   const expires_at = minutesAfter(now, IDLE_MINUTES);
-  const issued = await ctx.write(async (tx) => {
-    const write = session_id
-      ? tx.db.updateTable('sessions').set({ expires_at }).where('id', '=', id)
-      : tx.db.insertInto('sessions').values({ id, user_id, expires_at });
-    if (!(await write.returning('id').executeTakeFirst())) return false;
-    await tx.insertMany('tokens', [
-      {
-        access_hash: digest(tokens.access_token),
-        refresh_hash: digest(tokens.refresh_token),
-        session_id: id,
-        expires_at: minutesAfter(now, ACCESS_MINUTES),
-        used: session_id ? 0 : 1,
-      },
-    ]);
-    return true;
-  });
-  return issued ? tokens : undefined;
+  const write = session_id
+    ? tx.db.updateTable('sessions').set({ expires_at, in_doubt: 0 }).where('id', '=', id)
+    : tx.db.insertInto('sessions').values({ id, user_id, expires_at });
+  if (!(await write.returning('id').executeTakeFirst())) return undefined;
+
+  const tokens = { access_token: newSecret(), refresh_token: newSecret(), expires_in: ACCESS_MINUTES * 60 };
+  await tx.db
+    .insertInto('tokens')
+    .values({
+      access_hash: digest(tokens.access_token),
+      refresh_hash: digest(tokens.refresh_token),
+      session_id: id,
+      expires_at: minutesAfter(now, ACCESS_MINUTES),
+      used: session_id ? 0 : 1,
+    })
+    .execute();
+  return tokens;
 }
 
 /**
@@ -81,3 +80,9 @@ export async function endSessions(tx, user_id, session_id) {
     .execute();
   tx.publish({ type: 'signed_out', user_ids: [user_id], session_id });
 }
+
+/**
+ * After a restore, a token renewed since the backup cannot be told from one that was ended since, so it is refused.
+ * Until a sign-in refreshes again, nobody knows whether its devices can still get alerts.
+ */
+export const doubtSignIns = (tx) => tx.db.updateTable('sessions').set({ in_doubt: 1 }).execute();

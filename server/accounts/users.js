@@ -1,7 +1,6 @@
 import { hash, verify } from '@node-rs/argon2';
 import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
-import { first } from '../db/queries.js';
 import { invalid } from '../errors.js';
 import { countAttempt } from './attempts.js';
 
@@ -9,7 +8,11 @@ const normalised = (password) => password.normalize('NFKC');
 export const hashPassword = (password) => hash(normalised(password));
 
 export const userByEmail = (ctx, email) =>
-  ctx.db.selectFrom('users').select(['id', 'role', 'password_hash']).where('email', '=', email).executeTakeFirst();
+  ctx.db
+    .selectFrom('users')
+    .select(['id', 'role', 'password_hash', 'email_confirmed_at', 'sign_up_visit'])
+    .where('email', '=', email)
+    .executeTakeFirst();
 
 export async function coordinatorIds(ctx) {
   const rows = await ctx.db
@@ -20,21 +23,16 @@ export async function coordinatorIds(ctx) {
   return rows.map((row) => row.id);
 }
 
-export async function createUser(ctx, { email, password_hash, role }) {
+export async function createUser(tx, { email, password_hash, role, sign_up_visit }) {
   const id = newId();
-  const user = await ctx.db
+  const user = await tx.db
     .insertInto('users')
-    .values({ id, auth_id: id, role, email, password_hash, created_at: ctx.now() })
+    .values({ id, auth_id: id, role, email, password_hash, sign_up_visit, created_at: tx.now() })
     .onConflict((conflict) => conflict.column('email').doNothing())
     .returning(['id', 'role'])
     .executeTakeFirst();
   if (!user) throw invalid({ email: 'There is already an account with this email address' });
   return user;
-}
-
-export async function signUp(ctx, { email, password }, address) {
-  await countAttempt(ctx, 'signUpFromAddress', address);
-  return createUser(ctx, { email, password_hash: await hashPassword(password), role: 'applicant' });
 }
 
 export async function signIn(ctx, { email, password }, address) {
@@ -52,44 +50,12 @@ export async function signIn(ctx, { email, password }, address) {
   return user;
 }
 
-/** A teacher must be able to reach someone about a booking, so with no contact set they get a coordinator's address. */
-async function agencyFor(ctx, user) {
-  const { agency } = ctx.config;
-  if (agency.phone || agency.email || user.role !== 'teacher') return agency;
-  return {
-    ...agency,
-    ...(await first(ctx, sql`select email from users where role = 'coordinator' order by id limit 1`)),
-  };
-}
-
-export async function describeUser(ctx, user) {
-  const me = await first(
-    ctx,
-    sql`select u.id, u.auth_id, u.role, u.email, u.phone, u.created_at, u.push_enabled, a.legal_name as name,
-        a.status as application_status, p.user_id as has_profile
-      from users u left join applications a on a.user_id = u.id left join teacher_profiles p on p.user_id = u.id
-      where u.id = ${user.id}`,
-  );
-  return {
-    ...me,
-    push_enabled: Boolean(me?.push_enabled),
-    has_profile: Boolean(me?.has_profile),
-    agency: await agencyFor(ctx, user),
-  };
-}
-
-export const updateUser = (ctx, user, { push_enabled, phone }) =>
-  ctx.write(async (tx) => {
-    if (phone) await tx.db.updateTable('users').set({ phone }).where('id', '=', user.id).execute();
-    if (push_enabled === undefined) return;
-    const switched = await tx.db
-      .updateTable('users')
-      .set({ push_enabled: Number(push_enabled) })
-      .where('id', '=', user.id)
-      .where('push_enabled', '<>', Number(push_enabled))
-      .returning('id')
-      .executeTakeFirst();
-    // Devices are owed nothing that was written while alerts were off.
-    if (!switched || !push_enabled) return;
-    await tx.db.updateTable('devices').set({ owed_after: newId() }).where('user_id', '=', user.id).execute();
+/** `visit` names one opening of the sign-up page. Its form sent again, as by a double tap, signs in to what it made. */
+export async function signUp(ctx, { email, password }, address, visit) {
+  await countAttempt(ctx, 'signUpFromAddress', address);
+  const password_hash = await hashPassword(password);
+  return createUser(ctx, { email, password_hash, role: 'applicant', sign_up_visit: visit }).catch(async (error) => {
+    if (!error.fields || (await userByEmail(ctx, email))?.sign_up_visit !== visit) throw error;
+    return signIn(ctx, { email, password }, address).catch(() => Promise.reject(error));
   });
+}

@@ -1,0 +1,55 @@
+import { Platform } from 'react-native';
+import { useMeQuery } from '@/context/account-api';
+import { useConfirmEmailMutation, useSwitchMailMutation } from '@/context/mail-api';
+import { useMe } from '@/hooks/useMe';
+import Button from '../Button';
+import Notice from '../Notice';
+
+/** Asks for the address to be confirmed, for the reason given. `children` are more buttons. */
+export function ConfirmNotice({ title, reason, children }) {
+  const { email } = useMe();
+  const [send, { isSuccess: sent }] = useConfirmEmailMutation();
+  // The link is opened somewhere else, perhaps on another device.
+  useMeQuery(undefined, { skip: !sent, pollingInterval: 3000 });
+  return (
+    <Notice
+      tone="news"
+      icon="mail"
+      title={sent ? 'Check your email' : title}
+      detail={sent ? `Open the link that we are sending to ${email}. It may land in spam.` : reason}
+    >
+      <Button
+        small
+        online
+        look={sent ? 'plain' : 'accent'}
+        title={sent ? 'Send it again' : 'Confirm my email'}
+        onPress={() => send().unwrap()}
+      />
+      {!sent && children}
+    </Notice>
+  );
+}
+
+const REASONS = {
+  ios: 'This app cannot wake a locked iPhone, but your mail can.',
+  web: 'A browser cannot alert you once this page is closed, but your mail can.',
+};
+
+/** For the teachers whom nothing else can reach while the app is closed. */
+export default function ConfirmEmail() {
+  const { mail, email, push_enabled } = useMe();
+  const [switchMail] = useSwitchMailMutation();
+  const reason = REASONS[Platform.OS];
+  if (!reason || !push_enabled || !mail?.available || !mail.enabled || mail.confirmed) return null;
+  return (
+    <ConfirmNotice title="Get jobs by email too" reason={`${reason} Confirm ${email} to get the alerts you miss.`}>
+      <Button
+        small
+        online
+        look="plain"
+        title="No thanks"
+        onPress={() => switchMail({ mail_enabled: false }).unwrap()}
+      />
+    </ConfirmNotice>
+  );
+}

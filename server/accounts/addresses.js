@@ -1,0 +1,72 @@
+import { sql } from 'kysely';
+import { minutesAfter } from '../../rules/time.js';
+import { publicUrlOf } from '../config.js';
+import { first } from '../db/queries.js';
+import { conflict, Refusal } from '../errors.js';
+import { MAIL, queueMail } from '../mail/outbox.js';
+import { countAttempt } from './attempts.js';
+import { digest, newSecret } from './secrets.js';
+import { userByEmail } from './users.js';
+
+// Nothing but the request to confirm it goes to an address until its owner has confirmed it.
+
+const LINK_MINUTES = 24 * 60;
+
+/** Whether alerts are emailed to the user u. */
+export const TAKES_MAIL = sql`u.email_confirmed_at is not null and u.mail_enabled = 1 and u.push_enabled = 1`;
+
+async function countMail(tx, ...subject) {
+  for (const rate of ['mailToAddress', 'mailToAddressDaily']) await countAttempt(tx, rate, ...subject);
+}
+
+export async function askToConfirm(tx, user) {
+  if (!tx.config.mail) throw conflict('mail_off', 'This agency does not send email');
+  const owner = await first(tx, sql`select email from users where id = ${user.id} and email_confirmed_at is null`);
+  if (!owner) return;
+  await countMail(tx, 'confirm', owner.email);
+  await queueMail(tx, [{ user_id: user.id, kind: MAIL.confirm }]);
+}
+
+/** Answers alike, limits included, whether or not the address has an account. */
+export async function askToReset(tx, email, address) {
+  await countAttempt(tx, 'resetFromAddress', address);
+  await countMail(tx, 'reset', email);
+  const user = await userByEmail(tx, email);
+  if (user?.email_confirmed_at) await queueMail(tx, [{ user_id: user.id, kind: MAIL.reset }]);
+}
+
+export async function makeEmailLink(tx, user_id) {
+  const token = newSecret();
+  const expires_at = minutesAfter(tx.now(), LINK_MINUTES);
+  await tx.insertMany('email_links', [{ token_hash: digest(token), user_id, expires_at }]);
+  return `${publicUrlOf(tx.config)}/auth/email?token=${token}`;
+}
+
+/** Using the link does not spend it, so a second tap is as good as the first. */
+export async function userOfEmailLink(ctx, token) {
+  const user = await first(
+    ctx,
+    sql`select u.id, u.email, u.email_confirmed_at from email_links l join users u on u.id = l.user_id
+      where l.token_hash = ${digest(token)} and l.expires_at > ${ctx.now()}`,
+  );
+  if (!user) throw new Refusal(404, 'not_found', 'This link has expired. Ask for a new one in the app’s Settings');
+  return user;
+}
+
+export async function confirmAddress(tx, user) {
+  // The key can only switch job mail off, and every message repeats it, so it is not stored as a hash.
+  await sql`update users set email_confirmed_at = ${tx.now()}, unsubscribe_key = ${newSecret()}
+    where id = ${user.id} and email_confirmed_at is null`.execute(tx.db);
+  tx.publish({ type: 'changed', user_ids: [user.id] });
+  tx.publish({ type: 'desk' });
+}
+
+export const unsubscribeLink = (config, user) =>
+  `${publicUrlOf(config)}/auth/unsubscribe?token=${user.unsubscribe_key}`;
+
+export async function userOfUnsubscribeLink(ctx, token) {
+  const user = await first(ctx, sql`select id, email, mail_enabled from users where unsubscribe_key = ${token}`);
+  if (!user)
+    throw new Refusal(404, 'not_found', 'This link does not work. Switch job emails off in the app’s Settings');
+  return user;
+}
