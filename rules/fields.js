@@ -26,25 +26,43 @@ export const optional = (field) =>
     .nullable()
     .default(null);
 
+// Text copied from a contact card or a document comes wrapped in marks that set its direction, or have no width.
+const INVISIBLE = /[\u00ad\u061c\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
+const visible = (value) => (typeof value === 'string' ? value.replace(INVISIBLE, '').trim() : value);
+
 /** Text that `read` turns into its one stored spelling, or into undefined if it makes no sense. */
 function spelled(read, message) {
-  const readOrKeep = (value) => (typeof value === 'string' && value.length <= LIMITS.shortText && read(value)) || value;
+  const readOrKeep = (value) =>
+    (typeof value === 'string' && value.length <= LIMITS.shortText && read(visible(value))) || value;
   return text()
     .transform(readOrKeep)
     .test('spelled', message, (value) => !value || (value.length <= LIMITS.shortText && read(value) !== undefined));
 }
 
-function readPhone(typed) {
-  const number = parsePhoneNumberFromString(typed, { defaultCountry: 'GB', extract: false });
+function parsePhone(typed) {
+  const number = parsePhoneNumberFromString(typed.replace(/\s/g, ' '), { defaultCountry: 'GB', extract: false });
   // isValid() would refuse Ofcom's numbers for samples. A UK number has nine or ten digits after its 0.
   const whole = number?.isPossible() && (number.countryCallingCode !== '44' || number.nationalNumber.length >= 9);
-  return whole && !number.ext ? number.number : undefined;
+  return whole ? number : {};
+}
+
+function readPhone(typed) {
+  const { number, ext } = parsePhone(typed);
+  return ext ? undefined : number;
+}
+
+function readSwitchboard(typed) {
+  const { number, ext } = parsePhone(typed);
+  return ext ? `${number} ext ${ext}` : number;
 }
 
 export const date = () => spelled(readDate, 'Enter a real date, such as 12/01/2027').required('Choose a date');
 export const time = () => spelled(readTime, 'Enter a time such as 08:30').required('Enter a time such as 08:30');
 export const phone = () => spelled(readPhone, 'Enter a phone number such as 07700 900123');
-export const email = () => text().lowercase().email('Enter an email address such as name@example.com');
+/** Stored as "+441632960000 ext 204". */
+export const phoneWithExtension = () => spelled(readSwitchboard, 'Enter a phone number such as 01632 960000 ext 204');
+export const email = () =>
+  text().transform(visible).lowercase().email('Enter an email address such as name@example.com');
 
 export const password = () =>
   string()

@@ -1,10 +1,14 @@
-import moment from 'moment-timezone/builds/moment-timezone-with-data-10-year-range.js';
+import moment from 'moment-timezone/moment-timezone.js';
+import { LONDON } from './london.js';
 
 // Dates are YYYY-MM-DD and times HH:MM, both as read off a clock in London. Instants are ISO strings in UTC.
 
+moment.tz.add(LONDON);
+
 const ZONE = 'Europe/London';
 const DATE = 'YYYY-MM-DD';
-const TYPED_DATES = ['YYYY-M-D', 'YYYY/M/D', 'D/M/YYYY', 'D-M-YYYY', 'D.M.YYYY', 'D MMM YYYY', 'D MMMM YYYY'];
+const DAY_FIRST = ['D/M/', 'D-M-', 'D.M.', 'D MMM ', 'D MMMM '];
+const TYPED_DATES = ['YYYY-M-D', 'YYYY/M/D', ...DAY_FIRST.flatMap((start) => [`${start}YYYY`, `${start}YY`])];
 
 export const londonDate = (instant) => moment.tz(instant, ZONE).format(DATE);
 export const londonTime = (instant) => moment.tz(instant, ZONE).format('HH:mm');
@@ -19,7 +23,11 @@ export const weekdayOf = (date) => moment.utc(date).isoWeekday() - 1;
 /** Schools are shut at weekends, so the day after a Friday is a Monday. */
 export const nextSchoolDay = (date) => addDays(date, weekdayOf(date) < 4 ? 1 : 7 - weekdayOf(date));
 
-export const formatDate = (date, pattern = 'ddd D MMM') => moment.utc(date).format(pattern);
+const isThisYear = (date) => moment.utc(date).year() === moment.tz(ZONE).year();
+
+/** "Tue 12 Jan", with its year if that is not this one. */
+export const formatDate = (date, pattern = isThisYear(date) ? 'ddd D MMM' : 'ddd D MMM YYYY') =>
+  moment.utc(date).format(pattern);
 export const formatInstant = (instant, pattern = 'D MMM YYYY, HH:mm') => moment.tz(instant, ZONE).format(pattern);
 
 /** The YYYY-MM-DD for a date as people in the UK type it, day first; undefined if there is no such day. */
@@ -31,11 +39,19 @@ export function readDate(text) {
   return date.isValid() && date.year() >= 2000 ? date.format(DATE) : undefined;
 }
 
-/** The HH:MM for 8:30, 08.30, 0830, 8 or 3:30pm; undefined for anything else. */
+const TYPED_TIME = /^(\d{1,2})(?:[:.,]?([0-5]\d))?(?:([ap])\.?m\.?)?$/;
+
+/**
+ * The HH:MM for 8:30, 08.30, 0830, 8 or 3:30pm; undefined for anything else. No school day runs from 1:00 to 6:59 in
+ * the morning, so those are the afternoon unless they have a leading zero or say am.
+ */
 export function readTime(text) {
-  const [, hour, minute = '00', half] = /^(\d{1,2})(?:[:.,]?(\d\d))?(am|pm)?$/i.exec(text.replace(/\s/g, '')) ?? [];
-  const time = half ? moment.utc(`${hour}:${minute} ${half}`, 'h:mm a', true) : moment.utc({ hour, minute });
-  return hour && time.isValid() && Number(hour) < 24 ? time.format('HH:mm') : undefined;
+  const [, digits, minute, half] = TYPED_TIME.exec(text.replace(/\s/g, '').toLowerCase()) ?? [];
+  let hour = Number(digits);
+  if (!half) hour += /^[1-6]$/.test(digits) ? 12 : 0;
+  else if (hour >= 1 && hour <= 12) hour = (hour % 12) + (half === 'p' ? 12 : 0);
+  else if (!minute || hour > 12 !== (half === 'p')) return undefined;
+  return hour < 24 ? `${String(hour).padStart(2, '0')}:${minute ?? '00'}` : undefined;
 }
 
 /** Hours worked, to the nearest quarter. */
