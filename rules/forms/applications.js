@@ -1,7 +1,7 @@
 import { QUALIFICATIONS } from '../catalogue.js';
 import * as field from '../fields.js';
 import { findPostcode } from '../postcodes.js';
-import { atLeastOne, decision, subjects } from './shared.js';
+import { atLeastOne, decision, subjects, version } from './shared.js';
 
 const { choice, optional, record, text } = field;
 
@@ -17,6 +17,7 @@ const applicationFields = {
 export const applicationDraftForm = record({
   ...Object.fromEntries(Object.entries(applicationFields).map(([name, schema]) => [name, optional(schema)])),
   subjects: subjects().default([]),
+  version: version(),
 });
 
 export const applicationForm = record({
@@ -32,3 +33,5 @@ export const applicationDecisionForm = decision(
   'info_needed',
   'Say what you need from them',
 );
+
+export const renameForm = record({ legal_name: text().required('Enter their legal name'), version: version() });

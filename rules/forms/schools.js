@@ -1,6 +1,7 @@
 import { SCHOOL_TYPES } from '../catalogue.js';
 import * as field from '../fields.js';
 import { LIMITS } from '../limits.js';
+import { version } from './shared.js';
 
 const { choice, list, optional, record, text } = field;
 
@@ -20,4 +21,5 @@ export const schoolForm = record({
   lng: field.longitude().required('Enter a longitude such as -2.9977'),
   procedures: optional(field.longText()),
   contacts: list(contact, LIMITS.contacts),
+  revision: version(),
 });

@@ -1,29 +1,33 @@
 import { sql } from 'kysely';
-import { v7 as newId } from 'uuid';
 import { check } from '../../rules/fields.js';
 import { applicationForm } from '../../rules/forms.js';
 import { LIMITS, NO_DOCUMENTS } from '../../rules/limits.js';
-import { findPostcode, readPostcode } from '../../rules/postcodes.js';
-import { addDays, formatDate, londonDate } from '../../rules/time.js';
-import { first } from '../db/queries.js';
+import { addDays, londonDate } from '../../rules/time.js';
+import { bit, first } from '../db/queries.js';
 import { searchable } from '../db/search.js';
-import { conflict, invalid } from '../errors.js';
+
+// An application's row, as both its owner and its reviewers read and change it.
 
 /** Sent, and not yet decided. */
 export const WAITING = ['submitted', 'in_review'];
 
-export const APPLICATIONS = sql`select a.*, u.email, u.phone from applications a join users u on u.id = a.user_id`;
+const WITHDRAWN = sql`a.status = 'rejected' and 'approved' = (
+  select status from application_steps where application_id = a.id order by position desc limit 1 offset 1)`;
+
+export const APPLICATIONS = sql`
+  select a.*, u.email, u.phone, ${bit(WITHDRAWN)} as withdrawn from applications a join users u on u.id = a.user_id`;
 
 export const applicationOf = (ctx, userId) => first(ctx, sql`${APPLICATIONS} where a.user_id = ${userId}`);
 
-/** Nothing changes a rejected application but reapplying, so updated_at is when it was rejected. */
-const reapplyFrom = (row) =>
-  row.status === 'rejected' ? addDays(londonDate(row.updated_at), LIMITS.reapplyDays) : null;
+export const reapplyAfter = (instant) => addDays(londonDate(instant), LIMITS.reapplyDays);
 
-export const summarise = ({ search_name: _name, decided_by: _decider, ...row }) => ({
+/** Nothing changes a rejected application without changing its status, so updated_at is when it was rejected. */
+export const summarise = (row) => ({
   ...row,
+  legal_name: (row.draft_name ?? row.legal_name) || null,
   subjects: JSON.parse(row.subjects),
-  reapply_from: reapplyFrom(row),
+  withdrawn: Boolean(row.withdrawn),
+  reapply_from: row.status === 'rejected' ? reapplyAfter(row.updated_at) : null,
 });
 
 export async function withDetails(ctx, row) {
@@ -35,73 +39,36 @@ export async function withDetails(ctx, row) {
 
 export const presentDocument = (row) => ({ ...row, file_path: `/documents/${row.id}` });
 
-const BLANK = { status: 'draft', subjects: [], timeline: [], documents: [] };
-
-export async function readOwnApplication(ctx, user) {
-  const row = await applicationOf(ctx, user.id);
-  return row ? withDetails(ctx, row) : { ...BLANK, user_id: user.id };
+/** What withDetails() lacks of a whole application, as a message for each field; undefined if nothing. */
+export function gapsIn(application) {
+  const { fields } = check(applicationForm, application);
+  return application.documents.length ? fields : { ...fields, documents: NO_DOCUMENTS };
 }
 
-/** Every step is kept for the timeline. Opening an application changes nothing a decision rests on, nor its version. */
-export async function moveTo(tx, application, status, columns = {}) {
-  const at = tx.now();
-  await tx.db
+/** The columns that make `legal_name` the name shown on jobs and timesheets. */
+export const nameOnRecord = (legal_name) => ({
+  legal_name,
+  search_name: searchable(legal_name ?? ''),
+  draft_name: null,
+});
+
+/** Every change goes through here, with the owner's row locked, so that each has a version of its own. */
+export async function revise(tx, { id, user_id, version }, columns) {
+  const { status } = await tx.db
     .updateTable('applications')
-    .set({ status, updated_at: at, version: application.version + Number(status !== 'in_review'), ...columns })
-    .where('id', '=', application.id)
-    .execute();
+    .set({ updated_at: tx.now(), version: version + 1, ...columns })
+    .where('id', '=', id)
+    .returning('status')
+    .executeTakeFirst();
+  tx.publish({ type: 'changed', user_ids: [user_id] });
+  if (status !== 'draft') tx.publish({ type: 'desk' });
+}
+
+/** Every step is kept for the timeline. */
+export async function moveTo(tx, application, status, columns = {}) {
+  await revise(tx, application, { status, ...columns });
   await sql`
     insert into application_steps (application_id, position, status, note, at)
     values (${application.id}, (select count(*) from application_steps where application_id = ${application.id}),
-      ${status}, ${columns.coordinator_note ?? null}, ${at})`.execute(tx.db);
+      ${status}, ${columns.coordinator_note ?? null}, ${tx.now()})`.execute(tx.db);
 }
-
-/** The user's application, locked and open for changes. Starts one if they have none, or may now reapply. */
-export async function editableApplication(tx, user) {
-  await tx.lockRow('users', user.id);
-  let application = await applicationOf(tx, user.id);
-  if (['draft', 'info_needed'].includes(application?.status)) return application;
-
-  if (!application) {
-    application = { id: newId(), user_id: user.id, subjects: '[]', status: 'draft', version: 0, updated_at: tx.now() };
-    await tx.insertMany('applications', [application]);
-  } else if (application.status !== 'rejected') {
-    throw conflict('locked', 'Your application has been submitted, so it cannot be changed');
-  } else if (londonDate(tx.now()) < reapplyFrom(application)) {
-    throw conflict('too_soon', `You can apply again from ${formatDate(reapplyFrom(application), 'D MMMM YYYY')}`);
-  }
-  await moveTo(tx, application, 'draft', { coordinator_note: null });
-  return applicationOf(tx, user.id);
-}
-
-/** Home is typed as a postcode or an address. A postcode inside an address is picked out. */
-function homeOf(typed) {
-  if (!typed) return { postcode: null, address: null };
-  return { postcode: findPostcode(typed) ?? typed, address: readPostcode(typed) ? null : typed };
-}
-
-export const saveDraft = (ctx, user, { legal_name, phone, postcode, subjects, qualification }) =>
-  ctx.write(async (tx) => {
-    const { id } = await editableApplication(tx, user);
-    await tx.db.updateTable('users').set({ phone }).where('id', '=', user.id).execute();
-    await tx.db
-      .updateTable('applications')
-      .set({ legal_name, search_name: searchable(legal_name ?? ''), qualification, ...homeOf(postcode) })
-      .set({ subjects: JSON.stringify(subjects), updated_at: tx.now() })
-      .where('id', '=', id)
-      .execute();
-  });
-
-export const submitApplication = (ctx, user) =>
-  ctx.write(async (tx) => {
-    await tx.lockRow('users', user.id);
-    // A second tap, or a retry after a lost reply.
-    if (WAITING.includes((await applicationOf(tx, user.id))?.status)) return;
-
-    const application = await withDetails(tx, await editableApplication(tx, user));
-    const faults = check(applicationForm, application).fields ?? {};
-    if (!application.documents.length) faults.documents = NO_DOCUMENTS;
-    if (Object.keys(faults).length) throw invalid(faults);
-    await moveTo(tx, application, 'submitted', { submitted_at: tx.now() });
-    tx.publish({ type: 'desk' });
-  });

@@ -1,12 +1,24 @@
 import { sql } from 'kysely';
+import { statusOf } from '../../rules/applications.js';
 import { APPLICATION_STATUSES } from '../../rules/catalogue.js';
 import { first, page } from '../db/queries.js';
 import { containsWords } from '../db/search.js';
-import { conflict, found } from '../errors.js';
-import { replaceJobsOf } from '../jobs/replacing.js';
+import { conflict, found, refuseIfStale } from '../errors.js';
 import { rematch } from '../jobs/rematch.js';
+import { replaceJobsOf } from '../jobs/replacing.js';
 import { notify } from '../push/notify.js';
-import { APPLICATIONS, moveTo, summarise, WAITING, withDetails } from './applications.js';
+import {
+  APPLICATIONS,
+  gapsIn,
+  moveTo,
+  nameOnRecord,
+  reapplyAfter,
+  revise,
+  summarise,
+  WAITING,
+  withDetails,
+} from './applications.js';
+import { recordRejection, reverseRejection } from './rejections.js';
 
 /** Drafts are the applicant's own until they submit them. */
 const SENT = Object.keys(APPLICATION_STATUSES).filter((status) => status !== 'draft');
@@ -16,6 +28,17 @@ const NEWS = {
   approved: ['Your application is approved', 'Set up your profile to start getting jobs.'],
   rejected: ['Your application was not successful', 'Open the app for the details.'],
   info_needed: ['We need more information', 'Open your application to see what to add.'],
+  withdrawn: ['Your approval has been withdrawn', 'You can still send timesheets for jobs that you have worked.'],
+  restored: ['You are approved again', 'Check your availability to start getting jobs.'],
+};
+
+const GAPS = {
+  legal_name: 'a name',
+  phone: 'a phone number',
+  postcode: 'a home postcode',
+  subjects: 'a subject',
+  qualification: 'a qualification',
+  documents: 'a document',
 };
 
 export function queue(ctx, { status, search, ...query }) {
@@ -27,57 +50,86 @@ export function queue(ctx, { status, search, ...query }) {
   );
 }
 
-const sentApplication = async (ctx, id) =>
+const sentRow = async (ctx, id) =>
   found(await first(ctx, sql`${APPLICATIONS} where a.id = ${id} and a.status <> 'draft'`), 'application');
 
+export const sentApplication = async (ctx, id) => withDetails(ctx, await sentRow(ctx, id));
+
 async function lockApplication(tx, id) {
-  await tx.lockRow('users', (await sentApplication(tx, id)).user_id);
+  await tx.lockRow('users', (await sentRow(tx, id)).user_id);
   return sentApplication(tx, id);
 }
 
-/** An application is in review from when a coordinator first opens it. */
-export const openApplication = (ctx, id) =>
-  ctx.write(async (tx) => {
-    const application = await lockApplication(tx, id);
-    if (application.status === 'submitted') {
-      await moveTo(tx, application, 'in_review');
-      tx.publish({ type: 'changed', user_ids: [application.user_id] });
-      tx.publish({ type: 'desk' });
-    }
-    return withDetails(tx, await sentApplication(tx, id));
-  });
+/** An application is in review from when a coordinator first opens it. No decision rests on that, so the version stays. */
+export async function openApplication(tx, id) {
+  const application = await lockApplication(tx, id);
+  if (application.status === 'submitted') await moveTo(tx, application, 'in_review', { version: application.version });
+}
 
-function refuseIfStale(application, coordinator, { status, version }) {
-  const withdrawing = application.status === 'approved' && status === 'rejected';
-  const undecided =
-    WAITING.includes(application.status) || (application.status === 'info_needed' && status !== 'info_needed');
+function refuseIfUnseen(application, coordinator, { status, version }) {
+  const possible = application.status === 'approved' ? status === 'rejected' : status !== application.status;
   // Overturning a colleague's decision needs proof of having seen it.
   const seen = version
     ? version === application.version
     : WAITING.includes(application.status) || application.decided_by === coordinator.id;
-  if (!seen || !(undecided || withdrawing)) {
-    const now = APPLICATION_STATUSES[application.status].toLowerCase();
+  if (!seen || !possible) {
+    const now = statusOf(application).toLowerCase();
     throw conflict('changed', `This application has changed since you opened it. It is now: ${now}`);
   }
 }
 
-export const decide = (ctx, coordinator, id, decision) =>
-  ctx.write(async (tx) => {
-    await tx.lockMatching();
-    const application = await lockApplication(tx, id);
-    refuseIfStale(application, coordinator, decision);
+function refuseIfIncomplete(application) {
+  const gaps = gapsIn(application);
+  if (!gaps) return;
+  const missing = Object.keys(GAPS).flatMap((name) => (gaps[name] ? GAPS[name] : []));
+  throw conflict('incomplete', `This application lacks ${new Intl.ListFormat('en-GB').format(missing)}`);
+}
 
-    const { status, note } = decision;
-    const { user_id } = application;
-    await moveTo(tx, application, status, { coordinator_note: note, decided_by: coordinator.id });
-    const role = status === 'approved' ? 'teacher' : 'applicant';
-    await rematch(tx, { user_id }, 'none', () =>
-      tx.db.updateTable('users').set({ role }).where('id', '=', user_id).execute(),
-    );
-    if (application.status === 'approved') await replaceJobsOf(tx, user_id, 'withdrawn');
+const isRepeat = (application, coordinator, { status, note, version }) =>
+  version === application.version - 1 &&
+  application.decided_by === coordinator.id &&
+  application.status === status &&
+  application.coordinator_note === note;
 
-    const [title, body] = NEWS[status];
-    await notify(tx, [{ user_id, kind: 'application', title, body: note ?? body }]);
-    tx.publish({ type: 'desk' });
-    return withDetails(tx, await sentApplication(tx, id));
+function newsOf(application, status) {
+  if (application.status === 'approved') return NEWS.withdrawn;
+  return application.withdrawn && status === 'approved' ? NEWS.restored : NEWS[status];
+}
+
+/** Rejecting an approved application withdraws it. Any other decision on a rejected one reverses that. */
+export async function decide(tx, coordinator, id, decision) {
+  await tx.lockMatching();
+  const application = await lockApplication(tx, id);
+  if (isRepeat(application, coordinator, decision)) return;
+  refuseIfUnseen(application, coordinator, decision);
+
+  const { status, note } = decision;
+  const { user_id, email } = application;
+  const approving = status === 'approved';
+  if (approving) refuseIfIncomplete(application);
+  const updated_at = tx.now();
+  await moveTo(tx, application, status, {
+    ...(approving && nameOnRecord(application.legal_name)),
+    coordinator_note: note,
+    decided_by: coordinator.id,
+    updated_at,
   });
+  await (status === 'rejected' ? recordRejection(tx, email, reapplyAfter(updated_at)) : reverseRejection(tx, email));
+
+  const role = approving ? 'teacher' : 'applicant';
+  await rematch(tx, { user_id }, 'none', () =>
+    tx.db.updateTable('users').set({ role }).where('id', '=', user_id).execute(),
+  );
+  if (application.status === 'approved') await replaceJobsOf(tx, user_id, 'withdrawn');
+
+  const [title, body] = newsOf(application, status);
+  await notify(tx, [{ user_id, kind: 'application', title, body: note ?? body }]);
+}
+
+export async function renameTeacher(tx, id, { legal_name, version }) {
+  const application = await lockApplication(tx, id);
+  if (application.status !== 'approved') throw conflict('not_approved', 'Only an approved teacher can be renamed');
+  if (application.legal_name === legal_name) return;
+  refuseIfStale(version, application.version, 'Someone else has changed this teacher’s details');
+  await revise(tx, application, nameOnRecord(legal_name));
+}

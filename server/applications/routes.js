@@ -1,65 +1,92 @@
 import * as field from '../../rules/fields.js';
-import { applicationDecisionForm, applicationDraftForm } from '../../rules/forms.js';
-import { sendUpload } from '../files/uploads.js';
+import { applicationDecisionForm, applicationDraftForm, renameForm, version } from '../../rules/forms.js';
+import { DOCUMENTS, receiveUpload, sendUpload } from '../files/uploads.js';
 import { allow, APPLICANTS, SIGNED_IN } from '../http/access.js';
-import { noContent } from '../http/replies.js';
+import { noContent, pageOf } from '../http/replies.js';
 import { listQuery } from '../http/validation.js';
-import { readOwnApplication, saveDraft, submitApplication } from './applications.js';
+import { readOwnApplication, saveDraft, submitApplication } from './applying.js';
 import { addDocument, documentFor, removeDocument } from './documents.js';
-import { decide, openApplication, queue, QUEUE_FILTERS } from './review.js';
+import { decide, openApplication, queue, QUEUE_FILTERS, renameTeacher, sentApplication } from './review.js';
+import { APPLICATION, APPLICATION_SUMMARY, DOCUMENT } from './shapes.js';
 
 export function applicationRoutes(app, ctx) {
-  app.get('/applications/me', allow([...APPLICANTS, 'teacher'], 'One’s own application'), ({ user }) =>
-    readOwnApplication(ctx, user),
+  const applying = (change) => (request) =>
+    ctx.write(async (tx) => {
+      await change(tx, request);
+      return readOwnApplication(tx, request.user.id);
+    });
+  const reviewing = (change) => (request) =>
+    ctx.write(async (tx) => {
+      await change(tx, request.params.id, request);
+      return sentApplication(tx, request.params.id);
+    });
+
+  app.get(
+    '/applications/me',
+    allow([...APPLICANTS, 'teacher'], 'One’s own application', { reply: APPLICATION }),
+    ({ user }) => readOwnApplication(ctx, user.id),
   );
 
   app.put(
     '/applications/me',
-    allow(APPLICANTS, 'Save a draft', { body: applicationDraftForm }),
-    async ({ user, body }) => {
-      await saveDraft(ctx, user, body);
-      return readOwnApplication(ctx, user);
-    },
+    allow(APPLICANTS, 'Save a draft', { body: applicationDraftForm, reply: APPLICATION }),
+    applying((tx, { user, body }) => saveDraft(tx, user.id, body)),
   );
 
-  app.post('/applications/me/submit', allow(APPLICANTS, 'Submit the draft'), async ({ user }) => {
-    await submitApplication(ctx, user);
-    return readOwnApplication(ctx, user);
-  });
+  app.post(
+    '/applications/me/submit',
+    allow(APPLICANTS, 'Submit the draft', { body: field.record({ version: version() }), reply: APPLICATION }),
+    applying((tx, { user, body }) => submitApplication(tx, user.id, body?.version)),
+  );
 
-  app.post('/documents', allow(APPLICANTS, 'Add a document (multipart: kind, then file)'), async (request, reply) =>
-    reply.code(201).send(await addDocument(ctx, request)),
+  app.post(
+    '/documents',
+    allow(APPLICANTS, 'Add a document (multipart: kind, then file)', { reply: DOCUMENT }),
+    async (request, reply) => {
+      const keep = (upload) => ctx.write((tx) => addDocument(tx, request.user.id, upload));
+      return reply.code(201).send(await receiveUpload(ctx, request, DOCUMENTS, keep));
+    },
   );
 
   app.get(
     '/documents/:id',
-    allow(SIGNED_IN, 'A document’s file, for its owner or a coordinator'),
+    allow(SIGNED_IN, 'A document’s file, for its owner or, once submitted, a coordinator'),
     async ({ user, params }, reply) => sendUpload(ctx, reply, (await documentFor(ctx, user, params.id)).file_path),
   );
 
   app.delete(
     '/documents/:id',
     allow(APPLICANTS, 'Remove a document'),
-    noContent(({ user, params }) => removeDocument(ctx, user, params.id)),
+    noContent(({ user, params }) => ctx.write((tx) => removeDocument(tx, user, params.id))),
   );
 
   app.get(
     '/coordinator/applications',
     allow('coordinator', 'The queue, oldest first', {
       querystring: listQuery({ status: field.choice(QUEUE_FILTERS), search: field.text() }),
+      reply: pageOf(APPLICATION_SUMMARY),
     }),
     ({ query }) => queue(ctx, query),
   );
 
   app.get(
     '/coordinator/applications/:id',
-    allow('coordinator', 'Open an application, which puts it in review'),
-    ({ params }) => openApplication(ctx, params.id),
+    allow('coordinator', 'Open an application, which puts it in review', { reply: APPLICATION }),
+    reviewing(openApplication),
   );
 
   app.post(
     '/coordinator/applications/:id/decision',
-    allow('coordinator', 'Approve, reject or ask for more', { body: applicationDecisionForm }),
-    ({ user, params, body }) => decide(ctx, user, params.id, body),
+    allow('coordinator', 'Approve, reject or ask for more; withdraw an approval; reverse a rejection', {
+      body: applicationDecisionForm,
+      reply: APPLICATION,
+    }),
+    reviewing((tx, id, { user, body }) => decide(tx, user, id, body)),
+  );
+
+  app.put(
+    '/coordinator/applications/:id/name',
+    allow('coordinator', 'Change an approved teacher’s name', { body: renameForm, reply: APPLICATION }),
+    reviewing((tx, id, { body }) => renameTeacher(tx, id, body)),
   );
 }

@@ -1,1 +1,3 @@
-export const applicationTasks = {};
+import { forgetRejection } from './rejections.js';
+
+export const applicationTasks = { forget_rejection: forgetRejection };

@@ -1,20 +1,30 @@
 import * as field from '../../rules/fields.js';
 import { schoolForm } from '../../rules/forms.js';
+import { checked } from '../errors.js';
 import { sendUpload } from '../files/uploads.js';
 import { allow, SCHOOL_READERS } from '../http/access.js';
-import { noContent } from '../http/replies.js';
+import { noContent, pageOf } from '../http/replies.js';
 import { listQuery } from '../http/validation.js';
+import { roadTimesForSchool } from '../jobs/road-times.js';
+import { bar, listBarred, unbar } from './barred.js';
 import { addPhoto, photoRow, removePhoto } from './photos.js';
-import { createSchool, editSchool, listSchools, readSchool } from './schools.js';
+import { createSchool, editSchool, listSchools, readSchool, setArchived } from './schools.js';
+import { BARRED_TEACHER, SCHOOL, SCHOOL_SUMMARY } from './shapes.js';
+
+const KEY = field.record({ 'idempotency-key': field.text() });
+const SCHOOL_AND_TEACHER = field.record({ id: field.id(), user_id: field.id() });
 
 export function schoolRoutes(app, ctx) {
   app.get(
     '/schools',
-    allow(SCHOOL_READERS, 'Schools by name', { querystring: listQuery({ search: field.text() }) }),
+    allow(SCHOOL_READERS, 'Schools by name or postcode; with `archived`, the archived ones', {
+      querystring: listQuery({ search: field.text(), archived: field.flag() }),
+      reply: pageOf(SCHOOL_SUMMARY),
+    }),
     ({ query }) => listSchools(ctx, query),
   );
 
-  app.get('/schools/:id', allow(SCHOOL_READERS, 'A school’s profile'), ({ user, params }) =>
+  app.get('/schools/:id', allow(SCHOOL_READERS, 'A school’s profile', { reply: SCHOOL }), ({ user, params }) =>
     readSchool(ctx, user, params.id),
   );
 
@@ -24,22 +34,44 @@ export function schoolRoutes(app, ctx) {
 
   app.post(
     '/coordinator/schools',
-    allow('coordinator', 'Add a school', { body: schoolForm }),
-    async ({ user, body }, reply) => reply.code(201).send(await readSchool(ctx, user, await createSchool(ctx, body))),
+    allow('coordinator', 'Add a school. Takes an Idempotency-Key header', { body: schoolForm, reply: SCHOOL }),
+    async ({ user, body, headers }, reply) => {
+      const key = checked(KEY, headers)['idempotency-key'];
+      const id = await ctx.write((tx) => createSchool(tx, user, body, key));
+      return reply.code(201).send(await readSchool(ctx, user, id));
+    },
   );
 
   app.put(
     '/coordinator/schools/:id',
-    allow('coordinator', 'Edit a school', { body: schoolForm }),
+    allow('coordinator', 'Edit a school', { body: schoolForm, reply: SCHOOL }),
     async ({ user, params, body }) => {
-      await editSchool(ctx, params.id, body);
+      const moved = await ctx.write((tx) => editSchool(tx, params.id, body));
+      if (moved) await roadTimesForSchool(ctx, params.id);
       return readSchool(ctx, user, params.id);
     },
   );
 
+  const archiving =
+    (archived) =>
+    async ({ user, params }) => {
+      await ctx.write((tx) => setArchived(tx, params.id, archived));
+      return readSchool(ctx, user, params.id);
+    };
+  app.put(
+    '/coordinator/schools/:id/archived',
+    allow('coordinator', 'Archive a school', { reply: SCHOOL }),
+    archiving(true),
+  );
+  app.delete(
+    '/coordinator/schools/:id/archived',
+    allow('coordinator', 'Bring a school back from the archive', { reply: SCHOOL }),
+    archiving(false),
+  );
+
   app.post(
     '/coordinator/schools/:id/photos',
-    allow('coordinator', 'Add a photo (multipart: file)'),
+    allow('coordinator', 'Add a photo (multipart: file)', { reply: SCHOOL }),
     async (request, reply) => {
       await addPhoto(ctx, request.params.id, request);
       return reply.code(201).send(await readSchool(ctx, request.user, request.params.id));
@@ -50,5 +82,26 @@ export function schoolRoutes(app, ctx) {
     '/coordinator/photos/:id',
     allow('coordinator', 'Remove a school photo'),
     noContent(({ params }) => removePhoto(ctx, params.id)),
+  );
+
+  app.get(
+    '/coordinator/schools/:id/barred',
+    allow('coordinator', 'A school’s “Do not send” list, with each teacher’s coming bookings there', {
+      querystring: listQuery(),
+      reply: pageOf(BARRED_TEACHER),
+    }),
+    ({ params, query }) => listBarred(ctx, params.id, query),
+  );
+
+  app.put(
+    '/coordinator/schools/:id/barred/:user_id',
+    allow('coordinator', 'Stop sending a teacher to a school', { params: SCHOOL_AND_TEACHER, reply: BARRED_TEACHER }),
+    ({ params }) => ctx.write((tx) => bar(tx, params.id, params.user_id)),
+  );
+
+  app.delete(
+    '/coordinator/schools/:id/barred/:user_id',
+    allow('coordinator', 'Take a teacher off a school’s “Do not send” list', { params: SCHOOL_AND_TEACHER }),
+    noContent(({ params }) => ctx.write((tx) => unbar(tx, params.id, params.user_id))),
   );
 }

@@ -4,6 +4,7 @@ import { api, change, paged, read, replacing, withId } from './api';
 
 export const {
   useApplicationsInfiniteQuery,
+  useTeachersInfiniteQuery,
   useReviewQuery,
   useDecideApplicationMutation,
   useMakePasswordLinkMutation,
@@ -15,6 +16,7 @@ export const {
 } = api.injectEndpoints({
   endpoints: (build) => ({
     applications: paged(build, '/coordinator/applications', ['Desk']),
+    teachers: paged(build, '/coordinator/teachers', ['People']),
     review: read(build, (id) => withId('/coordinator/applications/:id', id), 'Desk'),
     decideApplication: change(build, 'POST /coordinator/applications/:id/decision', ['Desk']),
     makePasswordLink: change(build, 'POST /coordinator/password-links'),

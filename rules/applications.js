@@ -1,0 +1,4 @@
+import { APPLICATION_STATUSES } from './catalogue.js';
+
+/** An application's status in words. A withdrawn approval is stored as a rejection. */
+export const statusOf = ({ status, withdrawn }) => (withdrawn ? 'Approval withdrawn' : APPLICATION_STATUSES[status]);
