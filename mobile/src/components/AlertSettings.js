@@ -8,24 +8,28 @@ import { pushService } from '@/push/service';
 import { PermissionPrompt } from './AlertPrompts';
 import Button from './Button';
 import Card from './Card';
+import MailSettings from './mail/MailSettings';
 import Row from './Row';
 import Text from './Text';
 import Toggle from './Toggle';
 
 function howAlertsArrive({ permission, instant }) {
-  if (Platform.OS === 'web') return 'In a browser, alerts arrive only while this tab is open.';
-  if (permission !== 'granted') return 'Until notifications are allowed, you see new jobs only while the app is open.';
+  if (permission === 'unavailable')
+    return 'This browser has no notifications, so alerts show only while this page is on screen.';
+  if (permission !== 'granted') return 'Until notifications are allowed, alerts show only while the app is on screen.';
+  if (Platform.OS === 'web')
+    return 'Alerts arrive only while this tab is open. A phone pauses its tabs when it is locked or you use another app.';
   if (Platform.OS === 'ios') {
-    return 'Alerts are instant while the app is open. In the background your iPhone checks when it chooses, which can be hours later, and not at all once you swipe the app away. Keep the app open when you are waiting for work.';
+    return 'Alerts are instant while the app is open. In the background your iPhone checks when it chooses, which can be hours later, and not at all once the app has been closed.';
   }
   return instant
-    ? 'Alerts are instant, also in the background, unless your phone stops the app to save battery. After restarting your phone, open the app once.'
+    ? 'Alerts are instant, also in the background, unless your phone pauses or stops the app to save battery. If “Instant alerts are on” leaves your notifications, open the app again.'
     : 'Alerts are instant while the app is open. In the background your phone checks every 15 minutes at best.';
 }
 
 export default function AlertSettings() {
   const dispatch = useDispatch();
-  const enabled = useMe().push_enabled;
+  const { push_enabled: enabled, mail } = useMe();
   const settings = useAlertSettings();
   const [sendTest] = useSendTestAlertMutation();
 
@@ -39,7 +43,7 @@ export default function AlertSettings() {
       <Toggle
         icon="notifications"
         title="Notifications"
-        detail="On all your devices. The bell lists them either way."
+        detail={`On all your devices${mail?.available ? ', and by email' : ''}. The bell lists them either way.`}
         value={enabled}
         onChange={setEnabled}
       />
@@ -63,10 +67,11 @@ export default function AlertSettings() {
               onPress={instantAlerts.openBatterySettings}
             />
           )}
-          <Text kind="small">{howAlertsArrive(settings)}</Text>
-          <Button online look="plain" title="Send me a test alert" onPress={() => sendTest().unwrap()} />
+          {settings.permission && <Text kind="small">{howAlertsArrive(settings)}</Text>}
         </>
       )}
+      <MailSettings />
+      {enabled && <Button online look="plain" title="Send me a test alert" onPress={() => sendTest().unwrap()} />}
     </Card>
   );
 }

@@ -1,10 +1,11 @@
 import { AuthRequest } from 'expo-auth-session';
 import { randomUUID } from 'expo-crypto';
 import { Platform } from 'react-native';
+import { keeping } from '@/device/disk';
 import { stored } from '@/device/storage';
 import { SERVER_URL } from '@/helpers/server-address';
-import { credentials, http, requestTokens } from '@/net/http';
-import { beginSession } from './lifecycle';
+import { bearing, credentials, http, requestTokens } from '@/net/http';
+import { beginSession, signOut } from './lifecycle';
 
 const redirectUri = Platform.OS === 'web' ? `${SERVER_URL}/app/callback` : 'supplyteacherjobs://callback';
 const discovery = { authorizationEndpoint: `${SERVER_URL}/auth/authorize` };
@@ -20,10 +21,9 @@ async function exchange({ code, state }) {
     code_verifier: pending.verifier,
     redirect_uri: redirectUri,
   });
-  const { data: me } = await http.get('/me', {
-    anonymous: true,
-    headers: { Authorization: `Bearer ${tokens.access_token}` },
-  });
+  const { data: me } = await http.get('/me', bearing(tokens));
+  // Another tab may have signed in while this one was at the sign-in page.
+  if (await credentials.get()) await signOut({ keepDrafts: true });
   await credentials.set({ ...tokens, user_id: me.id, device_id: randomUUID() });
   await beginSession(me.id);
 }
@@ -36,8 +36,9 @@ export function finishSignIn(params) {
   return last.done;
 }
 
-/** Opens the server's own sign-in page; with `prompt` 'create', its sign-up page. */
-export async function openSignIn(prompt) {
+/** Opens the server's own sign-in page; with `prompt` 'create', its sign-up page. `keep` is "Keep me signed in". */
+export async function openSignIn({ prompt, keep }) {
+  keeping.choose(keep);
   const request = new AuthRequest({ clientId: 'app', redirectUri, prompt });
   const url = await request.makeAuthUrlAsync(discovery);
   // Kept on the device, since the page that asked is gone on the web, and a phone may close the app meanwhile.

@@ -1,1 +1,7 @@
-export { default } from '@react-native-async-storage/async-storage';
+export { default as disk, default as ownDisk } from '@react-native-async-storage/async-storage';
+
+// A phone runs one copy of the app, and always keeps its sign-in. A browser's tabs are in disk.web.js.
+
+export const keeping = { isOptional: false, choose() {} };
+export const onOtherTabsWrite = () => () => {};
+export const oneTabAtATime = (work) => work();

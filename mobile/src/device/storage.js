@@ -1,7 +1,7 @@
-import disk from './disk';
-import vault from './vault';
+import { disk, onOtherTabsWrite, ownDisk } from './disk';
+import { ownVault, vault } from './vault';
 
-// The one door to what the app keeps on the device.
+// The one door to what the app keeps on the device. A browser's tabs may share `disk` and `vault`, but never their own.
 
 const slot = (store, key) => ({
   async read() {
@@ -14,18 +14,25 @@ const slot = (store, key) => ({
   },
   write: async (value) => store.setItem(key, JSON.stringify(value)),
   remove: async () => store.removeItem(key),
+  /** Calls `handler` when another tab changes it. Returns the function that stops that. */
+  watch: (handler) => onOtherTabsWrite(key, handler),
 });
 
 export const stored = {
   credentials: slot(vault, 'credentials'),
-  pendingSignIn: slot(vault, 'pending-sign-in'),
+  pendingSignIn: slot(ownVault, 'pending-sign-in'),
+  // Set when the server ends a sign-in, for Welcome to say so even if that happened with no screen.
+  signInRefused: slot(ownDisk, 'sign-in-refused'),
+  // Set from asking for the account to be deleted until the outcome is known.
+  deletionAsked: slot(disk, 'deletion-asked'),
   savedData: slot(disk, 'saved-data'),
-  shownAlerts: slot(disk, 'shown-alerts'),
+  shownAlerts: slot(ownDisk, 'shown-alerts'),
   lastAlertTap: slot(disk, 'last-alert-tap'),
   instantAlerts: slot(disk, 'instant-alerts'),
   drafts: (userId) => slot(disk, `drafts-${userId}`),
 };
 
+const OF_A_SIGN_IN = ['savedData', 'shownAlerts', 'instantAlerts', 'signInRefused', 'deletionAsked'];
+
 /** All that belongs to a sign-in. Drafts belong to a user, and outlast one that merely expired. */
-export const forgetSignIn = () =>
-  Promise.all([stored.savedData, stored.shownAlerts, stored.instantAlerts].map((each) => each.remove()));
+export const forgetSignIn = () => Promise.all(OF_A_SIGN_IN.map((name) => stored[name].remove()));

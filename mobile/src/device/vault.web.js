@@ -1,1 +1,1 @@
-export { default } from './disk';
+export { disk as vault, ownDisk as ownVault } from './disk';

@@ -1,4 +1,6 @@
-// Decides what is in the device's tray. It imports nothing, so the soak test runs this same code in Node.
+import pLimit from 'p-limit';
+
+// Decides what is in the device's tray. It imports nothing of a phone's, so the soak test runs this same code in Node.
 
 const REMEMBERED = 1000;
 const MOST_SHOWN_SINGLY = 3;
@@ -6,18 +8,19 @@ const MOST_SHOWN_SINGLY = 3;
 export const isSummed = (matches) => matches.length > MOST_SHOWN_SINGLY;
 export const summaryTitle = (count) => (count === 1 ? '1 new job matches you' : `${count} new jobs match you`);
 
+/** A job has one offer and one notice in the tray: showing an alert replaces any with the same key. */
+export const keyOf = ({ id, kind, job_id }) => `${kind === 'match' ? 'offer' : 'notice'}-${job_id ?? id}`;
+
 /**
- * An alert is `{key, title, body, data}`. Showing one replaces any with the same key. `data.ids` are its notifications,
- * and `data.offers` the jobs that it is offering: it must not outlast them.
+ * An alert is `{key, title, body, data, silent}`. `data.ids` are its notifications, and `data.offers` the jobs that it is
+ * offering: it must not outlast them.
  */
-function alertFor({ id, user_id, kind, job_id, title, body, job }) {
-  const offer = kind === 'match' && { offers: [job_id], version: job.version, acceptable: !job.clash };
-  return {
-    key: `${offer ? 'offer' : 'notice'}-${job_id ?? id}`,
-    title,
-    body,
-    data: { ids: [id], user_id, kind, job_id, offers: [], ...offer },
-  };
+function alertFor(record) {
+  const { id, user_id, kind, job_id, title, body, job } = record;
+  // Once a run's first day has passed, its card is a later day.
+  const offer = kind === 'match' && { job_id: job.id, offers: [job_id], version: job.version, acceptable: !job.clash };
+  const data = { ids: [id], user_id, kind, job_id, offers: [], ...offer };
+  return { key: keyOf(record), title, body, data, silent: Boolean(offer && job.clash) };
 }
 
 const summaryOf = (data) => ({
@@ -27,7 +30,7 @@ const summaryOf = (data) => ({
   data,
 });
 
-function alertsFor(records) {
+function alertsFor(records, hushSummary) {
   const matches = records.filter((record) => record.kind === 'match');
   if (!isSummed(matches)) return records.map(alertFor);
   const summary = summaryOf({
@@ -36,60 +39,94 @@ function alertsFor(records) {
     user_id: matches[0].user_id,
     kind: 'summary',
   });
-  return [summary, ...records.filter((record) => record.kind !== 'match').map(alertFor)];
+  const silent = hushSummary || matches.every((record) => record.job.clash);
+  return [{ ...summary, silent }, ...records.filter((record) => record.kind !== 'match').map(alertFor)];
 }
 
-/** `tray` has list(), show(alert, {quietly}) and dismiss(key). `memory` has read() and write(ids). */
-export function createAlerts({ tray, memory }) {
+const SIGN_IN_AGAIN = {
+  key: 'sign-in-ended',
+  title: 'Sign in again to keep getting jobs',
+  body: 'Your sign-in has ended, so alerts no longer reach this device.',
+  data: { ids: [], offers: [], kind: 'sign_in' },
+};
+
+const wordingOf = ({ title, body, data }) => JSON.stringify([title, body, data.version, data.acceptable]);
+
+/**
+ * `tray` has inFront(), list(), dismiss(key) and show(alert, {quietly}), which gives whether the system showed it.
+ * `memory` has read() and write(ids). `onNews(records)` is told once of each record that a person could have noticed.
+ */
+export function createAlerts({ tray, memory, onNews }) {
   // One change at a time, so that the socket and a background check cannot both find an alert not yet shown.
-  let queue = Promise.resolve();
+  const limit = pLimit(1);
   const inTurn =
     (work) =>
-    (...args) => {
-      const result = queue.then(() => work(...args));
-      queue = result.catch(() => {});
-      return result;
-    };
+    (...args) =>
+      limit(work, ...args);
 
   async function withdraw(closedJobIds) {
+    const closed = new Set(closedJobIds);
     for (const { key, data } of await tray.list()) {
-      const offers = data.offers.filter((id) => !closedJobIds.includes(id));
+      const offers = data.offers.filter((id) => !closed.has(id));
       if (offers.length === data.offers.length) continue;
       await (offers.length ? tray.show(summaryOf({ ...data, offers }), { quietly: true }) : tray.dismiss(key));
     }
   }
 
   return {
-    /** Shows the records that this device has never shown, and returns them. */
-    receive: inTurn(async (records) => {
+    /**
+     * Shows the records that are new to this device. Returns the ids to acknowledge: those that came while the app was
+     * in front or that the system showed, now or before.
+     */
+    receive: inTurn(async (records, { hushSummary } = {}) => {
       const remembered = await memory.read();
-      const shown = new Set(Array.isArray(remembered) ? remembered : []);
+      const noticed = new Set(Array.isArray(remembered) ? remembered : []);
       // Remembering comes after showing, so that a crash between them loses nothing. The tray covers that gap.
-      for (const { data } of await tray.list()) data.ids.forEach((id) => shown.add(id));
-      const fresh = records.filter((record) => !shown.has(record.id));
-      for (const alert of alertsFor(fresh)) await tray.show(alert, { quietly: false });
-      await memory.write([...shown, ...fresh.map((record) => record.id)].slice(-REMEMBERED - records.length));
-      return fresh;
+      for (const { data } of await tray.list()) data.ids.forEach((id) => noticed.add(id));
+      const fresh = records.filter((record) => !noticed.has(record.id));
+      const inFront = tray.inFront();
+      const tell = (news) => news.length && onNews(news);
+
+      if (inFront) tell(fresh);
+      for (const alert of alertsFor(fresh, hushSummary)) {
+        const shown = await tray.show(alert, { quietly: Boolean(alert.silent) });
+        if (shown || inFront) alert.data.ids.forEach((id) => noticed.add(id));
+      }
+      if (!inFront) tell(fresh.filter((record) => noticed.has(record.id)));
+
+      await memory.write([...noticed].slice(-REMEMBERED - records.length));
+      return records.map((record) => record.id).filter((id) => noticed.has(id));
     }),
 
     withdraw: inTurn(withdraw),
 
-    offeredJobIds: inTurn(async () => (await tray.list()).flatMap(({ data }) => data.offers)),
+    /** What the tray says, which the server can confirm: the jobs that it offers, and the ids of its notices. */
+    claims: inTurn(async () => {
+      const showing = (await tray.list()).map(({ data }) => data);
+      return {
+        offers: showing.flatMap(({ offers }) => offers),
+        notices: showing.flatMap(({ offers, ids }) => (offers.length ? [] : ids)),
+      };
+    }),
 
-    /** Of the jobs `asked` about, withdraws those not `standing`, and rewords those that have changed. */
-    reconcile: inTurn(async (asked, standing) => {
-      await withdraw(asked.filter((id) => !standing.some((record) => record.job_id === id)));
-      const showing = await tray.list();
-      for (const alert of standing.map(alertFor)) {
-        const old = showing.find(({ key }) => key === alert.key);
-        const reworded =
-          old && (old.title !== alert.title || old.body !== alert.body || old.data.version !== alert.data.version);
-        if (reworded) await tray.show(alert, { quietly: true });
+    /** Of the `claims` asked about, withdraws those that the server no longer makes, and rewords changed offers. */
+    reconcile: inTurn(async (claims, { standing, live }) => {
+      const onOffer = new Set(standing.map((record) => record.job_id));
+      await withdraw(claims.offers.filter((id) => !onOffer.has(id)));
+
+      const over = claims.notices.filter((id) => !live.includes(id));
+      const current = new Map(standing.map((record) => [keyOf(record), alertFor(record)]));
+      for (const old of await tray.list()) {
+        const alert = current.get(old.key);
+        if (over.includes(old.data.ids[0])) await tray.dismiss(old.key);
+        else if (alert && wordingOf(alert) !== wordingOf(old)) await tray.show(alert, { quietly: true });
       }
     }),
 
     clear: inTurn(async () => {
       for (const { key } of await tray.list()) await tray.dismiss(key);
     }),
+
+    askToSignIn: inTurn(() => tray.inFront() || tray.show(SIGN_IN_AGAIN, { quietly: false })),
   };
 }

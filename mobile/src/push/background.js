@@ -1,26 +1,33 @@
 import * as BackgroundTask from 'expo-background-task';
 import * as TaskManager from 'expo-task-manager';
+import { listeners } from '@/net/http';
 import { instantAlerts } from './instant-alerts';
 import { pushService } from './service';
-import { tray } from './tray';
 
 const TASK = 'check-for-alerts';
 const { Failed, Success } = BackgroundTask.BackgroundTaskResult;
 
+// The store replaces this when there is a screen. Without one, the rest is cleared away when the app is next opened.
+listeners.onRefused = async () => {
+  await pushService.unregister();
+  await pushService.askToSignIn();
+  await stopBackgroundAlerts();
+};
+
 TaskManager.defineTask(TASK, async () => {
   try {
-    // Without permission nothing would show, and a coordinator would be told that this teacher had been reached.
-    if ((await tray.permission()) === 'granted') await pushService.check();
+    await pushService.check();
     return Success;
   } catch {
     return Failed;
   }
 });
 
+/** Calling it again does no harm. */
 export async function startBackgroundAlerts() {
   // In minutes. It is the least that Android allows; the default is 12 hours.
   await BackgroundTask.registerTaskAsync(TASK, { minimumInterval: 15 });
-  if (await instantAlerts?.isOn()) await instantAlerts.set(true);
+  await instantAlerts?.resume();
 }
 
 export async function stopBackgroundAlerts() {

@@ -2,7 +2,7 @@ import { io } from 'socket.io-client';
 
 /**
  * The socket to the server, which signs itself in again as tokens expire. `onBurst(records)` is given the notifications
- * that were sent together; they are acknowledged once it resolves. `onEvent(name, payload)` is given all else.
+ * that were sent together; it resolves to the ids to acknowledge. `onEvent(name, payload)` is given all else.
  */
 export function openChannel({ url, credentials, onBurst, onEvent }) {
   let token;
@@ -31,7 +31,7 @@ export function openChannel({ url, credentials, onBurst, onEvent }) {
     if (record.more) return;
     const whole = burst.splice(0);
     onBurst(whole.map((item) => item.record)).then(
-      () => whole.forEach((item) => item.acknowledge()),
+      (ids) => whole.forEach((item) => ids.includes(item.record.id) && item.acknowledge()),
       () => {}, // Unacknowledged, they come again at the next check.
     );
   });

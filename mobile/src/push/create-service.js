@@ -1,7 +1,8 @@
-import { createAlerts } from './alerts.js';
+import { createAlerts, keyOf } from './alerts.js';
 import { openChannel } from './channel.js';
 
 const CHECK_WITHOUT_SOCKET_MS = 20_000;
+const MOST_IDS_IN_A_POLL = 2000;
 
 /** A set of handlers: `add` returns the function that removes one. */
 export function handlerSet() {
@@ -17,51 +18,77 @@ export function handlerSet() {
 
 /** The PushService, over our own server. All that differs between a phone and a browser is in what it is given. */
 export function createPushService({ url, platform, http, credentials, tray, memory }) {
-  const alerts = createAlerts({ tray, memory });
-  const [received, events, closings] = [handlerSet(), handlerSet(), handlerSet()];
+  const [received, events, overtakings] = [handlerSet(), handlerSet(), handlerSet()];
+  const alerts = createAlerts({ tray, memory, onNews: received.call });
   let channel, timer, registeredAs;
 
   const deviceId = async () => (await credentials.get())?.device_id;
 
-  async function show(records) {
-    const fresh = await alerts.receive(records);
-    if (fresh.length) received.call(fresh);
+  function onBurst(records) {
+    records.forEach((record) => overtakings.call(keyOf(record)));
+    return alerts.receive(records);
   }
 
-  /** Fetches and shows what this device is owed, and clears the tray of jobs that have gone. */
+  /** One page of what is owed. Gives whether there is another to fetch. */
+  async function poll(device_id, claims, { hushSummary }) {
+    // While the answer is on its way, a job can be taken, a notice superseded, or the user sign out.
+    const overtaken = new Set();
+    const stopNoting = overtakings.add((key) => overtaken.add(key));
+    const { data } = await http.post('/me/push/poll', { device_id, showing: claims.offers }).finally(stopNoting);
+    if (registeredAs !== device_id) return false;
+    const owed = data.owed.filter((record) => !overtaken.has(keyOf(record)));
+
+    const [, ids] = await Promise.all([
+      alerts.reconcile(claims, data),
+      owed.length ? alerts.receive(owed, { hushSummary }) : [],
+    ]);
+    if (!ids.length) return false;
+    await http.post('/me/push/ack', { device_id, ids });
+    return data.more;
+  }
+
+  /** Fetches and shows what this device is owed, and clears the tray of what is no longer true. */
   async function check() {
     const device_id = await deviceId();
     if (!device_id) return;
     if (registeredAs !== device_id) await http.post('/me/push', { device_id, platform });
     registeredAs = device_id;
 
-    const showing = await alerts.offeredJobIds();
-    // A job can be taken, or the user sign out, while the answer is on its way.
-    const closed = new Set();
-    const stopNoting = closings.add((id) => closed.add(id));
-    const { data } = await http.post('/me/push/poll', { device_id, showing }).finally(stopNoting);
-    if (registeredAs !== device_id) return;
-    const owed = data.owed.filter((record) => !(record.kind === 'match' && closed.has(record.job_id)));
-
-    await Promise.all([alerts.reconcile(showing, data.standing), owed.length && show(owed)]);
-    if (owed.length) await http.post('/me/push/ack', { device_id, ids: owed.map((record) => record.id) });
+    const { offers, notices } = await alerts.claims();
+    for (let page = 0, more = true; more || offers.length; page++) {
+      const claims = { offers: offers.splice(0, MOST_IDS_IN_A_POLL), notices: notices.splice(0) };
+      more = await poll(device_id, claims, { hushSummary: page > 0 });
+    }
   }
 
   // A check that fails loses nothing: the server keeps what is owed until it is acknowledged.
   const tryCheck = () => check().catch(() => {});
 
+  async function trayHasClaims() {
+    const { offers, notices } = await alerts.claims();
+    return offers.length + notices.length > 0;
+  }
+
   async function onEvent(name, payload) {
     events.call(name, payload);
     if (name === 'job:closed') {
-      closings.call(payload.job_id);
+      overtakings.call(keyOf({ kind: 'match', job_id: payload.job_id }));
       await alerts.withdraw([payload.job_id]);
     }
-    if (name === 'connect' || (name === 'jobs:changed' && (await alerts.offeredJobIds()).length)) await tryCheck();
+    if (name === 'connect' || (name === 'jobs:changed' && (await trayHasClaims()))) await tryCheck();
   }
 
   function wake() {
     channel?.wake();
     return tryCheck();
+  }
+
+  /** Some networks block WebSockets. There nothing says that a job has gone or changed, so the lists are fetched again. */
+  async function standInForSocket() {
+    if (channel.isConnected() && registeredAs) return;
+    channel.wake();
+    await check();
+    if (tray.inFront()) events.call('jobs:changed');
   }
 
   return {
@@ -70,10 +97,10 @@ export function createPushService({ url, platform, http, credentials, tray, memo
       channel ??= openChannel({
         url,
         credentials,
-        onBurst: show,
+        onBurst,
         onEvent: (...event) => onEvent(...event).catch(() => {}),
       });
-      timer ??= setInterval(() => (channel.isConnected() && registeredAs) || wake(), CHECK_WITHOUT_SOCKET_MS);
+      timer ??= setInterval(() => standInForSocket().catch(() => {}), CHECK_WITHOUT_SOCKET_MS);
       return tryCheck();
     },
 
@@ -89,6 +116,9 @@ export function createPushService({ url, platform, http, credentials, tray, memo
     onEvent: events.add,
     check,
     wake,
+
+    /** Tells someone who is not looking at the app that their sign-in has ended. */
+    askToSignIn: alerts.askToSignIn,
 
     unregister() {
       channel?.close();

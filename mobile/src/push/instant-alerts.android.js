@@ -1,11 +1,14 @@
 import NetInfo from '@react-native-community/netinfo';
+import pLimit from 'p-limit';
 import notifee, { AndroidForegroundServiceType, AndroidImportance } from 'react-native-notify-kit';
 import { stored } from '@/device/storage';
 import { pushService } from './service';
+import { tray } from './tray';
 
 // A foreground service. It does no work of its own: it keeps the app's JavaScript, and so its socket, alive.
 
 const ID = 'instant-alerts';
+let started = false;
 let finish;
 
 notifee.registerForegroundService(async () => {
@@ -18,12 +21,14 @@ notifee.registerForegroundService(async () => {
 // The library insists on a handler. A tap on the service's own notification only opens the app.
 notifee.onBackgroundEvent(async () => {});
 
+// Android lets only an app that is in front start a service. The library also stops one by starting it, so one that is
+// not running is left alone.
 async function start() {
-  if (finish) return;
+  if (started || !tray.inFront()) return;
   await notifee.displayNotification({
     id: ID,
     title: 'Instant alerts are on',
-    body: 'New jobs will reach you as soon as they are posted.',
+    body: 'The app stays connected to hear about new jobs.',
     android: {
       channelId: await notifee.createChannel({ id: ID, name: 'Instant alerts', importance: AndroidImportance.LOW }),
       smallIcon: 'notification_icon',
@@ -33,22 +38,31 @@ async function start() {
       pressAction: { id: 'default' },
     },
   });
+  started = true;
 }
+
+async function stop() {
+  if (!started) return;
+  started = false;
+  finish?.();
+  await notifee.stopForegroundService();
+}
+
+const inTurn = pLimit(1);
 
 export const instantAlerts = {
   /** True or false, or null if the teacher has not yet been asked. */
   isOn: () => stored.instantAlerts.read(),
 
   async set(on) {
-    await (on ? start() : instantAlerts.stop());
+    await inTurn(on ? start : stop);
     await stored.instantAlerts.write(on);
   },
 
-  async stop() {
-    finish?.();
-    finish = undefined;
-    await notifee.stopForegroundService();
-  },
+  /** The service dies with the app's process, and nothing but the app starts it again. */
+  resume: () => inTurn(async () => (await instantAlerts.isOn()) && start()),
+
+  stop: () => inTurn(stop),
 
   openBatterySettings: () => notifee.openBatteryOptimizationSettings(),
 };

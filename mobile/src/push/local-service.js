@@ -18,6 +18,7 @@ export function createLocalPushService() {
     onEvent: handlerSet().add,
     async check() {},
     async wake() {},
+    async askToSignIn() {},
     async unregister() {
       registered = false;
     },

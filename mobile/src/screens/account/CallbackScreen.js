@@ -11,13 +11,16 @@ import { problemOf } from '@/helpers/problems';
 export default function CallbackScreen() {
   const { code, state } = useLocalSearchParams();
   const signedIn = useSelector((all) => all.session.status === 'signed_in');
-  const [problem, setProblem] = useState();
+  const [{ settled, problem }, setOutcome] = useState({});
 
   useEffect(() => {
-    if (!signedIn) finishSignIn({ code, state }).catch((error) => setProblem(problemOf(error).message));
-  }, [code, state, signedIn]);
+    finishSignIn({ code, state }).then(
+      () => setOutcome({ settled: true }),
+      (error) => setOutcome({ settled: true, problem: problemOf(error).message }),
+    );
+  }, [code, state]);
 
-  if (signedIn) return <Redirect href="/" />;
+  if (settled && signedIn) return <Redirect href="/" />;
   return (
     <Interlude>
       {problem ? (

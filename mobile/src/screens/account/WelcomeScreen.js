@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
@@ -5,18 +6,48 @@ import Button from '@/components/Button';
 import Logo from '@/components/Logo';
 import Notice from '@/components/Notice';
 import Text from '@/components/Text';
+import Toggle from '@/components/Toggle';
 import WelcomePicture from '@/components/WelcomePicture';
+import { useAgencyQuery } from '@/context/agency-api';
 import { openSignIn } from '@/context/sign-in';
+import { keeping } from '@/device/disk';
+import { needsHttps } from '@/device/page';
 import { COLUMN, palette } from '@/helpers/theme';
+
+function WaysIn() {
+  const [keep, setKeep] = useState(false);
+  return (
+    <>
+      {needsHttps && (
+        <Notice
+          icon="lock-open"
+          title="Signing in needs HTTPS"
+          detail="This page was opened over plain HTTP. Ask your agency for its https:// address."
+        />
+      )}
+      {keeping.isOptional && !needsHttps && (
+        <Toggle title="Keep me signed in" detail="Not on a shared computer" value={keep} onChange={setKeep} />
+      )}
+      <Button title="Sign in" disabled={needsHttps} onPress={() => openSignIn({ keep })} />
+      <Button
+        title="Apply to join"
+        look="plain"
+        disabled={needsHttps}
+        onPress={() => openSignIn({ prompt: 'create', keep })}
+      />
+    </>
+  );
+}
 
 export default function WelcomeScreen() {
   const insets = useSafeAreaInsets();
   const notice = useSelector((state) => state.session.notice);
+  const { data: agency } = useAgencyQuery();
   return (
     <ScrollView role="main" style={styles.screen} contentContainerStyle={[styles.column, { paddingTop: insets.top }]}>
       <View style={styles.brand}>
         <Logo />
-        <Text kind="heading">Supply Teacher Jobs</Text>
+        <Text kind="heading">{agency?.name ?? 'Supply Teacher Jobs'}</Text>
       </View>
       <View style={styles.picture}>
         <View style={StyleSheet.absoluteFill}>
@@ -32,8 +63,7 @@ export default function WelcomeScreen() {
             Hear about supply work that suits you as soon as it is posted. Accept first, and it is yours.
           </Text>
           {notice && <Notice tone="news" icon="information-circle" title={notice} />}
-          <Button title="Sign in" onPress={() => openSignIn()} />
-          <Button title="Apply to join" look="plain" onPress={() => openSignIn('create')} />
+          <WaysIn />
         </View>
       </View>
     </ScrollView>

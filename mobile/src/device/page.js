@@ -1,0 +1,5 @@
+// What only a browser's page has: see page.web.js.
+
+export const needsHttps = false;
+export function reloadPage() {}
+export function keepAppCurrent() {}

@@ -1,0 +1,40 @@
+const LOOK_FOR_RELEASE_MS = 60 * 60_000;
+const LEFT_ALONE_MS = 60_000;
+const RETRY_MS = 1000;
+
+/** Browsers withhold the cryptography that signing in needs from pages on plain HTTP, except at localhost. */
+export const needsHttps = !window.isSecureContext;
+
+export const reloadPage = () => window.location.reload();
+
+/**
+ * Installs the service worker that holds the app for use with no signal. When it has fetched a new release, the page
+ * reloads into that as soon as nobody is using it and `wouldLoseWork()` is false.
+ */
+export async function keepAppCurrent(wouldLoseWork) {
+  const { serviceWorker } = navigator;
+  if (!serviceWorker || __DEV__) return;
+
+  let lastUsed = -Infinity;
+  for (const name of ['pointerdown', 'keydown', 'wheel'])
+    window.addEventListener(name, () => (lastUsed = Date.now()), { capture: true, passive: true });
+  const unattended = () => document.hidden || Date.now() - lastUsed > LEFT_ALONE_MS;
+  const midway = () =>
+    wouldLoseWork() || location.pathname.endsWith('/callback') || document.querySelector('[role=dialog]');
+
+  let { controller } = serviceWorker;
+  let waiting;
+  serviceWorker.addEventListener('controllerchange', () => {
+    // The first worker holds the release that is already running.
+    if (controller) waiting ??= setInterval(() => unattended() && !midway() && reloadPage(), RETRY_MS);
+    ({ controller } = serviceWorker);
+  });
+
+  // Fetching the app a second time must not slow the first screen.
+  if (document.readyState !== 'complete') await new Promise((resolve) => window.addEventListener('load', resolve));
+  const registration = await serviceWorker.register('/app/sw.js', { scope: '/' }).catch(() => {});
+  const look = () => registration?.update().catch(() => {});
+  document.addEventListener('visibilitychange', () => document.hidden || look());
+  window.addEventListener('online', look);
+  setInterval(look, LOOK_FOR_RELEASE_MS);
+}
