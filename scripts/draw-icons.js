@@ -3,12 +3,17 @@ import sharp from 'sharp';
 import { MARK } from '../mobile/src/helpers/mark.js';
 import { ROOT } from './steps.js';
 
-// Draws the icon, the splash and adaptive mark, and Android's tray icon. Run it after changing the mark.
+// Draws the icon, the splash and adaptive mark, Android's tray icon, and a browser's icons for the home screen. Run it
+// after changing the mark.
 
+const GREEN = '#4A7C28';
 const ICONS = {
-  icon: { size: 1024, margin: 26, ground: '#4A7C28' },
-  mark: { size: 1024, margin: 52, ground: 'none' },
-  tray: { size: 96, margin: 4, ground: 'none' },
+  'assets/icon': { size: 1024, margin: 26, ground: GREEN },
+  'assets/mark': { size: 1024, margin: 52, ground: 'none' },
+  'assets/tray': { size: 96, margin: 4, ground: 'none' },
+  'public/icons/192': { size: 192, margin: 26, ground: GREEN },
+  'public/icons/512': { size: 512, margin: 26, ground: GREEN },
+  'public/icons/maskable': { size: 512, margin: 42, ground: GREEN },
 };
 
 for (const [name, { size, margin, ground }] of Object.entries(ICONS)) {
@@ -19,5 +24,5 @@ for (const [name, { size, margin, ground }] of Object.entries(ICONS)) {
       <path d="${MARK.board}" fill="#fff" stroke-width="4"/>
       <path d="${MARK.tick}" stroke-width="11"/><path d="${MARK.tassel}" stroke-width="5"/>
     </g></svg>`;
-  await sharp(Buffer.from(svg)).toFile(path.join(ROOT, 'mobile/assets', `${name}.png`));
+  await sharp(Buffer.from(svg)).toFile(path.join(ROOT, 'mobile', `${name}.png`));
 }

@@ -21,6 +21,8 @@ export function webAppRoutes(app) {
     const file = request.params['*'];
     if (file.includes('\0')) throw notFound('file');
     if (!path.extname(file)) return sendPage(request, reply);
+    // It looks after /app and /, which are above its own folder.
+    if (file === 'sw.js') reply.header('service-worker-allowed', '/');
     const hashed = /^(_expo|assets)\//.test(file);
     return reply.sendFile(file, WEB_DIR, { preCompressed: true, immutable: hashed, maxAge: hashed ? '1y' : 0 });
   });
