@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { startAgency } from './support/agency.js';
 import { multipart, refused } from './support/client.js';
 import { contentsOf } from './support/contents.js';
+import { bookDay, claim, decide, download, teacherFor } from './support/pay.js';
 import { PASSWORD, PDF } from './support/people.js';
 import { phoneOf, until } from './support/phone.js';
 import { refresh, signUpAs, visitSignIn } from './support/sign-in.js';
@@ -38,7 +39,8 @@ test('after deletion no table or upload holds the person, and their hours remain
     return traces.filter((trace) => everything.includes(trace));
   }
   assert.deepEqual(await tracesLeft(), traces);
-  assert.deepEqual(await teacher.get('/me/deletion'), { upcoming_jobs: 1, unapproved_timesheets: 1 });
+  const { upcoming_jobs, unapproved_timesheets } = await teacher.get('/me/deletion');
+  assert.deepEqual([upcoming_jobs, unapproved_timesheets], [1, 1]);
 
   await teacher.delete('/me');
 
@@ -53,7 +55,7 @@ test('after deletion no table or upload holds the person, and their hours remain
   assert.equal((await again.get('/me')).role, 'applicant');
 });
 
-test('deletion ends sign-ins and sockets, reopens coming jobs and tells the coordinators', async (t) => {
+test('deletion ends sign-ins and sockets, replaces coming jobs and tells the coordinators', async (t) => {
   const agency = await startAgency(t);
   const { teacher, held, worked } = await playStory(agency);
   const colleague = await agency.teacher({ days: { [held.date]: 'full' } });
@@ -68,11 +70,11 @@ test('deletion ends sign-ins and sockets, reopens coming jobs and tells the coor
   await refused(tablet.send('GET', '/me'), 401);
   assert.equal((await refresh(agency.url, tablet.tokens)).body.error, 'invalid_grant');
 
-  await until(() => colleagues.jobIds().includes(held.id));
-  const told = await until(() => desk.received.find((record) => record.kind === 'staffing'));
-  assert.equal(told.title, '1 job reopened');
+  const { replaced_by } = await agency.coordinator.get(`/jobs/${held.id}`);
+  await until(() => colleagues.jobIds().includes(replaced_by));
+  await until(() => desk.received.some((record) => record.title === '1 job offered again'));
   assert.equal((await agency.coordinator.get(`/jobs/${worked.id}`)).status, 'completed');
-  assert.equal((await colleague.accept(held)).status, 200);
+  assert.equal((await colleague.accept({ id: replaced_by })).status, 200);
 });
 
 test('the last coordinator cannot be deleted, also when the last two try at once', async (t) => {
@@ -102,7 +104,63 @@ test('requests under way as an account is deleted are refused cleanly, and leave
       replies.filter((reply) => reply.status >= 500).map((reply) => reply.body),
       [],
     );
-    assert.equal((await agency.coordinator.get(`/jobs/${job.id}`)).status, 'open');
+    const { replaced_by } = await agency.coordinator.get(`/jobs/${job.id}`);
+    assert.equal((await agency.coordinator.get(`/jobs/${replaced_by ?? job.id}`)).status, 'open');
   }
   assert.deepEqual((await contentsOf(agency.ctx)).uploads, {});
+});
+
+test('a teacher is told which days may be unpaid, and coordinators which were anonymised', async (t) => {
+  const agency = await startAgency(t);
+  const dates = [1, 2, 3, 4, 42, 43].map(agency.day);
+  const teacher = await teacherFor(agency, dates, 'Sample Leaver');
+  const jobs = [];
+  for (const date of dates) jobs.push(await bookDay(agency, teacher, { date }));
+  const approve = (sheet) => decide(agency.coordinator, sheet, 'approved');
+  agency.setClock(dates[3], '16:00');
+  await approve(await claim(teacher, jobs[0]));
+  await claim(teacher, jobs[2]);
+  const slow = await claim(teacher, jobs[3]);
+  agency.setClock(dates[5], '16:00');
+  await approve(slow);
+  await approve(await claim(teacher, jobs[4]));
+
+  const { days } = await teacher.get('/me/deletion');
+  assert.deepEqual(
+    days.map((day) => [day.date, day.status]),
+    ['missing', 'submitted', 'approved', 'approved', 'missing'].map((status, index) => [dates[index + 1], status]),
+  );
+
+  await teacher.delete('/me');
+
+  const [news] = (await agency.coordinator.list('/notifications')).filter((each) => each.kind === 'staffing');
+  assert.equal(news.title, '6 worked days anonymised');
+  const [, ...lines] = news.body.replaceAll(' 2027', '').split('\n');
+  assert.deepEqual(lines, [
+    'Wed 13 Jan at Uskside High School: no timesheet',
+    'Thu 14 Jan at Uskside High School: 6.5 hours, submitted',
+    'Fri 15 Jan at Uskside High School: 6.5 hours, approved',
+    'Mon 22 Feb at Uskside High School: 6.5 hours, approved',
+    'Tue 23 Feb at Uskside High School: no timesheet',
+    '1 earlier day, under Hours',
+  ]);
+  const rows = await download(agency, `from=${dates[0]}&to=${dates[5]}`);
+  assert.deepEqual(
+    rows.map((row) => [row.Teacher, row['Teacher id'], row.Email]),
+    Array(6).fill(['A deleted account', '', '']),
+  );
+  assert.deepEqual(await agency.coordinator.list('/coordinator/timesheets?status=missing'), []);
+});
+
+test('a teacher who leaves during a job has the part worked recorded, and the rest is offered again', async (t) => {
+  const agency = await startAgency(t);
+  const [teacher, colleague] = [await agency.teacher(), await agency.teacher()];
+  const job = await bookDay(agency, teacher);
+  agency.setClock(job.date, '10:00');
+  await teacher.delete('/me');
+  agency.passMinutes(1);
+
+  const [rest] = await colleague.list('/jobs/matched');
+  const [worked] = await download(agency);
+  assert.deepEqual([worked.Status, worked['Booked end'], rest.end_time], ['missing', rest.start_time, '15:30']);
 });

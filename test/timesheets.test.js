@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { startAgency } from './support/agency.js';
 import { refused } from './support/client.js';
-
-const TIMES = { actual_start: '08:30', actual_end: '15:30', break_min: 30 };
+import { bookDay, claim, download, teacherFor, WEEK } from './support/pay.js';
+import { TIMES } from './support/story.js';
 
 async function workedJob(t) {
   const agency = await startAgency(t);
@@ -63,7 +63,7 @@ test('wrong times, and other people’s jobs, are refused', async (t) => {
   await refused(other.send('PUT', `/timesheets/${(await send()).body.id}`, TIMES), 404);
 });
 
-test('a query goes back to the teacher; approval is of the version seen, and is final', async (t) => {
+test('a query goes back to the teacher; approval is of the version seen, and ends editing', async (t) => {
   const { agency, teacher, send, segment } = await workedJob(t);
   assert.equal(await segment(), 'completed');
   const { id, version } = (await send()).body;
@@ -80,4 +80,87 @@ test('a query goes back to the teacher; approval is of the version seen, and is 
   await refused(decide({ status: 'approved', version }), 409, 'changed');
   assert.equal((await decide({ status: 'approved', version: edited.version })).body.status, 'approved');
   await refused(teacher.send('PUT', `/timesheets/${id}`, TIMES), 409, 'approved');
+});
+
+test('8:30 to 3:30 is a school day', async (t) => {
+  const { send } = await workedJob(t);
+  const { body } = await send({ actual_start: '8:30', actual_end: '3:30' });
+  assert.deepEqual([body.actual_start, body.actual_end, body.hours], ['08:30', '15:30', 6.5]);
+});
+
+test('a timesheet cannot end in the future', async (t) => {
+  const agency = await startAgency(t);
+  const teacher = await agency.teacher();
+  const job = await bookDay(agency, teacher);
+  agency.setClock(job.date, '08:43');
+  await agency.act(job, 'end');
+  agency.passMinutes(1);
+  const early = { ...TIMES, actual_end: '08:43', break_min: 0 };
+  const refusal = await refused(teacher.send('POST', '/timesheets', { job_id: job.id, ...TIMES }), 400, 'invalid');
+  assert.deepEqual(refusal.fields, { actual_end: 'A timesheet cannot end in the future' });
+  const { id } = await claim(teacher, job, early);
+  await refused(teacher.send('PUT', `/timesheets/${id}`, TIMES), 400, 'invalid');
+});
+
+test('an edit from a stale copy is refused', async (t) => {
+  const { agency, teacher, send } = await workedJob(t);
+  const { id, version } = (await send()).body;
+  const edit = (changes) => teacher.send('PUT', `/timesheets/${id}`, { ...TIMES, ...changes });
+  const edited = (await edit({ break_min: 60, version })).body;
+  await refused(edit({ note: 'From the tablet', version }), 409, 'changed');
+  await agency.coordinator.post(`/coordinator/timesheets/${id}/decision`, { status: 'queried', note: 'Why?' });
+  await refused(edit({ break_min: 60, version: edited.version }), 409, 'changed');
+});
+
+test('a teacher is reminded once after a job, unless its timesheet is in or it was cancelled', async (t) => {
+  const agency = await startAgency(t);
+  const teacher = await teacherFor(agency, [1, 2].map(agency.day));
+  const job = await bookDay(agency, teacher);
+  await agency.act(await bookDay(agency, teacher, { date: agency.day(2), slot: 'am' }), 'cancel');
+  const claimed = await bookDay(agency, teacher, { date: agency.day(2), slot: 'pm' });
+  async function remindedAt(date, time) {
+    agency.setClock(date, time);
+    await agency.worker.catchUp();
+    return (await teacher.alerts('timesheet')).map((alert) => alert.job_id);
+  }
+  assert.deepEqual(await remindedAt(job.date, '15:25'), []);
+  assert.deepEqual(await remindedAt(job.date, '15:30'), [job.id]);
+  await agency.coordinator.put(`/coordinator/jobs/${job.id}`, agency.jobForm({ end_time: '16:00' }));
+  assert.deepEqual(await remindedAt(job.date, '16:00'), [job.id]);
+
+  // As when the server was down at the job's end, and the timesheet arrived before the reminder was taken up.
+  await agency.ctx.db.updateTable('due_work').set({ run_at: '2027-01-14' }).where('key', '=', claimed.id).execute();
+  agency.setClock(claimed.date, '16:00');
+  await claim(teacher, claimed, { actual_start: '12:30', break_min: 0 });
+  assert.deepEqual(await remindedAt(agency.day(4), '09:00'), [job.id]);
+});
+
+test('feedback can follow approval, and a school’s page has it', async (t) => {
+  const { agency, teacher, job, send } = await workedJob(t);
+  const feedbackOn = (school) => agency.coordinator.get(`/coordinator/schools/${school.id}/feedback`);
+  await agency.coordinator.post(`/coordinator/timesheets/${(await send()).body.id}/decision`, { status: 'approved' });
+  await teacher.post('/feedback', { job_id: job.id, rating: 2, comment: 'No work was set' });
+
+  const { items, ...summary } = await feedbackOn(agency.usualSchool);
+  assert.deepEqual(summary, { next: null, count: 1, low: 1, average: 2 });
+  assert.deepEqual(
+    items.map((each) => [each.teacher_name, each.date, each.rating, each.comment]),
+    [['Sample Teacher', job.date, 2, 'No work was set']],
+  );
+  assert.deepEqual(await feedbackOn(await agency.school()), { items: [], next: null, count: 0, low: 0, average: null });
+});
+
+test('a former teacher keeps their name on timesheets when they start a new application', async (t) => {
+  const { agency, teacher, send } = await workedJob(t);
+  await send();
+  await agency.coordinator.post(`/coordinator/applications/${teacher.application.id}/decision`, { status: 'rejected' });
+  agency.setClock(agency.day(100), '09:00');
+  await teacher.put('/applications/me', {});
+
+  const names = [
+    (await agency.coordinator.list('/coordinator/timesheets'))[0].teacher_name,
+    (await agency.coordinator.list(`/coordinator/hours?${WEEK}`))[0].name,
+    (await download(agency))[0].Teacher,
+  ];
+  assert.deepEqual(names, Array(3).fill('Sample Teacher'));
 });

@@ -8,7 +8,7 @@ import { found } from '../errors.js';
 
 // A day is a booked job, with its timesheet if it has one. Every list, total and download reads these.
 
-const BATCH = 200;
+const BATCH = 50;
 
 export const BOOKED = sql`jobs j left join timesheets t on t.job_id = j.id`;
 
