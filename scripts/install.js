@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { step, whenStale } from './steps.js';
 
 await whenStale('node_modules/.installed', ['package-lock.json'], () =>
@@ -5,3 +6,6 @@ await whenStale('node_modules/.installed', ['package-lock.json'], () =>
     progress: true,
   }),
 );
+
+// `npm ci` builds it, unless npm is set to ignore scripts.
+if (!existsSync(new URL('../server/places/towns.json', import.meta.url))) await import('./build-towns.js');

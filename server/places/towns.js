@@ -1,10 +1,7 @@
-import { execFile } from 'node:child_process';
-import { fileURLToPath } from 'node:url';
-import { promisify } from 'node:util';
+import { readFileSync } from 'node:fs';
 import { searchable } from '../db/search.js';
 
 const MOST_TOWNS = 20;
-const PRINT_TOWNS = fileURLToPath(new URL('print-towns.js', import.meta.url));
 const COUNCIL_TITLES = /^(.*\b(Borough|City|County|District) of|Sir) | (City|County Borough|Council)$/gi;
 
 const wordsOf = (text) =>
@@ -27,18 +24,10 @@ function prepare({ name, county: council, nation, lat, lng }) {
   };
 }
 
-let loading;
+let prepared;
 
-function allTowns() {
-  loading ??= promisify(execFile)(process.execPath, [PRINT_TOWNS], { maxBuffer: 2 ** 24 }).then(
-    ({ stdout }) => JSON.parse(stdout).map(prepare),
-    (error) => {
-      loading = undefined;
-      throw error;
-    },
-  );
-  return loading;
-}
+// scripts/build-towns.js writes the list, when the package is installed from source or packed.
+const allTowns = () => (prepared ??= JSON.parse(readFileSync(new URL('towns.json', import.meta.url))).map(prepare));
 
 const begins = (words, typed) => words.some((word) => word.startsWith(typed));
 
@@ -65,13 +54,13 @@ function narrowed(towns, qualifiers) {
 }
 
 /** Towns as `{label, lat, lng}`, best first. The first part between commas that names any counts; the rest narrow it. */
-export async function findTowns(text) {
+export function findTowns(text) {
   const parts = text
     .split(',')
     .map(wordsOf)
     .filter((words) => words.length);
   for (const [index, typed] of parts.entries()) {
-    const towns = narrowed(named(await allTowns(), typed), parts.slice(index + 1).flat());
+    const towns = narrowed(named(allTowns(), typed), parts.slice(index + 1).flat());
     if (towns.length) return towns.slice(0, MOST_TOWNS).map((town) => town.place);
   }
   return [];
