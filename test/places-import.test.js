@@ -55,6 +55,31 @@ test('the Code-Point zip is read past its documents, and its grid references are
   assert.ok(metres(await placeOfPostcode(agency.ctx, 'ZZ10 1AA'), greenwichObservatory) < 30);
 });
 
+test('the ONS directory’s zip is read whole, though some of its files have no positions', async (t) => {
+  const agency = await startAgency(t);
+  const heading = 'pcd,pcd2,pcds,lat,long\n';
+  const row = (postcode, position) => `"${postcode}","${postcode}","${postcode}",${position}\n`;
+  const [placed, guernsey] = [row('ZZ1 1AA', '52.5,-1.25'), row('GY1 1AA', '99.999999,0.000000')];
+  const zip = zipOf({
+    'Data/ONSPD_NOV_2026_UK.csv': heading + guernsey + placed,
+    'Data/ONSPD_NOV_2026_UK.txt': 'The same, in columns',
+    'Data/multi_csv/ONSPD_NOV_2026_UK_GY.csv': heading + guernsey,
+    'Data/multi_csv/ONSPD_NOV_2026_UK_ZZ.csv': heading + placed,
+    'Documents/Country names and codes.csv': 'CTRY12CD,CTRY12NM\n',
+    'User Guide/ONSPD User Guide.pdf': '%PDF-1.4',
+  });
+  const output = await imported(agency, 'postcodes', await scratchFile(agency, 'ONSPD.zip', zip));
+  assert.match(output, /^Imported 1 postcode\n {2}1 skipped: no position[^\n]*\n$/);
+
+  const apart = [
+    await scratchFile(agency, 'GY.csv', heading + guernsey),
+    await scratchFile(agency, 'ZZ.csv', heading + placed),
+  ];
+  assert.equal((await imported(agency, 'postcodes', ...apart)).split('\n')[0], 'Imported 1 postcode');
+  assert.match((await runCommand(['import-postcodes', apart[0]], agency.env)).stderr, /No postcode has a position/);
+  assert.deepEqual(await tableOf(agency), [PLAIN_ROWS[0]]);
+});
+
 test('skipped rows are counted by reason', async (t) => {
   const agency = await startAgency(t);
   const rows = [

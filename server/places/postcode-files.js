@@ -6,6 +6,8 @@ import unzipper from 'unzipper';
 import { OperatorError } from '../errors.js';
 
 const NOT_DATA = /(^|\/)(Doc|Documents|__MACOSX)\//i;
+// The ONS directory holds every row twice: in one file, and again in a file for each area.
+const BY_AREA = /(^|\/)multi_csv\//i;
 const SPREADSHEETS = ['xlsx', 'ods', 'cfb', 'numbers'];
 
 /** Joins streams so that a fault in any of them is thrown at whoever reads the last. */
@@ -17,7 +19,11 @@ async function tablesInZip(file) {
   });
   const tables = files.filter(({ path }) => /\.csv$/i.test(path) && !NOT_DATA.test(path));
   if (!tables.length) throw new OperatorError('This zip holds no CSV files of postcodes');
-  return tables.map((entry) => ({ name: `${file} (${entry.path})`, open: () => entry.stream() }));
+  const whole = tables.filter(({ path }) => !BY_AREA.test(path));
+  return (whole.length ? whole : tables).map((entry) => ({
+    name: `${file} (${entry.path})`,
+    open: () => entry.stream(),
+  }));
 }
 
 /** The CSV tables that a plain, gzipped or zip file holds. Each is `{name, open}`, and `open()` streams its bytes. */

@@ -67,7 +67,8 @@ async function* batchesOf(table, allSkipped) {
     }
   }
 
-  if (!kept || faulty > kept) {
+  // The ONS directory has whole files, such as Guernsey's, of postcodes with no position.
+  if (!(kept + skipped.size) || faulty > kept) {
     const verdict = skipped.size ? 'Most of its rows cannot be used' : 'It has no rows below its heading';
     throw new OperatorError([verdict, ...describeSkipped(skipped)].join('\n'));
   }
@@ -85,14 +86,19 @@ function explain(error) {
 /** Yields the files' postcodes in batches, and counts the rows left out in `skipped`. Stops at a file that is bad. */
 export async function* readPostcodes(files, skipped) {
   let reading;
+  let placed = 0;
   try {
     const tables = [];
     for (reading of files) tables.push(...(await tablesIn(reading)));
     for (const table of tables) {
       reading = table.name;
-      yield* batchesOf(table, skipped);
+      for await (const batch of batchesOf(table, skipped)) {
+        placed += batch.length;
+        yield batch;
+      }
     }
   } catch (error) {
     throw new OperatorError(`${reading}: ${explain(error)}`);
   }
+  if (!placed) throw new OperatorError(['No postcode has a position', ...describeSkipped(skipped)].join('\n'));
 }
