@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
-import { readdir, rm } from 'node:fs/promises';
+import { chown, readdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { describe, test } from 'node:test';
-import { Worker } from 'node:worker_threads';
+import { Piscina } from 'piscina';
 import { startAgency } from './support/agency.js';
 import {
   imported,
@@ -31,6 +31,8 @@ const RIVER = [[WEST, BRIDGE[0]], BRIDGE, [BRIDGE[1], EAST]];
 const UPSTREAM = { lat: 52.1, lng: -1 };
 const OFF_THE_MAP = { lat: 52, lng: -0.97 };
 
+const NOT_ROOT = process.geteuid?.() !== 0 && 'only root can give a folder away';
+
 async function riverside(t, { roads = RIVER, env } = {}) {
   const agency = await startAgency(t, { env });
   const school = await agency.school(EAST);
@@ -49,11 +51,13 @@ async function riverside(t, { roads = RIVER, env } = {}) {
 
 /** Keeps requests from the routing worker, until the function that this returns is called. */
 function holdRouting(t) {
-  const holding = t.mock.method(Worker.prototype, 'postMessage', () => {});
-  return () => {
-    holding.mock.restore();
-    for (const call of holding.mock.calls) call.this.postMessage(...call.arguments);
-  };
+  const { run } = Piscina.prototype;
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  t.mock.method(Piscina.prototype, 'run', function (trip) {
+    return released.then(() => run.call(this, trip));
+  });
+  return release;
 }
 
 const offers = async (teacher) => ({
@@ -148,7 +152,7 @@ describe('with roads imported', { skip: NO_VALHALLA }, () => {
   test('a routing fault stops nothing, and is not remembered', async (t) => {
     const { at, post, travel, cached } = await riverside(t, { env: { LOG_LEVEL: 'silent' } });
     const teacher = await at(WEST);
-    const fault = t.mock.method(Worker.prototype, 'postMessage', () => assert.fail('The router is down'));
+    const fault = t.mock.method(Piscina.prototype, 'run', async () => assert.fail('The router is down'));
     await post();
     assert.deepEqual([await offers(teacher), await cached()], [OFFERED, []]);
     assert.equal((await travel(teacher)).estimated.length, 4);
@@ -189,6 +193,18 @@ describe('with roads imported', { skip: NO_VALHALLA }, () => {
       assert.match(stderr, cause);
     }
     assert.deepEqual((await agency.travel(await agency.at(WEST))).estimated, ['transit']);
+  });
+
+  test('another user’s import is refused, as the server could not read it', { skip: NOT_ROOT }, async (t) => {
+    const agency = await riverside(t, { roads: null });
+    await chown(agency.ctx.uploadsDir, 65534, 65534);
+    const { code, stderr } = await runCommand(
+      ['import-roads', await scratchFile(agency, 'map.osm', mapOf(RIVER))],
+      agency.env,
+    );
+    assert.equal(code, 1);
+    assert.match(stderr, /^DATA_DIR: .* belongs to user 65534.*Run this as that user/);
+    assert.equal((await agency.coordinator.get('/places/status')).roads, false);
   });
 
   test('a time that outlives its graph keeps its number, on a line marked as straight', async (t) => {

@@ -1,4 +1,3 @@
-import { parentPort } from 'node:worker_threads';
 import polyline from '@googlemaps/polyline-codec';
 import { valhallaConfig } from './valhalla-config.js';
 
@@ -6,7 +5,7 @@ import { valhallaConfig } from './valhalla-config.js';
 // be given that address and route on the old graph, so all are kept.
 const actors = new Map();
 
-async function route({ graph, costing, from, to }) {
+export default async function route({ graph, costing, from, to }) {
   const { Actor } = await import('@valhallajs/valhallajs');
   if (!actors.has(graph)) actors.set(graph, new Actor(valhallaConfig(graph)));
   const locations = [from, to].map(({ lat, lng }) => ({ lat, lon: lng }));
@@ -22,14 +21,3 @@ async function route({ graph, costing, from, to }) {
     throw error;
   }
 }
-
-// One at a time: a route takes a thread from the pool that files and password hashes also use.
-let queue = Promise.resolve();
-parentPort.on('message', ({ id, trip }) => {
-  queue = queue
-    .then(() => route(trip))
-    .then(
-      (found) => parentPort.postMessage({ id, found }),
-      (error) => parentPort.postMessage({ id, error }),
-    );
-});

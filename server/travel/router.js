@@ -1,38 +1,15 @@
-import { Worker } from 'node:worker_threads';
 import { LRUCache } from 'lru-cache';
+import { Piscina } from 'piscina';
 
 const COSTING_OF = { car: 'auto', bike: 'bicycle', walk: 'pedestrian' };
 export const ROAD_MODES = Object.keys(COSTING_OF);
 
-const waiting = new Map();
-let worker;
-let lastId = 0;
+// One thread, started with the first route and then kept. It takes one trip at a time, since a route also takes a
+// thread from the pool that files and password hashes use.
+const POOL = { filename: new URL('router-worker.js', import.meta.url).href, minThreads: 1, maxThreads: 1 };
+let pool;
 
-/** The worker starts with the first route, and keeps the process alive only while it owes an answer. */
-function startWorker() {
-  const started = new Worker(new URL('router-worker.js', import.meta.url));
-  started.on('message', ({ id, found, error }) => {
-    const { resolve, reject } = waiting.get(id);
-    waiting.delete(id);
-    if (!waiting.size) started.unref();
-    return error ? reject(error) : resolve(found);
-  });
-  started.on('error', (error) => {
-    worker = undefined;
-    for (const { reject } of waiting.values()) reject(error);
-    waiting.clear();
-  });
-  started.unref();
-  return started;
-}
-
-const ask = (trip) =>
-  new Promise((resolve, reject) => {
-    worker ??= startWorker();
-    worker.postMessage({ id: ++lastId, trip });
-    waiting.set(lastId, { resolve, reject });
-    worker.ref();
-  });
+const ask = (trip) => (pool ??= new Piscina(POOL)).run(trip);
 
 // Jobs posted in a row want the same trips at the same time, and so does each tab of the directions panel.
 const recent = new LRUCache({ max: 300 });
