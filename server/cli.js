@@ -1,7 +1,7 @@
 #!/usr/bin/env node
 import { program } from 'commander';
 import { readConfig } from './config.js';
-import { isDiskFull, isUnavailable } from './db/faults.js';
+import { isDiskFull, isReadOnly, isUnavailable } from './db/faults.js';
 import { OperatorError, Refusal } from './errors.js';
 
 // The data holds people's documents, so whatever a command writes is for its owner alone.
@@ -42,10 +42,12 @@ program
 program
   .command('restore <dir>')
   .description('load a backup into an empty database of either kind')
-  .action(run('backup', 'restoreCommand'));
+  .option('--replace', 'set aside the data that is there, and load the backup in its place')
+  .action(run('restore', 'restoreCommand'));
 
 function explain(error) {
   if (isDiskFull(error)) return 'The disk is full. Make room, and run this again';
+  if (isReadOnly(error)) return `The database is read-only for this user (${error.message})`;
   const plain = error instanceof OperatorError || error instanceof Refusal || error.syscall || isUnavailable(error);
   return plain ? error.message : error;
 }

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { buildApp } from './app.js';
 import { publicUrlOf } from './config.js';
 import { wrongSetting } from './errors.js';
@@ -17,19 +18,23 @@ function explainListening({ host, port }, error) {
   return error.syscall ? wrongSetting('HOST', `${host} is not an address of this machine`) : error;
 }
 
+/** A database that can only be read opens well enough, and would then fail every accept. */
+const refuseIfReadOnly = (ctx) => ctx.write((tx) => sql`delete from upkeep where 1 = 0`.execute(tx.db));
+
 /** Opens the data and listens. `close()` lets requests under way finish first. */
 export async function serve(config, { clock, onRoute } = {}) {
   const ctx = await openContext({ ...config }, { clock });
   let drain, stopHousekeeping, worker;
 
   async function close() {
-    stopHousekeeping?.();
+    await stopHousekeeping?.();
     await worker?.stop();
     await drain?.();
     await ctx.close();
   }
 
   try {
+    await refuseIfReadOnly(ctx);
     await ctx.engine.refreshStatistics();
     const app = await buildApp(ctx, { onRoute });
     drain = watchConnections(app);

@@ -1,52 +1,24 @@
 import assert from 'node:assert/strict';
-import { mkdtemp, readdir, readFile, rm, truncate, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { readdir, readFile, rm, truncate, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { test } from 'node:test';
 import Database from 'better-sqlite3';
 import { sql } from 'kysely';
 import { firstCoordinatorLink } from '../server/accounts/password-links.js';
 import { readConfig } from '../server/config.js';
-import { withContext } from '../server/context.js';
 import { uploadsInUse } from '../server/files/copy.js';
 import { serve } from '../server/serve.js';
 import { startAgency } from './support/agency.js';
 import { multipart } from './support/client.js';
 import { contentsOf } from './support/contents.js';
+import { emptyTarget, newFolder, refusalOf, succeed } from './support/operator.js';
 import { PASSWORD, PDF } from './support/people.js';
-import { runCommand } from './support/processes.js';
 import { signInAs } from './support/sign-in.js';
-import { CLUSTER_URL, emptyStorage } from './support/storage.js';
+import { CLUSTER_URL } from './support/storage.js';
 import { playStory } from './support/story.js';
 
 const POSTCODES = Number(process.env.BACKUP_POSTCODES ?? 12_000);
 const SQLITE = null;
-
-async function newFolder(t) {
-  const parent = await mkdtemp(path.join(tmpdir(), 'supply-backup-'));
-  t.after(() => rm(parent, { recursive: true }));
-  return path.join(parent, 'backup');
-}
-
-async function emptyTarget(t, clusterUrl) {
-  const { env, remove } = await emptyStorage(clusterUrl);
-  t.after(remove);
-  return { env, read: (work) => withContext(readConfig(env), work) };
-}
-
-/** Its heap could not hold the postcode table of the whole country. */
-async function succeed(args, env) {
-  const { code, stdout, stderr } = await runCommand(args, { ...env, NODE_OPTIONS: '--max-old-space-size=96' });
-  assert.equal(code, 0, stderr);
-  return stdout;
-}
-
-async function refusalOf(args, env) {
-  const { code, stderr } = await runCommand(args, env);
-  assert.equal(code, 1);
-  assert.doesNotMatch(stderr, /\n\s+at /);
-  return stderr;
-}
 
 test('a backup restores every row and upload into either engine, and people carry on', async (t) => {
   const agency = await startAgency(t);
@@ -56,6 +28,7 @@ test('a backup restores every row and upload into either engine, and people carr
     insert into postcodes (generation, postcode, lat, lng)
     select 1, 'P' || n, 50 + n / 7000003.0, -n / 3000001.0 from counted`.execute(agency.ctx.db);
   const original = await contentsOf(agency.ctx);
+  const sessions = original.tables.sessions.map((row) => row.replace('"in_doubt":0', '"in_doubt":1'));
   const dir = await newFolder(t);
   assert.match(await succeed(['backup', dir], agency.env), /2 accounts, 4 jobs, 3 uploads/);
   assert.deepEqual(await readdir(dir), ['backup.sqlite', 'uploads']);
@@ -65,7 +38,7 @@ test('a backup restores every row and upload into either engine, and people carr
     // A server that was only started has written this, and it does not count as data.
     await target.read(firstCoordinatorLink);
     await succeed(['restore', dir], target.env);
-    assert.deepEqual(await target.read(contentsOf), original);
+    assert.deepEqual(await target.read(contentsOf), { ...original, tables: { ...original.tables, sessions } });
 
     const server = await serve(readConfig({ ...target.env, PORT: '0' }), { clock: () => Date.parse(agency.ctx.now()) });
     try {

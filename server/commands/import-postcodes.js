@@ -1,14 +1,14 @@
 import { OperatorError } from '../errors.js';
-import { withContext } from '../context.js';
 import { describeSkipped, readPostcodes } from '../places/postcode-reader.js';
 import { replacePostcodes } from '../places/postcode-table.js';
+import { withData } from './data-folder.js';
 
 const PROGRESS_EVERY = 100_000;
 
 const spelled = (count) => count.toLocaleString('en-GB');
 
 export const importPostcodesCommand = (config, files) =>
-  withContext(config, async (ctx) => {
+  withData(config, async (ctx) => {
     const skipped = new Map();
     let read = 0;
 

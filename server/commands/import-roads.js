@@ -3,10 +3,10 @@ import { mkdir, readdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { v7 as newId, validate as isId } from 'uuid';
 import { OperatorError } from '../errors.js';
-import { withContext } from '../context.js';
 import { buildGraph } from '../travel/build-graph.js';
 import { roadsDir, switchToGraph } from '../travel/graph.js';
 import { roadTimesForOpenJobs } from '../jobs/road-times.js';
+import { refuseIfAnotherUser, withData } from './data-folder.js';
 
 const remove = (folder) => rm(folder, { recursive: true, force: true });
 
@@ -27,9 +27,10 @@ async function buildOrRemove(file, graph) {
   }
 }
 
-export const importRoadsCommand = (config, file) =>
-  withContext(config, async (ctx) => {
-    if (!existsSync(file)) throw new OperatorError(`${file}: There is no such file`);
+export async function importRoadsCommand(config, file) {
+  if (!existsSync(file)) throw new OperatorError(`${file}: There is no such file`);
+  refuseIfAnotherUser(config);
+  await withData(config, async (ctx) => {
     const id = newId();
     const graph = path.join(roadsDir(config), id);
     console.log(`Building the road graph from ${file}`);
@@ -47,5 +48,6 @@ export const importRoadsCommand = (config, file) =>
 
     console.log('Working out road times for the open jobs');
     await roadTimesForOpenJobs(ctx);
-    console.log('Imported the roads. A running server is using them already');
+    console.log('Imported the roads. A server running on this data is using them already');
   });
+}

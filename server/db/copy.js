@@ -18,14 +18,28 @@ export const inSnapshot = (engine, work) =>
     }
   });
 
-/** Each table and its primary key, in the order they were made, which puts each after those that it refers to. */
+/** Each table and its primary key, every one after those that it refers to. */
 export async function tablesOf(sqlite) {
-  const tables = await all(
+  const rows = await all(
     sqlite,
-    sql`select t.name, (select group_concat(name order by pk) from pragma_table_info(t.name) where pk > 0) as key
-      from sqlite_schema t where type = 'table' and name not like 'sqlite%' and name not like 'kysely%' order by rowid`,
+    sql`select t.name, (select group_concat(name order by pk) from pragma_table_info(t.name) where pk > 0) as key,
+        (select json_group_array("table") from pragma_foreign_key_list(t.name) where "table" <> t.name) as parents
+      from sqlite_schema t where type = 'table' and name not like 'sqlite%' and name not like 'kysely%'`,
   );
-  return tables.map(({ name, key }) => ({ name, key: key.split(',') }));
+  const ordered = new Map();
+  function add({ name, key, parents }) {
+    for (const parent of JSON.parse(parents)) add(rows.find((row) => row.name === parent));
+    ordered.set(name, { name, key: key.split(',') });
+  }
+  rows.forEach(add);
+  return [...ordered.values()];
+}
+
+export async function emptyTables(tables, tx) {
+  // Row by row, PostgreSQL would search the tables that it has just emptied for references to each.
+  if (tx.engine.name === 'postgres')
+    return sql`truncate ${sql.join(tables.map(({ name }) => sql.table(name)))}`.execute(tx.db);
+  for (const { name } of tables.toReversed()) await tx.db.deleteFrom(name).execute();
 }
 
 async function* batchesOf(source, { name, key }) {
