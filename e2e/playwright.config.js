@@ -15,6 +15,8 @@ export default defineConfig({
     locale: 'en-GB',
     // Far from London, so that any use of the browser's own zone shows.
     timezoneId: 'Pacific/Auckland',
+    // Requests that pass through a service worker cannot be delayed or lost by a test.
+    serviceWorkers: 'block',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     // The full browser, since Playwright's own headless shell has no notifications.

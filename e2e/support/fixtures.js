@@ -33,6 +33,20 @@ export async function enterCredentials(page, email, action) {
   await button(page, action).click();
 }
 
+/** Gives a check that the app has made the fetches that follow its socket's connecting, and is waiting for no reply. */
+function watchStartUp(page) {
+  const waiting = new Set();
+  let [connected, refreshed] = [false, false];
+  page.on('websocket', (socket) => socket.on('framereceived', ({ payload }) => (connected ||= /^40/.test(payload))));
+  page.on('request', (request) => {
+    if (!connected || request.resourceType() !== 'xhr') return;
+    waiting.add(request);
+    refreshed ||= request.method() === 'GET' && request.url().endsWith('/me');
+  });
+  for (const ending of ['requestfinished', 'requestfailed']) page.on(ending, (request) => waiting.delete(request));
+  return () => refreshed && !waiting.size;
+}
+
 export const test = base.extend({
   /** Takes the functions to call when the test ends, as Node's test context does. */
   // eslint-disable-next-line no-empty-pattern
@@ -80,11 +94,9 @@ export const test = base.extend({
     use(async (person, options) => {
       const page = await open(person.url, options);
       await button(page, 'Sign in').click();
-      // The user is fetched on signing in, on starting, and last of all once the socket has connected.
-      let fetched = 0;
-      const settled = page.waitForResponse((response) => response.url().endsWith('/me') && ++fetched === 3);
+      const atRest = watchStartUp(page);
       await enterCredentials(page, person.email, 'Sign in');
-      await settled;
+      await expect.poll(atRest, { intervals: [50], timeout: 60_000 }).toBe(true);
       return page;
     }),
 });

@@ -12,9 +12,11 @@ import Button from '@/components/Button';
 import { ConfirmProvider } from '@/components/Confirm';
 import EmptyState from '@/components/EmptyState';
 import Interlude from '@/components/Interlude';
+import { EchoCatcher } from '@/components/Nudge';
 import Toast from '@/components/Toast';
 import { resumeSession, signOut, startApp } from '@/context/lifecycle';
 import { store } from '@/context/store';
+import { useSceneChanges } from '@/hooks/useSceneChanges';
 
 export { default as ErrorBoundary } from '@/screens/account/CrashScreen';
 
@@ -57,6 +59,11 @@ function Screens() {
   );
 }
 
+function Scene() {
+  useSceneChanges();
+  return <EchoCatcher />;
+}
+
 export default function RootLayout() {
   return (
     <GestureHandlerRootView>
@@ -65,6 +72,7 @@ export default function RootLayout() {
           <StatusBar style="dark" />
           <Screens />
           <Toast />
+          <Scene />
         </ConfirmProvider>
       </Provider>
     </GestureHandlerRootView>

@@ -13,12 +13,12 @@ const LOOKS = {
   off: { face: palette.field, lip: palette.line, text: palette.grey, edge: palette.line },
 };
 
-/** A pill on a darker lip. `online` disables it without a connection; `deaf` ignores presses without looking disabled. */
-export default function Button({ title, icon, look = 'main', small, disabled, online, busy, deaf, style, ...props }) {
+/** A pill on a darker lip. `online` disables it without a connection; `guard` is for what is hard to undo. */
+export default function Button({ title, icon, look = 'main', small, disabled, online, busy, style, ...props }) {
   const off = (useOffline() && online) || disabled;
   const { face, lip, text, edge = face } = LOOKS[off ? 'off' : look];
   return (
-    <Touchable disabled={Boolean(off || deaf || busy)} style={[styles.lip, { backgroundColor: lip }, style]} {...props}>
+    <Touchable disabled={Boolean(off || busy)} style={[styles.lip, { backgroundColor: lip }, style]} {...props}>
       {(working) => (
         <View style={[styles.face, small && styles.small, { backgroundColor: face, borderColor: edge }]}>
           {working || busy ? <ActivityIndicator aria-hidden color={text} /> : icon && <Icon name={icon} color={text} />}

@@ -3,10 +3,17 @@ import Button from './Button';
 import Sheet from './Sheet';
 import Text from './Text';
 
+export const DISCARD = {
+  title: 'Discard your changes?',
+  message: 'They have not been saved.',
+  yes: 'Discard',
+  no: 'Keep editing',
+};
+
 const Ask = createContext(null);
 
 /**
- * Gives `confirm({title, message, yes, no?, instead?})`, which resolves to 'yes', to 'instead' if that second choice
+ * Gives `confirm({title, message, yes, no?, instead?, look?})`, which resolves to 'yes', to 'instead' if that second choice
  * was offered and taken, or to undefined.
  */
 export const useConfirm = () => use(Ask);
@@ -25,8 +32,8 @@ export function ConfirmProvider({ children }) {
       {question && (
         <Sheet title={question.title} onClose={answer()}>
           <Text>{question.message}</Text>
-          {question.instead && <Button title={question.instead} onPress={answer('instead')} />}
-          <Button title={question.yes} look="danger" onPress={answer('yes')} />
+          {question.instead && <Button guard title={question.instead} onPress={answer('instead')} />}
+          <Button guard title={question.yes} look={question.look ?? 'danger'} onPress={answer('yes')} />
           <Button title={question.no ?? 'Go back'} look="plain" onPress={answer()} />
         </Sheet>
       )}

@@ -1,12 +1,20 @@
 import { useState } from 'react';
 import { FlatList, Platform, RefreshControl, StyleSheet, View } from 'react-native';
 import { itemsOf } from '@/context/api';
-import { COLUMN, GUTTER, palette } from '@/helpers/theme';
+import { GUTTER, palette } from '@/helpers/theme';
+import { useRetry } from '@/hooks/useRetry';
+import { useWide } from '@/hooks/useWide';
 import { Spinner } from './EmptyState';
+import { useShowing } from './Freshness';
 import Loaded from './Loaded';
+import { useColumn } from './Screen';
 
 /** A list that loads more as it scrolls and refreshes on a pull. `items` overrides the query's own. */
 export default function PagedList({ query, items = itemsOf(query.currentData), header, empty, style, ...props }) {
+  const wide = useWide();
+  const column = useColumn();
+  useRetry(query);
+  useShowing(query, items.length > 0);
   const [pulled, setPulled] = useState(false);
   function pull() {
     setPulled(true);
@@ -17,10 +25,10 @@ export default function PagedList({ query, items = itemsOf(query.currentData), h
     <FlatList
       data={items}
       keyExtractor={(item) => item.id ?? item.user_id}
-      contentContainerStyle={[styles.content, style]}
+      contentContainerStyle={[column, styles.content, wide && styles.lines, style]}
       keyboardShouldPersistTaps="handled"
-      initialNumToRender={6}
-      maxToRenderPerBatch={2}
+      initialNumToRender={wide ? 24 : 6}
+      maxToRenderPerBatch={wide ? 12 : 2}
       windowSize={5}
       onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
       refreshControl={
@@ -28,7 +36,7 @@ export default function PagedList({ query, items = itemsOf(query.currentData), h
           <RefreshControl refreshing={pulled} onRefresh={pull} colors={[palette.leafFill]} />
         )
       }
-      ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
+      ListHeaderComponent={header && <View style={[styles.header, wide && styles.clear]}>{header}</View>}
       ListEmptyComponent={<Loaded query={query}>{() => empty}</Loaded>}
       ListFooterComponent={query.isFetchingNextPage ? <Spinner /> : null}
       {...props}
@@ -37,6 +45,8 @@ export default function PagedList({ query, items = itemsOf(query.currentData), h
 }
 
 const styles = StyleSheet.create({
-  content: { ...COLUMN, gap: 12, paddingHorizontal: GUTTER, paddingBottom: 48 },
+  content: { gap: 12, paddingHorizontal: GUTTER, paddingBottom: 48 },
+  lines: { gap: 2 },
   header: { gap: 12 },
+  clear: { gap: 8, paddingBottom: 6 },
 });

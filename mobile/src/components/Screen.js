@@ -1,27 +1,28 @@
 import { useIsFocused } from 'expo-router';
+import { createContext, use } from 'react';
 import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { goBack } from '@/helpers/destinations';
-import { COLUMN, GUTTER, palette } from '@/helpers/theme';
-import { useOffline } from '@/hooks/useOffline';
+import { COLUMN, DESK_COLUMN, GUTTER, palette } from '@/helpers/theme';
+import { useWide } from '@/hooks/useWide';
 import Bell from './Bell';
 import { IconButton } from './Button';
-import Icon from './Icon';
+import Freshness from './Freshness';
 import Logo from './Logo';
 import Text from './Text';
 
-function OfflineBanner() {
-  if (!useOffline()) return null;
-  return (
-    <View role="status" style={styles.offline}>
-      <Icon name="cloud-offline" size={18} color={palette.ink} />
-      <Text kind="smallStrong">Offline — showing saved data</Text>
-    </View>
-  );
-}
+const Column = createContext(COLUMN);
 
-/** The frame of every signed-in screen. A `home` screen has the logo and the bell; any other, a way back. */
-export default function Screen({ title, home, actions, children }) {
+/** The width that the screen's content keeps to. */
+export const useColumn = () => use(Column);
+
+/**
+ * The frame of every signed-in screen. A `home` screen has the logo and the bell; any other, a way back. A `roomy` one
+ * spreads out at a desk.
+ */
+export default function Screen({ title, home, roomy = home, actions, children }) {
+  const wide = useWide();
+  const column = wide && roomy ? DESK_COLUMN : COLUMN;
   const insets = useSafeAreaInsets();
   // In a browser, tabs that are not in front stay in the page, where the keyboard could reach an unseen Accept.
   const behind = !useIsFocused() && Platform.OS === 'web';
@@ -30,18 +31,19 @@ export default function Screen({ title, home, actions, children }) {
       behavior="padding"
       style={[styles.screen, { backgroundColor: home ? palette.meadow : palette.mist }, behind && styles.behind]}
     >
-      <View style={[styles.header, { marginTop: insets.top }, !home && styles.inner]}>
-        {home ? <Logo /> : <IconButton icon="chevron-back" label="Back" onPress={goBack} />}
-        <Text kind="title" style={styles.title} most={1.4}>
+      <View style={[column, styles.header, { marginTop: insets.top }, !home && styles.inner]}>
+        {home ? !wide && <Logo /> : <IconButton icon="chevron-back" label="Back" onPress={goBack} />}
+        <Text kind="title" style={[styles.title, home && wide && styles.flush]} most={1.4}>
           {title}
         </Text>
         {actions}
         {home && <Bell />}
       </View>
-      <OfflineBanner />
-      <View role="main" style={[styles.screen, !home && { marginBottom: insets.bottom }]}>
-        {children}
-      </View>
+      <Freshness>
+        <View role="main" style={[styles.screen, !home && { marginBottom: insets.bottom }]}>
+          <Column value={column}>{children}</Column>
+        </View>
+      </Freshness>
     </KeyboardAvoidingView>
   );
 }
@@ -49,7 +51,11 @@ export default function Screen({ title, home, actions, children }) {
 /** A screen's scrolling column. */
 export function Body({ style, children }) {
   return (
-    <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.body, style]}>
+    <ScrollView
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[useColumn(), styles.body, style]}
+    >
       {children}
     </ScrollView>
   );
@@ -58,7 +64,7 @@ export function Body({ style, children }) {
 /** Stays under the Body, for a screen's main action. */
 export const Footer = ({ style, children }) => (
   <View style={[styles.footer, style]}>
-    <View style={styles.actions}>{children}</View>
+    <View style={[useColumn(), styles.actions]}>{children}</View>
   </View>
 );
 
@@ -66,7 +72,6 @@ const styles = StyleSheet.create({
   screen: { flex: 1 },
   behind: { visibility: 'hidden' },
   header: {
-    ...COLUMN,
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: 64,
@@ -75,21 +80,13 @@ const styles = StyleSheet.create({
   },
   inner: { paddingLeft: 4 },
   title: { flex: 1, marginLeft: 10 },
-  offline: {
-    flexDirection: 'row',
-    justifyContent: 'center',
-    alignItems: 'center',
-    gap: 8,
-    marginBottom: 10,
-    padding: 8,
-    backgroundColor: palette.amber,
-  },
-  body: { ...COLUMN, gap: 14, paddingHorizontal: GUTTER, paddingBottom: 48 },
+  flush: { marginLeft: 0 },
+  body: { gap: 14, paddingHorizontal: GUTTER, paddingBottom: 48 },
   footer: {
     borderTopLeftRadius: 24,
     borderTopRightRadius: 24,
     backgroundColor: palette.paper,
     boxShadow: '0 -4px 16px rgba(0, 0, 0, 0.08)',
   },
-  actions: { ...COLUMN, gap: 10, padding: GUTTER },
+  actions: { gap: 10, padding: GUTTER },
 });

@@ -1,4 +1,4 @@
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { palette, TOUCH } from '@/helpers/theme';
 import Text from './Text';
@@ -7,6 +7,7 @@ import Text from './Text';
 export default function Segments({ label, options, value, onChange }) {
   const values = Object.keys(options);
   const share = 100 / values.length;
+  const tight = useWindowDimensions().width / values.length < 96;
   const slide = useReducedMotion() ? null : { transitionProperty: 'left', transitionDuration: 200 };
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
@@ -21,10 +22,10 @@ export default function Segments({ label, options, value, onChange }) {
         >
           <Text
             kind="smallStrong"
-            most={1.3}
+            most={tight ? 1 : 1.3}
             centred
             color={each === value ? palette.paper : palette.ink}
-            style={styles.title}
+            style={[styles.title, tight && styles.tight]}
           >
             {options[each]}
           </Text>
@@ -45,6 +46,7 @@ const styles = StyleSheet.create({
     borderColor: palette.leafDeep,
     backgroundColor: palette.leafFill,
   },
-  segment: { flex: 1, minHeight: TOUCH + 4, justifyContent: 'center', padding: 4 },
+  segment: { flex: 1, minHeight: TOUCH + 4, justifyContent: 'center', paddingVertical: 4, paddingHorizontal: 2 },
+  tight: { fontSize: 12.5, letterSpacing: -0.2 },
   title: { width: '100%' },
 });

@@ -1,38 +1,82 @@
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { createContext, use, useEffect, useLayoutEffect, useState } from 'react';
+import { Keyboard, KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { sceneChanged } from '@/helpers/scene';
 import { COLUMN, GUTTER, palette } from '@/helpers/theme';
-import { IconButton } from './Button';
+import Button, { IconButton } from './Button';
+import Notice from './Notice';
+import { EchoCatcher } from './Nudge';
 import Text from './Text';
+
+const Hold = createContext(null);
+
+/**
+ * While a sheet holds work, a tap outside does not close it. Work that is 'kept' elsewhere lets its X close it; work
+ * that is 'unsaved' makes that ask first.
+ */
+export function useHoldSheet(work) {
+  const hold = use(Hold);
+  useEffect(() => {
+    if (!work || !hold) return undefined;
+    hold(work);
+    return () => hold(false);
+  }, [work, hold]);
+}
+
+/** Mounted after the catcher inside the sheet, so that it too hears of the sheet's arrival. */
+function Arrival() {
+  useLayoutEffect(() => {
+    sceneChanged();
+    return () => sceneChanged();
+  }, []);
+  return null;
+}
 
 /** A bottom sheet, shown for as long as it is mounted. A `tall` one holds a list that scrolls by itself. */
 export default function Sheet({ title, onClose, tall, footer, children }) {
   const insets = useSafeAreaInsets();
   const animation = useReducedMotion() ? 'none' : 'fade';
+  const [work, hold] = useState(false);
+  const [asking, setAsking] = useState(false);
+  const close = () => (work === 'unsaved' ? setAsking(true) : onClose());
   return (
-    <Modal transparent statusBarTranslucent animationType={animation} aria-label={title} onRequestClose={onClose}>
+    <Modal transparent statusBarTranslucent animationType={animation} aria-label={title} onRequestClose={close}>
       <KeyboardAvoidingView behavior="padding" style={styles.shade}>
         <Pressable
           accessible={false}
           tabIndex={-1}
           style={[styles.above, { minHeight: insets.top + 24 }]}
-          onPress={onClose}
+          onPress={work ? Keyboard.dismiss : onClose}
         />
         <View style={[styles.sheet, tall && styles.tall, { paddingBottom: insets.bottom }]}>
           <View style={styles.header}>
             <Text kind="heading">{title}</Text>
-            <IconButton icon="close" label="Close" onPress={onClose} />
+            <IconButton icon="close" label="Close" onPress={close} />
           </View>
-          {tall ? (
-            children
-          ) : (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
+          {/* Not a second sheet: iOS shows one modal at a time. */}
+          {asking && work && (
+            <View style={styles.content}>
+              <Notice title="Discard what you typed?">
+                <Button small look="plain" title="Keep editing" onPress={() => setAsking(false)} />
+                <Button guard small look="danger" title="Discard" onPress={onClose} />
+              </Notice>
+            </View>
           )}
-          {footer && <View style={styles.footer}>{footer}</View>}
+          <Hold value={hold}>
+            {tall ? (
+              children
+            ) : (
+              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+                {children}
+              </ScrollView>
+            )}
+            {footer && <View style={styles.footer}>{footer}</View>}
+          </Hold>
         </View>
       </KeyboardAvoidingView>
+      <EchoCatcher />
+      <Arrival />
     </Modal>
   );
 }

@@ -2,6 +2,8 @@ import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Path } from 'react-native-svg';
 import { COLUMN, palette } from '@/helpers/theme';
+import { useTabs } from '@/hooks/useTabs';
+import Count, { counted } from './Count';
 import Icon from './Icon';
 import Text from './Text';
 
@@ -10,12 +12,14 @@ const NOTCH = 116;
 const BUTTON = 56;
 const NOTCH_PATH = `M0 0C14 0 20 4 24 14C30 30 42 39 58 39C74 39 86 30 92 14C96 4 102 0 116 0V${HEIGHT}H0Z`;
 
-function Tab({ title, icon, raised, selected, onPress }) {
+function Tab({ name, title, icon, waiting, raised, selected, onPress }) {
   const size = useWindowDimensions().width < 360 ? styles.narrow : styles.label;
   const color = selected ? palette.leafDeep : palette.grey;
   return (
     <Pressable
       role="tab"
+      aria-label={title}
+      {...counted(`${name}-count`, waiting)}
       aria-selected={selected}
       style={({ pressed }) => [styles.tab, raised && styles.middle, pressed && styles.pressed]}
       onPress={onPress}
@@ -33,12 +37,14 @@ function Tab({ title, icon, raised, selected, onPress }) {
         {title}
       </Text>
       <View style={[styles.dot, selected && styles.selected]} />
+      <Count id={`${name}-count`} count={waiting} style={[styles.count, raised && styles.raisedCount]} />
     </Pressable>
   );
 }
 
 /** White, with a notch for the raised button of the middle tab. */
-export default function TabBar({ state, descriptors, navigation }) {
+export default function TabBar({ state, navigation }) {
+  const tabs = useTabs();
   const { bottom } = useSafeAreaInsets();
   return (
     <View style={styles.bar}>
@@ -50,13 +56,13 @@ export default function TabBar({ state, descriptors, navigation }) {
         <View style={styles.wing} />
       </View>
       <View role="tablist" style={styles.tabs}>
-        {state.routes.map(({ key, name }, index) => (
+        {tabs.map((tab, index) => (
           <Tab
-            key={key}
-            {...descriptors[key].options}
-            raised={index === (state.routes.length - 1) / 2}
-            selected={index === state.index}
-            onPress={() => navigation.navigate(name)}
+            key={tab.name}
+            {...tab}
+            raised={index === (tabs.length - 1) / 2}
+            selected={tab.name === state.routes[state.index].name}
+            onPress={() => navigation.navigate(tab.name)}
           />
         ))}
       </View>
@@ -80,6 +86,8 @@ const styles = StyleSheet.create({
   tabs: { ...COLUMN, flexDirection: 'row', height: HEIGHT },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', gap: 1, paddingBottom: 2 },
   middle: { flexGrow: 0, flexShrink: 0, flexBasis: BUTTON + 4, marginTop: -BUTTON / 2 - 4 },
+  count: { position: 'absolute', top: 6, left: '50%', marginLeft: 5 },
+  raisedCount: { top: 2, marginLeft: 12 },
   pressed: { opacity: 0.6 },
   // It sets the button apart from a green Accept that scrolls behind it, and catches the taps that just miss.
   ring: { padding: 7, paddingBottom: 9, borderRadius: 40, backgroundColor: palette.meadow },

@@ -1,25 +1,34 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { router } from 'expo-router';
-import { useEffect } from 'react';
-import { AccessibilityInfo, Pressable, StyleSheet, View } from 'react-native';
+import { useEffect, useLayoutEffect, useRef } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
 import { hideToast } from '@/context/toast';
+import { sceneChanged } from '@/helpers/scene';
 import { COLUMN, GUTTER, palette, tones } from '@/helpers/theme';
 import { IconButton } from './Button';
 import Icon from './Icon';
 import Text from './Text';
+import Touchable from './Touchable';
 
-const SHOWN_MS = { good: 3500, news: 6000, warn: 10_000, bad: 6000 };
+const SHOWN_MS = { good: 3500, news: 6000, warn: 10_000, bad: 6000, plain: 6000 };
+const USUAL_HEIGHT = 160;
 
 // It starts partly in sight, so that a result can be read from its first frame.
 function Drop({ children }) {
   const lift = useSharedValue(-10);
   useEffect(() => lift.set(withTiming(0, { duration: 160 })), [lift]);
   const dropping = useAnimatedStyle(() => ({ transform: [{ translateY: lift.get() }] }));
+
+  // Only what the banner covers is disturbed by it, so that an Accept further down still answers at once.
+  const height = useRef(USUAL_HEIGHT);
+  const measure = ({ nativeEvent }) => (height.current = nativeEvent.layout.height);
+  useLayoutEffect(() => () => sceneChanged(height.current), []);
+
   return (
-    <Animated.View role="alert" style={[styles.toast, dropping]}>
+    <Animated.View role="alert" onLayout={measure} style={[styles.toast, dropping]}>
       {children}
     </Animated.View>
   );
@@ -27,20 +36,22 @@ function Drop({ children }) {
 
 /** Results and alerts drop from the top, over whatever is open. */
 export default function Toast() {
-  const toast = useSelector((state) => state.toast);
+  const toast = useSelector((state) => state.toast[0]);
   const dispatch = useDispatch();
   const insets = useSafeAreaInsets();
 
   useEffect(() => {
     if (!toast) return undefined;
     AccessibilityInfo.announceForAccessibility([toast.title, toast.body].filter(Boolean).join('. '));
-    const timer = setTimeout(() => dispatch(hideToast()), SHOWN_MS[toast.tone]);
+    const timer = setTimeout(() => dispatch(hideToast(toast.id)), SHOWN_MS[toast.tone]);
     return () => clearTimeout(timer);
   }, [toast, dispatch]);
 
   if (!toast) return null;
   const { fill, text, icon } = tones[toast.tone];
-  const hide = () => dispatch(hideToast());
+  const hide = () => dispatch(hideToast(toast.id));
+  // A tap meant for what it has just covered must not throw a notice away unread.
+  const guard = toast.importance === 'notice';
   function open() {
     hide();
     if (toast.opens) router.navigate(toast.opens);
@@ -50,7 +61,7 @@ export default function Toast() {
     <Drop key={toast.id}>
       <LinearGradient colors={[text, fill]} style={[styles.gradient, { paddingTop: insets.top }]}>
         <View style={styles.row}>
-          <Pressable role="button" style={styles.message} onPress={open}>
+          <Touchable guard={guard || Boolean(toast.opens)} style={styles.message} onPress={open}>
             <Icon name={icon} size={26} color={palette.paper} />
             <View style={styles.words}>
               <Text kind="strong" color={palette.paper}>
@@ -62,8 +73,8 @@ export default function Toast() {
                 </Text>
               )}
             </View>
-          </Pressable>
-          <IconButton icon="close" color={palette.paper} label="Dismiss" onPress={hide} />
+          </Touchable>
+          <IconButton guard={guard} icon="close" color={palette.paper} label="Dismiss" onPress={hide} />
         </View>
       </LinearGradient>
     </Drop>

@@ -1,8 +1,11 @@
 import { useRef, useState } from 'react';
-import { Platform, Pressable } from 'react-native';
+import { AccessibilityInfo, Platform, Pressable } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useDispatch } from 'react-redux';
 import { showProblem } from '@/context/toast';
+import { isEcho } from '@/helpers/scene';
+import { usePressGuard } from '@/hooks/usePressGuard';
+import { Nudge, NUDGE, useNudge } from './Nudge';
 
 // A browser runs the transition by itself, which makes a long list of cards much cheaper to draw.
 const Springy = Platform.OS === 'web' ? Pressable : Animated.createAnimatedComponent(Pressable);
@@ -11,16 +14,27 @@ const SPRING = { transitionProperty: 'transform', transitionDuration: '120ms' };
 /**
  * Anything that can be pressed. While a promise from `onPress` is pending, further presses are ignored and a function
  * given as `children` is told so. If it rejects, the banner says why.
+ *
+ * `guard` is for an action that is hard to undo: true, or a value that changes with what the press would agree to.
  */
-export default function Touchable({ onPress, role = 'button', label, style, children, ...props }) {
+export default function Touchable({ onPress, guard, disabled, role = 'button', label, style, children, ...props }) {
   const dispatch = useDispatch();
   const still = useReducedMotion();
   const [pressed, setPressed] = useState(false);
   const [busy, setBusy] = useState(false);
   const working = useRef(false);
+  const { ref, wary, admits } = usePressGuard(guard, disabled);
+  const [nudged, setNudged] = useNudge();
 
-  async function press() {
-    const result = working.current || onPress();
+  async function press(event) {
+    if (working.current || isEcho(event)) return;
+    if (!admits()) {
+      setNudged({});
+      AccessibilityInfo.announceForAccessibility(NUDGE);
+      return;
+    }
+    setNudged(undefined);
+    const result = onPress();
     if (!result?.then) return;
     working.current = true;
     setBusy(true);
@@ -32,9 +46,12 @@ export default function Touchable({ onPress, role = 'button', label, style, chil
   const look = still ? { opacity: pressed ? 0.6 : 1 } : { ...SPRING, transform: [{ scale: pressed ? 0.96 : 1 }] };
   return (
     <Springy
+      ref={ref}
       role={role}
       aria-label={label}
       aria-busy={busy}
+      aria-disabled={wary}
+      disabled={disabled || undefined}
       onPress={press}
       onPressIn={() => setPressed(true)}
       onPressOut={() => setPressed(false)}
@@ -42,6 +59,7 @@ export default function Touchable({ onPress, role = 'button', label, style, chil
       {...props}
     >
       {typeof children === 'function' ? children(busy) : children}
+      {nudged && <Nudge />}
     </Springy>
   );
 }

@@ -1,26 +1,17 @@
-import { addressOf, releaseAddress } from '@/device/files';
-import { api, change, KEPT } from './api';
+import { api, change, KEPT, read, replacing } from './api';
 
 export const accountApi = api.injectEndpoints({
   endpoints: (build) => ({
     me: build.query({ query: () => '/me', providesTags: ['Me'], ...KEPT }),
 
-    sendTestAlert: change(build, 'POST /me/push/test'),
+    changePhone: change(build, 'PATCH /me', [], { repeatable: true, ...replacing(() => ['me']) }),
+    waiting: read(build, () => '/coordinator/waiting', 'Desk', 'People', 'Timesheets'),
 
-    // Files need the bearer header, so they are fetched here and handed to views by a local address.
-    file: build.query({
-      query: (url) => ({ url, responseType: 'blob', timeout: 120_000 }),
-      transformResponse: async (blob) => ({ uri: await addressOf(blob), isPdf: blob.type === 'application/pdf' }),
-      async onCacheEntryAdded(_url, { cacheDataLoaded, cacheEntryRemoved }) {
-        const { data } = await cacheDataLoaded.catch(() => ({}));
-        await cacheEntryRemoved;
-        if (data) releaseAddress(data.uri);
-      },
-    }),
+    sendTestAlert: change(build, 'POST /me/push/test'),
   }),
 });
 
-export const { useMeQuery, useSendTestAlertMutation, useFileQuery } = accountApi;
+export const { useMeQuery, useChangePhoneMutation, useWaitingQuery, useSendTestAlertMutation } = accountApi;
 
 const meResult = accountApi.endpoints.me.select();
 export const selectMe = (state) => meResult(state).data;

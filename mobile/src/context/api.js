@@ -2,6 +2,7 @@ import { createApi } from '@reduxjs/toolkit/query/react';
 import { appendFile } from '@/device/files';
 import { problemOf } from '@/helpers/problems';
 import { http } from '@/net/http';
+import { sendAndVerify } from './lost-replies';
 
 const UPLOAD_TIMEOUT_MS = 5 * 60_000; // 10 MB on a weak signal outlasts the usual 15 seconds.
 
@@ -67,16 +68,29 @@ export const paged = (build, url, providesTags, options) =>
 
 export const itemsOf = (data) => data?.pages.flatMap((page) => page.items) ?? [];
 
-/** A write whose argument is its body, with `id` for a route that needs one. A reply refreshes the tags, even a refusal. */
-export function change(build, route, tags = [], options) {
-  const [method, url] = route.split(' ');
+/**
+ * A write whose argument is its body, with `id` for a route that needs one. A reply refreshes the tags, even a refusal.
+ *
+ * When no reply comes, a write that is `repeatable`, or has an Idempotency-Key, is sent once more. Then
+ * `landed(argument, get)` asks the server, and gives what the write would have, or nothing if it was not stored. `what`
+ * names the write if that answer comes late.
+ */
+export function change(build, route, tags = [], { landed, repeatable, what, ...options } = {}) {
+  const [method, path] = route.split(' ');
   return build.mutation({
-    query: ({ id, headers, ...body } = {}) => ({
-      method,
-      url: withId(url, id),
-      headers,
-      ...(body.file ? body : { data: body }),
-    }),
+    queryFn(argument, { dispatch }, _extra, send) {
+      const { id, headers, params, ...body } = argument ?? {};
+      const url = withId(path, id);
+      return sendAndVerify(() => send({ method, url, headers, params, ...(body.file ? body : { data: body }) }), {
+        address: `${method} ${url} ${body.job_id}`,
+        repeatable: repeatable || Boolean(headers?.['Idempotency-Key']),
+        landed: landed && (async (get) => landed(argument, get)),
+        what,
+        refresh: () => dispatch(api.util.invalidateTags(tags)),
+        dispatch,
+      });
+    },
+    // Refreshing with no signal would only drop the saved copies.
     invalidatesTags: (_result, error) => (error && !error.status ? [] : tags),
     ...options,
   });

@@ -2,6 +2,7 @@ import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import { api } from './api';
 import { board } from './board';
 import { drafts } from './drafts';
+import { forgetDoubts } from './lost-replies';
 import { network } from './network';
 import { session, signedOut } from './session';
 import { toast } from './toast';
@@ -14,3 +15,5 @@ export const store = configureStore({
   // Uploads pass a file and a progress callback through their actions.
   middleware: (defaults) => defaults({ serializableCheck: false }).concat(api.middleware),
 });
+
+store.subscribe(() => store.getState().session.status === 'signed_out' && forgetDoubts());

@@ -1,16 +1,38 @@
 import { createSlice, nanoid } from '@reduxjs/toolkit';
 import { problemOf } from '@/helpers/problems';
 
-/** The banner that drops from the top: `{tone, title, body?, opens?}`, where `opens` is the screen a tap leads to. */
+const RANKS = { news: 0, notice: 1, result: 2 };
+
+// Each notice is about a job of its own, and must be read. Of the others, only the latest matters.
+const supersedes = (next, old) =>
+  (next.key && next.key === old.key) || (next.importance === old.importance && next.importance !== 'notice');
+
+/**
+ * The banners that drop from the top, the one in sight first: `{tone, title, body?, opens?, importance?, key?}`.
+ * `opens` is the screen that a tap leads to, and one with the same `key` as another replaces it.
+ *
+ * A `result` answers the person's own press, a `notice` is about a job that they hold, and `news` is anything else.
+ * A more important banner goes in front, and the one that it covers is shown again afterwards.
+ */
 export const toast = createSlice({
   name: 'toast',
-  initialState: null,
+  initialState: [],
   reducers: {
     showToast: {
-      prepare: (shown) => ({ payload: { ...shown, id: nanoid() } }),
-      reducer: (_state, { payload }) => payload,
+      prepare: (shown) => ({
+        payload: {
+          ...shown,
+          importance: shown.importance ?? (shown.tone === 'news' ? 'news' : 'result'),
+          id: nanoid(),
+        },
+      }),
+      reducer: (queue, { payload }) =>
+        [...queue.filter((old) => !supersedes(payload, old)), payload].sort(
+          (a, b) => RANKS[b.importance] - RANKS[a.importance],
+        ),
     },
-    hideToast: () => null,
+    /** Takes an id or a key. */
+    hideToast: (queue, { payload }) => queue.filter(({ id, key }) => id !== payload && (!key || key !== payload)),
   },
 });
 

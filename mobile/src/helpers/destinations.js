@@ -1,10 +1,12 @@
 import { router } from 'expo-router';
 
+const PLACES = { availability: '/availability', applied: '/queue', application: '/', test: '/notifications' };
+
 /** The screen that a notification is about. */
 export function destinationOf({ kind, job_id }) {
-  if (kind === 'timesheet') return `/timesheet/${job_id}`;
-  if (job_id) return `/job/${job_id}`;
-  return kind === 'test' ? '/notifications' : '/';
+  if (PLACES[kind]) return PLACES[kind];
+  if (!job_id) return kind === 'staffing' ? '/jobs' : '/';
+  return kind === 'timesheet' ? `/timesheet/${job_id}` : `/job/${job_id}`;
 }
 
 /** A screen opened by its address has nothing behind it. */

@@ -3,6 +3,9 @@ const UNREACHABLE = { code: 'unreachable', message: 'Could not reach the server.
 /** No reply at all, or only a proxy's word that the server is down. */
 export const isUnreachable = (error) => !error.response || [502, 503, 504].includes(error.response.status);
 
+/** Of a problem: whether it leaves open what the server did. */
+export const isUnanswered = (problem) => problem?.code === 'unreachable' || problem?.status >= 500;
+
 /** Any error as `{status?, code, message, fields?}`, with a message fit to show. */
 export function problemOf(error) {
   if (!error.isAxiosError) return { ...error, message: error.message ?? 'Something went wrong. Please try again' };

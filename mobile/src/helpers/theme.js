@@ -64,4 +64,5 @@ export const growingTo = (most, kind) =>
 export const TOUCH = 44;
 export const GUTTER = 16;
 export const COLUMN = { width: '100%', maxWidth: 620, alignSelf: 'center' };
+export const DESK_COLUMN = { ...COLUMN, maxWidth: 1280 };
 export const SHADOW = { boxShadow: '2px 6px 16px rgba(51, 105, 30, 0.12)' };

@@ -1,9 +1,13 @@
 import { Stack } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
 import Interlude from '@/components/Interlude';
 import Loaded from '@/components/Loaded';
+import SheetHost from '@/components/SheetHost';
+import SideNav from '@/components/SideNav';
 import { useMeQuery } from '@/context/account-api';
 import { useAlertTaps } from '@/hooks/useAlertTaps';
 import { useOfflineCopy } from '@/hooks/useOfflineCopy';
+import { useWide } from '@/hooks/useWide';
 
 function OfflineCopy() {
   useOfflineCopy();
@@ -13,6 +17,7 @@ function OfflineCopy() {
 // No route's name may start with "app": on the web, expo-router would cut that off as the base address, /app.
 function Screens({ me: { role, has_profile } }) {
   useAlertTaps();
+  const wide = useWide();
   const coordinator = role === 'coordinator';
   const teaching = role === 'teacher' && has_profile;
   const openTo = {
@@ -28,21 +33,27 @@ function Screens({ me: { role, has_profile } }) {
     'school/[id]': coordinator || teaching,
     'review/[id]': coordinator,
     'teacher/[id]': coordinator,
+    'hours/index': coordinator,
     'hours/[id]': coordinator,
     'job-form': coordinator,
     'school-form': coordinator,
   };
   return (
-    <>
+    <SheetHost>
       {teaching && <OfflineCopy />}
-      <Stack screenOptions={{ headerShown: false }}>
-        {Object.entries(openTo).map(([name, guard]) => (
-          <Stack.Protected key={name} guard={guard}>
-            <Stack.Screen name={name} />
-          </Stack.Protected>
-        ))}
-      </Stack>
-    </>
+      <View style={styles.across}>
+        {wide && <SideNav />}
+        <View style={styles.rest}>
+          <Stack screenOptions={{ headerShown: false }}>
+            {Object.entries(openTo).map(([name, guard]) => (
+              <Stack.Protected key={name} guard={guard}>
+                <Stack.Screen name={name} />
+              </Stack.Protected>
+            ))}
+          </Stack>
+        </View>
+      </View>{' '}
+    </SheetHost>
   );
 }
 
@@ -55,3 +66,8 @@ export default function SignedInLayout() {
     </Interlude>
   );
 }
+
+const styles = StyleSheet.create({
+  across: { flex: 1, flexDirection: 'row' },
+  rest: { flex: 1 },
+});

@@ -1,53 +1,89 @@
+import { randomUUID } from 'expo-crypto';
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { FormikProvider, setIn, useFormik, useFormikContext } from 'formik';
-import { useEffect, useState } from 'react';
-import { useDispatch, useStore } from 'react-redux';
+import { FormikProvider, setIn, useFormikContext } from 'formik';
+import { use, useLayoutEffect, useRef, useState } from 'react';
 import { check } from '@rules/fields';
-import { draftChanged, draftDropped } from '@/context/drafts';
+import { differences, pick } from '@/helpers/merging';
 import { problemOf } from '@/helpers/problems';
 import Button from '../Button';
-import { useConfirm } from '../Confirm';
+import { DISCARD, useConfirm } from '../Confirm';
+import { Refetch } from '../Loaded';
 import Notice from '../Notice';
+import NotSent from '../NotSent';
+import { useHoldSheet } from '../Sheet';
+import { useWork } from './pending';
+import TheirChanges from './TheirChanges';
+import { useEdits } from './useEdits';
 
 const nested = (fields = {}) => Object.entries(fields).reduce((all, [path, message]) => setIn(all, path, message), {});
 
-/**
- * A form checked by one of the schemas that the server uses. `onSubmit(clean, formik)` is given the cleaned values; if
- * it rejects, the messages go to their fields and what was typed stays. With `draft`, what is typed is kept on the
- * device under that key until it has been sent.
- */
-export default function Form({ schema, initialValues, onSubmit, draft, children, ...options }) {
-  const dispatch = useDispatch();
-  const store = useStore();
-  const [restored] = useState(() => draft && store.getState().drafts[draft]);
+const STAMPS = ['version', 'revision'];
+const seenIn = (record) =>
+  pick(
+    record,
+    STAMPS.filter((name) => record[name]),
+  );
 
-  const formik = useFormik({
-    initialValues: { ...initialValues, ...restored },
+function isOnlyRestamped(was, now) {
+  const names = differences(was, now);
+  return names.length > 0 && names.every((name) => STAMPS.includes(name));
+}
+
+/**
+ * The one way to edit. `initialValues` is the server's copy, and may change while the form is open. `labels` names the
+ * values whose changes elsewhere are shown, as a title or as `[title, (record) => words]`. With `draft`, what is typed
+ * is kept on the device under that key until the server has it.
+ *
+ * `onSubmit(clean, {typed, base, headers})` gets the values as `schema` cleans them, with the version or revision that
+ * the person saw. `headers` make a repeated create harmless. It returns false if it chose to send nothing. If it
+ * rejects, the messages go to their fields and what was typed stays.
+ */
+export default function Form({ schema, initialValues, onSubmit, draft, labels, children }) {
+  const refetch = use(Refetch);
+  const [key, setKey] = useState(randomUUID);
+  const work = useWork();
+  const present = useRef(initialValues);
+  useLayoutEffect(() => void (present.current = initialValues));
+
+  const edits = useEdits({
+    schema,
+    draft,
+    present: initialValues,
     validate: (values) => nested(check(schema, values).fields),
-    validateOnMount: Boolean(restored),
-    async onSubmit(values, helpers) {
-      helpers.setStatus(undefined);
-      try {
-        await onSubmit(check(schema, values).value, helpers);
-        if (draft) dispatch(draftDropped(draft));
-      } catch (error) {
-        const { message, fields } = problemOf(error);
-        helpers.setErrors(nested(fields));
-        helpers.setStatus(fields ? undefined : message);
-      }
-    },
-    ...options,
+    onSubmit: submit,
   });
 
-  const { values, dirty } = formik;
-  const [edited, setEdited] = useState(false);
-  if (dirty && !edited) setEdited(true);
-  useEffect(() => {
-    if (draft && edited) dispatch(draftChanged({ key: draft, values }));
-  }, [draft, edited, values, dispatch]);
+  async function submit(typed, helpers, base = edits.base) {
+    helpers.setStatus(undefined);
+    const clean = { ...check(schema, typed).value, ...seenIn(base) };
+    const sending = async () => onSubmit(clean, { ...helpers, typed, base, headers: { 'Idempotency-Key': key } });
+    const { sent, problem } = await sending().then(
+      (result) => ({ sent: result !== false }),
+      (error) => ({ problem: problemOf(error) }),
+    );
+    if (sent) {
+      edits.markSaved(typed);
+      setKey(randomUUID());
+    }
+    if (!problem) return;
 
-  return <FormikProvider value={formik}>{typeof children === 'function' ? children(formik) : children}</FormikProvider>;
+    if (problem.status === 409 && refetch) {
+      // It throws if the screen has gone.
+      await Promise.resolve()
+        .then(refetch)
+        .then(work.drawn, () => {});
+      // What raised the version, such as an upload, is no part of this form.
+      if (problem.code === 'changed' && isOnlyRestamped(base, present.current))
+        return submit(typed, helpers, present.current);
+    }
+    helpers.setErrors(nested(problem.fields));
+    helpers.setStatus(problem.fields ? undefined : problem.message);
+  }
+
+  useHoldSheet(edits.dirty && (draft ? 'kept' : 'unsaved'));
+  const form = { ...edits, ...work, labels };
+  return <FormikProvider value={form}>{typeof children === 'function' ? children(form) : children}</FormikProvider>;
 }
 
 const firstMessage = (errors) =>
@@ -64,12 +100,22 @@ function FormProblem() {
   return message ? <Notice tone="bad" title={message} /> : null;
 }
 
-export function Submit(props) {
-  const { submitForm, isSubmitting } = useFormikContext();
+/** The form's button, under all that should be known before pressing it. */
+export function Submit({ guard, ...props }) {
+  const { submitForm, isSubmitting, settle, setStatus, dirty, draft, discard, theirs, base } = useFormikContext();
+  const submit = () => settle().then(submitForm, (error) => setStatus(problemOf(error).message));
   return (
     <>
+      {Boolean(draft) && dirty && <NotSent onDiscard={discard} />}
+      <TheirChanges />
       <FormProblem />
-      <Button online busy={isSubmitting} onPress={submitForm} {...props} />
+      <Button
+        online
+        busy={isSubmitting}
+        guard={theirs.length ? JSON.stringify(pick(base, theirs)) : guard}
+        onPress={submit}
+        {...props}
+      />
     </>
   );
 }
@@ -80,13 +126,7 @@ export function LeaveGuard() {
   const navigation = useNavigation();
   const confirm = useConfirm();
   usePreventRemove(dirty && !isSubmitting, async ({ data }) => {
-    const question = {
-      title: 'Discard your changes?',
-      message: 'They have not been saved.',
-      yes: 'Discard',
-      no: 'Keep editing',
-    };
-    if (await confirm(question)) navigation.dispatch(data.action);
+    if (await confirm(DISCARD)) navigation.dispatch(data.action);
   });
   return null;
 }

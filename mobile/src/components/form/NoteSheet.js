@@ -3,7 +3,10 @@ import Text from '../Text';
 import Form, { Submit } from './Form';
 import TextField from './TextField';
 
-/** A sheet that asks for one note before it acts. `fixed` holds the rest of what `schema` needs. */
+/**
+ * A sheet that asks for one note before it acts. `fixed` holds the rest of what `schema` needs. With `draft`, a note
+ * that was not sent is there when the sheet is next opened.
+ */
 export default function NoteSheet({
   title,
   message,
@@ -13,19 +16,23 @@ export default function NoteSheet({
   label,
   action,
   look,
+  draft,
   onSubmit,
   onClose,
+  children,
 }) {
   return (
     <Sheet title={title} onClose={onClose}>
       <Form
         schema={schema}
+        draft={draft}
         initialValues={{ ...fixed, [name]: '' }}
         onSubmit={(values) => onSubmit(values).then(onClose)}
       >
         {Boolean(message) && <Text>{message}</Text>}
+        {children}
         <TextField name={name} label={label} multiline />
-        <Submit title={action} look={look} />
+        <Submit guard title={action} look={look} />
       </Form>
     </Sheet>
   );

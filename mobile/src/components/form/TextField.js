@@ -29,15 +29,19 @@ export const SearchBox = ({ label, typed, setTyped, ...props }) => (
 );
 
 /** `eager` shows its message as the person types, rather than when they leave it. */
-export default function TextField({ name, label, hint, half, eager, onBlur, ...props }) {
+export default function TextField({ name, label, hint, half, eager, onBlur, onChange, ...props }) {
   const { value, error, set, touch } = useFormField(name, { eager });
+  function change(typed) {
+    set(typed);
+    onChange?.(typed);
+  }
   function leave() {
     touch();
     onBlur?.();
   }
   return (
     <Field label={label} hint={hint} error={error} half={half}>
-      <Input label={label} faulty={error} value={String(value ?? '')} onChangeText={set} onBlur={leave} {...props} />
+      <Input label={label} faulty={error} value={String(value ?? '')} onChangeText={change} onBlur={leave} {...props} />
     </Field>
   );
 }

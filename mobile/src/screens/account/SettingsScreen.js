@@ -9,9 +9,11 @@ import { Credits } from '@/components/form/PlaceSheet';
 import Row from '@/components/Row';
 import Screen, { Body } from '@/components/Screen';
 import { signOut } from '@/context/lifecycle';
+import { spokenPhone } from '@/helpers/links';
 import { palette } from '@/helpers/theme';
 import { useMe } from '@/hooks/useMe';
 import PasswordLinkSheet from '../coordinator/PasswordLinkSheet';
+import PhoneSheet from './PhoneSheet';
 
 const ROLES = { applicant: 'Applicant', teacher: 'Teacher', coordinator: 'Coordinator' };
 
@@ -19,6 +21,7 @@ export default function SettingsScreen({ home }) {
   const me = useMe();
   const confirm = useConfirm();
   const [resetting, setResetting] = useState(false);
+  const [renumbering, setRenumbering] = useState(false);
   const hasDrafts = useSelector((state) => Object.keys(state.drafts).length > 0);
 
   async function leave() {
@@ -31,7 +34,7 @@ export default function SettingsScreen({ home }) {
   }
 
   return (
-    <Screen home={home} title="Settings">
+    <Screen home={home} roomy={false} title="Settings">
       <Body>
         <AlertSettings />
         {me.role === 'coordinator' && (
@@ -47,7 +50,16 @@ export default function SettingsScreen({ home }) {
         )}
         <Card title="Account">
           <Row icon="person" title={me.name ?? ROLES[me.role]} detail={me.email} />
-          <Row icon="log-out" title="Sign out" onPress={leave} />
+          {me.role === 'teacher' && (
+            <Row
+              icon="call"
+              title="Your phone number"
+              detail={spokenPhone(me.phone ?? 'None yet')}
+              onPress={() => setRenumbering(true)}
+            />
+          )}
+          {renumbering && <PhoneSheet onClose={() => setRenumbering(false)} />}
+          <Row guard icon="log-out" title="Sign out" onPress={leave} />
           <Row
             icon="trash"
             title="Delete account"

@@ -1,0 +1,29 @@
+// Playwright's own click waits until a guarded button is ready. A finger does not.
+
+/** The middle of a control, once it is ready to be pressed. */
+export async function spotOf(control) {
+  await control.click({ trial: true });
+  const { x, y, width, height } = await control.boundingBox();
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+// Timed inside the page, so that a slow machine cannot stretch the gap.
+const tapInPage = (page, taps) =>
+  page.evaluate(async ({ x, y, gaps, on }) => {
+    const under = () => document.elementFromPoint(x, y);
+    while (on && under()?.closest('[role=button]')?.textContent.includes(on) !== true)
+      await new Promise(requestAnimationFrame);
+    for (const gap of gaps) {
+      if (gap) await new Promise((resolve) => setTimeout(resolve, gap));
+      under().dispatchEvent(new MouseEvent('click', { bubbles: true, clientX: x, clientY: y }));
+    }
+  }, taps);
+
+/** Two taps in one place, `gap` milliseconds apart. The second lands on whatever is there by then. */
+export const doubleTap = async (control, gap = 250) =>
+  tapInPage(control.page(), { ...(await spotOf(control)), gaps: [0, gap] });
+
+/** Taps `spot` in the moment that a button saying `words` comes under it. Start it before causing that. */
+export const tapOnArrival = (page, spot, words) => tapInPage(page, { ...spot, gaps: [0], on: words });
+
+export const nudge = (page) => page.getByTestId('nudge');

@@ -1,0 +1,34 @@
+import { useFormikContext } from 'formik';
+import { isSame } from '@/helpers/merging';
+import Button from '../Button';
+import Notice from '../Notice';
+
+const LONGEST = 200;
+
+function plainly(value) {
+  if (Array.isArray(value)) return value.map(plainly).join(', ');
+  if (typeof value !== 'object' || value === null) return String(value ?? '');
+  return value.name ?? value.label ?? Object.values(value).filter(Boolean).join(' ');
+}
+
+function lineFor(label, name, record) {
+  const [title, describe] = [label].flat();
+  const words = plainly(describe ? describe(record) : record[name]) || 'none';
+  return `${title}: ${words.length > LONGEST ? `${words.slice(0, LONGEST)}…` : words}`;
+}
+
+/** What was changed elsewhere during this edit, of the values that the form has `labels` for. */
+export default function TheirChanges() {
+  const { theirs, base, values, labels = {}, takeTheirs } = useFormikContext();
+  const names = Object.keys(labels).filter((name) => theirs.includes(name));
+  if (!names.length) return null;
+
+  const lines = new Set(names.map((name) => lineFor(labels[name], name, base)));
+  const clash = names.some((name) => !isSame(values[name], base[name]) && !Array.isArray(base[name]));
+  const outcome = clash ? 'Saving puts what you typed in its place.' : 'Saving keeps this, and your changes too.';
+  return (
+    <Notice title="Changed elsewhere while you were editing" detail={[...lines, outcome].join('\n')}>
+      {clash && <Button small look="plain" title="Use theirs" onPress={takeTheirs} />}
+    </Notice>
+  );
+}
