@@ -1,4 +1,7 @@
-// Playwright's own click waits until a guarded button is ready. A finger does not.
+// Playwright's own click waits until a guarded button is ready. A finger does not. These taps are timed inside the
+// page, so that a slow machine cannot stretch the gaps.
+
+export const nudge = (page) => page.getByTestId('nudge');
 
 /** The middle of a control, once it is ready to be pressed. */
 export async function spotOf(control) {
@@ -7,23 +10,27 @@ export async function spotOf(control) {
   return { x: x + width / 2, y: y + height / 2 };
 }
 
-// Timed inside the page, so that a slow machine cannot stretch the gap.
 const tapInPage = (page, taps) =>
-  page.evaluate(async ({ x, y, gaps, on }) => {
+  page.evaluate(async ({ x, y, gaps, words }) => {
     const under = () => document.elementFromPoint(x, y);
-    while (on && under()?.closest('[role=button]')?.textContent.includes(on) !== true)
-      await new Promise(requestAnimationFrame);
+    const control = () => under()?.closest('[role=button]');
+    const first = control();
+    const arrived = () => control() !== first && control()?.textContent.includes(words);
+    while (words && !arrived()) await new Promise(requestAnimationFrame);
     for (const gap of gaps) {
       if (gap) await new Promise((resolve) => setTimeout(resolve, gap));
       under().dispatchEvent(new MouseEvent('click', { bubbles: true, clientX: x, clientY: y }));
     }
+    await new Promise(requestAnimationFrame);
+    return document.querySelector('[data-testid=nudge]') ? 'nudged' : 'pressed';
   }, taps);
 
 /** Two taps in one place, `gap` milliseconds apart. The second lands on whatever is there by then. */
 export const doubleTap = async (control, gap = 250) =>
   tapInPage(control.page(), { ...(await spotOf(control)), gaps: [0, gap] });
 
-/** Taps `spot` in the moment that a button saying `words` comes under it. Start it before causing that. */
-export const tapOnArrival = (page, spot, words) => tapInPage(page, { ...spot, gaps: [0], on: words });
-
-export const nudge = (page) => page.getByTestId('nudge');
+/**
+ * Taps `spot` in the moment that another button, saying `words`, comes under it. Start it before causing that. It
+ * resolves to 'nudged' or 'pressed'.
+ */
+export const tapOnArrival = (page, spot, words) => tapInPage(page, { ...spot, gaps: [0], words });

@@ -4,6 +4,9 @@ import { itemsOf } from '@/context/api';
 import { teacherApi } from '@/context/teacher-api';
 import { useMe } from './useMe';
 
+// A job comes to need someone as its start draws near, with no event to say so.
+const RECOUNT_MS = 60_000;
+
 export const TABS = [
   { name: 'my-jobs', title: 'My jobs', icon: 'checkmark-circle', only: 'teacher', counts: 'due' },
   { name: 'availability', title: 'Availability', icon: 'calendar', only: 'teacher' },
@@ -22,7 +25,7 @@ const selectDue = (state) => itemsOf(finished(state).data).filter(isDue).length;
 /** This person's tabs, each with how many things are `waiting` in it. */
 export function useTabs() {
   const { role } = useMe();
-  const { data } = useWaitingQuery(undefined, { skip: role !== 'coordinator' });
+  const { data } = useWaitingQuery(undefined, { skip: role !== 'coordinator', pollingInterval: RECOUNT_MS });
   const counts = { ...data, due: useSelector(selectDue) };
   return TABS.filter(({ only = role }) => only === role).map((tab) => ({ ...tab, waiting: counts[tab.counts] }));
 }

@@ -6,6 +6,7 @@ import Card from '@/components/Card';
 import { useConfirm } from '@/components/Confirm';
 import Contact from '@/components/Contact';
 import { Credits } from '@/components/form/PlaceSheet';
+import Notice from '@/components/Notice';
 import Row from '@/components/Row';
 import Screen, { Body } from '@/components/Screen';
 import { signOut } from '@/context/lifecycle';
@@ -70,6 +71,12 @@ export default function SettingsScreen({ home }) {
         <Card title="About">
           <Row icon="business" title={me.agency.name} detail="Your agency" />
           <Contact {...me.agency} name="Coordinator" />
+          {me.role === 'coordinator' && !me.agency.phone && !me.agency.email && (
+            <Notice
+              title="Applicants and teachers have no one to contact"
+              detail="Ask whoever runs the server to set AGENCY_PHONE or AGENCY_EMAIL."
+            />
+          )}
           {me.role !== 'applicant' && <Credits />}
         </Card>
       </Body>
