@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { drafts, draftsRestored } from '@/context/drafts';
 import { hideToast, showDone, showToast, toast } from '@/context/toast';
 import { destinationOf } from '@/helpers/destinations';

@@ -52,7 +52,7 @@ function Screens({ me: { role, has_profile } }) {
             ))}
           </Stack>
         </View>
-      </View>{' '}
+      </View>
     </SheetHost>
   );
 }
