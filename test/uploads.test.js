@@ -100,6 +100,7 @@ test('a picture that would be held whole in memory is refused by its header, and
   progressive.writeUInt16BE(9000, frame + 5);
   progressive.writeUInt16BE(12_000, frame + 7);
   assert.match((await refused(addPhoto(agency, progressive), 400)).fields.file, /under 25 megapixels/);
+  assert.match((await refused(addPhoto(agency, await picture(20_001, 1).png().toBuffer()), 400)).message, /too long/);
   assert.deepEqual(await readdir(agency.ctx.uploadsDir), []);
 
   const { body } = await addPhoto(agency, await picture(6400, 4800).jpeg({ optimiseCoding: false }).toBuffer());

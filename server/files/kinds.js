@@ -11,7 +11,7 @@ export const DOCUMENTS = { extensions: ['pdf', ...PICTURES], message: 'Choose a 
 export const LESSON_PLANS = {
   extensions: ['pdf', 'docx', 'pptx', ...PICTURES],
   message: 'Choose a PDF, a Word (.docx) or PowerPoint (.pptx) file, or a JPEG, PNG or WebP picture',
-  longestSide: 4096,
+  longestSide: 2400,
 };
 
 export const isPicture = (extension) => PICTURES.includes(extension);

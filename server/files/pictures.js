@@ -3,6 +3,8 @@ import { invalid } from '../errors.js';
 
 // A camera's JPEG is shrunk as it is read. Any other picture may be held whole, at up to eight bytes a pixel.
 const MOST_MEGAPIXELS = { fromCamera: 210, other: 25 };
+// Hundreds of rows are held at once, however long they are.
+const MOST_PIXELS_ACROSS = 20_000;
 
 const oneAtATime = pLimit(1);
 
@@ -20,6 +22,7 @@ export const redraw = (file, longestSide) =>
 
     const { format, isProgressive, width, height } = await picture.metadata().catch(refuseAsDamaged);
     const most = MOST_MEGAPIXELS[format === 'jpeg' && !isProgressive ? 'fromCamera' : 'other'];
+    if (Math.max(width, height) > MOST_PIXELS_ACROSS) throw invalid({ file: 'This picture is too long. Crop it' });
     if (width * height > most * 1e6) {
       throw invalid({ file: `This picture has too many pixels. Save it at under ${most} megapixels` });
     }
