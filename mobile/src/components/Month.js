@@ -1,5 +1,6 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { allMarked, cycled } from '@rules/availability';
 import { AVAILABILITY_SLOTS } from '@rules/catalogue';
 import { formatDate, weekdayOf } from '@rules/time';
 import { palette, tones } from '@/helpers/theme';
@@ -8,6 +9,7 @@ import Card from './Card';
 import Icon from './Icon';
 import { Wrap } from './Row';
 import Text from './Text';
+import Touchable from './Touchable';
 
 // Each mark has its own word as well as its colour.
 const MARKS = {
@@ -20,7 +22,9 @@ const MARKS = {
 
 const Fixed = (props) => <Text kind="smallStrong" centred allowFontScaling={false} {...props} />;
 
-function Day({ date, slot, booked, onCycle }) {
+const WEEKDAYS = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
+
+function Day({ date, slot, booked, ringed, onCycle }) {
   const { word, ground, text } = MARKS[slot ?? 'unset'];
   const cycle = () => onCycle(date);
   return (
@@ -33,7 +37,7 @@ function Day({ date, slot, booked, onCycle }) {
         onAccessibilityAction={cycle}
         style={styles.cell}
       >
-        <View style={[styles.day, { backgroundColor: ground }]}>
+        <View style={[styles.day, { backgroundColor: ground }, ringed && styles.ringed]}>
           <Fixed color={text} style={styles.number}>
             {Number(date.slice(8))}
           </Fixed>
@@ -63,8 +67,11 @@ export function Legend() {
   );
 }
 
-/** `dates` are the days of one month that can be marked, and `slots` maps a date to its mark. */
-export default function Month({ dates, slots, booked, onCycle, onMark }) {
+/**
+ * `dates` are the days of one month that can be marked, `slots` maps a date to its mark, and the days of `week` are
+ * ringed. `onDay(date)` is a tap on a day, and `onMark(marks)` a change to many.
+ */
+export default function Month({ dates, slots, booked, week, onDay, onMark }) {
   // Seven days of 44 points need all of a small phone's width.
   const narrow = useWindowDimensions().width < 360;
   const name = formatDate(dates[0], 'MMMM');
@@ -80,19 +87,39 @@ export default function Month({ dates, slots, booked, onCycle, onMark }) {
             title="Fill weekdays"
             label={`Fill weekdays in ${name}`}
             disabled={!unmarkedWeekdays.length}
-            onPress={() => onMark(unmarkedWeekdays, 'full')}
+            onPress={() => onMark(allMarked(unmarkedWeekdays, 'full'))}
           />
         </Wrap>
       </View>
       <View style={styles.grid}>
-        {['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'].map((weekday) => (
-          <Fixed key={weekday} aria-hidden muted style={[styles.cell, styles.word]}>
-            {weekday}
-          </Fixed>
-        ))}
+        {WEEKDAYS.map((weekday, index) => {
+          const column = dates.filter((date) => weekdayOf(date) === index);
+          return (
+            <Touchable
+              key={weekday}
+              label={`${weekday}s in ${name}`}
+              disabled={!column.length}
+              style={styles.cell}
+              onPress={() => onMark(cycled(slots, column))}
+            >
+              <View style={styles.weekday}>
+                <Fixed color={palette.leafDeep} style={styles.word}>
+                  {weekday.slice(0, 3)}
+                </Fixed>
+              </View>
+            </Touchable>
+          );
+        })}
         <View style={{ width: `${weekdayOf(dates[0]) * SEVENTH}%` }} />
         {dates.map((date) => (
-          <Day key={date} date={date} slot={slots[date]} booked={booked.includes(date)} onCycle={onCycle} />
+          <Day
+            key={date}
+            date={date}
+            slot={slots[date]}
+            booked={booked.includes(date)}
+            ringed={week.includes(date)}
+            onCycle={onDay}
+          />
         ))}
       </View>
     </Card>
@@ -108,6 +135,8 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
   cell: { width: `${SEVENTH}%`, padding: 2, cursor: 'pointer' },
   day: { height: 48, justifyContent: 'center', borderRadius: 12 },
+  ringed: { borderWidth: 2, borderColor: palette.violet },
+  weekday: { height: 40, justifyContent: 'center', borderRadius: 20, borderWidth: 1, borderColor: palette.meadow },
   number: { fontSize: 16, lineHeight: 20 },
   word: { fontSize: 12, lineHeight: 16 },
   booked: { position: 'absolute', top: 3, right: 4 },

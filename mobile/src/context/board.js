@@ -10,8 +10,8 @@ const fromTheTop = (matches) => (action) => matches(action) && !action.meta.arg.
  * that a job posted or taken sends no phone back to the server.
  *
  * `news` has, by job id, `{job}` for one that arrived or `{closed: reason, gone?}` for one that did not last. Each is
- * marked `superseded` when a fetch starts, and dropped when that fetch succeeds. `accepts` has 'sending', or 'unsure'
- * for an accept whose reply never came.
+ * marked `superseded` when a fetch starts, and dropped when that fetch succeeds. `accepts` has 'sending', 'unsure'
+ * for an accept whose reply never came, or 'missed' for one that the server had not had when asked, and may yet get.
  */
 export const board = createSlice({
   name: 'board',
@@ -43,6 +43,12 @@ export const board = createSlice({
 });
 
 export const { boardRestored, jobsArrived, jobClosed, cardLeft, acceptProgressed } = board.actions;
+
+/** 'sending' or 'unsure' while an accept of this job awaits its result. */
+export function selectAccepting(state, id) {
+  const progress = state.board.accepts[id];
+  return progress === 'missed' ? undefined : progress;
+}
 
 const ascending = (a, b) => (a > b) - (a < b);
 

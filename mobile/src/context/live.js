@@ -1,30 +1,21 @@
-import { destinationOf } from '@/helpers/destinations';
-import { isSummed, summaryTitle } from '@/push/alerts';
 import { pushService } from '@/push/service';
 import { selectMe } from './account-api';
 import { api, TAGS } from './api';
+import { bannersFor } from './banners';
 import { jobsArrived } from './board';
 import { probeServer } from './connectivity';
+import { selectUnread } from './inbox-api';
 import { closeCard, settleAccepts } from './responses';
 import { showToast } from './toast';
 
 // What the live channel says, turned into what the screens show.
 
 const SPREAD_MS = 1000;
-const URGENT = ['cancelled', 'changed', 'released'];
 
 export const refreshEverything = () => (dispatch) => {
   dispatch(api.util.invalidateTags(TAGS));
   dispatch(settleAccepts());
 };
-
-function toastFor(records) {
-  const matches = records.filter((record) => record.kind === 'match');
-  const urgent = records.findLast((record) => URGENT.includes(record.kind));
-  if (!urgent && isSummed(matches)) return { tone: 'news', title: summaryTitle(matches.length), opens: '/jobs' };
-  const record = urgent ?? records.at(-1);
-  return { tone: urgent ? 'warn' : 'news', title: record.title, body: record.body, opens: destinationOf(record) };
-}
 
 /** Returns the function that stops listening. */
 export function followLiveChannel({ dispatch, getState }) {
@@ -43,20 +34,29 @@ export function followLiveChannel({ dispatch, getState }) {
     );
   }
 
+  function onClosed({ job_id, reason }) {
+    const progress = getState().board.accepts[job_id];
+    // A job that is being accepted here is closed by the answer to that.
+    if (progress === 'sending') return;
+    if (progress) dispatch(settleAccepts());
+    dispatch(closeCard(job_id, reason));
+    // The bell does not count an offer that has gone.
+    if (selectUnread(getState()) > 0) refreshSoon('Inbox');
+  }
+
   const stops = [
     pushService.onReceive((records) => {
       const jobs = records.filter((record) => record.kind === 'match').map((record) => record.job);
       dispatch(jobsArrived(jobs));
-      dispatch(showToast(toastFor(records)));
+      for (const banner of bannersFor(records)) dispatch(showToast(banner));
       if (jobs.length < records.length) dispatch(refreshEverything());
       else refreshSoon('Inbox');
     }),
 
     pushService.onEvent((name, payload) => {
       const me = selectMe(getState());
-      // A job that is being accepted here is closed by the answer to that.
-      if (name === 'job:closed' && getState().board.accepts[payload.job_id] !== 'sending')
-        dispatch(closeCard(payload.job_id, payload.reason));
+      if (name === 'job:closed') onClosed(payload);
+      if (name === 'jobs:changed' || name === 'connect') dispatch(settleAccepts());
       if (name === 'reach:changed') refreshSoon('Reach');
       if (name === 'jobs:changed')
         refreshSoon(...(me?.role === 'teacher' ? ['Matched', 'Mine', 'Job', 'Inbox'] : TAGS));

@@ -10,8 +10,10 @@ import { schoolApi } from './school-api';
 
 const FORMAT = 1;
 const SAVE_AFTER_MS = 300;
-const SAVED_PAGES = 4;
 const LISTS = ['matchedJobs', 'myJobs'];
+
+/** Of each list, at 30 jobs to a page. */
+export const SAVED_PAGES = 4;
 
 // Enough of each shape to know that the screens can draw it.
 const named = yup.object({ name: yup.string().required() }).required();
@@ -21,11 +23,10 @@ const SHAPES = {
   school: named.shape({ contacts: yup.array().required(), photos: yup.array().required() }),
   matchedJobs: list,
   myJobs: list,
+  liveNotices: yup.object({ items: yup.array().required() }),
+  availability: yup.object({ days: yup.array().required(), booked: yup.array().required() }),
 };
 const isReadable = (entry) => SHAPES[entry?.endpointName]?.required().isValidSync(entry.value, { strict: true });
-
-const schoolIdsOf = (jobs) => [...new Set(jobs.map((job) => job.school_id))];
-const listedSchoolIds = (state) => schoolIdsOf([...selectMine(state), ...selectMatched(state)]);
 
 function snapshotOf(state) {
   const { userId } = state.session;
@@ -33,7 +34,7 @@ function snapshotOf(state) {
   // Only a teacher has jobs to keep, and one whose approval is withdrawn keeps none.
   if (me?.role !== 'teacher') return { format: FORMAT, userId, entries: [{ endpointName: 'me', value: me }] };
 
-  const schools = new Set(listedSchoolIds(state));
+  const schools = new Set([...selectMine(state), ...selectMatched(state)].map((job) => job.school_id));
   const entries = Object.values(state.api.queries).flatMap(({ endpointName, originalArgs: arg, data }) => {
     if (!data || !SHAPES[endpointName] || (endpointName === 'school' && !schools.has(arg))) return [];
     const value = LISTS.includes(endpointName)
@@ -56,7 +57,10 @@ export const restoreSavedData = (userId) => async (dispatch) => {
     id,
     item?.closed ? { ...item, gone: true } : { ...item },
   ]);
-  const accepts = Object.keys({ ...saved.accepts }).map((id) => [id, 'unsure']);
+  const accepts = Object.entries({ ...saved.accepts }).map(([id, progress]) => [
+    id,
+    progress === 'missed' ? progress : 'unsure',
+  ]);
   dispatch(boardRestored({ news: Object.fromEntries(news), accepts: Object.fromEntries(accepts) }));
 };
 
@@ -84,19 +88,12 @@ export function keepSaved(store) {
   };
 }
 
-const DAY_MS = 24 * 60 * 60_000;
-
-/** Fetches, one at a time, the listed jobs' schools that are not saved, so that they are there at the gate. */
-export const saveSchools = () => async (dispatch, getState) => {
+/** Fetches, one at a time, those of these jobs' schools that are not saved or have changed, for use at the gate. */
+export const saveSchools = (jobs) => async (dispatch, getState) => {
   const { school } = schoolApi.endpoints;
-  for (const id of listedSchoolIds(getState())) {
-    const { data, fulfilledTimeStamp } = school.select(id)(getState());
-    if (data && Date.now() - fulfilledTimeStamp < DAY_MS) continue;
-    if ((await dispatch(school.initiate(id, { subscribe: false, forceRefetch: true }))).isError) return;
+  for (const job of jobs) {
+    const saved = school.select(job.school_id)(getState()).data;
+    if (saved && (saved.revision ?? 0) >= (job.school.revision ?? 0)) continue;
+    if ((await dispatch(school.initiate(job.school_id, { subscribe: false, forceRefetch: true }))).isError) return;
   }
-};
-
-/** A booked job's school is fetched afresh at each start and each booking, in case its contacts have changed. */
-export const refreshSchools = (jobs) => (dispatch) => {
-  for (const id of schoolIdsOf(jobs)) dispatch(schoolApi.util.prefetch('school', id, { force: true }));
 };

@@ -1,30 +1,44 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { itemsOf } from '@/context/api';
 import { selectMatched, selectMine } from '@/context/board';
-import { refreshSchools, saveSchools } from '@/context/saved-data';
-import { useMatchedJobsInfiniteQuery, useMyJobsInfiniteQuery } from '@/context/teacher-api';
+import { useLiveNoticesQuery } from '@/context/inbox-api';
+import { SAVED_PAGES, saveSchools } from '@/context/saved-data';
+import { useAvailabilityQuery, useMatchedJobsInfiniteQuery, useMyJobsInfiniteQuery } from '@/context/teacher-api';
 import { useOffline } from './useOffline';
 
-const QUIET_MS = 2000;
+// What is only for later waits, so that it is not fetched while everyone is racing to accept.
+const quietMs = () => 2000 * (1 + Math.random());
+
+function useSavedPages(query) {
+  const pages = query.data?.pages.length;
+  const wanted = !useOffline() && query.isSuccess && !query.isFetching && query.hasNextPage && pages < SAVED_PAGES;
+  const fetchNext = useEffectEvent(() => query.fetchNextPage());
+  useEffect(() => {
+    const timer = wanted && setTimeout(() => fetchNext(), pages > 1 ? 0 : quietMs());
+    return () => clearTimeout(timer);
+  }, [wanted, pages]);
+  return query.data;
+}
 
 /** Keeps a teacher's lists, and their schools, fetched whichever screen is open, so that they are there offline. */
 export function useOfflineCopy() {
   const dispatch = useDispatch();
   const offline = useOffline();
-  useMatchedJobsInfiniteQuery();
-  const upcoming = useMyJobsInfiniteQuery({ segment: 'upcoming' }).data;
-  useMyJobsInfiniteQuery({ segment: 'completed' });
-  useMyJobsInfiniteQuery({ segment: 'history' });
+  useSavedPages(useMatchedJobsInfiniteQuery());
+  const upcoming = useSavedPages(useMyJobsInfiniteQuery({ segment: 'upcoming' }));
+  useSavedPages(useMyJobsInfiniteQuery({ segment: 'completed' }));
+  useSavedPages(useMyJobsInfiniteQuery({ segment: 'history' }));
+  useLiveNoticesQuery();
+  useAvailabilityQuery();
 
   useEffect(() => {
-    if (!offline) dispatch(refreshSchools(itemsOf(upcoming)));
+    if (!offline) dispatch(saveSchools(itemsOf(upcoming)));
   }, [upcoming, offline, dispatch]);
 
-  // The rest wait, so that they are not fetched while everyone is racing to accept.
   const [matched, mine] = [useSelector(selectMatched), useSelector(selectMine)];
   useEffect(() => {
-    const timer = setTimeout(() => offline || dispatch(saveSchools()), QUIET_MS * (1 + Math.random()));
+    const timer = setTimeout(() => offline || dispatch(saveSchools([...mine, ...matched])), quietMs());
     return () => clearTimeout(timer);
   }, [matched, mine, offline, dispatch]);
 }

@@ -6,15 +6,19 @@ import Contact from '@/components/Contact';
 import Loaded from '@/components/Loaded';
 import Carousel from '@/components/school/Carousel';
 import Directions from '@/components/school/Directions';
-import PhotoEditor from '@/components/school/PhotoEditor';
+import SchoolDesk from '@/components/school/SchoolDesk';
 import Screen, { Body } from '@/components/Screen';
 import Tag from '@/components/Tag';
 import Text from '@/components/Text';
+import SchoolFeedback from '@/components/timesheets/SchoolFeedback';
 import Toggle from '@/components/Toggle';
 import { useAddFavouriteMutation, useRemoveFavouriteMutation, useSchoolQuery } from '@/context/school-api';
 import { useMe } from '@/hooks/useMe';
 import { useOffline } from '@/hooks/useOffline';
 
+const contactRows = ({ id, role, phone, email }) => <Contact key={id} name={role} phone={phone} email={email} />;
+
+/** What is needed at the gate comes first: whom to ring, and how to get in. */
 export default function SchoolScreen() {
   const { id } = useLocalSearchParams();
   const coordinating = useMe().role === 'coordinator';
@@ -35,11 +39,9 @@ export default function SchoolScreen() {
         <Loaded query={query}>
           {(school) => (
             <>
-              {school.photos.length > 0 && !offline && (
-                <Carousel key={school.photos.join()} photos={school.photos} name={school.name} />
-              )}
               <Card title={school.name}>
                 <Tag tone="good">{SCHOOL_TYPES[school.type]}</Tag>
+                {school.contacts.slice(0, 1).map(contactRows)}
                 {!coordinating && (
                   <Toggle
                     icon={school.favourite ? 'heart' : 'heart-outline'}
@@ -50,20 +52,20 @@ export default function SchoolScreen() {
                   />
                 )}
               </Card>
-              <Directions school={school} />
-              {school.contacts.length > 0 && (
-                <Card title="Contacts">
-                  {school.contacts.map((contact) => (
-                    <Contact key={contact.id} name={contact.role} phone={contact.phone} email={contact.email} />
-                  ))}
-                </Card>
-              )}
               {Boolean(school.procedures) && (
                 <Card title="Procedures">
                   <Text selectable>{school.procedures}</Text>
                 </Card>
               )}
-              {coordinating && <PhotoEditor school={school} onRemoved={query.refetch} />}
+              {school.contacts.length > 1 && (
+                <Card title="More contacts">{school.contacts.slice(1).map(contactRows)}</Card>
+              )}
+              {school.photos.length > 0 && !offline && (
+                <Carousel key={school.photos.join()} photos={school.photos} name={school.name} />
+              )}
+              <Directions school={school} />
+              {coordinating && <SchoolFeedback schoolId={id} />}
+              {coordinating && <SchoolDesk school={school} />}
             </>
           )}
         </Loaded>

@@ -1,18 +1,19 @@
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
+import { isRun } from '@rules/wording';
+import { selectAccepting } from '@/context/board';
 import { acceptJob } from '@/context/responses';
 import { tones } from '@/helpers/theme';
-import { useSteady } from '@/hooks/useSettled';
 import Button from '../Button';
 import Icon from '../Icon';
 import Text from '../Text';
-import { STANDINGS } from './states';
+import { stateWordsOf } from './states';
 
 /** As tall as the button that it replaces, so that nothing under it moves. */
-function Standing({ words, tone }) {
+function Outcome({ words, tone }) {
   const { tint, text, icon } = tones[tone];
   return (
-    <View role="status" style={[styles.standing, { backgroundColor: tint }]}>
+    <View role="status" style={[styles.outcome, { backgroundColor: tint }]}>
       <Icon name={icon} color={text} />
       <Text kind="smallStrong" color={text}>
         {words}
@@ -21,20 +22,19 @@ function Standing({ words, tone }) {
   );
 }
 
-/** Accept, or why there is none. `place` says where it is on the screen, so that it can tell when it has moved. */
-export default function AcceptButton({ job, place = '', style }) {
+/** Accept, or why there is none. */
+export default function AcceptButton({ job, style }) {
   const dispatch = useDispatch();
-  const progress = useSelector((state) => state.board.accepts[job.id]);
-  const steady = useSteady(`${place} ${job.version} ${job.state}`);
+  const progress = useSelector((state) => selectAccepting(state, job.id));
+  const [words, tone] = stateWordsOf(job) ?? [];
 
-  if (progress === 'unsure') return <Standing tone="warn" words="No reply yet. Checking whether it is yours…" />;
-  if (job.state !== 'available' && !progress)
-    return <Standing words={STANDINGS[job.state][0]} tone={STANDINGS[job.state][1]} />;
+  if (progress === 'unsure') return <Outcome tone="warn" words="No reply yet. Checking whether it is yours…" />;
+  if (words && !progress) return <Outcome words={words} tone={tone} />;
   return (
     <Button
       online
-      title="Accept"
-      deaf={!steady}
+      title={isRun(job) ? `Accept all ${job.days.length} days` : 'Accept'}
+      guard={`${job.version} ${job.days?.length}`}
       busy={Boolean(progress)}
       style={style}
       onPress={() => void dispatch(acceptJob(job))}
@@ -43,7 +43,7 @@ export default function AcceptButton({ job, place = '', style }) {
 }
 
 const styles = StyleSheet.create({
-  standing: {
+  outcome: {
     flexGrow: 1,
     flexShrink: 1,
     flexDirection: 'row',

@@ -1,5 +1,8 @@
 import { router } from 'expo-router';
+import { View } from 'react-native';
 import { JOB_SLOTS, SCHOOL_TYPES } from '@rules/catalogue';
+import { formatDate } from '@rules/time';
+import { isRun } from '@rules/wording';
 import Card from '../Card';
 import Row, { Wrap } from '../Row';
 import Tag from '../Tag';
@@ -39,6 +42,22 @@ export default function JobFacts({ job, schoolOpens = true, children }) {
       {Boolean(job.notes) && (
         <Card title="Notes">
           <Text selectable>{job.notes}</Text>
+        </Card>
+      )}
+      {isRun(job) && (
+        <Card title="Days">
+          <Text kind="small" muted>
+            One teacher takes them all.
+          </Text>
+          <Wrap role="list">
+            {job.days.map(({ id, date }) => (
+              <View key={id} role="listitem">
+                <Tag tone={date === job.clash_date ? 'warn' : 'news'}>
+                  {`${formatDate(date)}${date === job.clash_date ? ': clashes' : ''}`}
+                </Tag>
+              </View>
+            ))}
+          </Wrap>
         </Card>
       )}
     </>

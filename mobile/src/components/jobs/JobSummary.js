@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { formatDate } from '@rules/time';
-import { lessonOf, travelOf, whenOf } from '@rules/wording';
+import { isRun, lessonOf, timesOf, travelOf, whenOf } from '@rules/wording';
 import { palette } from '@/helpers/theme';
 import Icon from '../Icon';
 import Text from '../Text';
@@ -33,7 +33,8 @@ export default function JobSummary({ job }) {
         <Line
           icon={job.favourite ? 'heart' : 'school-outline'}
         >{`${job.school.name}${job.favourite ? ' (favourite)' : ''}`}</Line>
-        <Line icon="time-outline">{whenOf(job)}</Line>
+        {isRun(job) && <Line icon="calendar-outline">{whenOf(job)}</Line>}
+        <Line icon="time-outline">{isRun(job) ? `${timesOf(job)} each day` : whenOf(job)}</Line>
         {job.travel_mode && <Line icon={MODE_ICONS[job.travel_mode]}>{travelOf(job)}</Line>}
       </View>
     </View>

@@ -1,7 +1,9 @@
 import { REFUSALS } from '@rules/catalogue';
+import { formatDate } from '@rules/time';
+import { isRun } from '@rules/wording';
 
 /** What a teacher is told in place of the Accept button, by the job's state, with its tone. */
-export const STANDINGS = {
+const STATES = {
   yours: ['You have this job', 'good'],
   taken: ['Taken by another teacher', 'plain'],
   overlap: [REFUSALS.overlap, 'warn'],
@@ -11,6 +13,12 @@ export const STANDINGS = {
   rejected: ['You rejected this job', 'plain'],
   released: ['You are no longer booked for this job', 'bad'],
 };
+
+/** The words and tone for a job's state, or undefined while it can be accepted. A run's clash names its day. */
+export function stateWordsOf(job) {
+  const named = job?.state === 'overlap' && isRun(job) && job.clash_date;
+  return named ? [`${REFUSALS.overlap} on ${formatDate(job.clash_date)}`, 'warn'] : STATES[job?.state];
+}
 
 export const TIMESHEET_TONES = { submitted: 'news', queried: 'warn', approved: 'good' };
 

@@ -83,7 +83,13 @@ export default function Directions({ school }) {
 
   function route() {
     if (query.isUninitialized) return null;
-    if (offline || query.isError) return <Notice title="Travel time unavailable" />;
+    if (offline || (query.isError && !query.isFetching)) {
+      return (
+        <Notice title="Travel time unavailable">
+          <Button small look="plain" title="Try again" onPress={query.refetch} />
+        </Notice>
+      );
+    }
     if (!query.data) return <Spinner />;
     return <Route travel={query.data} from={here ? 'where you are' : 'your home'} onMode={setMode} />;
   }

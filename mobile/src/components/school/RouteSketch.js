@@ -1,19 +1,19 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import Svg, { Circle, Polyline, Text } from 'react-native-svg';
 import { palette, type } from '@/helpers/theme';
 
 const [WIDTH, HEIGHT, MARGIN] = [320, 200, 34];
 
 /** The line's points fitted into the picture, with north up and the same scale both ways. */
-function project(line) {
+function project(line, height) {
   const squeeze = Math.cos((line[0][0] * Math.PI) / 180);
   const [xs, ys] = [line.map(([, lng]) => lng * squeeze), line.map(([lat]) => -lat)];
   const extent = (values) => [Math.min(...values), Math.max(...values)];
   const [[left, right], [top, bottom]] = [extent(xs), extent(ys)];
-  const scale = Math.min((WIDTH - 2 * MARGIN) / (right - left), (HEIGHT - 2 * MARGIN) / (bottom - top), 1e6);
+  const scale = Math.min((WIDTH - 2 * MARGIN) / (right - left), (height - 2 * MARGIN) / (bottom - top), 1e6);
   return xs.map((x, at) => [
     WIDTH / 2 + (x - (left + right) / 2) * scale,
-    HEIGHT / 2 + (ys[at] - (top + bottom) / 2) * scale,
+    height / 2 + (ys[at] - (top + bottom) / 2) * scale,
   ]);
 }
 
@@ -35,11 +35,13 @@ const End = ({ at: [x, y], color, title, below }) => (
 
 /** The route's shape without a map behind it. `line` is `[lat, lng]` pairs. */
 export default function RouteSketch({ line, straight, label }) {
-  const points = project(line);
+  // A straight line has little to show.
+  const height = straight ? HEIGHT * 0.6 : HEIGHT;
+  const points = project(line, height);
   const [start, end] = [points[0], points.at(-1)];
   return (
-    <View role="img" aria-label={label} style={styles.frame}>
-      <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
+    <View role="img" aria-label={label} style={[MAP_FRAME, { aspectRatio: WIDTH / height }]}>
+      <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${height}`}>
         <Polyline
           points={points.join(' ')}
           fill="none"
@@ -62,4 +64,3 @@ export const MAP_FRAME = {
   borderRadius: 16,
   backgroundColor: palette.mist,
 };
-const styles = StyleSheet.create({ frame: MAP_FRAME });

@@ -3,12 +3,13 @@ import { formatInstant } from '@rules/time';
 import { IconButton } from '@/components/Button';
 import Card from '@/components/Card';
 import EmptyState from '@/components/EmptyState';
-import { STANDINGS } from '@/components/jobs/states';
+import { stateWordsOf } from '@/components/jobs/states';
 import PagedList from '@/components/PagedList';
 import Row, { Wrap } from '@/components/Row';
 import Screen from '@/components/Screen';
 import Tag from '@/components/Tag';
 import Text from '@/components/Text';
+import { itemsOf } from '@/context/api';
 import {
   useNotificationsInfiniteQuery,
   useOpenNotificationMutation,
@@ -18,16 +19,22 @@ import { destinationOf } from '@/helpers/destinations';
 
 const ICONS = {
   match: 'briefcase',
+  booked: 'checkmark-circle',
   cancelled: 'close-circle',
   changed: 'create',
   released: 'exit',
   application: 'document-text',
   timesheet: 'time',
+  availability: 'calendar',
+  accepted: 'checkmark-circle',
+  unfilled: 'alert-circle',
+  applied: 'person-add',
+  staffing: 'people',
 };
 
 function Item({ record }) {
   const [markOpened] = useOpenNotificationMutation();
-  const [standing, tone] = STANDINGS[record.job?.state] ?? [];
+  const [state, tone] = stateWordsOf(record.job) ?? [];
   function open() {
     markOpened({ id: record.id });
     router.navigate(destinationOf(record));
@@ -37,7 +44,7 @@ function Item({ record }) {
       <Row icon={ICONS[record.kind] ?? 'notifications'} title={record.title} detail={record.body} />
       <Wrap>
         {!record.read && <Tag tone="news">New</Tag>}
-        {standing && <Tag tone={tone}>{standing}</Tag>}
+        {state && <Tag tone={tone}>{state}</Tag>}
         <Text kind="small" muted>
           {formatInstant(record.sent_at, 'D MMM, HH:mm')}
         </Text>
@@ -48,13 +55,17 @@ function Item({ record }) {
 
 export default function NotificationsScreen() {
   const [readAll] = useReadAllNotificationsMutation();
+  const query = useNotificationsInfiniteQuery();
+  // One that has yet to reach this list stays unread.
+  const [newest] = itemsOf(query.currentData);
+  const markAll = () => readAll({ up_to: newest.id }).unwrap();
   return (
     <Screen
       title="Notifications"
-      actions={<IconButton icon="checkmark-done" label="Mark all as read" onPress={() => readAll().unwrap()} />}
+      actions={newest && <IconButton icon="checkmark-done" label="Mark all as read" onPress={markAll} />}
     >
       <PagedList
-        query={useNotificationsInfiniteQuery()}
+        query={query}
         empty={
           <EmptyState
             icon="notifications-outline"

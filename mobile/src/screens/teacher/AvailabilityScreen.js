@@ -1,95 +1,121 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { AVAILABILITY_SLOTS } from '@rules/catalogue';
-import { LIMITS } from '@rules/limits';
-import { addDays, formatDate, londonDate } from '@rules/time';
+import { calendarFrom, cycled, repeated, weekStartOf } from '@rules/availability';
+import { formatDate } from '@rules/time';
 import { countOf } from '@rules/wording';
 import Button, { ButtonRow, WIDE } from '@/components/Button';
 import Card from '@/components/Card';
 import Loaded from '@/components/Loaded';
 import Month, { Legend } from '@/components/Month';
+import { NotSentTag } from '@/components/NotSent';
+import { Wrap } from '@/components/Row';
 import Screen, { Body, Footer } from '@/components/Screen';
 import { CLEAR_OF_TABS } from '@/components/TabBar';
 import Text from '@/components/Text';
-import { useAvailabilityQuery, useSaveAvailabilityMutation } from '@/context/teacher-api';
-import { showDone, showToast } from '@/context/toast';
-import { useNow } from '@/hooks/useNow';
+import { showToast } from '@/context/toast';
+import { useInFront, useRefetchOnReturn } from '@/hooks/useInFront';
+import { useMarks } from '@/hooks/useMarks';
+import { useOffline } from '@/hooks/useOffline';
 
-const CYCLE = Object.keys(AVAILABILITY_SLOTS);
-
-function monthsFrom(today) {
+function byMonth(dates) {
   const months = {};
-  for (let offset = 0; offset < LIMITS.calendarDays; offset++) {
-    const date = addDays(today, offset);
-    (months[date.slice(0, 7)] ??= []).push(date);
-  }
+  for (const date of dates) (months[date.slice(0, 7)] ??= []).push(date);
   return Object.values(months);
 }
 
-/** Taps change nothing until Save, so that passing through "Full day" on the way to "Unavailable" alerts nobody. */
-function Calendar({ days, booked }) {
+/** Not at each tap, so that passing through "Full day" on the way to "Unavailable" alerts nobody. */
+function useSaveOnLeaving({ changes, saving, save }) {
+  const inFront = useInFront();
+  const offline = useOffline();
+  const tried = useRef(null);
+  // Jobs says so if it fails.
+  const send = useEffectEvent(() => save().catch(() => {}));
+  const unsent = changes.length > 0 && JSON.stringify(changes);
+  useEffect(() => {
+    if (inFront) tried.current = null;
+    if (inFront || offline || saving || !unsent || tried.current === unsent) return;
+    tried.current = unsent;
+    send();
+  }, [inFront, offline, saving, unsent]);
+}
+
+function Calendar({ marks, booked }) {
   const dispatch = useDispatch();
-  const today = londonDate(useNow());
-  const [save] = useSaveAvailabilityMutation();
-  const [edits, setEdits] = useState({});
+  const { today, saved, slots, changes } = marks;
+  const calendar = calendarFrom(today);
+  const [touched, setTouched] = useState();
+  useSaveOnLeaving(marks);
 
-  const saved = Object.fromEntries(days.map(({ date, slot }) => [date, slot]));
-  const changes = Object.entries(edits)
-    .filter(([date, slot]) => date >= today && saved[date] !== slot)
-    .map(([date, slot]) => ({ date, slot }));
+  const lastMarked = calendar.findLast((date) => saved[date]) ?? today;
+  const start = touched >= today ? touched : weekStartOf(lastMarked, today);
+  const week = calendar.filter((date) => date >= start).slice(0, 7);
+  const repeats = repeated(slots, calendar, start);
 
-  const mark = (dates, slot) =>
-    setEdits((old) => ({ ...old, ...Object.fromEntries(dates.map((date) => [date, slot])) }));
-
-  function cycle(date) {
-    const slot = CYCLE[(CYCLE.indexOf(edits[date] ?? saved[date]) + 1) % CYCLE.length];
-    mark([date], slot);
-    if (slot === 'full' || !booked.includes(date)) return;
-    const title = `You are still booked on ${formatDate(date)}`;
+  function mark(next, weekStart) {
+    marks.mark(next);
+    setTouched(weekStart);
+    const held = booked.filter((date) => next[date] && next[date] !== 'full').map((date) => formatDate(date));
+    if (!held.length) return;
+    const title = `You are still booked on ${held.join(', ')}`;
     dispatch(showToast({ tone: 'warn', title, body: 'To give a job up, contact your coordinator.' }));
-  }
-
-  async function submit() {
-    await save({ days: changes }).unwrap();
-    // Days tapped while the save was on its way are still to be saved.
-    setEdits((latest) => Object.fromEntries(Object.entries(latest).filter(([date, slot]) => edits[date] !== slot)));
-    dispatch(showDone('Availability saved'));
   }
 
   return (
     <>
       <Body>
         <Card>
-          <Text kind="small">Tap a day to change it. You are offered jobs only on days that you mark.</Text>
+          <Text kind="small">
+            You are offered jobs only on days that you mark. Tap a day, or a weekday’s name for its whole column.
+            “Repeat this week” copies the ringed days to every later week, and keeps your days off.
+          </Text>
           <Legend />
         </Card>
-        {monthsFrom(today).map((dates) => (
+        {byMonth(calendar).map((dates) => (
           <Month
             key={dates[0]}
             dates={dates}
-            slots={{ ...saved, ...edits }}
+            slots={slots}
             booked={booked}
-            onCycle={cycle}
-            onMark={mark}
+            week={week}
+            onDay={(date) => mark(cycled(slots, [date]), weekStartOf(date, today))}
+            onMark={(next) => mark(next, dates[0])}
           />
         ))}
       </Body>
-      {changes.length > 0 && (
-        <Footer style={CLEAR_OF_TABS}>
+      <Footer style={CLEAR_OF_TABS}>
+        <Wrap spread>
+          <Button
+            small
+            look="plain"
+            title="Repeat this week"
+            disabled={!Object.keys(repeats).length}
+            onPress={() => mark(repeats, start)}
+          />
+          {changes.length > 0 && <NotSentTag />}
+        </Wrap>
+        {changes.length > 0 && (
           <ButtonRow>
-            <Button look="plain" title="Undo" onPress={() => setEdits({})} />
-            <Button online title={`Save ${countOf(changes.length, 'day')}`} style={WIDE} onPress={submit} />
+            <Button guard look="plain" title="Undo" onPress={marks.discard} />
+            <Button
+              online
+              busy={marks.saving}
+              title={`Save ${countOf(changes.length, 'day')}`}
+              style={WIDE}
+              onPress={marks.save}
+            />
           </ButtonRow>
-        </Footer>
-      )}
+        )}
+      </Footer>
     </>
   );
 }
 
 export default function AvailabilityScreen() {
+  const marks = useMarks();
+  useRefetchOnReturn(marks.query);
   return (
     <Screen home title="Availability">
-      <Loaded query={useAvailabilityQuery()}>{(availability) => <Calendar {...availability} />}</Loaded>
+      <Loaded query={marks.query}>{({ booked }) => <Calendar marks={marks} booked={booked} />}</Loaded>
     </Screen>
   );
 }

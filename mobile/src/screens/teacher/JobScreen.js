@@ -1,23 +1,27 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { isOnOffer } from '@rules/catalogue';
 import { rejectionForm } from '@rules/forms';
+import { isRun } from '@rules/wording';
 import Button, { ButtonRow, WIDE } from '@/components/Button';
 import Contact from '@/components/Contact';
 import NoteSheet from '@/components/form/NoteSheet';
 import AcceptButton from '@/components/jobs/AcceptButton';
+import Cautions from '@/components/jobs/Cautions';
 import JobFacts from '@/components/jobs/JobFacts';
-import TimesheetStatus from '@/components/jobs/TimesheetStatus';
+import { HolderNotice } from '@/components/jobs/UnreadNotices';
 import Loaded from '@/components/Loaded';
 import Screen, { Body, Footer } from '@/components/Screen';
 import Sheet from '@/components/Sheet';
 import Text from '@/components/Text';
+import TimesheetStatus from '@/components/timesheets/TimesheetStatus';
 import { closeCard } from '@/context/responses';
-import { useOpenJobMutation, useRejectJobMutation } from '@/context/teacher-api';
+import { useRejectJobMutation } from '@/context/teacher-api';
 import { showDone } from '@/context/toast';
 import { goBack } from '@/helpers/destinations';
 import { useMe } from '@/hooks/useMe';
+import { useOpenedJob } from '@/hooks/useOpenedJob';
 import { useTeacherJob } from '@/hooks/useTeacherJob';
 
 function Reject({ job }) {
@@ -37,7 +41,7 @@ function Reject({ job }) {
       <Button online look="plain" title="Reject" onPress={() => setAsking(true)} />
       {asking && (
         <NoteSheet
-          title="Reject this job"
+          title={isRun(job) ? `Reject all ${job.days.length} days` : 'Reject this job'}
           schema={rejectionForm}
           name="reason"
           label="Reason (optional)"
@@ -85,13 +89,7 @@ export default function JobScreen() {
   const { id } = useLocalSearchParams();
   const query = useTeacherJob(id);
   const { role } = useMe();
-  const [markOpened, { isUninitialized: unmarked }] = useOpenJobMutation();
-
-  // Coordinators stop chasing a cancellation once it is opened, so a saved copy does not count.
-  const fresh = query.isSuccess && !query.isFetching;
-  useEffect(() => {
-    if (fresh && unmarked) markOpened({ id });
-  }, [fresh, unmarked, id, markOpened]);
+  const notice = useOpenedJob(query);
 
   return (
     <Screen title="Job">
@@ -99,7 +97,10 @@ export default function JobScreen() {
         {(job) => (
           <>
             <Body>
-              <JobFacts job={job} schoolOpens={role === 'teacher'} />
+              {notice && <HolderNotice notice={notice} />}
+              <JobFacts job={job} schoolOpens={role === 'teacher'}>
+                <Cautions job={job} />
+              </JobFacts>
             </Body>
             <Footer>
               <Actions job={job} />

@@ -1,17 +1,21 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useSelector } from 'react-redux';
+import { countOf } from '@rules/wording';
+import Button from '@/components/Button';
 import EmptyState from '@/components/EmptyState';
+import CutShort from '@/components/jobs/CutShort';
 import JobCard from '@/components/jobs/JobCard';
-import { STANDINGS } from '@/components/jobs/states';
-import TimesheetStatus from '@/components/jobs/TimesheetStatus';
+import { stateWordsOf } from '@/components/jobs/states';
+import UnreadNotices from '@/components/jobs/UnreadNotices';
+import Notice from '@/components/Notice';
 import PagedList from '@/components/PagedList';
 import Screen from '@/components/Screen';
 import Segments from '@/components/Segments';
 import Tag from '@/components/Tag';
-import { selectMine } from '@/context/board';
+import TimesheetStatus from '@/components/timesheets/TimesheetStatus';
+import WeeklyHours from '@/components/timesheets/WeeklyHours';
 import { SEGMENTS, useMyJobsInfiniteQuery } from '@/context/teacher-api';
-import { useNow } from '@/hooks/useNow';
-import { asOf } from '@/hooks/useTeacherJob';
+import { useMyJobs } from '@/hooks/useMyJobs';
+import { useTimesheetsDue } from '@/hooks/useTimesheetsDue';
 
 const EMPTY = {
   upcoming: { icon: 'briefcase-outline', title: 'Nothing booked yet', detail: 'Jobs that you accept appear here.' },
@@ -23,21 +27,23 @@ const EMPTY = {
   },
 };
 
+const show = (segment) => router.setParams({ segment });
+
 function Outcome({ job }) {
-  if (job.state !== 'yours') return <Tag tone={STANDINGS[job.state][1]}>{STANDINGS[job.state][0]}</Tag>;
+  const [words, tone] = stateWordsOf(job) ?? [];
+  if (job.state !== 'yours') return words && <Tag tone={tone}>{words}</Tag>;
   return job.status === 'completed' && <TimesheetStatus job={job} />;
 }
 
 export default function MyJobsScreen({ home }) {
   const asked = useLocalSearchParams().segment;
-  const segment = Object.hasOwn(SEGMENTS, asked) ? asked : 'upcoming';
+  const due = useTimesheetsDue();
+  const usual = useMyJobs('upcoming').length === 0 && due > 0 ? 'completed' : 'upcoming';
+  const segment = Object.hasOwn(SEGMENTS, asked) ? asked : usual;
   const query = useMyJobsInfiniteQuery({ segment });
-  const now = useNow();
-
-  // A job that ends while the app is open or offline moves across without waiting for the server.
-  const segmentOf = (job) => (job.segment === 'upcoming' && job.ends_at <= now ? 'completed' : job.segment);
-  const here = useSelector(selectMine).filter((job) => segmentOf(job) === segment);
-  const jobs = [...new Map(here.map((job) => [job.id, asOf(job, now)])).values()];
+  // A former teacher has no offline copy to fetch this for them.
+  useMyJobsInfiniteQuery({ segment: 'completed' }, { refetchOnMountOrArgChange: false });
+  const jobs = useMyJobs(segment);
 
   return (
     <Screen home={home} title="My jobs">
@@ -45,14 +51,24 @@ export default function MyJobsScreen({ home }) {
         query={query}
         items={jobs}
         header={
-          <Segments
-            label="Which jobs"
-            options={SEGMENTS}
-            value={segment}
-            onChange={(next) => router.setParams({ segment: next })}
-          />
+          <>
+            <Segments label="Which jobs" options={SEGMENTS} value={segment} onChange={show} />
+            <UnreadNotices />
+            {segment !== 'completed' && due > 0 && (
+              <Notice tone="news" icon="time" title={`${countOf(due, 'timesheet')} due`}>
+                <Button
+                  small
+                  look="accent"
+                  title={due > 1 ? 'Show them' : 'Show it'}
+                  onPress={() => show('completed')}
+                />
+              </Notice>
+            )}
+            {segment === 'history' && <WeeklyHours />}
+          </>
         }
         empty={<EmptyState {...EMPTY[segment]} />}
+        ListFooterComponent={<CutShort query={query} />}
         renderItem={({ item }) => (
           <JobCard job={item}>
             <Outcome job={item} />

@@ -3,13 +3,11 @@ import { useState } from 'react';
 import { LIMITS } from '@rules/limits';
 import Button, { IconButton } from '@/components/Button';
 import Card from '@/components/Card';
-import Chip from '@/components/Chip';
 import { useFormField } from '@/components/form/Field';
 import { SheetField } from '@/components/form/PickerField';
 import PlaceSheet from '@/components/form/PlaceSheet';
-import SchoolSheet from '@/components/form/SchoolSheet';
 import TextField from '@/components/form/TextField';
-import Row, { Wrap } from '@/components/Row';
+import Row from '@/components/Row';
 import Text from '@/components/Text';
 import { palette } from '@/helpers/theme';
 
@@ -70,33 +68,6 @@ export function AreasCard() {
           onPick={(place) => set([...areas, { ...place, radius_km: USUAL_RADIUS_KM }])}
           onClose={() => setAdding(false)}
         />
-      )}
-    </Card>
-  );
-}
-
-export function FavouritesCard() {
-  const { values, setValues } = useFormikContext();
-  const [adding, setAdding] = useState(false);
-  const schools = values.favourite_schools;
-  const without = ({ id }) => schools.filter((school) => school.id !== id);
-  const set = (next) =>
-    void setValues({ ...values, favourite_schools: next, favourite_school_ids: next.map((school) => school.id) });
-  return (
-    <Card title="Favourite schools">
-      <Text kind="small" muted>
-        Their jobs come first in your list.
-      </Text>
-      {schools.length > 0 && (
-        <Wrap>
-          {schools.map((school) => (
-            <Chip key={school.id} removable title={school.name} onPress={() => set(without(school))} />
-          ))}
-        </Wrap>
-      )}
-      <Button small look="plain" icon="add" title="Add a school" onPress={() => setAdding(true)} />
-      {adding && (
-        <SchoolSheet onPick={(school) => set([...without(school), school])} onClose={() => setAdding(false)} />
       )}
     </Card>
   );
