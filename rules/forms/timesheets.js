@@ -21,13 +21,13 @@ export const timesheetForm = record({
   note: optional(field.longText()),
 });
 
-/** The form for a job on `date`. `now()` gives the instant. */
-export const timesheetFormOn = (date, now) =>
+/** The form for a job on `date`, by this device’s clock. */
+export const timesheetFormOn = (date) =>
   timesheetForm.shape({
     actual_end: endAfter('actual_start').test(
       'past',
       FUTURE_END,
-      (end) => !isTime(end) || !endsInFuture(date, end, now()),
+      (end) => !isTime(end) || !endsInFuture(date, end, new Date().toISOString()),
     ),
   });
 

@@ -1,6 +1,35 @@
+import { isSame, pick } from '@/helpers/merging';
 import { api, change, paged, read, withId } from './api';
 
-// Timesheets and feedback.
+// Timesheets, hours and feedback.
+
+const DAY = '/coordinator/jobs/:id/timesheet';
+const CLAIM = ['actual_start', 'actual_end', 'break_min', 'note'];
+
+const claiming = {
+  what: 'Your timesheet',
+  repeatable: true,
+  async landed(sent, get) {
+    const { timesheet } = await get(withId('/jobs/:id', sent.job_id));
+    return timesheet?.version > (sent.version ?? 0) && isSame(pick(timesheet, CLAIM), pick(sent, CLAIM)) && timesheet;
+  },
+};
+
+const deciding = {
+  what: 'Your decision',
+  repeatable: true,
+  async landed({ job_id, version, status, note }, get) {
+    const day = await get(withId(DAY, job_id));
+    const made = day.decisions.find((decision) => decision.version === version + 1);
+    return made?.status === status && isSame(made.note, note) && day;
+  },
+};
+
+const rating = {
+  what: 'Your feedback',
+  repeatable: true,
+  landed: async ({ job_id }, get) => (await get(withId('/jobs/:id', job_id))).has_feedback,
+};
 
 export const {
   useTimesheetsInfiniteQuery,
@@ -20,14 +49,16 @@ export const {
     timesheets: paged(build, '/coordinator/timesheets', ['Timesheets']),
     hours: paged(build, '/coordinator/hours', ['Timesheets']),
     teacherDays: paged(build, '/coordinator/teachers/:id/days', ['Timesheets']),
-    jobTimesheet: read(build, (id) => withId('/coordinator/jobs/:id/timesheet', id), 'Timesheets'),
+    jobTimesheet: read(build, (id) => withId(DAY, id), 'Timesheets'),
     schoolFeedback: paged(build, '/coordinator/schools/:id/feedback', ['Timesheets']),
     weeklyHours: read(build, () => '/me/hours', 'Mine'),
-    approveTogether: change(build, 'POST /coordinator/timesheets/approve', ['Timesheets', 'Desk']),
-    decideTimesheet: change(build, 'POST /coordinator/timesheets/:id/decision', ['Timesheets', 'Desk']),
-    submitTimesheet: change(build, 'POST /timesheets', ['Mine', 'Job']),
-    editTimesheet: change(build, 'PUT /timesheets/:id', ['Mine', 'Job']),
-    leaveFeedback: change(build, 'POST /feedback', ['Mine', 'Job']),
+    approveTogether: change(build, 'POST /coordinator/timesheets/approve', ['Timesheets', 'Desk'], {
+      repeatable: true,
+    }),
+    decideTimesheet: change(build, 'POST /coordinator/timesheets/:id/decision', ['Timesheets', 'Desk'], deciding),
+    submitTimesheet: change(build, 'POST /timesheets', ['Mine', 'Job'], claiming),
+    editTimesheet: change(build, 'PUT /timesheets/:id', ['Mine', 'Job'], claiming),
+    leaveFeedback: change(build, 'POST /feedback', ['Mine', 'Job'], rating),
     deletionWarnings: read(build, () => '/me/deletion', 'Mine'),
   }),
 });

@@ -4,6 +4,6 @@ import Tag from '../Tag';
 const TONES = { submitted: 'news', queried: 'warn', approved: 'good', missing: 'bad', upcoming: 'plain' };
 
 /** Where a day's timesheet stands, with its hours. */
-export default function DayTag({ status, hours }) {
-  return <Tag tone={TONES[status]}>{[DAY_STATUSES[status], hours && hoursOf(hours)].filter(Boolean).join(' · ')}</Tag>;
+export default function DayTag({ status, hours, title = DAY_STATUSES[status] }) {
+  return <Tag tone={TONES[status]}>{[title, hours && hoursOf(hours)].filter(Boolean).join(' · ')}</Tag>;
 }

@@ -1,12 +1,12 @@
 import { useJobTimesheetQuery } from '@/context/timesheet-api';
 import Card from '../Card';
 import Loaded from '../Loaded';
-import DayTag from './DayTag';
+import DayDetails from './DayDetails';
 
 function Timesheet({ jobId }) {
   return (
     <Card title="Timesheet">
-      <Loaded query={useJobTimesheetQuery(jobId)}>{(day) => <DayTag {...day} />}</Loaded>
+      <Loaded query={useJobTimesheetQuery(jobId)}>{(day) => <DayDetails day={day} />}</Loaded>
     </Card>
   );
 }

@@ -1,18 +1,36 @@
 import { router } from 'expo-router';
-import Button from '../Button';
+import Button, { ButtonRow, WIDE } from '../Button';
+import { NotSentTag } from '../NotSent';
+import { Wrap } from '../Row';
 import DayTag from './DayTag';
+import FeedbackButton from './FeedbackButton';
+import { useUnsentTimesheet } from './paperwork';
 
-/** Where a completed job's timesheet stands, and the way to it while it can be sent or changed. */
-export default function TimesheetStatus({ job: { id, timesheet } }) {
-  const open = () => router.push(`/timesheet/${id}`);
-  if (!timesheet) return <Button title="Fill in timesheet" look="accent" onPress={open} />;
-  const { status, hours } = timesheet;
+const ACTIONS = { submitted: 'Edit timesheet', queried: 'Edit timesheet', approved: 'View timesheet' };
+
+/** Where a completed job's timesheet stands, and the ways to it and to feedback. */
+export default function TimesheetStatus({ job }) {
+  const unsent = useUnsentTimesheet(job);
+  const { status, hours } = job.timesheet ?? {};
+  const due = !status || status === 'queried' || unsent;
   return (
     <>
-      <DayTag status={status} hours={hours} />
-      {status !== 'approved' && (
-        <Button title="Edit timesheet" look={status === 'queried' ? 'accent' : 'plain'} onPress={open} />
+      {Boolean(status || unsent) && (
+        <Wrap>
+          {status && <DayTag status={status} hours={hours} />}
+          {unsent && <NotSentTag />}
+        </Wrap>
       )}
+      <ButtonRow>
+        <Button
+          small={!due}
+          look={due ? 'accent' : 'plain'}
+          style={WIDE}
+          title={ACTIONS[status] ?? 'Fill in timesheet'}
+          onPress={() => router.push(`/timesheet/${job.id}`)}
+        />
+        {status && <FeedbackButton small style={WIDE} job={job} />}
+      </ButtonRow>
     </>
   );
 }

@@ -1,5 +1,6 @@
-import { hoursOf, NAMELESS } from '@rules/claims';
-import { addDays, formatDate } from '@rules/time';
+import { DAY_STATUSES, hoursOf, NAMELESS } from '@rules/claims';
+import { addDays, formatDate, formatInstant } from '@rules/time';
+import { countOf } from '@rules/wording';
 
 export const nameOn = (day) => day.teacher_name ?? NAMELESS;
 
@@ -10,13 +11,20 @@ export const rangeOf = ({ from, to }) => (from === to ? formatDate(from) : `${fo
 
 export const weekFrom = (monday) => ({ from: monday, to: addDays(monday, 6) });
 
-/** "13 hours approved · 6.5 waiting · 1 missing". */
-export const totalOf = ({ approved_hours, waiting_hours, missing, upcoming }) =>
+/** What a total has besides approved hours, each part with its tone. */
+export const remaindersOf = ({ waiting_hours, missing, upcoming }) =>
   [
-    `${hoursOf(approved_hours)} approved`,
-    waiting_hours && `${waiting_hours} waiting`,
-    missing && `${missing} ${missing === 1 ? 'timesheet' : 'timesheets'} missing`,
-    upcoming && `${upcoming} not finished`,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+    waiting_hours && [`${hoursOf(waiting_hours)} waiting`, 'news'],
+    missing && [`${countOf(missing, 'timesheet')} missing`, 'bad'],
+    upcoming && [`${countOf(upcoming, 'day')} not finished`, 'plain'],
+  ].filter(Boolean);
+
+export const totalOf = (total) =>
+  [`${hoursOf(total.approved_hours)} approved`, ...remaindersOf(total).map(([words]) => words)].join(' · ');
+
+/** Decisions made in the first release have no author or time. */
+export function decisionOf({ status, hours, note, decided_by_email, decided_at }) {
+  const what = [DAY_STATUSES[status], hours && `at ${hoursOf(hours)}`];
+  const who = decided_at && `by ${decided_by_email ?? NAMELESS.toLowerCase()}, ${formatInstant(decided_at)}`;
+  return [[...what, who].filter(Boolean).join(' '), note].filter(Boolean).join('\n');
+}

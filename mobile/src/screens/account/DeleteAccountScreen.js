@@ -1,13 +1,33 @@
+import { formatDate } from '@rules/time';
 import { countOf } from '@rules/wording';
 import Button from '@/components/Button';
 import Card from '@/components/Card';
 import { useConfirm } from '@/components/Confirm';
 import Loaded from '@/components/Loaded';
 import Notice from '@/components/Notice';
-import { Fact } from '@/components/Row';
+import { Fact, Wrap } from '@/components/Row';
 import Screen, { Body } from '@/components/Screen';
+import Text from '@/components/Text';
+import DayTag from '@/components/timesheets/DayTag';
 import { useDeletionWarningsQuery } from '@/context/timesheet-api';
 import { deleteAccount } from '@/context/lifecycle';
+
+const UnpaidDays = ({ days }) => (
+  <>
+    <Notice
+      title={`${countOf(days.length, 'worked day')} will lose your name`}
+      detail="These are unclaimed, waiting, or approved in the last five weeks. Without your name the agency may be unable to pay them, so get them paid first."
+    />
+    <Card>
+      {days.map(({ job_id, date, school_name, status, hours }) => (
+        <Wrap spread key={job_id}>
+          <Text>{`${formatDate(date)} · ${school_name}`}</Text>
+          <DayTag status={status} hours={hours} title={status === 'missing' ? 'Unclaimed' : undefined} />
+        </Wrap>
+      ))}
+    </Card>
+  </>
+);
 
 export default function DeleteAccountScreen() {
   const confirm = useConfirm();
@@ -21,8 +41,8 @@ export default function DeleteAccountScreen() {
   return (
     <Screen title="Delete account">
       <Body>
-        <Loaded query={query}>
-          {({ upcoming_jobs, unapproved_timesheets }) => (
+        <Loaded fresh query={query}>
+          {({ upcoming_jobs, days }) => (
             <>
               {upcoming_jobs > 0 && (
                 <Notice
@@ -30,12 +50,7 @@ export default function DeleteAccountScreen() {
                   detail="Your bookings will be offered to other teachers, and the coordinators will be told."
                 />
               )}
-              {unapproved_timesheets > 0 && (
-                <Notice
-                  title={`You have ${countOf(unapproved_timesheets, 'timesheet')} not yet approved`}
-                  detail="They will lose your name. Get them approved and paid first."
-                />
-              )}
+              {days.length > 0 && <UnpaidDays days={days} />}
               <Card title="What happens">
                 <Fact icon="trash-outline">
                   Your application, documents, profile, preferences and availability are removed.

@@ -1,117 +1,125 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
 import { useDispatch } from 'react-redux';
+import { hoursOf } from '@rules/claims';
 import { check } from '@rules/fields';
-import { timesheetForm } from '@rules/forms';
+import { timesheetFormOn } from '@rules/forms';
 import { workedHours } from '@rules/time';
-import { countOf } from '@rules/wording';
 import Card from '@/components/Card';
 import { Pair } from '@/components/form/Field';
 import Form, { Submit } from '@/components/form/Form';
-import TextField, { FIGURES } from '@/components/form/TextField';
+import { TimeField } from '@/components/form/ReadFields';
+import TextField from '@/components/form/TextField';
 import JobSummary from '@/components/jobs/JobSummary';
 import Loaded from '@/components/Loaded';
 import Notice from '@/components/Notice';
 import Screen, { Body } from '@/components/Screen';
+import ApprovedTimesheet from '@/components/timesheets/ApprovedTimesheet';
+import DayTag from '@/components/timesheets/DayTag';
+import { isWorked, useBackToHistory } from '@/components/timesheets/paperwork';
 import { timesheetDraft } from '@/context/drafts';
 import { useEditTimesheetMutation, useSubmitTimesheetMutation } from '@/context/timesheet-api';
 import { showDone } from '@/context/toast';
-import { useMe } from '@/hooks/useMe';
 import { useOffline } from '@/hooks/useOffline';
 import { useTeacherJob } from '@/hooks/useTeacherJob';
-import FeedbackForm from './FeedbackForm';
 
-function Total({ values }) {
+const LABELS = { actual_start: 'Start', actual_end: 'End', break_min: 'Break (minutes)', note: 'Note', query: 'Query' };
+
+function valuesOf({ timesheet, start_time, end_time, slot }) {
+  if (!timesheet)
+    return { actual_start: start_time, actual_end: end_time, break_min: slot === 'full' ? '' : 0, note: '' };
+  const { actual_start, actual_end, break_min, note, version, status, coordinator_note } = timesheet;
+  return { actual_start, actual_end, break_min, note, version, query: status === 'queried' ? coordinator_note : '' };
+}
+
+function Total({ claim }) {
   const offline = useOffline();
-  const { value } = check(timesheetForm, values);
   return (
     <>
-      {value && (
+      {claim && (
         <Notice
           tone="good"
           icon="time"
-          title={countOf(workedHours(value), 'hour')}
+          title={hoursOf(workedHours(claim))}
           detail="Rounded to the nearest quarter of an hour."
         />
       )}
       {offline && (
         <Notice icon="save" title="Your draft is kept on this device" detail="Submit it when you are back online." />
       )}
-      <Submit title="Submit timesheet" disabled={!value} />
+      <Submit title="Submit timesheet" disabled={!claim} />
     </>
   );
 }
 
-function TimesheetForm({ job, onSent }) {
+function TimesheetForm({ job }) {
   const dispatch = useDispatch();
   const [send] = useSubmitTimesheetMutation();
   const [edit] = useEditTimesheetMutation();
-  const {
-    actual_start = job.start_time,
-    actual_end = job.end_time,
-    break_min = 0,
-    note = '',
-    ...sent
-  } = job.timesheet ?? {};
-
-  if (sent.status === 'approved') return <Notice tone="good" title={`Approved: ${countOf(sent.hours, 'hour')}`} />;
-  if (job.state !== 'yours' || job.status !== 'completed')
-    return <Notice title="A timesheet is for a job that you have finished" />;
+  const done = useBackToHistory();
+  const { timesheet: sent } = job;
+  const schema = timesheetFormOn(job.date);
 
   async function submit(values) {
-    const { hours } = await (sent.id ? edit({ ...values, id: sent.id }) : send({ ...values, job_id: job.id })).unwrap();
-    dispatch(showDone('Timesheet submitted', countOf(hours, 'hour')));
-    onSent();
+    const claim = { ...values, job_id: job.id };
+    const { hours } = await (values.version ? edit({ ...claim, id: sent.id }) : send(claim)).unwrap();
+    dispatch(showDone('Timesheet submitted', hoursOf(hours)));
+    if (sent || job.has_feedback) done();
+    else router.replace(`/feedback/${job.id}`);
   }
 
   return (
     <Form
-      schema={timesheetForm}
-      initialValues={{ actual_start, actual_end, break_min, note }}
+      schema={schema}
+      initialValues={valuesOf(job)}
+      labels={LABELS}
       draft={timesheetDraft(job.id)}
       onSubmit={submit}
     >
       {({ values }) => (
         <>
-          {sent.status === 'queried' && <Notice title="Your coordinator has a query" detail={sent.coordinator_note} />}
+          {sent?.status === 'queried' && <Notice title="Your coordinator has a query" detail={sent.coordinator_note} />}
           <Card>
             <Pair>
-              <TextField half eager name="actual_start" label="Start" {...FIGURES} />
-              <TextField half eager name="actual_end" label="End" {...FIGURES} />
+              <TimeField half eager name="actual_start" label="Start" />
+              <TimeField half eager name="actual_end" label="End" />
             </Pair>
-            <TextField eager name="break_min" label="Break (minutes)" inputMode="numeric" />
+            <TextField
+              eager={values.break_min !== ''}
+              name="break_min"
+              label="Break (minutes)"
+              hint={values.break_min === '' && 'Needed before you can submit. Enter 0 if you had none.'}
+              inputMode="numeric"
+            />
             <TextField eager name="note" label="Note (optional)" multiline />
           </Card>
-          <Total values={values} />
+          <Total claim={check(schema, values).value} />
         </>
       )}
     </Form>
   );
 }
 
+function Timesheet({ job }) {
+  if (job.timesheet?.status === 'approved') return <ApprovedTimesheet job={job} />;
+  if (!isWorked(job)) return <Notice title="A timesheet is for a job that you have finished" />;
+  return <TimesheetForm job={job} />;
+}
+
 export default function TimesheetScreen() {
   const query = useTeacherJob(useLocalSearchParams().id);
-  const { role } = useMe();
-  const [rating, setRating] = useState(false);
-  const done = () =>
-    router.dismissTo({ pathname: role === 'teacher' ? '/my-jobs' : '/worked', params: { segment: 'history' } });
-
   return (
-    <Screen title={rating ? 'Feedback' : 'Timesheet'}>
+    <Screen title="Timesheet">
       <Body>
-        <Loaded query={query}>
-          {(job) =>
-            rating ? (
-              <FeedbackForm job={job} onDone={done} />
-            ) : (
-              <>
-                <Card>
-                  <JobSummary job={job} />
-                </Card>
-                <TimesheetForm job={job} onSent={job.has_feedback ? done : () => setRating(true)} />
-              </>
-            )
-          }
+        <Loaded fresh query={query}>
+          {(job) => (
+            <>
+              <Card>
+                <JobSummary job={job} />
+                {job.timesheet && <DayTag status={job.timesheet.status} hours={job.timesheet.hours} />}
+              </Card>
+              <Timesheet job={job} />
+            </>
+          )}
         </Loaded>
       </Body>
     </Screen>
