@@ -15,15 +15,18 @@ import { handleError } from './http/errors.js';
 import { notFound } from './errors.js';
 import { loggerAt } from './http/log.js';
 import { serveOpenApi } from './http/openapi.js';
+import { flag, record } from './http/replies.js';
+import { takeTurns } from './http/turns.js';
 import { useYupSchemas } from './http/validation.js';
 import { webAppRoutes } from './http/web-app.js';
+import { boardRoutes } from './jobs/board-routes.js';
 import { coordinatorJobRoutes } from './jobs/coordinator-routes.js';
 import { teacherJobRoutes } from './jobs/teacher-routes.js';
 import { leavingRoutes } from './leaving/routes.js';
 import { offerRoutes } from './offers/routes.js';
-import { placeRoutes } from './places/routes.js';
 import { openLiveChannel } from './push/live.js';
 import { pushRoutes } from './push/routes.js';
+import { placeRoutes } from './schools/place-routes.js';
 import { schoolRoutes } from './schools/routes.js';
 import { directoryRoutes } from './teachers/directory-routes.js';
 import { teacherRoutes } from './teachers/routes.js';
@@ -43,6 +46,7 @@ const FEATURES = [
   travelRoutes,
   teacherJobRoutes,
   coordinatorJobRoutes,
+  boardRoutes,
   pushRoutes,
   timesheetRoutes,
   webAppRoutes,
@@ -58,8 +62,8 @@ const SECURITY_HEADERS = {
       styleSrc: ["'self'", "'unsafe-inline'"],
       imgSrc: ["'self'", 'blob:', 'data:'],
       connectSrc: ["'self'", 'blob:', 'data:'],
-      frameSrc: ['blob:'],
-      objectSrc: ['blob:'],
+      // The PDF viewer decodes scans with WebAssembly.
+      scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
       baseUri: ["'none'"],
       frameAncestors: ["'none'"],
     },
@@ -83,20 +87,26 @@ export async function buildApp(ctx, { onRoute } = {}) {
   await app.register(multipart, { limits: MULTIPART_LIMITS });
   await app.register(staticFiles, { root: ctx.uploadsDir, serve: false });
   useYupSchemas(app);
-  enforceAccess(app, (token) => userOfToken(ctx, token));
+  takeTurns(app);
+  enforceAccess(app, (token, { routeOptions }) => userOfToken(routeOptions.config.urgent ? ctx.urgent : ctx, token));
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(async () => {
     throw notFound('page');
   });
 
-  ctx.log = app.log;
-  ctx.live = await openLiveChannel(app, ctx);
+  ctx.log = ctx.urgent.log = app.log;
+  ctx.receipts = await openLiveChannel(app, ctx);
 
   await serveOpenApi(app);
-  app.get('/health', allow(ANYONE, 'Whether the server and its database answer'), async () => {
-    await sql`select 1`.execute(ctx.db);
-    return { ok: true };
-  });
+  app.get(
+    '/health',
+    allow(ANYONE, 'Whether the server and its database answer', { reply: record({ ok: flag }) }),
+    async () => {
+      await sql`select 1`.execute(ctx.db);
+      ctx.engine.confirmStored();
+      return { ok: true };
+    },
+  );
   for (const routes of FEATURES) await app.register(async (scope) => routes(scope, ctx));
   return app;
 }

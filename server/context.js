@@ -2,10 +2,14 @@ import { AsyncLocalStorage } from 'node:async_hooks';
 import { EventEmitter } from 'node:events';
 import { access, constants, mkdir } from 'node:fs/promises';
 import path from 'node:path';
+import pLimit from 'p-limit';
 import { wrongSetting } from './errors.js';
 import { openEngine } from './db/index.js';
 
 const WRITE_ATTEMPTS = 5;
+
+// Whoever waits for the matching lock holds a connection, so only this many may. Those of posts exclude each other.
+const IN_TURN = { usual: 2, urgent: 1 };
 
 /**
  * Opens the database and gives what every feature function takes as its first argument.
@@ -14,6 +18,9 @@ const WRITE_ATTEMPTS = 5;
  * either. What `tx.publish(event)` is given reaches `ctx.events` in every server process, if and when it commits.
  * `work` may be run again after a deadlock, so it must touch nothing but the database, and leave all else to
  * `tx.afterCommit(action)`. Inside it, `ctx.write` and `ctx.db` throw, since each would wait for it for ever.
+ *
+ * `ctx.writeInTurn` is for transactions that take the matching lock and may come in crowds. `ctx.urgent` is a context
+ * with connections of its own, for posts, accepts and alerts.
  */
 export async function openContext(config, { clock = Date.now } = {}) {
   const uploadsDir = path.join(config.dataDir, 'uploads');
@@ -25,13 +32,7 @@ export async function openContext(config, { clock = Date.now } = {}) {
   }
   const engine = await openEngine(config);
 
-  const transactions = new AsyncLocalStorage();
-
-  function refuseInsideWrite() {
-    if (transactions.getStore()?.open) throw new Error('A transaction is already open here. Use its tx');
-  }
-
-  const ctx = {
+  const shared = {
     config,
     uploadsDir,
     engine,
@@ -39,29 +40,41 @@ export async function openContext(config, { clock = Date.now } = {}) {
     events: new EventEmitter(),
     now: () => new Date(clock()).toISOString(),
     close: () => engine.close(),
-
-    get db() {
-      refuseInsideWrite();
-      return engine.db;
-    },
-
-    async write(work) {
-      refuseInsideWrite();
-      for (let attempt = 1; ; attempt++) {
-        try {
-          return await transact(work);
-        } catch (error) {
-          if (attempt === WRITE_ATTEMPTS || !engine.lostRace(error)) throw error;
-        }
-      }
-    },
-
-    writeInTurn: (work) => ctx.write(work),
   };
+  const transactions = new AsyncLocalStorage();
 
-  async function transact(work) {
+  function refuseInsideWrite() {
+    if (transactions.getStore()?.open) throw new Error('A transaction is already open here. Use its tx');
+  }
+
+  function contextOn(pool, atOnce) {
+    const inTurn = pLimit(atOnce);
+    const ctx = {
+      ...shared,
+      get db() {
+        refuseInsideWrite();
+        return pool;
+      },
+      async write(work) {
+        for (let attempt = 1; ; attempt++) {
+          try {
+            return await transact(ctx, work);
+          } catch (error) {
+            if (attempt === WRITE_ATTEMPTS || !engine.lostRace(error)) throw error;
+          }
+        }
+      },
+      async writeInTurn(work) {
+        refuseInsideWrite();
+        return inTurn(() => ctx.write(work));
+      },
+    };
+    return ctx;
+  }
+
+  async function transact(ctx, work) {
     const [events, actions] = [[], []];
-    const result = await engine.db.transaction().execute(async (db) => {
+    const result = await ctx.db.transaction().execute(async (db) => {
       const tx = {
         ...ctx,
         ...engine.within(db),
@@ -72,6 +85,7 @@ export async function openContext(config, { clock = Date.now } = {}) {
       const state = { open: true };
       const outcome = await transactions.run(state, async () => work(tx)).finally(() => (state.open = false));
       await engine.broadcast(db, events);
+      engine.confirmStored();
       return outcome;
     });
     for (const event of events) ctx.events.emit('event', event);
@@ -79,7 +93,7 @@ export async function openContext(config, { clock = Date.now } = {}) {
     return result;
   }
 
-  return ctx;
+  return Object.assign(contextOn(engine.db, IN_TURN.usual), { urgent: contextOn(engine.urgentDb, IN_TURN.urgent) });
 }
 
 /** Runs `work(ctx)` and closes the database after it. */

@@ -107,7 +107,11 @@ test('an edit and an accept at once never double-book', async (t) => {
     const [morning, afternoon] = [await agency.job({ slot: 'am' }), await agency.job({ slot: 'pm' })];
     await teacher.accept(morning);
     const replies = await Promise.all([
-      agency.coordinator.send('PUT', `/coordinator/jobs/${morning.id}`, { ...morning, end_time: '14:00' }),
+      agency.coordinator.send(
+        'PUT',
+        `/coordinator/jobs/${morning.id}`,
+        agency.jobForm({ slot: 'am', end_time: '13:00' }),
+      ),
       teacher.accept(afternoon),
     ]);
     assert.deepEqual(replies.map((reply) => reply.status).sort(), [200, 409]);

@@ -55,7 +55,11 @@ test('an edit that would double-book the holder is refused whole', async (t) => 
   const teacher = await agency.teacher();
   const [morning, afternoon] = [await agency.job({ slot: 'am' }), await agency.job({ slot: 'pm' })];
   for (const job of [morning, afternoon]) await teacher.accept(job);
-  const sending = agency.coordinator.send('PUT', `/coordinator/jobs/${morning.id}`, { ...morning, end_time: '13:00' });
+  const sending = agency.coordinator.send(
+    'PUT',
+    `/coordinator/jobs/${morning.id}`,
+    agency.jobForm({ slot: 'am', end_time: '13:00' }),
+  );
   await refused(sending, 409, 'overlap');
   assert.deepEqual(
     [(await teacher.get(`/jobs/${morning.id}`)).end_time, await teacher.alerts('changed')],
@@ -111,11 +115,11 @@ test('availability outside the calendar is refused, and changes no other day', a
   assert.deepEqual((await teacher.get('/me/availability')).days, [{ date: agency.day(1), slot: 'full' }]);
 });
 
-test('with no agency contact set, a teacher is given a coordinator’s address, and an applicant is not', async (t) => {
+test('with no agency contact set, teachers and applicants are given a coordinator’s address', async (t) => {
   const agency = await startAgency(t);
   const contactOf = async (person) => (await person.get('/me')).agency.email;
   assert.deepEqual(
     [await contactOf(await agency.teacher()), await contactOf(await agency.account())],
-    [agency.coordinator.email, null],
+    [agency.coordinator.email, agency.coordinator.email],
   );
 });

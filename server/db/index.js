@@ -8,10 +8,12 @@ export const sqliteFileIn = (dataDir) => path.join(dataDir, 'database.sqlite');
 /**
  * An engine is a Kysely instance, `db`, with the few things that SQLite and PostgreSQL do differently:
  *
+ * - `urgentDb`: the same database, over connections of its own where there can be any.
+ * - `confirmStored()`: throws if what is written would not outlast this process.
  * - `anyOf(values)`: SQL to put after a text column, true if it is one of any number of values.
  * - `keyedTable`: SQL that ends the definition of a table which is only ever read by key.
  * - `within(trx)`: what a transaction can do besides queries.
- *   - `lockRow(table, id)` and `lockMatching()` hold until it ends.
+ *   - `lockRow(table, id)`, `lockRows(table, where)` and `lockMatching({shared})` hold until it ends.
  *   - `insertMany(table, rows, onConflict?)` takes rows that all have the same keys.
  * - `broadcast(trx, events)` and `listen({onEvent, onGap, onError})`: events between server processes.
  * - `lostRace(error)`: whether running the transaction again may succeed.

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import pg from 'pg';
 
 const CHANNEL = 'supply_teacher_jobs';
-const USERS_PER_MESSAGE = 180; // NOTIFY takes 8,000 bytes.
+const USERS_PER_MESSAGE = 170; // NOTIFY takes 8,000 bytes.
 const RECONNECT_MS = 500;
 const HEARTBEAT_MS = 10_000;
 const LISTENER = { application_name: 'supply-teacher-jobs events', query_timeout: HEARTBEAT_MS };

@@ -1,8 +1,7 @@
+import { statSync } from 'node:fs';
 import Database from 'better-sqlite3';
 import { CompiledQuery, Kysely, sql, SqliteAdapter, SqliteDialect, SqliteDriver } from 'kysely';
 import { LRUCache } from 'lru-cache';
-import { fixStatistics } from './sqlite-statistics.js';
-import { createUpkeep } from './sqlite-upkeep.js';
 
 const BATCH_ROWS = 50;
 
@@ -12,23 +11,11 @@ const PRAGMAS = [
   'foreign_keys = ON',
   'secure_delete = ON',
   'temp_store = MEMORY',
-  // Upkeep checkpoints well before this, unless commits come without a lull.
-  'wal_autocheckpoint = 4000',
 ];
 
 // A transaction that reads and then writes fails at once if another process wrote in between, unless it takes the
 // write lock as it begins. That one lock also stands in for PostgreSQL's row and advisory locks.
 class ImmediateDriver extends SqliteDriver {
-  constructor(database, afterCommit) {
-    super({ database });
-    this.afterCommit = afterCommit;
-  }
-
-  async commitTransaction(connection) {
-    await super.commitTransaction(connection);
-    this.afterCommit();
-  }
-
   async beginTransaction(connection) {
     await connection.executeQuery(CompiledQuery.raw('begin immediate'));
   }
@@ -40,21 +27,33 @@ class TransactionalAdapter extends SqliteAdapter {
   }
 }
 
+/** Returns a function that throws once the database or its log is no longer the file that was opened. */
+function watchFiles(file) {
+  const identity = () => [file, `${file}-wal`].map((name) => statSync(name, { throwIfNoEntry: false })?.ino).join();
+  const opened = identity();
+  return () => {
+    if (identity() === opened) return;
+    throw Object.assign(new Error(`${file} was removed or replaced while in use`), { code: 'DATABASE_GONE' });
+  };
+}
+
 export function openSqlite(file) {
   const handle = new Database(file, { timeout: 10_000 });
   for (const pragma of PRAGMAS) handle.pragma(pragma);
+  // The first read makes the log.
+  handle.pragma('schema_version');
 
   const statements = new LRUCache({ max: 500, memoMethod: (text) => handle.prepare(text) });
   const database = { prepare: (text) => statements.memo(text), close: () => handle.close() };
   const dialect = Object.assign(new SqliteDialect({ database }), {
-    createDriver: () => new ImmediateDriver(database, () => upkeep.schedule()),
+    createDriver: () => new ImmediateDriver({ database }),
     createAdapter: () => new TransactionalAdapter(),
   });
   const db = new Kysely({ dialect });
-  const upkeep = createUpkeep(db);
 
   const transaction = {
     async lockRow() {},
+    async lockRows() {},
     async lockMatching() {},
     async insertMany(table, rows, onConflict = '') {
       if (!rows.length) return;
@@ -77,17 +76,17 @@ export function openSqlite(file) {
   return {
     name: 'sqlite',
     db,
+    urgentDb: db,
+    confirmStored: watchFiles(file),
     anyOf: (values) => sql`in (select value from json_each(${JSON.stringify(values)}))`,
     keyedTable: 'without rowid',
     within: () => transaction,
     async broadcast() {},
     async listen() {},
     lostRace: () => false,
-    refreshStatistics: () => fixStatistics(db),
+    // It measures the tables that never were, or have grown or shrunk tenfold, from a sample of each index.
+    refreshStatistics: () => sql`pragma optimize = 0x10012`.execute(db),
     async noteBulkLoad() {},
-    async close() {
-      await upkeep.stop();
-      await db.destroy();
-    },
+    close: () => db.destroy(),
   };
 }

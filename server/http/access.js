@@ -9,10 +9,10 @@ export const ANYONE = 'anyone';
 
 /**
  * A route's options: who may call it, a line for the API description, the yup schemas of its input, and `reply`, the
- * JSON Schema of its answer. Only the fields that `reply` names are sent.
+ * JSON Schema of its answer. Only the fields that `reply` names are sent. turns.js explains `urgent`.
  */
-export const allow = (access, summary, { reply, ...inputs } = {}) => ({
-  config: { access: access === ANYONE ? access : [access].flat() },
+export const allow = (access, summary, { reply, urgent, ...inputs } = {}) => ({
+  config: { access: access === ANYONE ? access : [access].flat(), urgent },
   schema: { summary, ...inputs, ...(reply && { response: { '2xx': reply } }) },
 });
 

@@ -1,93 +1,111 @@
 import * as field from '../../rules/fields.js';
-import { jobForm, version } from '../../rules/forms.js';
-import { allow } from '../http/access.js';
+import { jobForm, newJobForm, rejectionForm, version } from '../../rules/forms.js';
 import { invalid } from '../errors.js';
+import { LESSON_PLANS, receiveUpload } from '../files/uploads.js';
+import { allow } from '../http/access.js';
 import { noContent } from '../http/replies.js';
-import { listQuery } from '../http/validation.js';
-import { markTold, REACH_GROUPS, reachCounts, reachGroup, unopenedNotices } from './reach.js';
-import { DESK_SEGMENTS, deskJob, deskJobs } from './desk.js';
-import { cancelJob, reopenJob } from './lifecycle.js';
-import { jobRow } from './rows.js';
-import { createJob, editJob, endJobNow, setLessonPlan } from './posting.js';
+import { deskJob } from './desk.js';
+import { editJob, endJobNow, setLessonPlan } from './editing.js';
+import { bookJob, noteSaidNo } from './filling.js';
+import { cancelJob, reopenJob, splitRun } from './lifecycle.js';
+import { createJob } from './posting.js';
+import { replaceJob } from './replacing.js';
+import { roadTimesForForm, roadTimesForJob, roadTimesForTeacher } from './road-times.js';
+import { DESK_JOB } from './shapes.js';
 
+/** The revision that the coordinator saw, and whether the later days of a run go with this one. */
+const SEEN = { revision: version(), following: field.flag() };
+const seen = field.record(SEEN);
+const TEACHER = { user_id: field.id('Choose a teacher').required('Choose a teacher') };
+
+/** What coordinators do to jobs. */
 export function coordinatorJobRoutes(app, ctx) {
-  const desk = (summary, schemas) => allow('coordinator', summary, schemas);
+  const desk = (summary, schemas) => allow('coordinator', summary, { reply: DESK_JOB, urgent: true, ...schemas });
+  const write = (work) => ctx.urgent.writeInTurn(work);
 
   /** A handler that changes the job in the address, and answers with it. */
   const changing = (change) => async (request) => {
     await change(request.params.id, request);
     return deskJob(ctx, request.params.id);
   };
-
-  app.get(
-    '/coordinator/jobs',
-    desk('List jobs', { querystring: listQuery({ segment: field.choice(DESK_SEGMENTS) }) }),
-    ({ query }) => deskJobs(ctx, query),
-  );
+  const action = (name, summary, act, before) =>
+    app.post(
+      `/coordinator/jobs/:id/${name}`,
+      desk(summary, { body: seen }),
+      changing(async (id, { body }) => {
+        await before?.(ctx, id);
+        await write((tx) => act(tx, id, body));
+      }),
+    );
 
   app.post(
     '/coordinator/jobs',
-    desk('Post a job and alert its teachers. Takes an Idempotency-Key header', { body: jobForm }),
+    desk('Post a job or a run and alert its teachers, or book one. Takes an Idempotency-Key header', {
+      body: newJobForm,
+    }),
     async ({ user, body, headers }, reply) => {
       const key = headers['idempotency-key'];
       if (key?.length > 200) throw invalid({ 'Idempotency-Key': 'Use at most 200 characters' });
-      return reply.code(201).send(await deskJob(ctx, await createJob(ctx, user, body, key)));
+      if (!body.book_user_id) await roadTimesForForm(ctx, body);
+      const id = await write((tx) => createJob(tx, user, body, key));
+      if (body.book_user_id) await roadTimesForTeacher(ctx, body.book_user_id, { alert: 'new' });
+      return reply.code(201).send(await deskJob(ctx, id));
     },
   );
 
   app.put(
     '/coordinator/jobs/:id',
-    desk('Edit a job', { body: jobForm.shape({ version: version() }) }),
-    changing((id, { body: { version: seen, ...form } }) => editJob(ctx, id, form, seen)),
+    desk('Edit a job', { body: jobForm.shape({ version: version(), ...SEEN }) }),
+    changing(async (id, { body }) => {
+      await roadTimesForForm(ctx, body);
+      await write((tx) => editJob(tx, id, body));
+      await roadTimesForJob(ctx, id);
+    }),
   );
+
+  action('cancel', 'Cancel a job', cancelJob);
+  action('reopen', 'Offer a booked or cancelled job again', reopenJob, roadTimesForJob);
+  action('end', 'End a job that is under way', endJobNow);
+  action('split', 'Offer the days of a run separately', splitRun, roadTimesForJob);
+
   app.post(
-    '/coordinator/jobs/:id/cancel',
-    desk('Cancel a job'),
-    changing((id) => cancelJob(ctx, id)),
+    '/coordinator/jobs/:id/book',
+    desk('Give an open or unfilled job to a teacher', { body: field.record({ ...TEACHER, revision: version() }) }),
+    changing(async (id, { user, body }) => {
+      await ctx.urgent.write((tx) => bookJob(tx, user, id, body));
+      await roadTimesForTeacher(ctx, body.user_id, { alert: 'new' });
+    }),
   );
+
   app.post(
-    '/coordinator/jobs/:id/reopen',
-    desk('Offer a booked or cancelled job again'),
-    changing((id) => reopenJob(ctx, id)),
+    '/coordinator/jobs/:id/replace',
+    desk('End a job for its holder and post a fresh one, which is the reply', {
+      body: seen.shape({ unavailable: field.flag(), told: field.flag() }),
+    }),
+    async ({ user, params, body }, reply) => {
+      await roadTimesForJob(ctx, params.id);
+      return reply.code(201).send(await deskJob(ctx, await write((tx) => replaceJob(tx, user, params.id, body))));
+    },
   );
+
   app.post(
-    '/coordinator/jobs/:id/end',
-    desk('End a job that is under way'),
-    changing((id) => endJobNow(ctx, id)),
+    '/coordinator/jobs/:id/said-no',
+    allow('coordinator', 'Note that a teacher has turned the job down', { body: rejectionForm.shape(TEACHER) }),
+    noContent(({ params, body }) => ctx.write((tx) => noteSaidNo(tx, params.id, body))),
   );
+
   app.post(
     '/coordinator/jobs/:id/lesson-plan',
-    desk('Attach a lesson plan (multipart: file)'),
-    changing((id, request) => setLessonPlan(ctx, id, request)),
+    desk('Attach a lesson plan (multipart: file)', { querystring: seen }),
+    changing((id, request) =>
+      receiveUpload(ctx, request, LESSON_PLANS, ({ file_path }) =>
+        write((tx) => setLessonPlan(tx, id, file_path, request.query)),
+      ),
+    ),
   );
   app.delete(
     '/coordinator/jobs/:id/lesson-plan',
-    desk('Remove the lesson plan'),
-    changing((id) => setLessonPlan(ctx, id)),
-  );
-
-  app.get('/coordinator/jobs/:id/reach', desk('How many teachers a job has reached'), async ({ params }) => {
-    await jobRow(ctx, params.id);
-    return reachCounts(ctx, params.id);
-  });
-
-  app.get(
-    '/coordinator/jobs/:id/reach/teachers',
-    desk('The teachers in one group of a job’s reach, with phone numbers', {
-      querystring: listQuery({ group: field.choice(REACH_GROUPS).default('not_reached') }),
-    }),
-    ({ params, query }) => reachGroup(ctx, params.id, query),
-  );
-
-  app.get(
-    '/coordinator/unopened',
-    desk('Cancellations, changes and releases that their holder has not opened', { querystring: listQuery() }),
-    ({ query }) => unopenedNotices(ctx, query),
-  );
-
-  app.post(
-    '/coordinator/unopened/:id/told',
-    desk('Note that the holder was told another way'),
-    noContent(({ params }) => markTold(ctx, params.id)),
+    desk('Remove the lesson plan', { querystring: seen }),
+    changing((id, { query }) => write((tx) => setLessonPlan(tx, id, null, query))),
   );
 }

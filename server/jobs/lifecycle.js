@@ -1,55 +1,55 @@
-import { sql } from 'kysely';
 import { REFUSALS } from '../../rules/catalogue.js';
-import { first } from '../db/queries.js';
 import { conflict } from '../errors.js';
-import { notify } from '../push/notify.js';
-import { roadTimesForJob } from './road-times.js';
-import { rematch } from './rematch.js';
-import { describe, jobRow } from './rows.js';
+import { forgetReach } from '../push/alerts.js';
+import { setHolder } from './bookings.js';
+import { changeDays, renewOffer, updateJobs } from './changes.js';
+import { followOffers } from './follow-ups.js';
+import { daysFrom, lockJob, refuseIfTimesheet, sameIn, SHARED } from './rows.js';
 
-/** Reads a job that is about to be changed. Until the transaction ends, neither it nor its holder's diary can move. */
-export async function lockJob(tx, id) {
-  await tx.lockMatching();
-  await tx.lockRow('jobs', id);
-  const job = await jobRow(tx, id);
-  if (job.assigned_to) await tx.lockRow('users', job.assigned_to);
-  return job;
-}
-
-export async function refuseIfPaid(tx, job) {
-  if (await first(tx, sql`select 1 from timesheets where job_id = ${job.id}`)) {
-    throw conflict('has_timesheet', 'This job has a timesheet, so it can no longer be changed');
+export async function cancelJob(tx, id, { revision, following }) {
+  const job = await lockJob(tx, id, revision);
+  if (job.status === 'cancelled') return;
+  const days = daysFrom(job, following);
+  await refuseIfTimesheet(tx, days);
+  async function cancel() {
+    await setHolder(tx, days, { status: 'cancelled', reason: 'cancelled' });
+    if (job.status === 'open') await renewOffer(tx, job);
   }
+  await changeDays(tx, job, days, cancel, { reason: 'cancelled' });
 }
 
-/** Until the holder opens this or the job ends, coordinators are asked to ring them. */
-export const tellHolder = (tx, job, kind, title, body) =>
-  notify(tx, [{ user_id: job.assigned_to, job_id: job.id, kind, title, body, chase_until: job.ends_at }]);
+/** Offers a booked or cancelled job again. A cancelled one that is over becomes unfilled, and can then be booked. */
+export async function reopenJob(tx, id, { revision, following }) {
+  const job = await lockJob(tx, id, revision);
+  if (job.replaced_by) throw conflict('replaced', 'This job has been replaced by another. Use that one');
+  if (job.status !== 'cancelled' && job.ends_at <= tx.now()) throw conflict('expired', REFUSALS.expired);
+  if (job.status === 'open') return;
+  const days = daysFrom(job, following).filter((day) => !day.replaced_by);
+  await refuseIfTimesheet(tx, days);
 
-const setStatus = (tx, job, columns) => tx.db.updateTable('jobs').set(columns).where('id', '=', job.id).execute();
-
-export const cancelJob = (ctx, id) =>
-  ctx.write(async (tx) => {
-    const job = await lockJob(tx, id);
-    if (job.status === 'cancelled') return;
-    await refuseIfPaid(tx, job);
-    await setStatus(tx, job, { status: 'cancelled' });
-    if (job.status === 'open') tx.publish({ type: 'closed', job_id: id, reason: 'cancelled' });
-    if (job.assigned_to) await tellHolder(tx, job, 'cancelled', 'Your job is cancelled', describe(job));
-    tx.publish({ type: 'desk' });
+  // One card stands for all the open days of a run, so a day that differs from the others leaves it.
+  const open = job.run.filter((day) => day.status === 'open');
+  const [model = job] = open;
+  const apart = days.filter((day) => !sameIn(SHARED, day, model) || open.some((other) => other.date === day.date));
+  await changeDays(tx, job, days, async () => {
+    await setHolder(tx, days, { status: 'open', reason: 'released' });
+    if (apart.length) await updateJobs(tx, apart, { run_id: null });
+    await renewOffer(tx, job);
+    await forgetReach(tx, days);
   });
+  await followOffers(tx, days);
+}
 
-export async function reopen(tx, job) {
-  await rematch(tx, { job_id: job.id }, 'all', () => setStatus(tx, job, { status: 'open', assigned_to: null }));
-  if (job.assigned_to) await tellHolder(tx, job, 'released', 'You are no longer booked for this job', describe(job));
+/** Offers each day of a run as a job of its own. Those who had the run's alert get no other. */
+export async function splitRun(tx, id, { revision }) {
+  const job = await lockJob(tx, id, revision);
+  if (!job.run_id && job.series_id) return;
+  const open = job.run.filter((day) => day.status === 'open');
+  if (!job.run_id || !open.length)
+    throw conflict('not_a_run', 'Only a run that is still open can be offered as separate days');
+  await changeDays(tx, job, open, async () => {
+    await renewOffer(tx, job);
+    await updateJobs(tx, open, { run_id: null });
+  });
   tx.publish({ type: 'desk' });
-}
-
-export async function reopenJob(ctx, id) {
-  await roadTimesForJob(ctx, await jobRow(ctx, id));
-  await ctx.write(async (tx) => {
-    const job = await lockJob(tx, id);
-    if (job.ends_at <= tx.now()) throw conflict('expired', REFUSALS.expired);
-    if (job.status !== 'open') await reopen(tx, job);
-  });
 }

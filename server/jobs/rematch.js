@@ -1,70 +1,74 @@
 import { sql } from 'kysely';
-import { all, bit } from '../db/queries.js';
-import { notify } from '../push/notify.js';
-import { JOB_COLUMNS, matches } from '../matching/rule.js';
-import { presentForTeacher } from '../matching/present.js';
+import { all } from '../db/queries.js';
+import { matches } from '../matching/rule.js';
+import { storeAlerts } from '../push/alerts.js';
+import { ALERTS_TO_MATCH } from '../push/records.js';
 
-const COLUMN_OF = { job_id: 'm.id', user_id: 'm.user_id', school_id: 'm.school_id' };
+const MOST_JOBS_NAMED = 10;
 
-function pairsIn(tx, scope) {
-  const conditions = Object.entries(scope).map(([name, id]) => sql`${sql.ref(COLUMN_OF[name])} = ${id}`);
-  const alerted = sql`exists (
-    select 1 from notifications n where n.kind = 'match' and n.job_id = m.id and n.user_id = m.user_id)`;
-  return all(
-    tx,
-    sql`select m.id, m.user_id, m.travel_mode, m.travel_min, m.travel_estimated, m.clash, m.favourite,
-        ${bit(alerted)} as alerted
-      from ${matches(tx)} as m where ${sql.join(conditions, sql` and `)}`,
-  );
+const KEYS = 'm.id, m.user_id';
+const ALL = `${KEYS}, m.run_id, m.revision, m.push_enabled, m.travel_mode, m.travel_min, m.travel_estimated, m.clash_date,
+  m.short_by_min, m.favourite, (select 1 from notifications n where ${ALERTS_TO_MATCH} limit 1) as alerted`;
+
+function pairsIn(tx, { job_ids, ...scope }, columns) {
+  const conditions = Object.entries(scope).map(([name, id]) => sql`${sql.ref(`m.${name}`)} = ${id}`);
+  if (job_ids) conditions.push(sql`m.id ${tx.anyOf(job_ids)}`);
+  return all(tx, sql`select ${sql.raw(columns)} from ${matches(tx)} as m where ${sql.join(conditions, sql` and `)}`);
 }
 
 const keyOf = (pair) => pair.id + pair.user_id;
 const distinct = (pairs, column) => [...new Set(pairs.map((pair) => pair[column]))];
 
-async function alertTo(tx, pairs) {
-  if (!pairs.length) return;
-  const rows = await all(
-    tx,
-    sql`select ${sql.raw(JOB_COLUMNS)} from jobs j join schools s on s.id = j.school_id
-      where j.id ${tx.anyOf(distinct(pairs, 'id'))}`,
-  );
-  const jobs = new Map(rows.map((row) => [row.id, row]));
-  const now = tx.now();
-  // Each teacher's columns are laid over the job's one row in turn, which saves a thousand copies of it.
-  const jobFor = (pair) => presentForTeacher(Object.assign(jobs.get(pair.id), pair), now);
-  await notify(
-    tx,
-    pairs.map((pair) => ({ user_id: pair.user_id, job_id: pair.id, kind: 'match', job: jobFor(pair) })),
-  );
+function notified(pairs) {
+  const job_ids = distinct(pairs, 'id');
+  return {
+    type: 'notified',
+    user_ids: distinct(pairs, 'user_id'),
+    ...(job_ids.length <= MOST_JOBS_NAMED && { job_ids }),
+  };
+}
+
+function withdraw(tx, lost, reason) {
+  const losers = new Map(distinct(lost, 'id').map((id) => [id, []]));
+  for (const pair of lost) losers.get(pair.id).push(pair.user_id);
+  for (const [job_id, user_ids] of losers) tx.publish({ type: 'closed', job_id, reason, user_ids });
 }
 
 /**
  * Makes a `change` that can alter who matches what, and tells the teachers whom it affects. Every such change goes
- * through here and takes one lock, so that two at once cannot each miss the match that they make together.
+ * through here and takes the matching lock, so that two at once cannot each miss the match that they make together.
+ * Changes to different teachers cannot, so they share it.
  *
- * `scope` names all that the change can touch, by any of job_id, user_id and school_id. `alert` says which of the
- * matches never yet alerted get their push: 'all', the 'new' ones that the change made, or 'none'.
+ * `scope` names all that the change can touch, by any of job_ids, user_id and school_id. `alert` says which of the
+ * matches never yet alerted get their push: 'all', the 'new' ones that the change made, or 'none'. `reason` is given to
+ * those who lose one.
  */
-export async function rematch(tx, scope, alert, change) {
-  await tx.lockMatching();
-  const before = await pairsIn(tx, scope);
+export async function rematch(tx, scope, alert, change, reason = 'not_matched') {
+  await tx.lockMatching({ shared: Boolean(scope.user_id) });
+  if (scope.user_id) await tx.lockRow('users', scope.user_id);
+  const before = await pairsIn(tx, scope, KEYS);
   await change();
-  const after = await pairsIn(tx, scope);
+  const after = await pairsIn(tx, scope, ALL);
 
-  const kept = new Set(after.map(keyOf));
-  const lost = before.filter((pair) => !kept.has(keyOf(pair)));
-  for (const job_id of distinct(lost, 'id')) {
-    const user_ids = lost.filter((pair) => pair.id === job_id).map((pair) => pair.user_id);
-    tx.publish({ type: 'closed', job_id, reason: 'not_matched', user_ids });
-  }
+  const kept = new Set(before.length ? after.map(keyOf) : []);
+  withdraw(
+    tx,
+    before.filter((pair) => !kept.has(keyOf(pair))),
+    reason,
+  );
 
   const old = new Set(before.map(keyOf));
-  const isDue = (pair) => !pair.alerted && (alert === 'all' || (alert === 'new' && !old.has(keyOf(pair))));
-  await alertTo(tx, after.filter(isDue));
+  const isNew = (pair) => !old.has(keyOf(pair));
+  const isDue = (pair) => !pair.alerted && (alert === 'all' || (alert === 'new' && isNew(pair)));
+  const [due, others] = [after.filter(isDue), after.filter((pair) => !isDue(pair))];
+  if (due.length) {
+    const [stored, event] = [await storeAlerts(tx, due), notified(due)];
+    const oneJob = scope.job_ids && event.job_ids?.length === 1;
+    tx.publish({ ...event, ...(oneJob && { local: { job: due[0], stored } }) });
+  }
 
-  const others = distinct(
-    after.filter((pair) => !isDue(pair)),
-    'user_id',
-  );
-  if (others.length) tx.publish({ type: 'changed', user_ids: others });
+  // An alert that was kept back while its match did not hold can now go out.
+  const revived = others.filter((pair) => pair.alerted && isNew(pair));
+  if (revived.length) tx.publish(notified(revived));
+  if (others.length) tx.publish({ type: 'changed', user_ids: distinct(others, 'user_id') });
 }

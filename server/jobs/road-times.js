@@ -1,24 +1,37 @@
 import { isDeepStrictEqual } from 'node:util';
 import { sql } from 'kysely';
 import { all } from '../db/queries.js';
-import { CANDIDATES } from '../matching/rule.js';
-import { rematch } from './rematch.js';
+import { atNow, onOffer, ROAD_TIME } from '../matching/columns.js';
+import { candidates } from '../matching/rule.js';
 import { withRoads } from '../travel/background.js';
 import { distanceKm, estimatedMinutes } from '../travel/estimate.js';
 import { currentGraph } from '../travel/graph.js';
 import { ROAD_MODES, roadRoute } from '../travel/router.js';
+import { withDraft } from './fits.js';
+import { draftDays } from './posting.js';
+import { rematch } from './rematch.js';
+import { jobInRun } from './rows.js';
 
 const TRIPS_PER_ROUND = 100;
 const ROUND_MS = 250;
 
 const ESTIMATE = estimatedMinutes('transport_mode', distanceKm(['home_lat', 'home_lng'], ['lat', 'lng']));
 
+async function holdersAmong(ctx, times) {
+  const held = await all(
+    ctx,
+    sql`select assigned_to, school_id from jobs where assigned_to ${ctx.anyOf(times.map((time) => time.user_id))} and ends_at > ${ctx.now()}`,
+  );
+  const isTimed = (job) => times.some((time) => time.user_id === job.assigned_to && time.school_id === job.school_id);
+  return held.filter(isTimed).map((job) => job.assigned_to);
+}
+
 /**
  * Caches `times`, each `{user_id, school_id, mode, from, to, minutes}`, and tells the teachers whose matches change.
  * One is dropped if its home, its school or the graph has changed since it was worked out.
  */
 export const storeRoadTimes = (ctx, graph, { scope, alert }, times) =>
-  ctx.write((tx) =>
+  ctx.writeInTurn((tx) =>
     rematch(tx, scope, alert, async () => {
       if (currentGraph(tx.config) !== graph) return;
       for (const { user_id, school_id, mode, from, to, minutes } of times) {
@@ -29,19 +42,27 @@ export const storeRoadTimes = (ctx, graph, { scope, alert }, times) =>
             and s.id = ${school_id} and s.lat = ${to.lat} and s.lng = ${to.lng}
           on conflict do nothing`.execute(tx.db);
       }
+      // Their booked jobs show these times too.
+      tx.publish({ type: 'changed', user_ids: await holdersAmong(tx, times) });
     }),
   );
 
-/** The trips that candidates for `jobs` have no time for. Those whose match a road time may well overturn come first. */
-async function missingTrips(ctx, { scope, jobs, prelude = sql`` }) {
+const TRIP = 'p.user_id, p.transport_mode, p.max_travel_min, p.home_lat, p.home_lng, j.school_id, s.lat, s.lng';
+
+const unsavedTrips = atNow(`select ${TRIP} from ${candidates('draft', 'distance')}`);
+const offeredTrips = (...waived) =>
+  atNow(`select ${TRIP} from ${candidates('jobs', 'distance', ...waived)} and ${onOffer('j')}`);
+const bookedTrips = atNow(`select ${TRIP} from jobs j join schools s on s.id = j.school_id
+  join teacher_profiles p on p.user_id = j.assigned_to ${ROAD_TIME} where j.ends_at > :now`);
+
+/** The trips from any of `sources` that have no time. Those whose match a road time may well overturn come first. */
+async function missingTrips(ctx, { prelude = sql``, sources }) {
+  const untimed = sources.map(
+    (source) => sql`${source} and te.user_id is null and p.transport_mode ${ctx.anyOf(ROAD_MODES)}`,
+  );
   const rows = await all(
     ctx,
-    sql`${prelude} select * from (
-        select distinct p.user_id, p.transport_mode, p.max_travel_min, p.home_lat, p.home_lng, j.school_id, s.lat, s.lng
-        from (${jobs}) as j ${sql.raw(CANDIDATES)}
-          and te.user_id is null and p.transport_mode ${ctx.anyOf(ROAD_MODES)}
-          ${scope.user_id ? sql`and p.user_id = ${scope.user_id}` : sql``}
-      ) as missing
+    sql`${prelude} select * from (select distinct * from (${sql.join(untimed, sql` union all `)}) as trips) as missing
       order by abs(${sql.raw(ESTIMATE)} - max_travel_min) limit ${sql.lit(TRIPS_PER_ROUND)}`,
   );
   return rows.map(({ user_id, school_id, transport_mode, home_lat, home_lng, lat, lng }) => ({
@@ -55,7 +76,7 @@ async function missingTrips(ctx, { scope, jobs, prelude = sql`` }) {
 
 /** Works in short rounds, so that whoever stops waiting has all but the last round's times. */
 async function fill(ctx, wanted, signal) {
-  for (let lastRound; !signal?.aborted;) {
+  for (let lastRound; wanted && !signal?.aborted;) {
     const graph = currentGraph(ctx.config);
     const trips = graph ? await missingTrips(ctx, wanted) : [];
     // The same round twice means that its times cannot be stored.
@@ -72,49 +93,54 @@ async function fill(ctx, wanted, signal) {
   }
 }
 
-const fillBriefly = (ctx, describe) => withRoads(ctx, (_graph, signal) => fill(ctx, describe(), signal));
+const fillBriefly = (ctx, describe) => withRoads(ctx, async (_graph, signal) => fill(ctx, await describe(), signal));
 
-const openJobs = (ctx) => sql`select * from jobs where status = 'open' and ends_at > ${ctx.now()}`;
-
-const openAtSchool = (ctx, school_id, alert) => ({
+const comingAt = (ctx, school_id, alert) => ({
   scope: { school_id },
   alert,
-  jobs: sql`${openJobs(ctx)} and school_id = ${school_id}`,
+  sources: [offeredTrips(), bookedTrips].map((trips) => sql`${trips(ctx)} and j.school_id = ${school_id}`),
 });
 
-/** For a job with these fields, stored or not. */
-export const roadTimesForJob = (ctx, { id = '', school_id, subject, year_group, date, slot }) =>
-  fillBriefly(ctx, () => ({
-    scope: { school_id },
-    alert: 'new',
-    jobs: sql`select ${id} as id, ${school_id} as school_id, ${subject} as subject,
-      cast(${year_group} as integer) as year_group, ${date} as date, ${slot} as slot`,
-  }));
+/** For days that are about to be offered, each taken alone, and for those who hold jobs at their school. */
+const aboutToOffer = (ctx, days) => ({
+  scope: { school_id: days[0].school_id },
+  alert: 'new',
+  prelude: withDraft(days.map((day) => ({ ...day, run_id: null }))),
+  sources: [unsavedTrips(ctx), sql`${bookedTrips(ctx)} and j.school_id = ${days[0].school_id}`],
+});
 
-/** Stands in for the table that CANDIDATES reads, as if the teacher were already free on all of `dates`. */
-const asIfFree = (ctx, user_id, dates) => sql`with availability as (
-  select distinct ${user_id} as user_id, date, 'full' as slot from (${openJobs(ctx)}) as o where date ${ctx.anyOf(dates)})`;
+export const roadTimesForForm = (ctx, form) => fillBriefly(ctx, () => aboutToOffer(ctx, draftDays(form)));
 
-/** For the open jobs on the days that a teacher has marked or, given `dates`, is about to mark. */
+/** For a stored job and the other days of its run. */
+export const roadTimesForJob = (ctx, id) =>
+  fillBriefly(ctx, async () => {
+    const job = await jobInRun(ctx, id).catch(() => undefined);
+    return job && aboutToOffer(ctx, job.run);
+  });
+
+/** For a teacher's bookings, and the open jobs on the days that they have marked or, given `dates`, are about to mark. */
 export const roadTimesForTeacher = (ctx, user_id, { alert, dates }) =>
-  fillBriefly(ctx, () => ({
-    scope: { user_id },
-    alert,
-    jobs: openJobs(ctx),
-    prelude: dates && asIfFree(ctx, user_id, dates),
-  }));
+  fillBriefly(ctx, () => {
+    const offered = dates
+      ? sql`${offeredTrips('availability')(ctx)} and j.date ${ctx.anyOf(dates)}`
+      : offeredTrips()(ctx);
+    return {
+      scope: { user_id },
+      alert,
+      sources: [offered, bookedTrips(ctx)].map((trips) => sql`${trips} and p.user_id = ${user_id}`),
+    };
+  });
 
 /** For a school that has moved. Its matches are alerted once their times are in, or routing has failed. */
 export const roadTimesForSchool = (ctx, school_id) =>
   withRoads(ctx, (_graph, signal) =>
-    fill(ctx, openAtSchool(ctx, school_id, 'none'), signal).finally(() =>
+    fill(ctx, comingAt(ctx, school_id, 'none'), signal).finally(() =>
       ctx.write((tx) => rematch(tx, { school_id }, 'all', () => {})),
     ),
   );
 
-/** For every open job, however long it takes. New roads update teachers' lists without a push. */
+/** For every coming job, however long it takes. New roads update teachers' lists without a push. */
 export async function roadTimesForOpenJobs(ctx) {
-  for (const { school_id } of await all(ctx, sql`select distinct school_id from (${openJobs(ctx)}) as o`)) {
-    await fill(ctx, openAtSchool(ctx, school_id, 'none'));
-  }
+  const coming = sql`select distinct school_id from jobs where status <> 'cancelled' and ends_at > ${ctx.now()}`;
+  for (const { school_id } of await all(ctx, coming)) await fill(ctx, comingAt(ctx, school_id, 'none'));
 }

@@ -1,50 +1,51 @@
 import { sql } from 'kysely';
-import { all, bit, first, page } from '../db/queries.js';
+import { all, first, page } from '../db/queries.js';
 import { found } from '../errors.js';
-import { timesheetsFor } from '../timesheets/timesheets.js';
-import { JOB_COLUMNS, matches, ROAD_TIME, SUITED, TEACHER_COLUMNS } from '../matching/rule.js';
 import { presentForTeacher } from '../matching/present.js';
+import { matches } from '../matching/rule.js';
+import { rowsFor } from '../matching/views.js';
+import { topicsOf } from '../push/alerts.js';
+import { markAlertOpened, markOpened, noticeAbout } from '../push/inbox.js';
+import { TOPIC } from '../push/records.js';
+import { idsOf, jobRow } from './rows.js';
 
-/** Every job as it stands for one teacher, matching or not. Follow it with a where clause. */
-const standing = (userId) => sql`
-  select ${sql.raw(`${JOB_COLUMNS}, ${TEACHER_COLUMNS}`)}, r.response,
-    ${bit(sql`exists (select 1 from ${SUITED} as m where m.id = j.id and m.user_id = p.user_id)`)} as suited
-  from jobs j
-  join schools s on s.id = j.school_id
-  join teacher_profiles p on p.user_id = ${userId}
-  left join job_responses r on r.job_id = j.id and r.user_id = p.user_id
-  ${sql.raw(ROAD_TIME)}`;
-
-export const standingWith = (ctx, userId, jobId) => first(ctx, sql`${standing(userId)} where j.id = ${jobId}`);
-
-/** A teacher may see a job that suits them, or that they were alerted to or answered. */
+/** A teacher may see a job that suits them, or that they were alerted to or answered. A former one, only their bookings. */
 export async function visibleJob(ctx, user, jobId) {
-  const row = found(await standingWith(ctx, user.id, jobId), 'job');
-  if (user.access === 'former_teacher') return found(row.response === 'accepted' && row, 'job');
-  if (row.suited || row.response) return row;
-  const alerted = sql`select 1 from notifications where kind = 'match' and job_id = ${jobId} and user_id = ${user.id}`;
-  return found((await first(ctx, alerted)) && row, 'job');
-}
-
-export async function jobsByIds(ctx, userId, ids) {
-  const rows = ids.length ? await all(ctx, sql`${standing(userId)} where j.id ${ctx.anyOf(ids)}`) : [];
-  const now = ctx.now();
-  return rows.map((row) => presentForTeacher(row, now));
+  const row = found((await rowsFor(ctx, user.id, [jobId]))[0], 'job');
+  if (row.role === 'teacher' && (row.suited || row.response)) return row;
+  const grounds =
+    row.role === 'teacher'
+      ? sql`select 1 from notifications n where n.kind = 'match' and ${sql.raw(TOPIC)} ${ctx.anyOf(topicsOf([row]))} and n.user_id = ${user.id}`
+      : sql`select 1 from bookings where job_id = ${jobId} and user_id = ${user.id}`;
+  return found((await first(ctx, grounds)) && row, 'job');
 }
 
 /** Adds to each job that the teacher worked their timesheet, and whether they have left feedback. */
 async function withTimesheets(ctx, jobs) {
-  const worked = jobs.filter((job) => job.state === 'yours' && job.status === 'completed');
-  const paperwork = await timesheetsFor(
-    ctx,
-    worked.map((job) => job.id),
-  );
-  return jobs.map((job) => ({ ...job, timesheet: null, has_feedback: false, ...paperwork.get(job.id) }));
+  const worked = idsOf(jobs.filter((job) => job.state === 'yours' && job.status === 'completed'));
+  const rowsOf = (table) =>
+    worked.length ? all(ctx, sql`select * from ${sql.table(table)} where job_id ${ctx.anyOf(worked)}`) : [];
+  const [timesheets, feedback] = [await rowsOf('timesheets'), await rowsOf('feedback')];
+  return jobs.map((job) => ({
+    ...job,
+    timesheet: timesheets.find((row) => row.job_id === job.id) ?? null,
+    has_feedback: feedback.some((row) => row.job_id === job.id),
+  }));
 }
 
 export async function readJob(ctx, user, jobId) {
+  // The notice is read first, so that the job is never older than what the notice says of it.
+  const notice = await noticeAbout(ctx, user, await jobRow(ctx, jobId));
   const [job] = await withTimesheets(ctx, [presentForTeacher(await visibleJob(ctx, user, jobId), ctx.now())]);
-  return job;
+  return { ...job, notice };
+}
+
+/** Marks the job's alert as opened, and its notice if that is the one on the screen. With no `notice_id`, any is. */
+export async function openJob(tx, user, jobId, notice_id) {
+  const job = await jobRow(tx, jobId);
+  await markAlertOpened(tx, user, job);
+  const id = notice_id === undefined ? (await noticeAbout(tx, user, job))?.id : notice_id;
+  if (id) await markOpened(tx, user, { id });
 }
 
 export function matchedJobs(ctx, user, query) {
@@ -58,22 +59,38 @@ export function matchedJobs(ctx, user, query) {
 
 export const SEGMENTS = ['upcoming', 'completed', 'history'];
 
+/** A booking that has ended is listed as what became of it, even if the job is on offer again. */
+const stateOfBooking = (row) => {
+  if (row.assigned_to === row.user_id) return 'yours';
+  return row.status === 'cancelled' && row.response !== 'released' ? 'cancelled' : 'released';
+};
+
 export async function myJobs(ctx, user, { segment, ...query }) {
   const now = ctx.now();
-  const accepted = sql`
+  const booked = sql`
     select j.id, j.starts_at, case
-        when j.status <> 'assigned' or j.assigned_to is null or j.assigned_to <> r.user_id then 'history'
+        when j.assigned_to is null or j.assigned_to <> ${user.id} then 'history'
         when j.ends_at > ${now} then 'upcoming'
         when t.status is null or t.status = 'queried' then 'completed'
         else 'history' end as segment
-    from job_responses r join jobs j on j.id = r.job_id left join timesheets t on t.job_id = j.id
-    where r.user_id = ${user.id} and r.response = 'accepted'`;
+    from jobs j left join timesheets t on t.job_id = j.id
+    where j.id in (select job_id from bookings where user_id = ${user.id})`;
   const listed = await page(
     ctx,
-    segment ? sql`select * from (${accepted}) as accepted where segment = ${segment}` : accepted,
-    { ...query, order: { starts_at: 'text', id: 'text' }, newestFirst: !segment || segment === 'history' },
+    segment ? sql`select * from (${booked}) as booked where segment = ${segment}` : booked,
+    {
+      ...query,
+      order: { starts_at: 'text', id: 'text' },
+      newestFirst: !segment || segment === 'history',
+    },
   );
-  const ids = listed.items.map((item) => item.id);
-  const jobs = new Map((await withTimesheets(ctx, await jobsByIds(ctx, user.id, ids))).map((job) => [job.id, job]));
-  return { ...listed, items: listed.items.map((item) => ({ ...jobs.get(item.id), segment: item.segment })) };
+  const rows = await rowsFor(ctx, user.id, idsOf(listed.items));
+  const jobs = await withTimesheets(
+    ctx,
+    rows.map((row) => presentForTeacher(row, now, stateOfBooking(row))),
+  );
+  return {
+    ...listed,
+    items: listed.items.map(({ id, segment }) => ({ ...jobs.find((job) => job.id === id), segment })),
+  };
 }

@@ -1,20 +1,23 @@
 import { sql } from 'kysely';
-import { distanceKm, estimatedMinutes } from '../travel/estimate.js';
+import { distanceKm } from '../travel/estimate.js';
+import {
+  atNow,
+  clashDate,
+  FAVOURITE,
+  HOME,
+  JOB_COLUMNS,
+  LEADS,
+  onOffer,
+  overDays,
+  ROAD_TIME,
+  SCHOOL,
+  TEACHER_COLUMNS,
+  TRAVEL_MIN,
+} from './columns.js';
 
-// The matching rule, written once. Throughout, j is a job, s its school and p a teacher's profile.
+// The matching rule, written once. The aliases are those of columns.js.
 
-const SCHOOL = ['s.lat', 's.lng'];
-
-/** Joins te, the road time from p's home to s in p's own mode, if there is one. */
-export const ROAD_TIME = `left join travel_estimates te
-  on te.user_id = p.user_id and te.school_id = s.id and te.mode = p.transport_mode`;
-
-const HOME = ['p.home_lat', 'p.home_lng'];
 const AREA = ['area.lat', 'area.lng'];
-
-// The estimate names the distance several times, and this way it is worked out once.
-const TRAVEL_MIN = `coalesce(te.minutes,
-  (select ${estimatedMinutes('p.transport_mode', 'km')} from (select ${distanceKm(HOME, SCHOOL)} as km) as trip))`;
 
 /**
  * False for most points that are over `km` from s, and for none that is not, without any trigonometry. Up to the north
@@ -33,46 +36,67 @@ export const measureCatchments = (tx, userIds) =>
       from preferred_areas area where area.user_id = p.user_id
     ) as bounds) where p.user_id ${tx.anyOf(userIds)}`.execute(tx.db);
 
-const IN_RANGE = `${mayBeWithin(HOME, 'p.catchment_km')} and (
-  (te.minutes is not null or ${mayBeWithin(HOME, 'p.max_travel_min')}) and ${TRAVEL_MIN} <= p.max_travel_min
-  or exists (select 1 from preferred_areas area where area.user_id = p.user_id
-    and ${mayBeWithin(AREA, 'area.radius_km')} and ${distanceKm(AREA, SCHOOL)} <= area.radius_km))`;
-
-/** True if the teacher holds another job at some of j's time. Times that only touch do not clash. */
-export const clashFor = (teacher) => `exists (
-  select 1 from jobs held where held.assigned_to = ${teacher} and held.status = 'assigned' and held.id <> j.id
-    and held.ends_at > j.starts_at and held.starts_at < j.ends_at)`;
-
-export const JOB_COLUMNS = `j.*, s.name as school_name, s.type as school_type, s.address as school_address`;
-
-/** What differs from teacher to teacher about one job. */
-export const TEACHER_COLUMNS = `p.user_id, p.transport_mode as travel_mode, ${TRAVEL_MIN} as travel_min,
-  case when te.minutes is null then 1 else 0 end as travel_estimated,
-  case when ${clashFor('p.user_id')} then 1 else 0 end as clash,
-  case when exists (select 1 from favourite_schools f where f.user_id = p.user_id and f.school_id = s.id)
-    then 1 else 0 end as favourite`;
+const bit = (condition) => `case when ${condition} then 1 else 0 end`;
+const everyDay = (days, holdsOn) => `${overDays(days, 'min', (day) => bit(holdsOn(day)))} = 1`;
 
 /**
- * Joins j to each teacher p who meets every condition but the one on place. Ends inside a where clause.
- * SQLite never moves a table ahead of a cross join, so the checks that rule out most people are made first.
+ * A job suits a teacher when all of these hold. Each is named by the misfit that it would otherwise be. They look up
+ * one row by its key, and are not joins, which leaves either engine's planner few orders to choose from.
  */
-export const CANDIDATES = `
-  join schools s on s.id = j.school_id
-  join teacher_lessons tl on tl.subject = j.subject and tl.year_group = j.year_group
-  join teacher_profiles p on p.user_id = tl.user_id
-  cross join availability a
-  ${ROAD_TIME}
-  cross join users u
-  left join job_responses answer on answer.job_id = j.id and answer.user_id = u.id
-  where a.user_id = p.user_id and a.date = j.date and (a.slot = j.slot or a.slot = 'full')
-    and u.id = p.user_id and u.role = 'teacher' and answer.user_id is null`;
+const conditionsOver = (days) => ({
+  availability: everyDay(
+    days,
+    (day) =>
+      `(select a.slot from availability a where a.date = ${day}.date and a.user_id = u.id) in (${day}.slot, 'full')`,
+  ),
+  distance: `${mayBeWithin(HOME, 'p.catchment_km')} and (
+    (te.minutes is not null or ${mayBeWithin(HOME, 'p.max_travel_min')}) and ${TRAVEL_MIN} <= p.max_travel_min
+    or exists (select 1 from preferred_areas area where area.user_id = p.user_id
+      and ${mayBeWithin(AREA, 'area.radius_km')} and ${distanceKm(AREA, SCHOOL)} <= area.radius_km))`,
+  // They rejected it, or were taken off it.
+  rejected: everyDay(
+    days,
+    (day) => `(select 1 from job_responses r
+      where r.job_id = ${day}.id and r.user_id = u.id and r.response <> 'accepted') is null`,
+  ),
+  barred: `(select 1 from barred_teachers b where b.school_id = s.id and b.user_id = u.id) is null`,
+  subject: `(select 1 from teacher_lessons l where l.user_id = u.id and l.subject = j.subject limit 1) = 1`,
+  year_group: `(select count(distinct l.year_group) from teacher_lessons l where l.user_id = u.id
+      and l.year_group between j.year_group and coalesce(j.last_year_group, j.year_group)
+    ) = coalesce(j.last_year_group - j.year_group, 0) + 1`,
+});
 
 /**
- * A row for each job and each teacher whom it suits, whether or not it is still open. Any response rules a teacher
- * out: either they rejected the job, or they hold it, or they held it and were released.
+ * Joins j to each teacher who meets every condition but those `waived`. Ends inside a where clause. Teachers are found
+ * by the job's subject and first year group, which settles both unless it has several.
  */
-export const SUITED = sql.raw(`(select ${JOB_COLUMNS}, ${TEACHER_COLUMNS} from jobs j ${CANDIDATES} and ${IN_RANGE})`);
+export function candidates(days, ...waived) {
+  const { subject: _joined, year_group, ...others } = conditionsOver(days);
+  const conditions = Object.entries(others).flatMap(([name, condition]) => (waived.includes(name) ? [] : condition));
+  return `${days} j join schools s on s.id = j.school_id
+    join teacher_lessons tl on tl.subject = j.subject and tl.year_group = j.year_group
+    join teacher_profiles p on p.user_id = tl.user_id ${ROAD_TIME} join users u on u.id = p.user_id
+    where u.role = 'teacher' and ${conditions.join(' and ')} and (j.last_year_group is null or ${year_group})`;
+}
+
+const pairs = (from) => atNow(`(select ${JOB_COLUMNS}, ${TEACHER_COLUMNS} from ${from})`);
 
 /** The spec's rule. Filter it by `id` for a job's teachers, or by `user_id` for a teacher's jobs. */
-export const matches = (ctx) =>
-  sql`(select * from ${SUITED} as suited where status = 'open' and ends_at > ${ctx.now()})`;
+export const matches = pairs(`${candidates('jobs')} and ${onOffer('j')} and ${LEADS}`);
+
+/** A row for each job and each teacher whom it suits, whether or not it is still on offer. */
+export const suited = pairs(candidates('jobs'));
+
+/** The same, with those who have turned it down. */
+export const suitedOrRejected = pairs(candidates('jobs', 'rejected'));
+
+export const MISFITS = ['subject', 'year_group', 'availability', 'distance', 'rejected', 'clash', 'barred'];
+
+/** Every job in `days` beside every teacher, with a column for each misfit that is 1 if it applies. */
+export function fits(days) {
+  const conditions = { ...conditionsOver(days), clash: `${clashDate(days)} is null` };
+  return atNow(`(select j.id as job_id, u.id as user_id, ${FAVOURITE} as favourite, ${TRAVEL_MIN} as travel_min,
+      ${clashDate(days)} as clash_date, ${MISFITS.map((name) => `1 - ${bit(conditions[name])} as misfit_${name}`)}
+    from ${days} j join schools s on s.id = j.school_id join users u on u.role = 'teacher'
+    left join teacher_profiles p on p.user_id = u.id ${ROAD_TIME})`);
+}

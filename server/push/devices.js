@@ -1,3 +1,4 @@
+import { v7 as newId } from 'uuid';
 import * as field from '../../rules/fields.js';
 import { conflict, tooOften } from '../errors.js';
 
@@ -6,16 +7,17 @@ const DEVICES_PER_SIGN_IN = 20;
 export const deviceId = field.text().required('Name the device');
 
 /** A device belongs to one sign-in at a time. A new one starts afresh, and the old one's sockets there are closed. */
-export const registerDevice = (ctx, user, { device_id, platform }) =>
-  ctx.write(async (tx) => {
-    const mine = await tx.db.selectFrom('devices').select('id').where('session_id', '=', user.session_id).execute();
-    if (mine.some((device) => device.id === device_id)) return;
-    if (mine.length >= DEVICES_PER_SIGN_IN) throw tooOften('This sign-in has too many devices. Sign in again');
+export async function registerDevice(tx, user, { device_id, platform }) {
+  const mine = await tx.db.selectFrom('devices').select('id').where('session_id', '=', user.session_id).execute();
+  if (mine.some((device) => device.id === device_id)) return;
+  if (mine.length >= DEVICES_PER_SIGN_IN) throw tooOften('This sign-in has too many devices. Sign in again');
 
-    const old = await tx.db.deleteFrom('devices').where('id', '=', device_id).returningAll().executeTakeFirst();
-    if (old) tx.publish({ type: 'signed_out', user_ids: [old.user_id], session_id: old.session_id, device_id });
-    await tx.insertMany('devices', [{ id: device_id, user_id: user.id, session_id: user.session_id, platform }]);
-  });
+  const old = await tx.db.deleteFrom('devices').where('id', '=', device_id).returningAll().executeTakeFirst();
+  if (old) tx.publish({ type: 'signed_out', user_ids: [old.user_id], session_id: old.session_id, device_id });
+  await tx.insertMany('devices', [
+    { id: device_id, user_id: user.id, session_id: user.session_id, platform, owed_after: newId() },
+  ]);
+}
 
 export async function requireDevice(ctx, user, deviceId) {
   const device = await ctx.db.selectFrom('devices').select('session_id').where('id', '=', deviceId).executeTakeFirst();

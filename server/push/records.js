@@ -1,17 +1,47 @@
 import { headlineOf, travelOf } from '../../rules/wording.js';
+import { flag, maybe, record, text } from '../http/replies.js';
+import { TEACHER_JOB } from '../matching/shapes.js';
 
-/**
- * Returns the function that makes a notification's record. A match stores no text: it is worded from `job`, the job as
- * it is now, so that it cannot be out of date. Each job's headline is worked out once, however many teachers get it.
- */
-export function recordMaker() {
-  const headlines = new Map();
-  return function recordOf({ id, user_id, job_id, kind, title, body, sent_at, read }, job) {
-    if (kind === 'match') {
-      if (!headlines.has(job_id)) headlines.set(job_id, headlineOf(job));
-      title = headlines.get(job_id);
-      body = `${job.school.name} · ${travelOf(job)}${job.clash ? ' · Clashes with a job you have' : ''}`;
-    }
-    return { id, user_id, job_id, kind, title, body, sent_at, read: Boolean(read), job };
-  };
-}
+export const NOTIFICATION = record({
+  id: text,
+  user_id: text,
+  job_id: maybe(text),
+  kind: text,
+  title: text,
+  body: maybe(text),
+  sent_at: text,
+  read: flag,
+  job: record(TEACHER_JOB),
+});
+
+/** What the notification n is about: a run, or else a job. A teacher has one match, and one live notice, for each. */
+export const TOPIC = 'coalesce(n.run_id, n.job_id)';
+
+/** True if n is the alert of teacher m.user_id to the job m.id, alone or as a day of the run that it was posted in. */
+export const ALERTS_TO_MATCH = `n.kind = 'match' and ${TOPIC} in (m.id, m.series_id) and n.user_id = m.user_id`;
+
+export const recordOf = ({ id, user_id, job_id, kind, title, body, sent_at, read }) => ({
+  id,
+  user_id,
+  job_id,
+  kind,
+  title,
+  body,
+  sent_at,
+  read: Boolean(read),
+});
+
+/** A match stores no text. It is worded from `job`, as its teacher reads that now, so that it cannot be out of date. */
+export const matchRecord = ({ id, user_id, sent_at, read }, job, title = headlineOf(job)) => ({
+  id,
+  user_id,
+  job_id: job.id,
+  kind: 'match',
+  title,
+  body: [job.school.name, job.travel_mode && travelOf(job), job.clash && 'Clashes with a job you have']
+    .filter(Boolean)
+    .join(' · '),
+  sent_at,
+  read: Boolean(read),
+  job,
+});

@@ -1,15 +1,20 @@
 import { sql } from 'kysely';
 import * as field from '../../rules/fields.js';
 import { countAttempt } from '../accounts/attempts.js';
-import { first } from '../db/queries.js';
-import { allow, SIGNED_IN } from '../http/access.js';
+import { all } from '../db/queries.js';
 import { found } from '../errors.js';
-import { noContent } from '../http/replies.js';
+import { allow, SIGNED_IN } from '../http/access.js';
+import { flag, listOf, noContent, pageOf, record, text, whole } from '../http/replies.js';
 import { listQuery } from '../http/validation.js';
-import { acknowledge, owedTo, stillStanding } from './deliveries.js';
 import { deviceId, registerDevice, requireDevice } from './devices.js';
-import { countUnread, listNotifications, markAllRead, markOpened } from './inbox.js';
+import { countUnread, holdersNotices, listNotifications, markAllRead, markOpened } from './inbox.js';
+import { owedTo, stillOffered, unreadNotices } from './live-records.js';
+import { mailTest } from './mail-due.js';
 import { notify } from './notify.js';
+import { storeReceipts } from './receipts.js';
+import { NOTIFICATION } from './records.js';
+
+const OWED_PER_POLL = 500;
 
 const ids = () => field.list(field.id(), 2000, 'Send at most 2000 ids').default([]);
 const registration = field.record({
@@ -17,24 +22,42 @@ const registration = field.record({
   platform: field.choice(['ios', 'android', 'web']).required('Name the platform'),
 });
 
+const ownOf = async (ctx, user, wanted) =>
+  (await all(ctx, sql`select id, user_id from notifications where id ${ctx.anyOf(wanted)}`)).filter(
+    (row) => row.user_id === user.id,
+  );
+
 export function pushRoutes(app, ctx) {
   const signedIn = (summary, schemas) => allow(SIGNED_IN, summary, schemas);
 
-  app.post('/me/push', signedIn('Register this device for alerts', { body: registration }), async ({ user, body }) => {
-    await registerDevice(ctx, user, body);
-    return body;
-  });
+  app.post(
+    '/me/push',
+    signedIn('Register this device for alerts', {
+      body: registration,
+      reply: record({ device_id: text, platform: text }),
+    }),
+    async ({ user, body }) => {
+      await ctx.write((tx) => registerDevice(tx, user, body));
+      return body;
+    },
+  );
 
   app.post(
     '/me/push/poll',
-    signedIn('What this device is owed, and which of the jobs in its tray still stand', {
+    signedIn('What this device is owed, and which of the alerts in its tray still hold', {
       body: field.record({ device_id: deviceId, showing: ids() }),
+      reply: record({ owed: listOf(NOTIFICATION), more: flag, standing: listOf(NOTIFICATION), live: listOf(text) }),
     }),
     async ({ user, body }) => {
       await requireDevice(ctx, user, body.device_id);
-      await ctx.live.storeAcks();
-      const owed = await owedTo(ctx, [body.device_id]);
-      return { owed: owed.map(({ record }) => record), standing: await stillStanding(ctx, user, body.showing) };
+      await ctx.receipts.store();
+      const owed = await owedTo(ctx, [body.device_id], { most: OWED_PER_POLL + 1 });
+      return {
+        owed: owed.slice(0, OWED_PER_POLL).map((each) => each.record),
+        more: owed.length > OWED_PER_POLL,
+        standing: await stillOffered(ctx, user, body.showing),
+        live: (await unreadNotices(ctx, user)).map((notice) => notice.id),
+      };
     },
   );
 
@@ -43,10 +66,8 @@ export function pushRoutes(app, ctx) {
     signedIn('Acknowledge polled notifications', { body: field.record({ device_id: deviceId, ids: ids() }) }),
     noContent(async ({ user, body: { device_id, ids: received } }) => {
       await requireDevice(ctx, user, device_id);
-      await acknowledge(
-        ctx,
-        received.map((notification_id) => ({ notification_id, device_id })),
-      );
+      const receipts = (await ownOf(ctx, user, received)).map(({ id }) => ({ notification_id: id, device_id }));
+      if (receipts.length) await ctx.write((tx) => storeReceipts(tx, receipts));
     }),
   );
 
@@ -56,33 +77,45 @@ export function pushRoutes(app, ctx) {
     noContent(async ({ user }) => {
       await countAttempt(ctx, 'testAlert', user.id);
       const alert = { user_id: user.id, kind: 'test', title: 'Test alert', body: 'Alerts reach this device.' };
-      await ctx.write((tx) => notify(tx, [alert]));
+      await ctx.write(async (tx) => {
+        await notify(tx, [alert]);
+        await mailTest(tx, user.id);
+      });
     }),
   );
 
   app.get(
     '/notifications',
-    signedIn('Past notifications, newest first', { querystring: listQuery() }),
+    signedIn('Past notifications, newest first', { querystring: listQuery(), reply: pageOf(NOTIFICATION) }),
     ({ user, query }) => listNotifications(ctx, user, query),
   );
 
-  app.get('/notifications/unread', signedIn('How many are unread, up to 100'), ({ user }) => countUnread(ctx, user));
+  app.get(
+    '/notifications/live',
+    signedIn('Unread notices about one’s bookings', { reply: pageOf(NOTIFICATION) }),
+    async ({ user }) => ({ items: await holdersNotices(ctx, user), next: null }),
+  );
+
+  app.get(
+    '/notifications/unread',
+    signedIn('How many are unread and still true, up to 100', { reply: record({ unread: whole }) }),
+    ({ user }) => countUnread(ctx, user),
+  );
 
   app.post(
     '/notifications/read',
-    signedIn('Mark all as read'),
-    noContent(({ user }) => markAllRead(ctx, user)),
+    signedIn('Mark all as read, or those as far as up_to', {
+      body: field.record({ up_to: field.optional(field.id()) }),
+    }),
+    noContent(({ user, body }) => ctx.write((tx) => markAllRead(tx, user, body.up_to))),
   );
 
   app.post(
     '/notifications/:id/read',
     signedIn('Mark one as opened'),
-    noContent(async ({ user, params: { id } }) => {
-      found(
-        await first(ctx, sql`select 1 from notifications where id = ${id} and user_id = ${user.id}`),
-        'notification',
-      );
-      await ctx.write((tx) => markOpened(tx, user, { id }));
+    noContent(async ({ user, params }) => {
+      const [notification] = await ownOf(ctx, user, [params.id]);
+      await ctx.write((tx) => markOpened(tx, user, found(notification, 'notification')));
     }),
   );
 }

@@ -9,8 +9,6 @@ const NONE = new Set();
 /** Who is connected. A socket is let in with a valid access token, and closed when that token expires. */
 export function openSockets(httpServer, ctx, onConnect) {
   const io = new Server(httpServer, { transports: ['websocket'], serveClient: false, maxHttpBufferSize: 4096 });
-  // No message holds binary data, and searching each for it takes a tenth of the time that sending does.
-  io.encoder.encode = (packet) => [io.encoder.encodeAsString(packet)];
   const byUser = new Map();
   const of = (userId) => byUser.get(userId) ?? NONE;
 
@@ -54,9 +52,39 @@ export function openSockets(httpServer, ctx, onConnect) {
     for (const socket of everyone()) if (socket.data.user.expires_at <= now) socket.disconnect(true);
   }, EXPIRY_CHECK_MS);
 
+  // Made apart from `send`, so that waiting for an acknowledgement keeps no record in memory.
+  const onAck = (onReceipt, notification_id, device_id) => () => onReceipt({ notification_id, device_id });
+
   return {
-    everyone,
+    any: () => byUser.size > 0,
     of: (userIds) => userIds.flatMap((id) => [...of(id)]),
+
+    /** Sends those of `records` that are its user's and that it has not had. Returns how many those were. */
+    send(socket, records = [], onReceipt) {
+      const { user, device_id, sent } = socket.data;
+      const fresh = records.filter(({ id, user_id }) => user_id === user.id && !sent.has(id));
+      fresh.forEach((record, index) => {
+        sent.add(record.id);
+        // `more` counts those that follow at once, so that a phone can sum them up without a timer.
+        socket.emit(
+          'notification',
+          { ...record, more: fresh.length - 1 - index },
+          onAck(onReceipt, record.id, device_id),
+        );
+      });
+      return fresh.length;
+    },
+
+    /** Closes these users' sockets: all of them, or those of one sign-in or one device. */
+    signOut({ user_ids, session_id, device_id }) {
+      for (const socket of user_ids.flatMap((id) => [...of(id)])) {
+        const { user, device_id: device } = socket.data;
+        if ((session_id ?? user.session_id) === user.session_id && (device_id ?? device) === device)
+          socket.disconnect(true);
+      }
+    },
+
+    dropAll: () => everyone().forEach((socket) => socket.conn.close()),
     desk: () => io.to('desk'),
     /** Encodes the message once, however many sockets get it. */
     tell: (sockets, ...message) => sockets.length && io.to(sockets.map((socket) => socket.id)).emit(...message),

@@ -2,6 +2,7 @@ import { TRANSPORT_MODES } from '../../rules/catalogue.js';
 import * as field from '../../rules/fields.js';
 import { invalid } from '../errors.js';
 import { allow, SCHOOL_READERS } from '../http/access.js';
+import { listOf, number, record, text, whole } from '../http/replies.js';
 import { stopRoads } from '../travel/background.js';
 import { directionsTo } from './directions.js';
 
@@ -12,8 +13,18 @@ const travelQuery = field.record({
 
 const place = field.record({ lat: field.latitude(), lng: field.longitude() });
 
-function readFrom(text) {
-  const [lat, lng] = text.split(',');
+const POINT = record({ lat: number, lng: number });
+const DIRECTIONS = record({
+  minutes: record(Object.fromEntries(Object.keys(TRANSPORT_MODES).map((mode) => [mode, whole]))),
+  estimated: listOf(text),
+  mode: text,
+  polyline: text,
+  from: POINT,
+  to: POINT,
+});
+
+function readFrom(typed) {
+  const [lat, lng] = typed.split(',');
   const { value, fields } = field.check(place, { lat, lng });
   if (fields) throw invalid({ from: fields.lat ?? fields.lng });
   return { lat: value.lat, lng: value.lng };
@@ -24,7 +35,10 @@ export function travelRoutes(app, ctx) {
 
   app.get(
     '/schools/:id/travel',
-    allow(SCHOOL_READERS, 'Minutes to a school in every mode, and the route of one', { querystring: travelQuery }),
+    allow(SCHOOL_READERS, 'Minutes to a school in every mode, and the route of one', {
+      querystring: travelQuery,
+      reply: DIRECTIONS,
+    }),
     ({ user, params, query }) =>
       directionsTo(ctx, user, params.id, { mode: query.mode, from: query.from && readFrom(query.from) }),
   );

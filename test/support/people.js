@@ -116,7 +116,8 @@ export async function populate(ctx, url) {
     school,
     jobForm,
     job: (details) => coordinator.post('/coordinator/jobs', jobForm(details)),
-    edit: (item, details) => coordinator.put(`/coordinator/jobs/${item.id}`, { ...item, ...details }),
-    act: (item, action) => coordinator.post(`/coordinator/jobs/${item.id}/${action}`),
+    edit: (item, details) =>
+      coordinator.put(`/coordinator/jobs/${item.id}`, { ...item, revision: undefined, ...details }),
+    act: (item, action, body) => coordinator.post(`/coordinator/jobs/${item.id}/${action}`, body),
   };
 }

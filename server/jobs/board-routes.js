@@ -1,0 +1,72 @@
+import * as field from '../../rules/fields.js';
+import { jobForm, newJobForm } from '../../rules/forms.js';
+import { invalid } from '../errors.js';
+import { allow } from '../http/access.js';
+import { listOf, noContent, record, text } from '../http/replies.js';
+import { listQuery } from '../http/validation.js';
+import { countWaiting, DESK_SEGMENTS, listDeskJobs } from './board.js';
+import { misfitsOfEdit, previewJob } from './fits.js';
+import { markTold, REACH_GROUPS, reachCounts, reachGroup, unopenedNotices } from './reach.js';
+import { BOARD, PREVIEW, REACH, REACHED, UNOPENED, WAITING } from './shapes.js';
+
+const boardQuery = listQuery({
+  segment: field.choice(DESK_SEGMENTS),
+  search: field.text(),
+  from: field.optional(field.date().notRequired()),
+  to: field.optional(field.date().notRequired()),
+});
+
+/** What coordinators read about jobs. */
+export function boardRoutes(app, ctx) {
+  const desk = (summary, schemas) => allow('coordinator', summary, schemas);
+
+  app.get('/coordinator/jobs', desk('List jobs', { querystring: boardQuery, reply: BOARD }), ({ query }) => {
+    if (query.from && query.to && query.to < query.from)
+      throw invalid({ to: 'The last day must not be before the first' });
+    return listDeskJobs(ctx, query);
+  });
+
+  app.get('/coordinator/waiting', desk('How many things wait in each tab, up to 100', { reply: WAITING }), () =>
+    countWaiting(ctx),
+  );
+
+  app.post(
+    '/coordinator/jobs/preview',
+    desk('How many teachers a job would match. Changes nothing', { body: newJobForm, reply: PREVIEW }),
+    ({ body }) => previewJob(ctx, body),
+  );
+
+  app.post(
+    '/coordinator/jobs/:id/check',
+    desk('How an edit would not suit the job’s holder. Changes nothing', {
+      body: jobForm.shape({ following: field.flag() }),
+      reply: record({ misfits: listOf(text) }),
+    }),
+    async ({ params, body }) => ({ misfits: await misfitsOfEdit(ctx, params.id, body) }),
+  );
+
+  app.get('/coordinator/jobs/:id/reach', desk('How many teachers a job has reached', { reply: REACH }), ({ params }) =>
+    reachCounts(ctx, params.id),
+  );
+
+  app.get(
+    '/coordinator/jobs/:id/reach/teachers',
+    desk('The teachers in one group of a job’s reach, with phone numbers', {
+      querystring: listQuery({ group: field.choice(REACH_GROUPS).default('not_reached') }),
+      reply: REACHED,
+    }),
+    ({ params, query }) => reachGroup(ctx, params.id, query),
+  );
+
+  app.get(
+    '/coordinator/unopened',
+    desk('Notices that their holders have not opened', { querystring: listQuery(), reply: UNOPENED }),
+    ({ query }) => unopenedNotices(ctx, query),
+  );
+
+  app.post(
+    '/coordinator/unopened/:id/told',
+    desk('Note that the holder was told another way'),
+    noContent(({ params }) => ctx.write((tx) => markTold(tx, params.id))),
+  );
+}

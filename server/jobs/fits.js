@@ -1,0 +1,98 @@
+import { sql } from 'kysely';
+import { all, first } from '../db/queries.js';
+import { atNow, clashDate } from '../matching/columns.js';
+import { candidates, fits, MISFITS } from '../matching/rule.js';
+import { changesOf, editedDays, withChanges } from './editing.js';
+import { draftDays } from './posting.js';
+import { jobInRun } from './rows.js';
+
+// How teachers fit a job that is stored, or one that is still a form.
+
+const TEXTS = [
+  'id',
+  'run_id',
+  'status',
+  'school_id',
+  'subject',
+  'date',
+  'slot',
+  'start_time',
+  'end_time',
+  'starts_at',
+  'ends_at',
+];
+const NUMBERS = ['year_group', 'last_year_group'];
+
+/** A `with` clause that makes these unsaved days the table `draft`. */
+export function withDraft(days) {
+  const rowOf = (day) =>
+    sql`(${sql.join([
+      ...TEXTS.map((name) => sql`cast(${day[name]} as text)`),
+      ...NUMBERS.map((name) => sql`cast(${day[name] ?? null} as integer)`),
+    ])})`;
+  return sql`with draft (${sql.raw([...TEXTS, ...NUMBERS].join())}) as (values ${sql.join(days.map(rowOf))})`;
+}
+
+const [jobFits, draftFits] = [fits('jobs'), fits('draft')];
+const misfitsOf = (row) => MISFITS.filter((name) => row[`misfit_${name}`]);
+
+// Those who cannot be booked come last, after those who have said no.
+const WEIGHTS = { barred: 100, clash: 50, rejected: 10 };
+const RANK = sql.raw(MISFITS.map((name) => `misfit_${name} * ${WEIGHTS[name] ?? 1}`).join(' + '));
+
+/**
+ * `relation` has a row for each teacher, with `user_id`, `favourite`, `travel_min` and `misfit_rank`, which is lowest for
+ * the best fit. `job` is `{job_id}` or a job's form.
+ */
+export function fitsFor(ctx, job) {
+  const days = !job.job_id && draftDays(job);
+  const select = (source, id) =>
+    sql`select f.*, ${RANK} as misfit_rank from ${source(ctx)} as f where f.job_id = ${id}`;
+  return {
+    relation: days ? sql`(${withDraft(days)} ${select(draftFits, days[0].id)})` : sql`(${select(jobFits, job.job_id)})`,
+    misfitsOf,
+  };
+}
+
+const draftTeachers = atNow(`select j.date, count(*) as matched, count(*) - count(${clashDate('draft')}) as free
+  from ${candidates('draft')}`);
+
+/** How many teachers would match a form and are free: for all of its days, and for each alone. */
+export async function previewJob(ctx, form) {
+  const run = draftDays(form);
+  async function count(days, only = sql``) {
+    const rows = await all(ctx, sql`${withDraft(days)} ${draftTeachers(ctx)} ${only} group by j.date`);
+    return days.map(({ date }) => rows.find((row) => row.date === date) ?? { date, matched: 0, free: 0 });
+  }
+  const days = await count(run.map((day) => ({ ...day, run_id: null })));
+  const [{ matched, free }] = run.length > 1 ? await count(run, sql`and j.id = ${run[0].id}`) : days;
+  return { matched, free, days };
+}
+
+/** The fields on which each misfit depends. */
+const CAUSES = {
+  subject: ['subject'],
+  year_group: ['year_group', 'last_year_group'],
+  availability: ['date', 'slot'],
+  distance: ['school_id'],
+  barred: ['school_id'],
+  clash: ['date', 'start_time', 'end_time'],
+};
+
+/** The ways in which an edit would make a booked job unsuitable for its holder. `past` means that it would be over. */
+export async function misfitsOfEdit(ctx, id, { following, ...form }) {
+  const job = await jobInRun(ctx, id);
+  if (!job.assigned_to) return [];
+  const changes = changesOf(job, form);
+  const days = withChanges(job, editedDays(job, following), changes);
+  const worst = await first(
+    ctx,
+    sql`${withDraft(days)} select ${sql.raw(MISFITS.map((name) => `max(misfit_${name}) as misfit_${name}`).join())}
+      from ${draftFits(ctx)} as f where user_id = ${job.assigned_to}`,
+  );
+  const caused = misfitsOf(worst).filter((name) => CAUSES[name]?.some((field) => field in changes));
+  const [{ ends_at }] = days;
+  return ends_at <= ctx.now() && ends_at !== job.ends_at && (job.ends_at > ctx.now() || changes.date)
+    ? ['past', ...caused]
+    : caused;
+}

@@ -1,0 +1,27 @@
+import { minutesAfter } from '../../rules/time.js';
+import { schedule } from '../due/schedule.js';
+
+/** A job that is still open this long before its start needs a coordinator. */
+export const SOON_MINUTES = 45;
+
+// Whoever posts a job later than that knows it already, so its alert is given a moment to work.
+const GRACE_MINUTES = 1;
+
+/** For jobs that have just come on offer, or have moved while on offer. */
+export function followOffers(tx, jobs) {
+  const earliest = minutesAfter(tx.now(), GRACE_MINUTES);
+  return schedule(
+    tx,
+    jobs.flatMap(({ id: key, starts_at, ends_at }) => [
+      { kind: 'job-unfilled', key, run_at: [minutesAfter(starts_at, -SOON_MINUTES), earliest].sort()[1] },
+      { kind: 'job-ends', key, run_at: ends_at },
+    ]),
+  );
+}
+
+/** For jobs that have just been booked, or have moved while booked. */
+export const followBookings = (tx, jobs) =>
+  schedule(
+    tx,
+    jobs.map(({ id: key, ends_at }) => ({ kind: 'timesheet-reminder', key, run_at: ends_at })),
+  );

@@ -1,0 +1,67 @@
+import { flag, listOf, maybe, number, pageOf, record, text, whole } from '../http/replies.js';
+import { JOB, TEACHER_JOB } from '../matching/shapes.js';
+import { NOTIFICATION } from '../push/records.js';
+import { REACH_GROUPS } from './reach.js';
+
+// The schemas of the replies about jobs.
+
+const CONTACT = { user_id: text, name: maybe(text), phone: maybe(text) };
+
+// A coordinator is given only its id, status and hours here.
+const TIMESHEET = record({
+  ...{ id: text, job_id: text, user_id: maybe(text), status: text, version: whole, submitted_at: text },
+  ...{
+    actual_start: text,
+    actual_end: text,
+    break_min: whole,
+    hours: number,
+    note: maybe(text),
+    coordinator_note: maybe(text),
+  },
+});
+
+const PAPERWORK = { timesheet: maybe(TIMESHEET), has_feedback: flag };
+
+const LISTED_AT_DESK = {
+  ...JOB,
+  created_by: maybe(text),
+  teacher: maybe(record(CONTACT)),
+  unfilled: flag,
+  alerted_anyone: flag,
+  needs: maybe(text),
+  replaced_by: maybe(text),
+  run: maybe(record({ position: whole, count: whole })),
+};
+
+const BOOKING = record({
+  ...{ user_id: maybe(text), name: maybe(text), accepted: flag, booked_by_email: maybe(text) },
+  ...{ booked_at: text, ended_at: maybe(text), end_reason: maybe(text) },
+});
+
+const AT_DESK = {
+  ...LISTED_AT_DESK,
+  bookings: listOf(BOOKING),
+  run_days: listOf(record({ id: text, date: text, status: text, teacher_name: maybe(text) })),
+  timesheet: maybe(TIMESHEET),
+};
+
+export const OFFER = record(TEACHER_JOB);
+export const MY_JOBS = pageOf(record({ ...TEACHER_JOB, ...PAPERWORK, segment: text }));
+export const DESK_JOB = record(AT_DESK);
+export const JOB_FOR_ANY_READER = record({ ...AT_DESK, ...TEACHER_JOB, ...PAPERWORK, notice: maybe(NOTIFICATION) });
+
+export const BOARD = pageOf(record(LISTED_AT_DESK), {
+  days: listOf(record({ date: text, open: whole, booked: whole })),
+});
+export const WAITING = record({ jobs: whole, applications: whole, timesheets: whole });
+
+const HEADCOUNT = { matched: whole, free: whole };
+export const PREVIEW = record({ ...HEADCOUNT, days: listOf(record({ date: text, ...HEADCOUNT })) });
+
+export const REACH = record(Object.fromEntries(Object.keys(REACH_GROUPS).map((group) => [group, whole])));
+export const REACHED = pageOf(
+  record({ ...CONTACT, reason: maybe(text), news: text, favourite: flag, travel_min: whole }),
+);
+export const UNOPENED = pageOf(
+  record({ ...CONTACT, id: text, job_id: text, kind: text, body: text, sent_at: text, chase_until: text }),
+);

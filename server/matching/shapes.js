@@ -1,0 +1,38 @@
+import { flag, listOf, maybe, record, text, whole } from '../http/replies.js';
+
+// The fields of a job in a reply. See present.js.
+
+export const JOB = {
+  id: text,
+  version: whole,
+  revision: whole,
+  school_id: text,
+  school: record({ id: text, name: text, type: text, address: text, revision: whole }),
+  subject: text,
+  year_group: whole,
+  last_year_group: maybe(whole),
+  date: text,
+  slot: text,
+  start_time: text,
+  end_time: text,
+  starts_at: text,
+  ends_at: text,
+  run_id: maybe(text),
+  days: maybe(listOf(record({ id: text, date: text }))),
+  status: text,
+  assigned_to: maybe(text),
+  notes: maybe(text),
+  lesson_plan_path: maybe(text),
+};
+
+export const TEACHER_JOB = {
+  ...JOB,
+  state: text,
+  travel_min: maybe(whole),
+  travel_mode: maybe(text),
+  travel_estimated: flag,
+  favourite: flag,
+  clash: flag,
+  clash_date: maybe(text),
+  short_by_min: maybe(whole),
+};

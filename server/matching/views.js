@@ -1,0 +1,28 @@
+import { sql } from 'kysely';
+import { all, bit } from '../db/queries.js';
+import { atNow, JOB_COLUMNS, ROAD_TIME, TEACHER_COLUMNS } from './columns.js';
+import { suited } from './rule.js';
+
+const teacherColumns = atNow(TEACHER_COLUMNS);
+
+/** These jobs' rows with their schools, earliest first. */
+export const jobRows = (ctx, ids) =>
+  all(
+    ctx,
+    sql`select ${sql.raw(JOB_COLUMNS)} from jobs j join schools s on s.id = j.school_id
+      where j.id ${ctx.anyOf(ids)} order by j.starts_at`,
+  );
+
+/** These jobs' rows as they lie for one teacher, whether or not they match. */
+export const rowsFor = async (ctx, userId, ids) =>
+  ids.length
+    ? all(
+        ctx,
+        sql`select ${sql.raw(JOB_COLUMNS)}, ${teacherColumns(ctx)}, u.role, r.response,
+            ${bit(sql`exists (select 1 from ${suited(ctx)} as m where m.id = j.id and m.user_id = u.id)`)} as suited
+          from jobs j join schools s on s.id = j.school_id join users u on u.id = ${userId}
+          left join teacher_profiles p on p.user_id = u.id ${sql.raw(ROAD_TIME)}
+          left join job_responses r on r.job_id = j.id and r.user_id = u.id
+          where j.id ${ctx.anyOf(ids)}`,
+      )
+    : [];

@@ -1,0 +1,68 @@
+import { spanOf } from '../../rules/wording.js';
+
+// What a holder is told. A day is `{was, now}`: two of the snapshots that notices.js takes.
+
+const DETAILS = { notes: 'The notes have changed.', plan: 'The lesson plan has changed.' };
+
+const TITLES = {
+  cancelled: ['Your job is cancelled', 'days are cancelled'],
+  released: ['You are no longer booked for this job', 'days are no longer yours'],
+  booked: ['You are booked', 'days are booked for you'],
+  changed: ['Your job has changed', 'days have changed'],
+};
+const LABELS = { cancelled: 'Cancelled', released: 'No longer yours', booked: 'Booked', changed: 'Changed' };
+
+/** The kind of news that a day is, or undefined if it is as they last saw it. */
+export function kindOf({ was, now }) {
+  if (now.state !== 'held') return now.state;
+  if (was.state !== 'held') return 'booked';
+  return ['terms', 'address', ...Object.keys(DETAILS)].some((name) => was[name] !== now[name]) ? 'changed' : undefined;
+}
+
+/** One line for each set of days that differ only in date. */
+function linesOf(snapshots) {
+  const alike = new Map();
+  for (const day of snapshots) {
+    const key = [day.lesson, day.times, day.school].join();
+    alike.set(key, [...(alike.get(key) ?? []), day]);
+  }
+  return [...alike.values()].map((days) => {
+    const [{ lesson, day, times, school }] = days;
+    return `${lesson} · ${days.length > 1 ? `${spanOf(days.map((each) => each.date))},` : day} ${times} at ${school}`;
+  });
+}
+
+function changesIn(days) {
+  const differing = (name) => days.filter(({ was, now }) => was[name] !== now[name]);
+  const moved = differing('terms');
+  const sides = (side, some) => linesOf(some.map((day) => day[side]));
+  return [
+    ...sides('now', moved).map((line) => `Now: ${line}`),
+    ...sides('was', moved).map((line) => `Was: ${line}`),
+    ...sides(
+      'now',
+      days.filter((day) => !moved.includes(day)),
+    ),
+    ...new Set(differing('address').map(({ now }) => `The address is now ${now.address}.`)),
+    ...Object.keys(DETAILS).flatMap((name) => (differing(name).length ? DETAILS[name] : [])),
+  ];
+}
+
+/** The `{kind, job_id, title, body}` for days that are all news. It leads with the gravest kind among them. */
+export function wordNotice(days) {
+  const groups = Object.keys(TITLES)
+    .map((kind) => ({ kind, days: days.filter((day) => kindOf(day) === kind) }))
+    .filter((group) => group.days.length);
+  const [{ kind, days: gravest }] = groups;
+  const lines = groups.flatMap((group) => {
+    const told = group.kind === 'changed' ? changesIn(group.days) : linesOf(group.days.map((day) => day.now));
+    return groups.length > 1 ? [`${LABELS[group.kind]}:`, ...told] : told;
+  });
+  const [one, several] = TITLES[kind];
+  return {
+    kind,
+    job_id: gravest[0].now.id,
+    title: gravest.length > 1 ? `${gravest.length} ${several}` : one,
+    body: lines.join('\n'),
+  };
+}

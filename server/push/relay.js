@@ -1,0 +1,97 @@
+import { sql } from 'kysely';
+import { all } from '../db/queries.js';
+import { suited } from '../matching/rule.js';
+import { jobRows } from '../matching/views.js';
+import { recordsOf } from './alerts.js';
+import { owedTo } from './live-records.js';
+
+// Turns the events of committed transactions, from this process or another, into socket messages.
+//
+//   notified {user_ids, job_ids?, local?}  They may be owed something. Any match among it is to one of job_ids.
+//   changed {user_ids}                     Their lists are out of date.
+//   closed {job_id, reason, user_ids?}     An offer has gone, for these or for all whom it suits.
+//   desk, reach {job_id}                   Coordinators' screens are out of date.
+//   signed_out, gap, arrived               Sockets are to be closed, or one has opened.
+//
+// Offers are withdrawn first, and what is owed is read from the database after that. So whatever order events come in,
+// an alert that has gone stale is either not sent or is followed by its withdrawal.
+
+// Looking through all of a teacher's jobs is the slow step, so a crowd that connects together is taken in rounds.
+const FULL_CHECKS_PER_ROUND = 50;
+
+export function createRelay(ctx, sockets, receipts) {
+  /** Sends each socket the records that `recordsFor` gives it, and returns the sockets for which there were none. */
+  const send = (targets, recordsFor) =>
+    targets.filter((socket) => !sockets.send(socket, recordsFor(socket.data), receipts.add));
+
+  /** A job's new alerts need not be read back by the process that stored them, unless the job has changed since. */
+  async function sendFresh({ user_ids, local: { job, stored } }) {
+    const [row] = await jobRows(ctx, [job.id]);
+    if (row.revision !== job.revision) return undefined;
+    const records = new Map(recordsOf(row, stored, ctx.now()).map((record) => [record.user_id, [record]]));
+    return send(sockets.of(user_ids), ({ user }) => records.get(user.id));
+  }
+
+  async function sendOwed(targets, job_ids) {
+    if (!targets.length) return [];
+    const devices = new Map(targets.map((socket) => [socket.data.device_id, []]));
+    for (const { device_id, record } of await owedTo(ctx, [...devices.keys()], { job_ids }))
+      devices.get(device_id).push(record);
+    return send(targets, ({ device_id }) => devices.get(device_id));
+  }
+
+  async function withdraw({ job_id, reason, user_ids }) {
+    const others = sql`select user_id from ${suited(ctx)} as m
+      where m.id = ${job_id} and m.user_id <> coalesce(m.assigned_to, '')`;
+    const offered = user_ids ?? (await all(ctx, others)).map((row) => row.user_id);
+    sockets.tell(sockets.of(offered), 'job:closed', { job_id, reason });
+  }
+
+  /** Groups the sockets to check by the jobs to look at. The key is undefined for all jobs. */
+  function byJobs(events) {
+    const groups = new Map();
+    for (const { user_ids, job_ids } of events) {
+      const key = job_ids?.join();
+      if (!groups.has(key)) groups.set(key, { job_ids, targets: new Set() });
+      for (const socket of sockets.of(user_ids)) groups.get(key).targets.add(socket);
+    }
+    return groups;
+  }
+
+  return async function relay(events) {
+    const of = (type) => events.filter((event) => event.type === type);
+    // Events were missed, sign-outs perhaps among them. Reconnecting checks each token and catches each device up.
+    if (of('gap').length) sockets.dropAll();
+    of('signed_out').forEach(sockets.signOut);
+    if (!sockets.any()) return [];
+
+    // Those who turn out to be owed nothing have alerts off, and still need their lists to change.
+    const outOfDate = new Set(sockets.of(of('changed').flatMap((event) => event.user_ids)));
+    const noteUnsent = (unsent) => unsent.forEach((socket) => outOfDate.add(socket));
+
+    const closed = of('closed');
+    const toRead = [];
+    for (const event of of('notified')) {
+      const fresh = event.local && !closed.some(({ job_id }) => job_id === event.local.job.id);
+      const unsent = fresh && (await sendFresh(event));
+      if (unsent) noteUnsent(unsent);
+      else toRead.push(event);
+    }
+    for (const event of closed) await withdraw(event);
+
+    const [ofSomeJobs, ofAll] = [toRead.filter((event) => event.job_ids), toRead.filter((event) => !event.job_ids)];
+    const [checking, arrivals] = [ofAll.splice(0, FULL_CHECKS_PER_ROUND), of('arrived')];
+    for (const { job_ids, targets } of byJobs([...ofSomeJobs, ...checking]).values()) {
+      noteUnsent(await sendOwed([...targets], job_ids));
+    }
+    sockets.tell([...outOfDate], 'jobs:changed');
+
+    if (of('desk').length) sockets.desk().emit('jobs:changed');
+    for (const job_id of new Set(of('reach').map((event) => event.job_id)))
+      sockets.desk().emit('reach:changed', { job_id });
+
+    if (arrivals.length) await receipts.store();
+    await sendOwed(arrivals.splice(0, FULL_CHECKS_PER_ROUND).map((event) => event.socket));
+    return [...ofAll, ...arrivals];
+  };
+}
