@@ -190,3 +190,28 @@ test('what people type is escaped in the pages, and a password is never sent bac
   assert.match(body, /value="&quot;&#39;&gt;&lt;script&gt;/);
   assert.doesNotMatch(body, new RegExp(`<script|${PASSWORD}`));
 });
+
+test('a double tap on Create account signs in twice to one account, but only with its password', async (t) => {
+  const { url } = await startAgency(t);
+  const visit = visitSignIn(url, { prompt: 'create' });
+  const codes = [...(await Promise.all([visit.codeFor(ANN), visit.codeFor(ANN)])), await visit.codeFor(ANN)];
+  const ids = new Set();
+  for (const code of codes)
+    ids.add((await apiClient(url, (await visit.exchange(code)).body.access_token).get('/me')).id);
+  assert.equal(ids.size, 1);
+  assert.match((await visit.submit({ ...ANN, password: 'another password' })).body, /already an account/);
+});
+
+test('opened at another address, the page leads to the right one', async (t) => {
+  const { url } = await startAgency(t);
+  const page = await fetch(visitSignIn(url.replace('localhost', '127.0.0.1')).address);
+  assert.equal(page.status, 400);
+  assert.ok((await page.text()).includes(`href="${url}/app">Open the app`));
+});
+
+test('with no contact set, an applicant gets a coordinator’s address, and a stranger does not', async (t) => {
+  const { ann, coordinator, stranger } = await withAnn(t);
+  const agency = { name: 'Supply Teacher Jobs', phone: null, email: null };
+  assert.deepEqual((await ann.get('/me')).agency, { ...agency, email: coordinator.email });
+  assert.deepEqual(await stranger.get('/agency'), agency);
+});

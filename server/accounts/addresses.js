@@ -14,6 +14,7 @@ const LINK_MINUTES = 24 * 60;
 
 /** Whether alerts are emailed to the user u. */
 export const TAKES_MAIL = sql`u.email_confirmed_at is not null and u.mail_enabled = 1 and u.push_enabled = 1`;
+export const takesMail = (user) => Boolean(user.email_confirmed_at && user.mail_enabled && user.push_enabled);
 
 async function countMail(tx, ...subject) {
   for (const rate of ['mailToAddress', 'mailToAddressDaily']) await countAttempt(tx, rate, ...subject);

@@ -1,57 +1,91 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql } from 'kysely';
-import { minutesAfter } from '../../rules/time.js';
 import { all, first } from '../db/queries.js';
+import { runErrands } from './errands.js';
+import { retryAt } from './schedule.js';
 
 const EVERY_MS = 1000;
 const BATCH = 100;
+const GRACE_MS = 1000;
 
 const itself = ({ kind, key, run_at }) => sql`kind = ${kind} and key = ${key} and run_at = ${run_at}`;
 
+async function runTask(ctx, task, row) {
+  try {
+    await ctx.write(async (tx) => {
+      const claimed = await first(tx, sql`delete from due_work where ${itself(row)} returning details`);
+      if (claimed) await task(tx, row.key, JSON.parse(claimed.details));
+    });
+  } catch (error) {
+    ctx.log.error(error);
+    const run_at = retryAt(ctx, row.attempts);
+    await sql`update due_work set attempts = attempts + 1, run_at = ${run_at} where ${itself(row)}`.execute(ctx.db);
+  }
+}
+
 /**
- * Runs due work. `tasks` maps each kind to `task(tx, key)`, which runs in the transaction that removes its row, and so
- * exactly once whichever process claims it. One that throws is tried again after a wait that doubles.
+ * Runs due work. `tasks` maps each kind to `task(tx, key, details)`, which runs in the transaction that removes its
+ * row, and so exactly once whichever process claims it. One that throws is tried again after a wait that doubles.
+ * A kind may map to an errand instead, for work outside the database: see errands.js. Each errand has its own lane.
  */
 export function startWorker(ctx, tasks) {
-  async function run(row) {
-    try {
-      await ctx.write(async (tx) => {
-        if (await first(tx, sql`delete from due_work where ${itself(row)} returning key`))
-          await tasks[row.kind](tx, row.key);
-      });
-    } catch (error) {
-      ctx.log.error(error);
-      const run_at = minutesAfter(ctx.now(), Math.min(2 ** row.attempts / 12, 30));
-      await sql`update due_work set attempts = attempts + 1, run_at = ${run_at} where ${itself(row)}`.execute(ctx.db);
+  let stopping = false;
+
+  /** Repeats `step` until it finds nothing to do. SQLite never waits, so requests are let in between steps. */
+  function laneOf(step) {
+    async function drain() {
+      while (!stopping && (await step())) await nextTurn();
     }
+    const lane = {
+      run: () =>
+        (lane.running ??= drain()
+          .catch((error) => ctx.log.error(error))
+          .finally(() => (lane.running = undefined))),
+    };
+    return lane;
   }
 
-  async function runDue() {
-    for (;;) {
-      const due = await all(
-        ctx,
-        sql`select * from due_work where run_at <= ${ctx.now()} order by run_at limit ${sql.lit(BATCH)}`,
-      );
-      if (!due.length) return;
-      for (const row of due) await run(row);
-    }
-  }
+  const kindsOf = (wanted) => Object.keys(tasks).filter((kind) => wanted(tasks[kind]));
+  const isTask = (task) => typeof task === 'function';
 
-  let running;
-  const tick = () =>
-    (running ??= runDue()
-      .catch((error) => ctx.log.error(error))
-      .finally(() => (running = undefined)));
-  const timer = setInterval(tick, EVERY_MS);
+  const due = [];
+  const inside = laneOf(async () => {
+    if (!due.length) {
+      const rows = sql`select kind, key, run_at, attempts from due_work
+        where run_at <= ${ctx.now()} and kind ${ctx.anyOf(kindsOf(isTask))} order by run_at limit ${sql.lit(BATCH)}`;
+      due.push(...(await all(ctx, rows)));
+    }
+    const row = due.shift();
+    if (row) await runTask(ctx, tasks[row.kind], row);
+    return row;
+  });
+
+  const errands = [...new Set(Object.values(tasks))]
+    .filter((task) => !isTask(task))
+    .map((errand) => ({ runner: errand.open(ctx), kinds: kindsOf((task) => task === errand) }))
+    .filter(({ runner }) => runner);
+  const lanes = [inside, ...errands.map(({ runner, kinds }) => laneOf(() => runErrands(ctx, kinds, runner)))];
+
+  // Tasks come first, since they may leave errands.
+  const timer = setInterval(() => inside.run().then(() => lanes.slice(1).forEach((lane) => lane.run())), EVERY_MS);
 
   return {
     /** Resolves once all that is due now has been tried. */
     async catchUp() {
-      await running;
-      await tick();
+      for (const lane of lanes) {
+        await lane.running;
+        await lane.run();
+      }
     },
+    /** An errand that is under way gets a moment to finish. If it is cut short, it is tried again. */
     async stop() {
+      stopping = true;
       clearInterval(timer);
-      await running;
+      const close = () => errands.forEach(({ runner }) => runner.close());
+      const grace = setTimeout(close, GRACE_MS);
+      await Promise.all(lanes.map((lane) => lane.running));
+      clearTimeout(grace);
+      close();
     },
   };
 }

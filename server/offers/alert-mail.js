@@ -1,0 +1,71 @@
+import { sql } from 'kysely';
+import { takesMail, unsubscribeLink } from '../accounts/addresses.js';
+import { makeOfferLinks } from '../accounts/offer-links.js';
+import { all } from '../db/queries.js';
+import { bodyOf, oneLine } from '../mail/text.js';
+import { liveRecords } from '../push/live-records.js';
+
+const isMatch = (record) => record.kind === 'match';
+const linesOf = (record) => (isMatch(record) ? [record.body] : record.body.split('\n'));
+
+/** The alerts among these that are still worth an email, each with its job and link: notices first, then by start. */
+async function alertsFor(tx, orders) {
+  const records = await liveRecords(
+    tx,
+    orders.filter(({ user }) => takesMail(user)).flatMap(({ ids }) => ids),
+  );
+  const missed = records.filter((record) => !record.delivered_at && !(isMatch(record) && record.job.clash));
+  const held = missed.filter((record) => !record.job).map((record) => record.job_id);
+  const jobs = held.length ? await all(tx, sql`select id, date, starts_at from jobs where id ${tx.anyOf(held)}`) : [];
+  const alerts = missed
+    .map((record) => ({ ...record, job: record.job ?? jobs.find(({ id }) => id === record.job_id) }))
+    .sort((a, b) => isMatch(a) - isMatch(b) || a.job.starts_at.localeCompare(b.job.starts_at));
+
+  // Someone whose approval was withdrawn still hears that their jobs are off, but gets no link.
+  const teachers = orders.filter(({ user }) => user.role === 'teacher').map(({ user }) => user.id);
+  const linked = alerts.filter((alert) => teachers.includes(alert.user_id));
+  for (const [index, link] of (await makeOfferLinks(tx, linked)).entries()) linked[index].link = link;
+  return alerts;
+}
+
+function messageOf(config, user, alerts) {
+  const [lead, ...more] = alerts;
+  const stop = unsubscribeLink(config, user);
+  const headline = `${lead.title}${isMatch(lead) ? ' ·' : ':'} ${linesOf(lead).join(' · ')}`;
+  return {
+    alerts,
+    subject: oneLine(more.length ? `${headline} (and ${more.length} more)` : headline),
+    text: bodyOf(
+      ...alerts.map((alert) => [
+        alert.title,
+        ...linesOf(alert),
+        alert.link && `${isMatch(alert) ? 'Accept or reject' : 'Tell us that you have seen this'}: ${alert.link.url}`,
+      ]),
+      'Do not forward this email: whoever has its links can answer for you.',
+      [config.agency.name, `Stop job emails: ${stop}`],
+    ),
+    headers: { 'List-Unsubscribe': `<${stop}>`, 'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click' },
+  };
+}
+
+export const alertMail = {
+  async write(tx, orders) {
+    const alerts = await alertsFor(tx, orders);
+    return orders.map(({ user, ids }) => {
+      const theirs = alerts.filter((alert) => ids.includes(alert.id));
+      return theirs.length && messageOf(tx.config, user, theirs);
+    });
+  },
+
+  async record(tx, { sent, unsent }) {
+    const emailed = sent.flatMap((message) => message.alerts);
+    if (emailed.length) {
+      const ids = emailed.map((alert) => alert.id);
+      await sql`update notifications set emailed_at = ${tx.now()} where id ${tx.anyOf(ids)}`.execute(tx.db);
+    }
+    for (const job_id of new Set(emailed.map((alert) => alert.job_id))) tx.publish({ type: 'reach', job_id });
+
+    const unused = unsent.flatMap((message) => message.alerts.flatMap((alert) => alert.link?.secret_hash ?? []));
+    if (unused.length) await sql`delete from offer_links where secret_hash ${tx.anyOf(unused)}`.execute(tx.db);
+  },
+};
