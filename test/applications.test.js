@@ -71,7 +71,7 @@ test('two coordinators deciding at once cannot overwrite each other', async (t) 
   }
 });
 
-test('withdrawing an approval ends access and reopens coming jobs, but worked ones can still be claimed', async (t) => {
+test('withdrawing an approval ends access and replaces coming jobs, but worked ones can still be claimed', async (t) => {
   const agency = await startAgency(t);
   const teacher = await agency.teacher({ days: { [agency.day(1)]: 'full', [agency.day(2)]: 'full' } });
   const [worked, coming] = [await agency.job(), await agency.job({ date: agency.day(2) })];
@@ -80,7 +80,8 @@ test('withdrawing an approval ends access and reopens coming jobs, but worked on
   await decider(agency.coordinator, teacher)({ status: 'rejected' });
 
   for (const path of ['/jobs/matched', '/schools']) await refused(teacher.send('GET', path), 403);
-  assert.equal((await agency.coordinator.get(`/jobs/${coming.id}`)).status, 'open');
+  const { replaced_by } = await agency.coordinator.get(`/jobs/${coming.id}`);
+  assert.equal((await agency.coordinator.get(`/jobs/${replaced_by}`)).status, 'open');
   assert.equal((await agency.job({ date: agency.day(2) })).alerted_anyone, false);
   await teacher.post('/timesheets', { job_id: worked.id, actual_start: '08:30', actual_end: '15:30', break_min: 30 });
 });

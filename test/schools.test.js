@@ -5,15 +5,95 @@ import sharp from 'sharp';
 import { startAgency } from './support/agency.js';
 import { multipart, refused } from './support/client.js';
 
-test('schools are found by name as typed, and carry their contacts', async (t) => {
+const found = async (person, query) => (await person.list(`/schools?${query}`)).map((school) => school.name);
+
+test('schools are found by name as typed, and by postcode', async (t) => {
   const agency = await startAgency(t);
-  const contacts = [{ role: 'Office', phone: '01632 960100', email: ' Office@School.example' }];
-  const school = await agency.school({ name: 'St. Mary’s Primary', contacts });
-  assert.deepEqual([school.contacts[0].phone, school.contacts[0].email], ['+441632960100', 'office@school.example']);
-  assert.deepEqual(
-    (await agency.coordinator.list('/schools?search=st marys')).map((item) => item.id),
-    [school.id],
-  );
+  const [MARY, JOSEPH, ALL, HILL] = [
+    'St. Mary’s Primary',
+    'Saint Joseph’s R.C.',
+    'All Saints',
+    'Pen-y-bryn Arts & Sport',
+  ];
+  await agency.school({ name: MARY, address: '2 Sample Road, Newport, np20 4ur' });
+  for (const name of [JOSEPH, ALL, HILL]) await agency.school({ name });
+
+  const searches = [
+    [
+      ['st marys', 'saint marys', "St.Mary's", 'sain mary', 'NP20 4UR', 'np204ur', 'np20.4ur', 'np20', 'mary np20'],
+      [MARY],
+    ],
+    [['st josephs', 'saint joseph rc', 'R.C. joseph'], [JOSEPH]],
+    [['saint'], [ALL, JOSEPH, MARY]],
+    [['penybryn', 'pen y bryn', 'arts and sport', 'arts & sport'], [HILL]],
+    [['np19', 'saint uskside'], []],
+  ];
+  for (const [spellings, names] of searches) {
+    for (const search of spellings) {
+      assert.deepEqual(await found(agency.coordinator, new URLSearchParams({ search })), names, search);
+    }
+  }
+});
+
+test('contacts are stored clean, with their extensions', async (t) => {
+  const agency = await startAgency(t);
+  const school = await agency.school({
+    contacts: [
+      { role: 'Office', phone: '01632 960100', email: ' Office@School.example' },
+      { role: 'Cover', phone: '01633 496000 ext 204' },
+    ],
+  });
+  const [office, cover] = school.contacts;
+  assert.deepEqual([office.phone, office.email], ['+441632960100', 'office@school.example']);
+  assert.match(cover.phone, /^\+441633496000\D+204$/);
+  assert.deepEqual(await agency.coordinator.put(`/coordinator/schools/${school.id}`, school), school);
+});
+
+test('of two coordinators who edit one copy of a school, the second is refused', async (t) => {
+  const agency = await startAgency(t);
+  const { usualSchool, coordinator } = agency;
+  const save = (person, change) =>
+    person.send('PUT', `/coordinator/schools/${usualSchool.id}`, { ...usualSchool, ...change });
+  const changes = [{ procedures: 'Use the side gate' }, { contacts: [{ role: 'Office', phone: '01632 960100' }] }];
+  const colleague = await agency.account('coordinator');
+
+  const replies = await Promise.all([save(coordinator, changes[0]), save(colleague, changes[1])]);
+  const winner = replies.findIndex((reply) => reply.status === 200);
+  await refused(replies[1 - winner], 409, 'changed');
+  assert.equal(replies[winner].body.revision, usualSchool.revision + 1);
+  assert.deepEqual((await save(coordinator, changes[winner])).body, replies[winner].body);
+  assert.equal((await save(coordinator, { name: 'Renamed', revision: undefined })).body.name, 'Renamed');
+});
+
+test('a school sent again with its key is added once', async (t) => {
+  const agency = await startAgency(t);
+  const form = { ...agency.usualSchool, name: 'Sample Academy', contacts: [{ role: 'Office', phone: '01632 960100' }] };
+  const add = (body, key = 'one') =>
+    agency.coordinator.send('POST', '/coordinator/schools', body, { 'Idempotency-Key': key });
+
+  const replies = await Promise.all([add(form), add(form), add(form)]);
+  assert.deepEqual(new Set(replies.map((reply) => reply.body.id)), new Set([replies[0].body.id]));
+  await refused(add({ ...form, contacts: [] }), 409, 'already_added');
+  await refused(add(form, 'k'.repeat(201)), 400, 'invalid');
+  assert.deepEqual(await found(agency.coordinator, 'search=academy'), ['Sample Academy']);
+});
+
+test('an archived school leaves the lists and takes no new job, but keeps those that it has', async (t) => {
+  const agency = await startAgency(t);
+  const { usualSchool, coordinator } = agency;
+  const [teacher, job] = [await agency.teacher(), await agency.job()];
+  const address = `/coordinator/schools/${usualSchool.id}/archived`;
+
+  const archived = await coordinator.put(address);
+  assert.equal(archived.revision, usualSchool.revision + 1);
+  assert.deepEqual(await coordinator.put(address), archived);
+  assert.deepEqual([await found(teacher, ''), await found(coordinator, 'archived=true')], [[], [usualSchool.name]]);
+  await refused(coordinator.send('POST', '/coordinator/jobs', agency.jobForm()), 400, 'invalid');
+  assert.equal((await teacher.accept(job)).status, 200);
+  assert.equal((await teacher.get(`/schools/${usualSchool.id}`)).name, usualSchool.name);
+
+  assert.equal((await coordinator.delete(address)).archived_at, null);
+  assert.deepEqual(await found(teacher, ''), [usualSchool.name]);
 });
 
 test('a favourite ranks first, but does not bypass the rule', async (t) => {

@@ -7,9 +7,13 @@ const { choice, list, optional, record, text } = field;
 
 const contact = record({
   role: text().required('Say who this is, such as Cover manager'),
-  phone: optional(field.phone()).test('reachable', 'Give a phone number or an email address', (phone, { parent }) => {
-    return Boolean(phone || parent.email);
-  }),
+  phone: optional(field.phoneWithExtension()).test(
+    'reachable',
+    'Give a phone number or an email address',
+    (phone, { parent }) => {
+      return Boolean(phone || parent.email);
+    },
+  ),
   email: optional(field.email()),
 });
 

@@ -42,11 +42,12 @@ export async function readOwnApplication(ctx, user_id) {
  * The user's application, locked and open for changes. Starts one if they have none, or may now reapply.
  * `shownAs` is the version that an up-to-date screen had before that.
  */
-export async function editableApplication(tx, user_id) {
+export async function editableApplication(tx, user_id, version) {
   await tx.lockRow('users', user_id);
   const stored = await applicationOf(tx, user_id);
   if (['draft', 'info_needed'].includes(stored?.status)) return { ...stored, shownAs: stored.version };
   if (stored && stored.status !== 'rejected') {
+    refuseIfStale(version, stored.version, 'Your application has been submitted since you opened this');
     throw conflict('locked', 'Your application has been submitted, so it cannot be changed');
   }
 
@@ -70,7 +71,7 @@ const wasApproved = (ctx, { id }) =>
   first(ctx, sql`select 1 from application_steps where application_id = ${id} and status = 'approved'`);
 
 export async function saveDraft(tx, user_id, { version, legal_name, phone, postcode, subjects, qualification }) {
-  const application = await editableApplication(tx, user_id);
+  const application = await editableApplication(tx, user_id, version);
   const present = summarise(application);
   const home = homeOf(postcode);
   // A repeat after a lost reply overwrites nothing, whatever version it names.
@@ -91,7 +92,7 @@ export async function submitApplication(tx, user_id, version) {
   // A second tap, or a retry after a lost reply.
   if (WAITING.includes(stored?.status) && (!version || version >= stored.version - 1)) return;
 
-  const application = await withDetails(tx, await editableApplication(tx, user_id));
+  const application = await withDetails(tx, await editableApplication(tx, user_id, version));
   refuseIfStale(version, application.shownAs, CHANGED);
   const gaps = gapsIn(application);
   if (gaps) throw invalid(gaps);

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { statusOf } from '../../rules/applications.js';
 import { APPLICATION_STATUSES } from '../../rules/catalogue.js';
+import { endOfferLinks } from '../accounts/offer-links.js';
 import { first, page } from '../db/queries.js';
 import { containsWords } from '../db/search.js';
 import { conflict, found, refuseIfStale } from '../errors.js';
@@ -120,7 +121,10 @@ export async function decide(tx, coordinator, id, decision) {
   await rematch(tx, { user_id }, 'none', () =>
     tx.db.updateTable('users').set({ role }).where('id', '=', user_id).execute(),
   );
-  if (application.status === 'approved') await replaceJobsOf(tx, user_id, 'withdrawn');
+  if (application.status === 'approved') {
+    await replaceJobsOf(tx, user_id, 'withdrawn');
+    await endOfferLinks(tx, user_id);
+  }
 
   const [title, body] = newsOf(application, status);
   await notify(tx, [{ user_id, kind: 'application', title, body: note ?? body }]);

@@ -1,1 +1,102 @@
-export function directoryRoutes() {}
+import { JOB_SLOTS } from '../../rules/catalogue.js';
+import * as field from '../../rules/fields.js';
+import { endAfter, subject, yearGroup } from '../../rules/forms/shared.js';
+import { LIMITS } from '../../rules/limits.js';
+import { checked, invalid } from '../errors.js';
+import { allow } from '../http/access.js';
+import { flag, listOf, maybe, pageOf, record, text, whole } from '../http/replies.js';
+import { listQuery } from '../http/validation.js';
+import { listTeachers } from './directory.js';
+import { readTeacher } from './directory-page.js';
+
+const DRAFT = field.record({
+  school_id: field.id().required('Choose a school'),
+  subject: subject().required('Choose a subject'),
+  year_group: yearGroup().required('Choose a year group'),
+  last_year_group: field.optional(yearGroup()),
+  dates: field.list(field.date(), LIMITS.runDays).required('Choose a date'),
+  slot: field.choice(JOB_SLOTS).required('Choose a slot'),
+  start_time: field.time(),
+  end_time: endAfter('start_time'),
+});
+
+const FILTERS = listQuery({
+  user_id: field.optional(field.id()),
+  search: field.text(),
+  date: field.optional(field.date()),
+  free: field.flag(),
+  signed_out: field.flag(),
+  job_id: field.optional(field.id()),
+  ...Object.fromEntries(Object.keys(DRAFT.fields).map((name) => [name, field.longText()])),
+});
+
+function jobIn(query) {
+  if (query.job_id) return { job_id: query.job_id };
+  return query.school_id && checked(DRAFT, { ...query, dates: (query.dates ?? query.date)?.split(',') });
+}
+
+const CONTACT = {
+  user_id: text,
+  name: maybe(text),
+  phone: maybe(text),
+  email: text,
+  alerts: record({ push_enabled: flag, platforms: listOf(text), email: flag }),
+};
+
+const LISTED = record({
+  ...CONTACT,
+  slot: maybe(text),
+  booked: flag,
+  free: maybe(text),
+  travel_min: maybe(whole),
+  misfits: listOf(text),
+});
+
+const BOOKING = record({
+  id: text,
+  school_name: text,
+  subject: text,
+  year_group: whole,
+  last_year_group: maybe(whole),
+  date: text,
+  start_time: text,
+  end_time: text,
+});
+
+const TEACHER = record({
+  ...CONTACT,
+  application_id: text,
+  version: whole,
+  status: text,
+  has_profile: flag,
+  qualification: maybe(text),
+  subjects: listOf(text),
+  year_groups: listOf(whole),
+  home_label: maybe(text),
+  transport_mode: maybe(text),
+  max_travel_min: maybe(whole),
+  availability: listOf(record({ date: text, slot: text })),
+  bookings: listOf(BOOKING),
+  worked: listOf(BOOKING),
+  barred_from: listOf(record({ id: text, name: text })),
+});
+
+export function directoryRoutes(app, ctx) {
+  app.get(
+    '/coordinator/teachers',
+    allow('coordinator', 'Teachers by name or, given job_id or a new job’s fields, best fit first', {
+      querystring: FILTERS,
+      reply: pageOf(LISTED),
+    }),
+    ({ query }) => {
+      if (query.free && !query.date) throw invalid({ date: 'Choose a date' });
+      return listTeachers(ctx, { ...query, job: jobIn(query) });
+    },
+  );
+
+  app.get(
+    '/coordinator/teachers/:id',
+    allow('coordinator', 'A teacher, or a former one', { reply: TEACHER }),
+    ({ params }) => readTeacher(ctx, params.id),
+  );
+}

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { APPLICATION_STATUSES } from '@rules/catalogue';
+import { statusOf } from '@rules/applications';
 import { formatInstant } from '@rules/time';
 import { palette, tones } from '@/helpers/theme';
 import Card from './Card';
@@ -39,12 +39,15 @@ function Step({ icon, color, title, detail, note, last }) {
 /** Every step that an application has taken, then those still to come. */
 export default function Timeline({ application: { timeline, status } }) {
   const steps = [
-    ...timeline.map((step) => {
+    ...timeline.map((step, index) => {
       const { icon, fill } = tones[ICONS[step.status] ?? 'good'];
       return {
         icon,
         color: fill,
-        title: APPLICATION_STATUSES[step.status],
+        title: statusOf({
+          ...step,
+          withdrawn: step.status === 'rejected' && timeline[index - 1]?.status === 'approved',
+        }),
         detail: formatInstant(step.at),
         note: step.note,
       };

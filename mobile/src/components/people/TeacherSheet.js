@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { useTeachersInfiniteQuery } from '@/context/people-api';
 import { spokenPhone } from '@/helpers/links';
 import { useSearch } from '@/hooks/useSettled';
@@ -40,6 +41,7 @@ export default function TeacherSheet({ title, filters, onPick, onClose }) {
   return (
     <Sheet tall title={title} onClose={onClose}>
       <PagedList
+        style={styles.list}
         query={useTeachersInfiniteQuery({ ...filters, search })}
         header={<SearchBox label="Search teachers" {...typing} />}
         empty={
@@ -54,3 +56,5 @@ export default function TeacherSheet({ title, filters, onPick, onClose }) {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ list: { gap: 12 } });

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { use, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LIMITS } from '@rules/limits';
 import { useAddPhotoMutation, useRemovePhotoMutation } from '@/context/school-api';
@@ -7,11 +7,13 @@ import { palette } from '@/helpers/theme';
 import Button, { IconButton } from '../Button';
 import Card from '../Card';
 import { useConfirm } from '../Confirm';
+import { Refetch } from '../Loaded';
 import Progress from '../Progress';
 import { Wrap } from '../Row';
 import ServerImage from '../ServerImage';
 
-export default function PhotoEditor({ school, onRemoved }) {
+export default function PhotoEditor({ school }) {
+  const refetch = use(Refetch);
   const confirm = useConfirm();
   const [addPhoto, { isLoading }] = useAddPhotoMutation();
   const [removePhoto] = useRemovePhotoMutation();
@@ -19,13 +21,14 @@ export default function PhotoEditor({ school, onRemoved }) {
 
   async function add() {
     const file = await pickPhoto();
-    if (file) await addPhoto({ id: school.id, file, onProgress: setProgress }).unwrap();
+    if (file) await addPhoto({ id: school.id, known: school.photos, file, onProgress: setProgress }).unwrap();
   }
   async function remove(path) {
     if (!(await confirm({ title: 'Remove this photo?', message: 'Teachers will no longer see it.', yes: 'Remove' })))
       return;
-    await removePhoto({ id: path.split('/').pop() }).unwrap();
-    await onRemoved();
+    await removePhoto({ id: path.split('/').pop() })
+      .unwrap()
+      .finally(refetch);
   }
 
   return (

@@ -1,6 +1,10 @@
+import { useFormikContext } from 'formik';
+import { use, useLayoutEffect, useRef } from 'react';
 import { useDispatch } from 'react-redux';
 import { QUALIFICATIONS, SUBJECTS } from '@rules/catalogue';
-import { applicationForm } from '@rules/forms';
+import * as field from '@rules/fields';
+import { applicationDraftForm, applicationForm } from '@rules/forms';
+import { NO_DOCUMENTS } from '@rules/limits';
 import Button from '@/components/Button';
 import Card from '@/components/Card';
 import Documents from '@/components/Documents';
@@ -8,60 +12,91 @@ import ChipsField, { optionsOf } from '@/components/form/ChipsField';
 import Form, { Submit } from '@/components/form/Form';
 import PickerField from '@/components/form/PickerField';
 import TextField from '@/components/form/TextField';
-import { useSaveApplicationMutation, useSubmitApplicationMutation } from '@/context/people-api';
-import { draftDropped } from '@/context/drafts';
-import { showDone } from '@/context/toast';
-import { spokenPhone } from '@/helpers/links';
+import { Refetch } from '@/components/Loaded';
+import { ANSWER_TITLES, answersOf, wordsFor } from '@/components/people/answers';
+import { APPLICATION_DRAFT, useSaveApplicationMutation, useSubmitApplicationMutation } from '@/context/people-api';
+import { showDone, showToast } from '@/context/toast';
+import { merge, pick } from '@/helpers/merging';
 
-const DRAFT = 'application';
+const WITH_DOCUMENTS = applicationForm.shape({ documents: field.whole(1, Infinity, NO_DOCUMENTS) });
 
-export default function ApplicationForm({ application }) {
+const LABELS = Object.fromEntries(
+  Object.entries(ANSWER_TITLES).map(([name, title]) => [name, [title, (answers) => wordsFor(name, answers)]]),
+);
+
+const valuesOf = (application) => ({
+  ...answersOf(application),
+  version: application.version,
+  documents: application.documents.length,
+});
+
+/** Saves the answers that can be stored. One that is half typed stays in the form, as an edit. */
+function SaveDraft() {
   const dispatch = useDispatch();
+  const refetch = use(Refetch);
   const [save] = useSaveApplicationMutation();
-  const [submit] = useSubmitApplicationMutation();
+  const form = useFormikContext();
+  const latest = useRef(form);
+  useLayoutEffect(() => {
+    latest.current = form;
+  });
 
-  const initialValues = {
-    legal_name: application.legal_name ?? '',
-    phone: spokenPhone(application.phone ?? ''),
-    postcode: application.address ?? application.postcode ?? '',
-    subjects: application.subjects,
-    qualification: application.qualification ?? null,
-  };
+  async function saveDraft() {
+    await form.settle().catch(() => {});
+    const { values, base, markSaved, setValues, setSubmitting, setFieldTouched } = latest.current;
+    const unfinished = Object.keys(field.check(applicationDraftForm, values).fields ?? {});
+    const sent = { ...values, ...pick(base, unfinished) };
+    for (const name of unfinished) setFieldTouched(name);
 
-  async function send(values) {
-    // A retry after a lost reply finds the application already sent, and goes on to be told so.
-    await save(values)
-      .unwrap()
-      .catch((error) => error.code === 'locked' || Promise.reject(error));
-    await submit().unwrap();
+    setSubmitting(true);
+    const { data, error } = await save(sent);
+    if (error?.status === 409) await refetch();
+    if (data) {
+      setValues((typed) => merge(sent, typed, valuesOf(data)));
+      markSaved(valuesOf(data));
+    }
+    setSubmitting(false);
+    if (error) throw error;
+
+    const body = `Still to finish: ${unfinished.map((name) => ANSWER_TITLES[name]).join(', ')}`;
+    dispatch(
+      unfinished.length ? showToast({ tone: 'warn', title: 'The rest is saved', body }) : showDone('Draft saved'),
+    );
   }
 
-  async function saveDraft({ values, setFieldTouched }) {
-    const { error } = await save(values);
-    for (const name of Object.keys(error?.fields ?? {})) setFieldTouched(name);
-    if (error) throw error;
-    dispatch(draftDropped(DRAFT));
-    dispatch(showDone('Draft saved'));
+  return <Button online look="plain" title="Save draft" disabled={form.isSubmitting} onPress={saveDraft} />;
+}
+
+export default function ApplicationForm({ application }) {
+  const [save] = useSaveApplicationMutation();
+  const [submit] = useSubmitApplicationMutation();
+  const { documents, status } = application;
+
+  async function send(values) {
+    const saved = await save(values).unwrap();
+    await submit({ version: saved.version }).unwrap();
   }
 
   return (
-    <Form schema={applicationForm} initialValues={initialValues} draft={DRAFT} onSubmit={send}>
-      {(formik) => (
-        <>
-          <Card title="About you">
-            <TextField name="legal_name" label="Legal name" autoComplete="name" autoCapitalize="words" />
-            <TextField name="phone" label="Phone" autoComplete="tel" inputMode="tel" />
-            <TextField name="postcode" label="Home postcode or address" autoComplete="postal-code" />
-          </Card>
-          <Card title="Your teaching">
-            <PickerField many name="subjects" label="Subjects" options={optionsOf(SUBJECTS)} />
-            <ChipsField name="qualification" label="Qualification level" options={optionsOf(QUALIFICATIONS)} />
-          </Card>
-          <Documents documents={application.documents} />
-          <Submit title="Submit application" />
-          <Button online look="plain" title="Save draft" onPress={() => saveDraft(formik)} />
-        </>
-      )}
+    <Form
+      schema={WITH_DOCUMENTS}
+      initialValues={valuesOf(application)}
+      labels={LABELS}
+      draft={APPLICATION_DRAFT}
+      onSubmit={send}
+    >
+      <Card title="About you">
+        <TextField name="legal_name" label="Legal name" autoComplete="name" autoCapitalize="words" />
+        <TextField name="phone" label="Phone" autoComplete="tel" inputMode="tel" />
+        <TextField name="postcode" label="Home postcode or address" autoComplete="postal-code" />
+      </Card>
+      <Card title="Your teaching">
+        <PickerField many name="subjects" label="Subjects" options={optionsOf(SUBJECTS)} />
+        <ChipsField name="qualification" label="Qualification level" options={optionsOf(QUALIFICATIONS)} />
+      </Card>
+      <Documents documents={documents} expiring={status !== 'info_needed'} />
+      <Submit guard title="Submit application" />
+      <SaveDraft />
     </Form>
   );
 }

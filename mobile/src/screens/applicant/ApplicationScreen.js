@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { formatDate, londonDate } from '@rules/time';
 import Button, { IconButton } from '@/components/Button';
 import Card from '@/components/Card';
+import Contact from '@/components/Contact';
 import Loaded from '@/components/Loaded';
 import Notice from '@/components/Notice';
 import Row from '@/components/Row';
@@ -13,6 +14,7 @@ import { palette } from '@/helpers/theme';
 import { useMe } from '@/hooks/useMe';
 import { useNow } from '@/hooks/useNow';
 import ApplicationForm from './ApplicationForm';
+import SentAnswers, { LeftOut } from './SentAnswers';
 
 const NEWS = {
   submitted: ['Your application is with us', 'A coordinator will look at it soon. We will tell you what they decide.'],
@@ -20,6 +22,7 @@ const NEWS = {
   info_needed: ['We need more information'],
   approved: ['You are approved'],
   rejected: ['Your application was not successful'],
+  withdrawn: ['Your approval has been withdrawn'],
 };
 
 export const SettingsButton = () => (
@@ -29,21 +32,47 @@ export const SettingsButton = () => (
 function Progress({ application }) {
   const today = londonDate(useNow());
   const [reapplying, setReapplying] = useState(false);
-  const { status, coordinator_note, reapply_from } = application;
-  const [title, detail = coordinator_note] = NEWS[status] ?? [];
-  const editable = ['draft', 'info_needed'].includes(status) || (status === 'rejected' && reapplying);
+  const { status, withdrawn, coordinator_note, reapply_from } = application;
+  const [title, detail = coordinator_note] = NEWS[withdrawn ? 'withdrawn' : status] ?? [];
+  const waiting = Boolean(reapply_from) && !reapplying;
+  const editable = !waiting && ['draft', 'info_needed', 'rejected'].includes(status);
+  const sent = status !== 'draft';
 
   return (
     <>
       {title && <Notice tone={APPLICATION_TONES[status]} title={title} detail={detail} />}
-      {reapply_from && !reapplying && (
+      {waiting && (
         <Card>
           <Row icon="calendar" title={`You can apply again from ${formatDate(reapply_from, 'D MMMM YYYY')}`} />
           {today >= reapply_from && <Button title="Apply again" onPress={() => setReapplying(true)} />}
         </Card>
       )}
-      {editable && <ApplicationForm application={application} />}
-      {status !== 'draft' && <Timeline application={application} />}
+      {editable ? <ApplicationForm application={application} /> : sent && <LeftOut application={application} />}
+      {sent && <Timeline application={application} />}
+      {sent && !editable && <SentAnswers application={application} />}
+    </>
+  );
+}
+
+function Help() {
+  const { has_profile, agency } = useMe();
+  return (
+    <>
+      {has_profile && (
+        <Card>
+          <Row
+            icon="time"
+            title="Jobs you have worked"
+            detail="You can still send their timesheets"
+            onPress={() => router.push('/worked')}
+          />
+        </Card>
+      )}
+      {Boolean(agency.phone || agency.email) && (
+        <Card title="Any questions?">
+          <Contact name={agency.name} phone={agency.phone} email={agency.email} />
+        </Card>
+      )}
     </>
   );
 }
@@ -51,21 +80,13 @@ function Progress({ application }) {
 /** The form while it can be changed, and its status from then on. */
 export default function ApplicationScreen() {
   const query = useApplicationQuery();
-  const me = useMe();
   return (
     <Screen home title="Application" actions={<SettingsButton />}>
       <Body>
-        <Loaded query={query}>{(application) => <Progress application={application} />}</Loaded>
-        {me.has_profile && (
-          <Card>
-            <Row
-              icon="time"
-              title="Jobs you have worked"
-              detail="You can still send their timesheets"
-              onPress={() => router.push('/worked')}
-            />
-          </Card>
-        )}
+        <Loaded fresh query={query}>
+          {(application) => <Progress application={application} />}
+        </Loaded>
+        <Help />
       </Body>
     </Screen>
   );

@@ -1,68 +1,40 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useFormikContext } from 'formik';
-import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { SCHOOL_TYPES } from '@rules/catalogue';
 import { schoolForm } from '@rules/forms';
 import { LIMITS } from '@rules/limits';
-import { findPostcode } from '@rules/postcodes';
 import Button from '@/components/Button';
 import Card from '@/components/Card';
 import ChipsField, { optionsOf } from '@/components/form/ChipsField';
-import { Pair, useFormField } from '@/components/form/Field';
+import { useFormField } from '@/components/form/Field';
 import Form, { LeaveGuard, Submit } from '@/components/form/Form';
-import PlaceSheet from '@/components/form/PlaceSheet';
-import TextField, { FIGURES } from '@/components/form/TextField';
+import TextField from '@/components/form/TextField';
 import Loaded from '@/components/Loaded';
+import WhereFields from '@/components/school/WhereFields';
 import Screen, { Body, Footer } from '@/components/Screen';
-import {
-  useCreateSchoolMutation,
-  useEditSchoolMutation,
-  useLazyPlacesQuery,
-  useSchoolQuery,
-} from '@/context/school-api';
+import { useCreateSchoolMutation, useEditSchoolMutation, useSchoolQuery } from '@/context/school-api';
 import { showDone } from '@/context/toast';
 import { goBack } from '@/helpers/destinations';
+import { spokenPhone } from '@/helpers/links';
+import { pick } from '@/helpers/merging';
 
 const BLANK = { name: '', type: null, address: '', lat: '', lng: '', procedures: '', contacts: [] };
 
-function WhereFields() {
-  const { values, initialValues, setValues } = useFormikContext();
-  const [findPlaces] = useLazyPlacesQuery();
-  const [placed, setPlaced] = useState({ postcode: findPostcode(initialValues.address) });
-  const [searching, setSearching] = useState(false);
-  const moveTo = ({ lat, lng }) => setValues((latest) => ({ ...latest, lat, lng }));
+const position = ({ lat, lng }) => `${lat}, ${lng}`;
+const LABELS = {
+  name: 'Name',
+  type: ['Type', ({ type }) => SCHOOL_TYPES[type]],
+  address: 'Address',
+  lat: ['Position', position],
+  lng: ['Position', position],
+  procedures: 'Procedures',
+  contacts: 'Contacts',
+};
 
-  async function fillFromPostcode() {
-    const postcode = findPostcode(values.address);
-    if (!postcode || postcode === placed.postcode) return;
-    const [place] = (await findPlaces(postcode)).data?.items ?? [];
-    if (place) moveTo(place);
-    setPlaced({
-      postcode,
-      hint: place
-        ? `The coordinates are those of ${postcode}.`
-        : `${postcode} could not be placed. Type the coordinates, or find a town.`,
-    });
-  }
-
-  return (
-    <>
-      <TextField
-        name="address"
-        label="Address"
-        hint={placed.hint ?? 'With a postcode, the coordinates fill in.'}
-        onBlur={fillFromPostcode}
-      />
-      <Pair>
-        <TextField half name="lat" label="Latitude" {...FIGURES} />
-        <TextField half name="lng" label="Longitude" {...FIGURES} />
-      </Pair>
-      <Button small look="plain" icon="search" title="Find a postcode or town" onPress={() => setSearching(true)} />
-      {searching && <PlaceSheet title="Where is the school?" onPick={moveTo} onClose={() => setSearching(false)} />}
-    </>
-  );
-}
+const valuesOf = (school) => ({
+  ...pick(school, ['revision', ...Object.keys(BLANK)]),
+  contacts: school.contacts.map(({ role, phone, email }) => ({ role, phone: spokenPhone(phone ?? ''), email })),
+});
 
 function ContactCards() {
   const { value: contacts, set } = useFormField('contacts');
@@ -71,7 +43,11 @@ function ContactCards() {
       {contacts.map((contact, index) => (
         <Card key={index} title={`Contact ${index + 1}`}>
           <TextField name={`contacts[${index}].role`} label="Role" />
-          <TextField name={`contacts[${index}].phone`} label="Phone" inputMode="tel" />
+          <TextField
+            name={`contacts[${index}].phone`}
+            label="Phone"
+            hint="With any extension, as in 01632 960100 ext 204."
+          />
           <TextField name={`contacts[${index}].email`} label="Email" inputMode="email" autoCapitalize="none" />
           <Button
             small
@@ -98,15 +74,15 @@ function SchoolForm({ school }) {
   const [create] = useCreateSchoolMutation();
   const [edit] = useEditSchoolMutation();
 
-  async function submit(values) {
-    const saved = await (school.id ? edit({ ...values, id: school.id }) : create(values)).unwrap();
+  async function submit(values, { headers }) {
+    const saved = await (school.id ? edit({ ...values, id: school.id }) : create({ ...values, headers })).unwrap();
     dispatch(showDone('School saved'));
     if (school.id) goBack();
     else router.replace(`/school/${saved.id}`);
   }
 
   return (
-    <Form schema={schoolForm} initialValues={school} onSubmit={submit}>
+    <Form schema={schoolForm} initialValues={valuesOf(school)} labels={LABELS} onSubmit={submit}>
       <LeaveGuard />
       <Body>
         <Card>
@@ -134,7 +110,13 @@ export default function SchoolFormScreen() {
   const query = useSchoolQuery(id, { skip: !id });
   return (
     <Screen title={id ? 'Edit school' : 'Add a school'}>
-      {id ? <Loaded query={query}>{(school) => <SchoolForm school={school} />}</Loaded> : <SchoolForm school={BLANK} />}
+      {id ? (
+        <Loaded fresh query={query}>
+          {(school) => <SchoolForm school={school} />}
+        </Loaded>
+      ) : (
+        <SchoolForm school={BLANK} />
+      )}
     </Screen>
   );
 }

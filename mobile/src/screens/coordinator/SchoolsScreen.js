@@ -1,15 +1,20 @@
 import { router } from 'expo-router';
+import { useState } from 'react';
 import Button from '@/components/Button';
+import Chip from '@/components/Chip';
 import Notice from '@/components/Notice';
+import { Wrap } from '@/components/Row';
 import SchoolList from '@/components/school/SchoolList';
 import Screen from '@/components/Screen';
 import { usePlaceDataQuery } from '@/context/school-api';
 
 export default function SchoolsScreen() {
   const noPostcodes = usePlaceDataQuery().data?.postcodes === 0;
+  const [archived, setArchived] = useState(false);
   return (
     <Screen home title="Schools">
       <SchoolList
+        archived={archived}
         onPick={(school) => router.push(`/school/${school.id}`)}
         header={
           <>
@@ -19,7 +24,10 @@ export default function SchoolsScreen() {
                 detail="Until whoever runs the server uses import-postcodes, schools need their coordinates typed and teachers choose a town."
               />
             )}
-            <Button look="accent" icon="add" title="Add a school" onPress={() => router.push('/school-form')} />
+            <Wrap spread>
+              <Button small look="accent" icon="add" title="Add a school" onPress={() => router.push('/school-form')} />
+              <Chip role="checkbox" title="Archived" chosen={archived} onPress={() => setArchived(!archived)} />
+            </Wrap>
           </>
         }
       />

@@ -1,1 +1,1 @@
-export { default } from '@/screens/coordinator/ApplicationsScreen';
+export { default } from '@/screens/coordinator/PeopleScreen';
