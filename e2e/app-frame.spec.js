@@ -1,3 +1,4 @@
+import { formatDate } from '../rules/time.js';
 import { button, card, expect, field, tab, test, text } from './support/fixtures.js';
 import { lookAt } from './support/look.js';
 import { addLatency, answer500, loseReply, loseRequest } from './support/signal.js';
@@ -78,11 +79,11 @@ test('a cancellation and “Job is yours” are not wiped by a new match', async
   });
   await agency.act(job, 'cancel');
   await expect(banner).toContainText(/cancelled/);
-  const next = await agency.job({ date: dates[1], notes: 'Room 4' });
+  const next = await agency.job({ date: dates[1] });
   await expect(card(phone, next)).toBeVisible();
   expect((await phone.evaluate(() => window.banners)).at(-1)).toMatch(/cancelled/);
   await button(phone, 'Dismiss').click();
-  await expect(banner).toContainText(/New job/);
+  await expect(banner).toContainText(formatDate(next.date));
 });
 
 test('at a desk the tabs are at the side, stay there, and say what is waiting', async ({ agency, signIn }) => {
@@ -113,4 +114,15 @@ test('at a desk the tabs are at the side, stay there, and say what is waiting', 
 test('a teacher’s tab counts the timesheets that are due', async ({ worked, signIn }) => {
   const phone = await signIn(worked.teacher);
   await expect(tab(phone, 'My jobs')).toHaveAccessibleDescription('1 waiting');
+});
+
+test('someone approved while on another screen lands on Profile setup', async ({ agency, signIn }) => {
+  const applicant = await agency.applicant();
+  const phone = await signIn(applicant);
+  await phone.getByRole('button', { name: /^Notifications/ }).click();
+  await expect(phone.getByRole('heading', { level: 1 })).toHaveText('Notifications');
+  await agency.coordinator.post(`/coordinator/applications/${applicant.application.id}/decision`, {
+    status: 'approved',
+  });
+  await expect(phone.getByRole('heading', { level: 1 })).toHaveText('Profile setup');
 });

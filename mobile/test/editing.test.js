@@ -58,7 +58,7 @@ test.each([
   ['unfilled', 'j', '/job/j'],
   ['timesheet', 'j', '/timesheet/j'],
   ['availability', null, '/availability'],
-  ['applied', null, '/queue'],
+  ['applied', null, '/queue?list=applications'],
   ['application', null, '/'],
   ['staffing', null, '/jobs'],
 ])('a notification of kind %s opens its screen', (kind, job_id, path) =>

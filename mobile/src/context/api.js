@@ -69,7 +69,7 @@ export const paged = (build, url, providesTags, options) =>
 export const itemsOf = (data) => data?.pages.flatMap((page) => page.items) ?? [];
 
 /**
- * A write whose argument is its body, with `id` for a route that needs one. A reply refreshes the tags, even a refusal.
+ * A write whose argument is its body, and fills in its route's `:names`. A reply refreshes the tags, even a refusal.
  *
  * When no reply comes, a write that is `repeatable`, or has an Idempotency-Key, is sent once more. Then
  * `landed(argument, get)` asks the server, and gives what the write would have, or nothing if it was not stored. `what`
@@ -79,8 +79,8 @@ export function change(build, route, tags = [], { landed, repeatable, what, ...o
   const [method, path] = route.split(' ');
   return build.mutation({
     queryFn(argument, { dispatch }, _extra, send) {
-      const { id, headers, params, ...body } = argument ?? {};
-      const url = withId(path, id);
+      const { id: _id, headers, params, ...body } = argument ?? {};
+      const url = path.replace(/:(\w+)/g, (_match, name) => encodeURIComponent(argument[name]));
       return sendAndVerify(() => send({ method, url, headers, params, ...(body.file ? body : { data: body }) }), {
         address: `${method} ${url} ${body.job_id}`,
         repeatable: repeatable || Boolean(headers?.['Idempotency-Key']),

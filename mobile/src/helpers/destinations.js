@@ -1,6 +1,11 @@
 import { router } from 'expo-router';
 
-const PLACES = { availability: '/availability', applied: '/queue', application: '/', test: '/notifications' };
+const PLACES = {
+  availability: '/availability',
+  applied: '/queue?list=applications',
+  application: '/',
+  test: '/notifications',
+};
 
 /** The screen that a notification is about. */
 export function destinationOf({ kind, job_id }) {

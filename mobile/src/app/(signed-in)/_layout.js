@@ -7,6 +7,7 @@ import SideNav from '@/components/SideNav';
 import { useMeQuery } from '@/context/account-api';
 import { useAlertTaps } from '@/hooks/useAlertTaps';
 import { useOfflineCopy } from '@/hooks/useOfflineCopy';
+import { useRoleChanges } from '@/hooks/useRoleChanges';
 import { useWide } from '@/hooks/useWide';
 
 function OfflineCopy() {
@@ -17,6 +18,7 @@ function OfflineCopy() {
 // No route's name may start with "app": on the web, expo-router would cut that off as the base address, /app.
 function Screens({ me: { role, has_profile } }) {
   useAlertTaps();
+  useRoleChanges(role);
   const wide = useWide();
   const coordinator = role === 'coordinator';
   const teaching = role === 'teacher' && has_profile;
