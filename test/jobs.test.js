@@ -27,6 +27,9 @@ test('bad input gets a message at its field, and writes nothing', async (t) => {
     ['date', agency.day(-1)],
     ['date', agency.day(401)],
     ['end_time', '08:30'],
+    ['start_time', '05:30'],
+    ['end_time', '22:30'],
+    ['last_year_group', 8],
     ['subject', 'Juggling'],
     ['year_group', 14],
     ['school_id', agency.coordinator.id],
@@ -39,6 +42,36 @@ test('bad input gets a message at its field, and writes nothing', async (t) => {
 
   const job = await agency.job({ subject: ' maths', date: '12/1/2027', start_time: '8.30', end_time: '3:30pm' });
   assert.deepEqual([job.subject, job.date, job.start_time, job.end_time], ['Maths', '2027-01-12', '08:30', '15:30']);
+});
+
+test('times are read as meant, and must fit their slot unless they were stored that way', async (t) => {
+  const agency = await startAgency(t);
+  const job = await agency.job({ slot: 'pm', start_time: '1:15', end_time: '3:30', date: '13/01/27' });
+  assert.deepEqual([job.date, job.start_time, job.end_time], ['2027-01-13', '13:15', '15:30']);
+
+  const misfit = agency.jobForm({ slot: 'am', start_time: '13:00', end_time: '15:30' });
+  for (const request of [
+    ['POST', '/coordinator/jobs'],
+    ['PUT', `/coordinator/jobs/${job.id}`],
+  ]) {
+    assert.deepEqual(Object.keys((await refused(agency.coordinator.send(...request, misfit), 400, 'invalid')).fields), [
+      'slot',
+    ]);
+  }
+  await agency.ctx.db.updateTable('jobs').set({ slot: 'am' }).execute();
+  assert.equal((await agency.edit(job, { slot: 'am', notes: 'Room 4' })).notes, 'Room 4');
+});
+
+test('a job with a timesheet cannot be changed in any way, even when the clock has gone back', async (t) => {
+  const agency = await startAgency(t);
+  const teacher = await agency.teacher();
+  const job = await agency.job({ book_user_id: teacher.id });
+  agency.setClock(job.date, '16:00');
+  await teacher.post('/timesheets', { job_id: job.id, actual_start: '08:30', actual_end: '15:30', break_min: 30 });
+  agency.setClock(job.date, '10:00');
+  for (const action of ['reopen', 'cancel', 'end', 'replace'])
+    await refused(agency.attempt(job, action), 409, 'has_timesheet');
+  await refused(agency.attempt(job, 'lesson-plan', multipart(PDF)), 409, 'has_timesheet');
 });
 
 test('editing an open job rematches it', async (t) => {

@@ -20,10 +20,15 @@ test('every kind of reply has the security headers, and private ones are not cac
   for (const address of ['/app', '/health', '/me', '/nowhere', signInPage]) {
     const { headers } = await stranger.send('GET', address);
     const policy = headers.get('content-security-policy');
-    for (const rule of [/default-src 'self';/, /frame-ancestors 'none'/, /frame-src blob:/, /img-src 'self' blob:/]) {
+    for (const rule of [
+      /default-src 'self';/,
+      /frame-ancestors 'none'/,
+      /script-src 'self' 'wasm-unsafe-eval';/,
+      /img-src 'self' blob:/,
+    ]) {
       assert.match(policy, rule, address);
     }
-    assert.doesNotMatch(policy, /https?:|\*|script-src/);
+    assert.doesNotMatch(policy, /https?:|\*|'unsafe-eval'/);
     assert.deepEqual(
       ['x-content-type-options', 'referrer-policy', 'cross-origin-opener-policy', 'cross-origin-embedder-policy'].map(
         (name) => headers.get(name),

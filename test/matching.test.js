@@ -14,11 +14,15 @@ function minutes(mode, d) {
   return Math.round({ walk, bike: (road / 16) * 60, car, transit: Math.min(walk, 20 + 5 * d) }[mode]);
 }
 
+const YEARS = [...Array(14).keys()];
+
 /** The spec's rule, read plainly. */
 const plainlyMatches = (teacher, job, school) =>
   teacher.subjects.includes(job.subject) &&
-  teacher.year_groups.includes(job.year_group) &&
-  ['full', job.slot].includes(teacher.days[job.date]) &&
+  YEARS.slice(job.year_group, (job.last_year_group ?? job.year_group) + 1).every((year) =>
+    teacher.year_groups.includes(year),
+  ) &&
+  (job.days ?? [job]).every(({ date }) => ['full', job.slot].includes(teacher.days[date])) &&
   (teacher.preferred_areas.some((area) => km(area, school) <= area.radius_km) ||
     minutes(teacher.transport_mode, km(teacher.home, school)) <= teacher.max_travel_min);
 
@@ -28,7 +32,7 @@ for (const seed of [1, 2, 3]) {
     const sample = (arbitrary, numRuns) => fc.sample(fc.noBias(arbitrary), { seed, numRuns });
     const near = (centre) => fc.integer({ min: -1500, max: 1500 }).map((step) => centre + step / 10_000);
     const place = { lat: near(NEWPORT.lat), lng: near(NEWPORT.lng) };
-    const [subjects, years, dates] = [['Maths', 'English'], [0, 9, 13], [1, 2, 3].map(agency.day)];
+    const [subjects, years, dates] = [['Maths', 'English'], [0, 1, 2, 13], [1, 2, 3].map(agency.day)];
     const mark = fc.constantFrom('full', 'full', 'am', 'pm', 'none');
 
     const schools = await Promise.all(sample(fc.record(place), 6).map(agency.school));
@@ -57,14 +61,18 @@ for (const seed of [1, 2, 3]) {
     const forms = fc.record({
       school_id: fc.constantFrom(...schools.map((school) => school.id)),
       subject: fc.constantFrom(...subjects),
-      year_group: fc.constantFrom(...years),
-      date: fc.constantFrom(...dates),
+      years: fc.constantFrom([0], [1], [2], [13], [0, 1], [0, 2], [1, 2]),
+      dates: fc.subarray(dates, { minLength: 1 }),
       slot: fc.constantFrom('full', 'am', 'pm'),
     });
-    const jobs = await Promise.all(sample(forms, 60).map(agency.job));
+    const jobs = await Promise.all(
+      sample(forms, 120).map(({ years: [year_group, last_year_group], ...form }) =>
+        agency.job({ ...form, year_group, last_year_group }),
+      ),
+    );
     const schoolOf = (job) => schools.find((school) => school.id === job.school_id);
 
-    let pairs = 0;
+    const matched = [];
     for (const [index, person] of people.entries()) {
       const expected = jobs
         .filter((job) => plainlyMatches(person, job, schoolOf(job)))
@@ -82,9 +90,13 @@ for (const seed of [1, 2, 3]) {
         listed.map(travel),
       );
       assert.deepEqual(listed.map(rank), listed.map(rank).sort());
-      pairs += expected.length;
+      matched.push(...listed);
     }
-    assert.ok(pairs > 50 && pairs < 900, `${pairs} matching pairs leave one side of the rule untried`);
+    assert.ok(
+      matched.length > 50 && matched.length < 1800,
+      `${matched.length} matching pairs leave one side of the rule untried`,
+    );
+    assert.ok(matched.some((job) => job.days && job.last_year_group));
   });
 }
 

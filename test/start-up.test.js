@@ -43,16 +43,14 @@ test('what stops start-up is told in one line, and the process ends', async (t) 
     assert.match(stderr, expected);
     assert.doesNotMatch(stderr, /hunter2/);
   }
-  await Promise.all([
-    refuses({ PORT: 'http' }, /^PORT: /),
-    refuses({ PORT: String(ctx.config.port) }, /^PORT: \d+ is in use/),
-    refuses({ HOST: '192.0.2.1' }, /^HOST: 192.0.2.1 is not an address of this machine/),
-    refuses({ DATA_DIR: CLI }, /^DATA_DIR: Must be a folder/),
-    refuses(
-      { DATABASE_URL: `postgres://me:hunter2@127.0.0.1:${await freePort()}/db` },
-      /^DATABASE_URL: .*ECONNREFUSED/,
-    ),
-  ]);
+  await refuses({ PORT: 'http' }, /^PORT: /);
+  await refuses({ PORT: String(ctx.config.port) }, /^PORT: \d+ is in use/);
+  await refuses({ HOST: '192.0.2.1' }, /^HOST: 192.0.2.1 is not an address of this machine/);
+  await refuses({ DATA_DIR: CLI }, /^DATA_DIR: Must be a folder/);
+  await refuses(
+    { DATABASE_URL: `postgres://me:hunter2@127.0.0.1:${await freePort()}/db` },
+    /^DATABASE_URL: .*ECONNREFUSED/,
+  );
 
   await ctx.db
     .insertInto('kysely_migration')

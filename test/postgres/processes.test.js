@@ -6,6 +6,7 @@ import { multipart } from '../support/client.js';
 import { deploy, via } from '../support/deployment.js';
 import { PDF } from '../support/people.js';
 import { phoneOf, until } from '../support/phone.js';
+import { raceCrowd, raceRunAgainstSingle } from '../support/races.js';
 
 const outcomes = (replies) => replies.map((reply) => reply.body.code ?? reply.status).sort();
 
@@ -44,6 +45,14 @@ test('three processes on one database', async (t) => {
     for (const phone of phones) assert.deepEqual(phone.jobIds(), [job.id]);
   });
 
+  await t.test('give all of a run, or a job that is being booked, to one of 200', () =>
+    raceCrowd(agency, [newDay(), newDay(), newDay(), newDay()], on),
+  );
+
+  await t.test('never leave part of a run taken', () =>
+    raceRunAgainstSingle(agency, [newDay(), newDay(), newDay()], on),
+  );
+
   await t.test('never book one teacher twice', async () => {
     for (let round = 0; round < 10; round++) {
       const date = newDay();
@@ -80,7 +89,11 @@ test('three processes on one database', async (t) => {
       const replies = await Promise.all([
         ...jobs.flatMap((job, index) => [
           ...teachers.map((teacher, offset) => accept(index + offset, teacher, job)),
-          on(index, coordinator).send('PUT', `/coordinator/jobs/${job.id}`, { ...job, end_time: '16:00' }),
+          on(index, coordinator).send('PUT', `/coordinator/jobs/${job.id}`, {
+            ...job,
+            revision: null,
+            end_time: job.slot === 'am' ? '13:00' : '16:00',
+          }),
           on(index + 1, coordinator).send('POST', `/coordinator/jobs/${job.id}/${index % 2 ? 'cancel' : 'reopen'}`),
         ]),
         on(round, teachers[round % 3]).send('DELETE', '/me'),

@@ -2,7 +2,9 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import fc from 'fast-check';
+import { sql } from 'kysely';
 import { createPushService } from '../../mobile/src/push/create-service.js';
+import { first } from '../../server/db/queries.js';
 import { deploy } from '../support/deployment.js';
 import { until } from '../support/phone.js';
 
@@ -23,11 +25,13 @@ function unreliablePhone(teacher, chance) {
   }
 
   const tray = {
+    inFront: () => false,
     list: async () => [...showing.values()],
     dismiss: async (key) => showing.delete(key),
     async show(alert, { quietly }) {
       showing.set(alert.key, alert);
       if (!quietly) phone.sounded.push(...alert.data.ids.map((id) => ({ id, user_id: alert.data.user_id })));
+      return true;
     },
   };
   const memory = {
@@ -105,7 +109,7 @@ export async function soak(t, { seed, teachers, jobs, kills }) {
 
   await until(async () => {
     await Promise.all(phones.map((phone) => phone.wake()));
-    return !(await ctx.db.selectFrom('deliveries').selectAll().limit(1).executeTakeFirst());
+    return !(await first(ctx, sql`select 1 from notifications where kind = 'match' and delivered_at is null limit 1`));
   }, 120_000);
 
   const stored = await ctx.db

@@ -43,7 +43,7 @@ export async function populate(ctx, url) {
 
   /** Another sign-in for this person. Unless `expiring`, its token outlasts any moving of the clock. */
   async function signInAgain({ id, email }, { expiring } = {}) {
-    const tokens = await issueTokens(ctx, { user_id: id });
+    const tokens = await ctx.write((tx) => issueTokens(tx, { user_id: id }));
     if (!expiring) {
       await ctx.db
         .updateTable('tokens')
@@ -118,6 +118,7 @@ export async function populate(ctx, url) {
     job: (details) => coordinator.post('/coordinator/jobs', jobForm(details)),
     edit: (item, details) =>
       coordinator.put(`/coordinator/jobs/${item.id}`, { ...item, revision: undefined, ...details }),
+    attempt: (item, action, body) => coordinator.send('POST', `/coordinator/jobs/${item.id}/${action}`, body),
     act: (item, action, body) => coordinator.post(`/coordinator/jobs/${item.id}/${action}`, body),
   };
 }
