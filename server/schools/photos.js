@@ -4,7 +4,7 @@ import { LIMITS } from '../../rules/limits.js';
 import { first } from '../db/queries.js';
 import { PHOTOS, receiveUpload, removeUploads } from '../files/uploads.js';
 import { conflict, found } from '../errors.js';
-import { schoolRow } from './schools.js';
+import { reviseSchool, schoolRow } from './schools.js';
 
 async function keepPhoto(tx, school_id, file_path) {
   await tx.lockRow('schools', school_id);
@@ -12,6 +12,7 @@ async function keepPhoto(tx, school_id, file_path) {
   const { held } = await first(tx, sql`select count(*) as held from school_photos where school_id = ${school_id}`);
   if (held >= LIMITS.photos) throw conflict('too_many', `A school can have at most ${LIMITS.photos} photos`);
   await tx.insertMany('school_photos', [{ id: newId(), school_id, file_path }]);
+  await reviseSchool(tx, school_id);
 }
 
 export const addPhoto = (ctx, school_id, request) =>
@@ -22,7 +23,8 @@ export const photoRow = async (ctx, id) =>
 
 export const removePhoto = (ctx, id) =>
   ctx.write(async (tx) => {
-    const { file_path } = await photoRow(tx, id);
+    const { school_id, file_path } = await photoRow(tx, id);
+    await reviseSchool(tx, school_id);
     await tx.db.deleteFrom('school_photos').where('id', '=', id).execute();
     tx.afterCommit(() => removeUploads(ctx, [file_path]));
   });
