@@ -5,7 +5,7 @@ import { lookAt } from './support/look.js';
 import { addLatency, loseReply } from './support/signal.js';
 
 const BREAK = 'Break (minutes)';
-const notSent = (place) => text(place, 'Not sent', { exact: true });
+const notSent = (place) => text(place, 'Not sent', { exact: true }).first();
 const stored = ({ coordinator }, job) => coordinator.get(`/coordinator/jobs/${job.id}/timesheet`);
 
 async function openAt(signIn, person, path) {

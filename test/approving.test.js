@@ -130,3 +130,16 @@ test('approving together takes only what agrees and is unchanged, and tells each
   assert.deepEqual(await told(), ['2 timesheets approved: 13 hours', 'Your timesheet was queried']);
   await refused(desk.send('POST', '/coordinator/timesheets/approve', { timesheets: [{ id: ids[3] }] }), 400, 'invalid');
 });
+
+test('only the latest news of a timesheet is unread', async (t) => {
+  const { teacher, jobs, desk } = await afterWork(t);
+  const unread = async () => (await teacher.alerts('timesheet')).filter((each) => !each.read).map((each) => each.title);
+  assert.deepEqual(await unread(), ['Send your timesheet']);
+  const sheet = await claim(teacher, jobs[0]);
+  assert.deepEqual(await unread(), []);
+  const approved = (await decide(desk, sheet, 'approved')).body;
+  await decide(desk, approved, 'queried', 'Why?');
+  assert.deepEqual(await unread(), ['Your approved timesheet is now queried']);
+  await teacher.put(`/timesheets/${sheet.id}`, TIMES);
+  assert.deepEqual(await unread(), []);
+});

@@ -6,7 +6,7 @@ import { all } from '../db/queries.js';
 import { conflict } from '../errors.js';
 import { removeUploads } from '../files/uploads.js';
 import { replaceJobsOf } from '../jobs/replacing.js';
-import { notify } from '../push/notify.js';
+import { notifyCoordinators } from '../push/notify.js';
 import { newsOfAnonymising } from './unpaid.js';
 
 async function handOverJobs(tx, userId) {
@@ -29,16 +29,13 @@ async function clearNotes(tx, userId) {
 export async function deleteAccount(tx, { id, role }) {
   await tx.lockMatching();
   await tx.lockRow('users', id);
-  const coordinators = (await coordinatorIds(tx)).filter((other) => other !== id);
-  if (role === 'coordinator' && !coordinators.length) {
+  if (role === 'coordinator' && (await coordinatorIds(tx)).every((each) => each === id)) {
     throw conflict('last_coordinator', 'You are the only coordinator. Add another before you delete this account');
   }
 
-  const news = [await handOverJobs(tx, id), await newsOfAnonymising(tx, id)].filter(Boolean);
-  await notify(
-    tx,
-    news.flatMap((each) => coordinators.map((user_id) => ({ user_id, kind: 'staffing', ...each }))),
-  );
+  for (const news of [await handOverJobs(tx, id), await newsOfAnonymising(tx, id)]) {
+    if (news) await notifyCoordinators(tx, { kind: 'staffing', ...news });
+  }
 
   const documents = await all(
     tx,

@@ -3,6 +3,7 @@ import { formatDate } from '../../rules/time.js';
 import { found, refuseIfStale } from '../errors.js';
 import { notify } from '../push/notify.js';
 import { dayOfTimesheet, describeDay } from './days.js';
+import { retireNotices } from './timesheets.js';
 
 const SINCE = {
   submitted: 'The teacher has changed this timesheet since you opened it. Check it again',
@@ -31,9 +32,10 @@ async function record(tx, coordinatorId, day, { status, note = null }) {
   await tx.insertMany('timesheet_decisions', [
     { timesheet_id: day.id, version, status, note, hours: day.hours, decided_by: coordinatorId, decided_at: tx.now() },
   ]);
+  await retireNotices(tx, day.user_id, day.job_id);
 }
 
-/** Takes each teacher's `[day, title, body]`. */
+/** Takes any number of `[day, title, body]`. */
 async function tell(tx, news) {
   const drafts = news
     .filter(([day]) => day.user_id)

@@ -2,20 +2,10 @@ import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
 import { endsInFuture, FUTURE_END } from '../../rules/claims.js';
 import { workedHours } from '../../rules/time.js';
-import { all, first } from '../db/queries.js';
+import { first } from '../db/queries.js';
 import { conflict, found, invalid, refuseIfStale } from '../errors.js';
 
 const timesheetOf = (ctx, jobId) => first(ctx, sql`select * from timesheets where job_id = ${jobId}`);
-
-/** Maps each of these jobs to its `{timesheet, has_feedback}`. */
-export async function timesheetsFor(ctx, jobIds) {
-  const paperwork = new Map(jobIds.map((id) => [id, {}]));
-  if (!jobIds.length) return paperwork;
-  const rowsOf = (table) => all(ctx, sql`select * from ${sql.table(table)} where job_id ${ctx.anyOf(jobIds)}`);
-  for (const row of await rowsOf('timesheets')) paperwork.get(row.job_id).timesheet = row;
-  for (const row of await rowsOf('feedback')) paperwork.get(row.job_id).has_feedback = true;
-  return paperwork;
-}
 
 /** Locks and returns a job that this teacher has finished. */
 export async function lockWorkedJob(tx, userId, jobId) {
@@ -38,6 +28,11 @@ export function announce(tx, userId) {
   tx.publish({ type: 'changed', user_ids: [userId] });
 }
 
+/** A reminder, query or approval is no longer news once its timesheet has moved on. */
+export const retireNotices = (tx, userId, jobId) =>
+  sql`update notifications set live_until = ${tx.now()}
+    where user_id = ${userId} and job_id = ${jobId} and kind = 'timesheet' and live_until is null`.execute(tx.db);
+
 function submitted(tx, date, form) {
   if (endsInFuture(date, form.actual_end, tx.now())) throw invalid({ actual_end: FUTURE_END });
   return { ...form, hours: workedHours(form), status: 'submitted', submitted_at: tx.now() };
@@ -52,6 +47,7 @@ export async function submitTimesheet(tx, userId, { job_id, ...form }) {
   await tx.insertMany('timesheets', [
     { id: newId(), job_id, user_id: userId, version: 1, ...submitted(tx, job.date, form) },
   ]);
+  await retireNotices(tx, userId, job_id);
   announce(tx, userId);
   return timesheetOf(tx, job_id);
 }
@@ -72,6 +68,7 @@ export async function editTimesheet(tx, userId, id, { version, ...form }) {
   refuseIfStale(version, timesheet.version, 'This timesheet has changed since you opened it');
 
   const columns = { ...submitted(tx, timesheet.date, form), version: timesheet.version + 1 };
+  await retireNotices(tx, userId, timesheet.job_id);
   announce(tx, userId);
   return tx.db.updateTable('timesheets').set(columns).where('id', '=', id).returningAll().executeTakeFirst();
 }

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { LOW_RATING } from '@rules/claims';
+import { hoursOf, LOW_RATING } from '@rules/claims';
 import { formatDate } from '@rules/time';
 import { timesOf } from '@rules/wording';
 import { useWide } from '@/hooks/useWide';
@@ -13,26 +13,64 @@ import DayTag from './DayTag';
 import Rating from './Rating';
 import { claimOf, nameOn } from './wording';
 
-/** What needs a second look, the most pressing first, since a line at a desk may have room for only that. */
 function Remarks({ day: { differences, feedback, note, status, coordinator_note }, wide }) {
   const notes = [status !== 'approved' && coordinator_note && `Query: ${coordinator_note}`, note].filter(Boolean);
-  const low = feedback?.rating <= LOW_RATING;
   return (
-    <Cell share={5}>
+    <>
       <Differences differences={wide && differences.length ? [differences.join(' · ')] : differences} />
-      {low && <Rating rating={feedback.rating} />}
+      {feedback?.rating <= LOW_RATING && <Rating rating={feedback.rating} />}
       {notes.length > 0 && <Text kind="small">{notes.join(wide ? ' · ' : '\n')}</Text>}
-    </Cell>
+    </>
   );
 }
 
-function DayItem({ day }) {
+const placeOf = ({ job }) => `${formatDate(job.date)} · ${job.school.name}`;
+
+/** A list has one teacher's days or one status, so a line leaves that out. Differences take the place of the times. */
+const Line = ({ day, ofOneTeacher }) => (
+  <>
+    {!ofOneTeacher && (
+      <Cell share={3}>
+        <Text kind="smallStrong">{nameOn(day)}</Text>
+      </Cell>
+    )}
+    <Cell share={5}>
+      <Text kind="small">{placeOf(day)}</Text>
+    </Cell>
+    <Cell width={ofOneTeacher ? 180 : 80}>
+      {ofOneTeacher ? (
+        <DayTag status={day.status} hours={day.hours} />
+      ) : (
+        day.id && <Text kind="smallStrong">{hoursOf(day.hours)}</Text>
+      )}
+    </Cell>
+    <Cell share={8}>
+      {!day.differences.length && <Text kind="small">{day.id ? claimOf(day) : `Booked ${timesOf(day.job)}`}</Text>}
+      <Remarks wide day={day} />
+    </Cell>
+  </>
+);
+
+const Lines = ({ day, ofOneTeacher }) => (
+  <>
+    {!ofOneTeacher && <Text kind="strong">{nameOn(day)}</Text>}
+    <Text kind={ofOneTeacher ? 'strong' : 'small'}>{placeOf(day)}</Text>
+    <Text kind="small" muted>{`Booked ${timesOf(day.job)}`}</Text>
+    {day.id && <Text kind="small">{`Claimed ${claimOf(day)}`}</Text>}
+    <DayTag status={day.status} hours={day.hours} />
+    <Remarks day={day} />
+  </>
+);
+
+export const keyOfDay = (day) => day.job_id;
+
+export default function DayItem({ day, ofOneTeacher }) {
   const wide = useWide();
   const show = useSheet();
-  const { job } = day;
+  const Facts = wide ? Line : Lines;
   return (
     <ListItem
-      testID={`day-${job.id}`}
+      testID={`day-${day.job_id}`}
       onPress={() => show((close) => <DaySheet day={day} onClose={close} />)}
       actions={
         <View style={wide && styles.actions}>
@@ -40,33 +78,11 @@ function DayItem({ day }) {
         </View>
       }
     >
-      <Cell share={3}>
-        <Text kind={wide ? 'smallStrong' : 'strong'}>{nameOn(day)}</Text>
-      </Cell>
-      <Cell share={4}>
-        <Text kind="small" muted>{`${formatDate(job.date)} · ${job.school.name}`}</Text>
-      </Cell>
-      {!(wide && day.id) && (
-        <Cell share={4}>
-          <Text kind="small">{`Booked ${timesOf(job)}`}</Text>
-        </Cell>
-      )}
-      {day.id && (
-        <Cell share={4}>
-          <Text kind="small">{wide ? claimOf(day) : `Claimed ${claimOf(day)}`}</Text>
-        </Cell>
-      )}
-      <Cell width={180}>
-        <DayTag status={day.status} hours={day.hours} />
-      </Cell>
-      <Remarks day={day} wide={wide} />
+      <Facts day={day} ofOneTeacher={ofOneTeacher} />
     </ListItem>
   );
 }
 
-/** The props that make a PagedList one of days. */
-export const AS_DAYS = { keyExtractor: (day) => day.job_id, renderItem: ({ item }) => <DayItem day={item} /> };
-
 const styles = StyleSheet.create({
-  actions: { minWidth: 172, alignItems: 'flex-end' },
+  actions: { minWidth: 172, paddingVertical: 2, alignItems: 'flex-end' },
 });

@@ -55,7 +55,7 @@ export default function Period({ range, totals, children }) {
     <Card>
       <View style={styles.weeks}>
         <IconButton icon="chevron-back" label="Earlier week" onPress={() => goToWeekOf(addDays(range.from, -1))} />
-        <Text kind="heading" centred>
+        <Text kind="strong" centred>
           {rangeOf(range)}
         </Text>
         <IconButton icon="chevron-forward" label="Later week" onPress={() => goToWeekOf(addDays(range.to, 1))} />

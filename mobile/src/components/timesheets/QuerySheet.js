@@ -3,12 +3,13 @@ import { formatDate } from '@rules/time';
 import { useJobTimesheetQuery } from '@/context/timesheet-api';
 import Form, { Submit } from '../form/Form';
 import TextField from '../form/TextField';
+import Notice from '../Notice';
 import Sheet from '../Sheet';
 import Text from '../Text';
 import { useDecide } from './useDecide';
 import { claimOf, decisionOf, nameOn } from './wording';
 
-const LABELS = { claim: 'Claimed', teacher_note: 'Teacher’s note', decision: 'Last decision' };
+const LABELS = { claim: 'Claimed', teacher_note: 'Teacher’s note' };
 
 /** Asks what needs checking. It follows the timesheet, so that a colleague's decision is seen before this is sent. */
 export default function QuerySheet({ day: listed, onClose }) {
@@ -30,8 +31,8 @@ export default function QuerySheet({ day: listed, onClose }) {
         labels={LABELS}
         onSubmit={(values) => decide(values).then(onClose)}
       >
-        <Text>{`${nameOn(day)} · ${formatDate(day.job.date)} · ${seen.claim}`}</Text>
-        {last?.version === day.version && <Text muted>{seen.decision}</Text>}
+        <Text>{`${nameOn(day)} · ${formatDate(day.job.date)}\n${seen.claim}`}</Text>
+        {last?.version === day.version && <Notice title={seen.decision} />}
         <TextField name="note" label="What needs checking?" multiline />
         <Submit guard title="Send query" />
       </Form>

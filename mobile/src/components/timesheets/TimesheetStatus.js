@@ -1,9 +1,7 @@
 import { router } from 'expo-router';
 import Button, { ButtonRow, WIDE } from '../Button';
-import { NotSentTag } from '../NotSent';
-import { Wrap } from '../Row';
-import DayTag from './DayTag';
 import FeedbackButton from './FeedbackButton';
+import OwnTags from './OwnTags';
 import { useUnsentTimesheet } from './paperwork';
 
 const ACTIONS = { submitted: 'Edit timesheet', queried: 'Edit timesheet', approved: 'View timesheet' };
@@ -11,16 +9,11 @@ const ACTIONS = { submitted: 'Edit timesheet', queried: 'Edit timesheet', approv
 /** Where a completed job's timesheet stands, and the ways to it and to feedback. */
 export default function TimesheetStatus({ job }) {
   const unsent = useUnsentTimesheet(job);
-  const { status, hours } = job.timesheet ?? {};
+  const status = job.timesheet?.status;
   const due = !status || status === 'queried' || unsent;
   return (
     <>
-      {Boolean(status || unsent) && (
-        <Wrap>
-          {status && <DayTag status={status} hours={hours} />}
-          {unsent && <NotSentTag />}
-        </Wrap>
-      )}
+      <OwnTags job={job} />
       <ButtonRow>
         <Button
           small={!due}

@@ -3,7 +3,7 @@ import { addDay, noHours } from '@rules/claims';
 import EmptyState from '@/components/EmptyState';
 import PagedList from '@/components/PagedList';
 import Screen from '@/components/Screen';
-import { AS_DAYS } from '@/components/timesheets/DayItem';
+import DayItem, { keyOfDay } from '@/components/timesheets/DayItem';
 import Period, { NO_DAYS, usePeriod } from '@/components/timesheets/Period';
 import { nameOn } from '@/components/timesheets/wording';
 import { itemsOf } from '@/context/api';
@@ -26,7 +26,8 @@ export default function TeacherHoursScreen() {
         query={query}
         header={<Period range={range} totals={whole && totalsOf(days)} />}
         empty={<EmptyState {...NO_DAYS} />}
-        {...AS_DAYS}
+        keyExtractor={keyOfDay}
+        renderItem={({ item }) => <DayItem ofOneTeacher day={item} />}
       />
     </Screen>
   );

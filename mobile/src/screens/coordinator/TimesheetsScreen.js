@@ -7,7 +7,7 @@ import PagedList from '@/components/PagedList';
 import Screen from '@/components/Screen';
 import Segments from '@/components/Segments';
 import ApproveTogether from '@/components/timesheets/ApproveTogether';
-import { AS_DAYS } from '@/components/timesheets/DayItem';
+import DayItem, { keyOfDay } from '@/components/timesheets/DayItem';
 import { itemsOf } from '@/context/api';
 import { useTimesheetsInfiniteQuery } from '@/context/timesheet-api';
 
@@ -43,7 +43,8 @@ export default function TimesheetsScreen() {
           </>
         }
         empty={<EmptyState icon="time-outline" title={`No ${status} timesheets`} detail={WHEN_EMPTY[status]} />}
-        {...AS_DAYS}
+        keyExtractor={keyOfDay}
+        renderItem={({ item }) => <DayItem day={item} />}
       />
     </Screen>
   );

@@ -12,14 +12,14 @@ import TextField from '@/components/form/TextField';
 import JobSummary from '@/components/jobs/JobSummary';
 import Loaded from '@/components/Loaded';
 import Notice from '@/components/Notice';
+import Row from '@/components/Row';
 import Screen, { Body } from '@/components/Screen';
 import ApprovedTimesheet from '@/components/timesheets/ApprovedTimesheet';
-import DayTag from '@/components/timesheets/DayTag';
+import OwnTags from '@/components/timesheets/OwnTags';
 import { isWorked, useBackToHistory } from '@/components/timesheets/paperwork';
 import { timesheetDraft } from '@/context/drafts';
 import { useEditTimesheetMutation, useSubmitTimesheetMutation } from '@/context/timesheet-api';
 import { showDone } from '@/context/toast';
-import { useOffline } from '@/hooks/useOffline';
 import { useTeacherJob } from '@/hooks/useTeacherJob';
 
 const LABELS = { actual_start: 'Start', actual_end: 'End', break_min: 'Break (minutes)', note: 'Note', query: 'Query' };
@@ -31,21 +31,33 @@ function valuesOf({ timesheet, start_time, end_time, slot }) {
   return { actual_start, actual_end, break_min, note, version, query: status === 'queried' ? coordinator_note : '' };
 }
 
-function Total({ claim }) {
-  const offline = useOffline();
+function Fields({ values, schema }) {
+  const claim = check(schema, values).value;
+  const noBreak = values.break_min === '';
   return (
     <>
-      {claim && (
-        <Notice
-          tone="good"
-          icon="time"
-          title={hoursOf(workedHours(claim))}
-          detail="Rounded to the nearest quarter of an hour."
+      <Card>
+        <Pair>
+          <TimeField half eager name="actual_start" label="Start" />
+          <TimeField half eager name="actual_end" label="End" />
+        </Pair>
+        <TextField
+          eager={!noBreak}
+          name="break_min"
+          label="Break (minutes)"
+          hint={noBreak && 'Needed before you can submit. Enter 0 if you had none.'}
+          inputMode="numeric"
         />
-      )}
-      {offline && (
-        <Notice icon="save" title="Your draft is kept on this device" detail="Submit it when you are back online." />
-      )}
+        <TextField eager name="note" label="Note (optional)" multiline />
+        {claim && (
+          <Row
+            role="status"
+            icon="time"
+            title={hoursOf(workedHours(claim))}
+            detail="To the nearest quarter of an hour"
+          />
+        )}
+      </Card>
       <Submit title="Submit timesheet" disabled={!claim} />
     </>
   );
@@ -78,21 +90,7 @@ function TimesheetForm({ job }) {
       {({ values }) => (
         <>
           {sent?.status === 'queried' && <Notice title="Your coordinator has a query" detail={sent.coordinator_note} />}
-          <Card>
-            <Pair>
-              <TimeField half eager name="actual_start" label="Start" />
-              <TimeField half eager name="actual_end" label="End" />
-            </Pair>
-            <TextField
-              eager={values.break_min !== ''}
-              name="break_min"
-              label="Break (minutes)"
-              hint={values.break_min === '' && 'Needed before you can submit. Enter 0 if you had none.'}
-              inputMode="numeric"
-            />
-            <TextField eager name="note" label="Note (optional)" multiline />
-          </Card>
-          <Total claim={check(schema, values).value} />
+          <Fields values={values} schema={schema} />
         </>
       )}
     </Form>
@@ -115,7 +113,7 @@ export default function TimesheetScreen() {
             <>
               <Card>
                 <JobSummary job={job} />
-                {job.timesheet && <DayTag status={job.timesheet.status} hours={job.timesheet.hours} />}
+                {job.timesheet && <OwnTags job={job} />}
               </Card>
               <Timesheet job={job} />
             </>
