@@ -1,29 +1,45 @@
 import { useLocalSearchParams } from 'expo-router';
 import Card from '@/components/Card';
 import Contact from '@/components/Contact';
-import DeskActions from '@/components/jobs/DeskActions';
+import CallList from '@/components/desk/CallList';
+import { MainAction, OtherActions } from '@/components/desk/DeskActions';
+import History from '@/components/desk/History';
+import JobNeeds from '@/components/desk/JobNeeds';
+import Reach from '@/components/desk/Reach';
+import RunDays from '@/components/desk/RunDays';
+import { holderOf, placeInRun, stateOf } from '@/components/desk/status';
 import JobFacts from '@/components/jobs/JobFacts';
-import Reach from '@/components/jobs/Reach';
-import { deskStatusOf } from '@/components/jobs/states';
 import Loaded from '@/components/Loaded';
 import Screen, { Body } from '@/components/Screen';
 import Tag from '@/components/Tag';
+import DeskTimesheet from '@/components/timesheets/DeskTimesheet';
 import { useJobQuery } from '@/context/teacher-api';
 
 function Details({ job }) {
-  const [status, tone] = deskStatusOf(job);
+  const [state, tone] = stateOf(job);
+  const holder = holderOf(job);
+  const onOffer = job.status === 'open' && !job.unfilled;
   return (
     <>
-      <JobFacts job={job}>
-        <Tag tone={tone}>{status}</Tag>
-      </JobFacts>
-      {job.teacher && (
-        <Card title="Teacher">
-          <Contact {...job.teacher} />
-        </Card>
-      )}
-      <Reach job={job} />
-      <DeskActions job={job} />
+      <Body>
+        <JobNeeds job={job} />
+        <JobFacts job={job}>
+          <Tag tone={tone}>{holder ? `${state}${job.status === 'completed' ? ' by' : ':'} ${holder}` : state}</Tag>
+          {job.run && <Tag icon="repeat">{placeInRun(job)}</Tag>}
+        </JobFacts>
+        <OtherActions job={job} />
+        {Boolean(job.teacher?.phone) && (
+          <Card title="Teacher">
+            <Contact {...job.teacher} />
+          </Card>
+        )}
+        <DeskTimesheet job={job} />
+        {onOffer && <CallList job={job} />}
+        {(onOffer || job.status === 'assigned') && <Reach job={job} />}
+        <RunDays job={job} />
+        <History job={job} />
+      </Body>
+      <MainAction job={job} />
     </>
   );
 }
@@ -32,9 +48,7 @@ export default function DeskJobScreen() {
   const query = useJobQuery(useLocalSearchParams().id);
   return (
     <Screen title="Job">
-      <Body>
-        <Loaded query={query}>{(job) => <Details job={job} />}</Loaded>
-      </Body>
+      <Loaded query={query}>{(job) => <Details job={job} />}</Loaded>
     </Screen>
   );
 }

@@ -1,0 +1,121 @@
+import { useFormikContext } from 'formik';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { SUBJECTS, YEAR_GROUPS } from '@rules/catalogue';
+import { pickLessonPlan } from '@/device/pickers';
+import { palette } from '@/helpers/theme';
+import Button, { IconButton } from '../Button';
+import Card from '../Card';
+import { optionsOf } from '../form/ChipsField';
+import Field, { Pair, useFormField } from '../form/Field';
+import PickerField, { SheetField } from '../form/PickerField';
+import SchoolSheet from '../form/SchoolSheet';
+import TextField from '../form/TextField';
+import TeacherSheet from '../people/TeacherSheet';
+import Row from '../Row';
+import { filtersOf, termsOf } from './job-draft';
+
+function SchoolField() {
+  const { values, setValues } = useFormikContext();
+  const { error } = useFormField('school_id');
+  const pick = (school) => setValues({ ...values, school, school_id: school.id });
+  return (
+    <SheetField
+      label="School"
+      error={error}
+      chosen={values.school?.name}
+      sheet={(close) => <SchoolSheet onPick={pick} onClose={close} />}
+    />
+  );
+}
+
+export function LessonFields() {
+  const { year_group, last_year_group } = useFormikContext().values;
+  const years = [...YEAR_GROUPS.entries()];
+  const later = years.filter(([year]) => year > (year_group ?? 0) || year === last_year_group);
+  return (
+    <Card>
+      <SchoolField />
+      <PickerField name="subject" label="Subject" options={optionsOf(SUBJECTS)} />
+      <Pair>
+        <View style={HALF}>
+          <PickerField name="year_group" label="Year group" options={years} />
+        </View>
+        <View style={HALF}>
+          <PickerField name="last_year_group" label="Up to" options={[[null, 'Same year'], ...later]} />
+        </View>
+      </Pair>
+    </Card>
+  );
+}
+
+function PlanField() {
+  const { value: plan, set } = useFormField('plan');
+  const [refusal, setRefusal] = useState();
+  async function choose() {
+    setRefusal(undefined);
+    await pickLessonPlan().then(
+      (file) => file && set(file),
+      (error) => setRefusal(error.message),
+    );
+  }
+  if (!plan) {
+    return (
+      <Field label="Lesson plan (optional)" hint="A PDF, a picture, or a Word or PowerPoint file." error={refusal}>
+        <Button small look="plain" icon="attach" title="Attach a lesson plan" onPress={choose} />
+      </Field>
+    );
+  }
+  return (
+    <Row icon="document-text" title="Lesson plan" detail={plan.name}>
+      <IconButton
+        icon="trash-outline"
+        color={palette.redDeep}
+        label="Remove the lesson plan"
+        onPress={() => set(null)}
+      />
+    </Row>
+  );
+}
+
+export const NoteFields = () => (
+  <Card>
+    <TextField name="notes" label="Notes (optional)" multiline />
+    <PlanField />
+  </Card>
+);
+
+/** For when a school asks for someone by name. */
+export function TeacherField() {
+  const { values } = useFormikContext();
+  const { value: teacher, set } = useFormField('teacher');
+  const { error } = useFormField('book_user_id');
+  const sheet = (close) => (
+    <TeacherSheet
+      title="Book a teacher"
+      filters={filtersOf(termsOf(values).value)}
+      onClose={close}
+      onPick={({ user_id, name }) => {
+        set({ user_id, name });
+        close();
+      }}
+    />
+  );
+  return (
+    <Card>
+      <SheetField
+        label="Book a teacher"
+        prompt="No, alert everyone who matches"
+        hint={
+          teacher ? 'Nobody else is alerted. The date may be past.' : 'If the school has asked for someone by name.'
+        }
+        error={error}
+        chosen={teacher?.name}
+        sheet={sheet}
+      />
+      {teacher && <Button small look="plain" title="Alert everyone instead" onPress={() => set(null)} />}
+    </Card>
+  );
+}
+
+const HALF = { flex: 1 };
