@@ -7,6 +7,7 @@ import { palette, tones } from '@/helpers/theme';
 import Button from './Button';
 import Card from './Card';
 import Icon from './Icon';
+import { NotSentTag } from './NotSent';
 import { Wrap } from './Row';
 import Text from './Text';
 import Touchable from './Touchable';
@@ -69,9 +70,10 @@ export function Legend() {
 
 /**
  * `dates` are the days of one month that can be marked, `slots` maps a date to its mark, and the days of `week` are
- * ringed. `onDay(date)` is a tap on a day, and `onMark(marks)` a change to many.
+ * ringed. `onDay(date)` is a tap on a day, `onMark(marks)` a change to many, and `onRepeat` is given to the month
+ * whose week can be repeated.
  */
-export default function Month({ dates, slots, booked, week, onDay, onMark }) {
+export default function Month({ dates, slots, booked, week, unsent, onDay, onMark, onRepeat }) {
   // Seven days of 44 points need all of a small phone's width.
   const narrow = useWindowDimensions().width < 360;
   const name = formatDate(dates[0], 'MMMM');
@@ -122,6 +124,22 @@ export default function Month({ dates, slots, booked, week, onDay, onMark }) {
           />
         ))}
       </View>
+      <View style={styles.header}>
+        <Wrap spread>
+          <Button
+            small
+            look="plain"
+            title="Repeat this week"
+            label={`Repeat this week of ${name}`}
+            disabled={!onRepeat}
+            onPress={onRepeat || undefined}
+          />
+          <View>{unsent && <NotSentTag />}</View>
+        </Wrap>
+        <Text kind="small" muted>
+          Copies the ringed days to every later week. Days off stay off.
+        </Text>
+      </View>
     </Card>
   );
 }
@@ -131,7 +149,7 @@ const SEVENTH = 14.28;
 const styles = StyleSheet.create({
   month: { paddingHorizontal: 6, paddingVertical: 12 },
   edgeToEdge: { marginHorizontal: -16 },
-  header: { paddingHorizontal: 12 },
+  header: { gap: 6, paddingHorizontal: 12 },
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
   cell: { width: `${SEVENTH}%`, padding: 2, cursor: 'pointer' },
   day: { height: 48, justifyContent: 'center', borderRadius: 12 },

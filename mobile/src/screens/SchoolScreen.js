@@ -4,6 +4,7 @@ import { IconButton } from '@/components/Button';
 import Card from '@/components/Card';
 import Contact from '@/components/Contact';
 import Loaded from '@/components/Loaded';
+import { Wrap } from '@/components/Row';
 import Carousel from '@/components/school/Carousel';
 import Directions from '@/components/school/Directions';
 import SchoolDesk from '@/components/school/SchoolDesk';
@@ -40,7 +41,10 @@ export default function SchoolScreen() {
           {(school) => (
             <>
               <Card title={school.name}>
-                <Tag tone="good">{SCHOOL_TYPES[school.type]}</Tag>
+                <Wrap>
+                  <Tag tone="good">{SCHOOL_TYPES[school.type]}</Tag>
+                  {Boolean(school.archived_at) && <Tag>Archived</Tag>}
+                </Wrap>
                 {school.contacts.slice(0, 1).map(contactRows)}
                 {!coordinating && (
                   <Toggle

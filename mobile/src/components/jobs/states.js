@@ -19,14 +19,3 @@ export function stateWordsOf(job) {
   const named = job?.state === 'overlap' && isRun(job) && job.clash_date;
   return named ? [`${REFUSALS.overlap} on ${formatDate(job.clash_date)}`, 'warn'] : STATES[job?.state];
 }
-
-export const TIMESHEET_TONES = { submitted: 'news', queried: 'warn', approved: 'good' };
-
-/** A job's status as coordinators see it, with its tone. */
-export function deskStatusOf(job) {
-  if (job.unfilled) return ['Unfilled', 'bad'];
-  if (job.status === 'open') return job.alerted_anyone ? ['Open', 'news'] : ['Open, nobody alerted', 'warn'];
-  if (job.status === 'cancelled') return ['Cancelled', 'plain'];
-  const name = job.teacher?.name ?? 'a deleted account';
-  return [job.status === 'assigned' ? `Booked: ${name}` : `Completed by ${name}`, 'good'];
-}

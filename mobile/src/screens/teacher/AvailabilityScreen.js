@@ -7,8 +7,6 @@ import Button, { ButtonRow, WIDE } from '@/components/Button';
 import Card from '@/components/Card';
 import Loaded from '@/components/Loaded';
 import Month, { Legend } from '@/components/Month';
-import { NotSentTag } from '@/components/NotSent';
-import { Wrap } from '@/components/Row';
 import Screen, { Body, Footer } from '@/components/Screen';
 import { CLEAR_OF_TABS } from '@/components/TabBar';
 import Text from '@/components/Text';
@@ -65,8 +63,7 @@ function Calendar({ marks, booked }) {
       <Body>
         <Card>
           <Text kind="small">
-            You are offered jobs only on days that you mark. Tap a day, or a weekday’s name for its whole column.
-            “Repeat this week” copies the ringed days to every later week, and keeps your days off.
+            You are offered jobs only on days that you mark. Tap a day, or a weekday for its column.
           </Text>
           <Legend />
         </Card>
@@ -78,22 +75,14 @@ function Calendar({ marks, booked }) {
             booked={booked}
             week={week}
             onDay={(date) => mark(cycled(slots, [date]), weekStartOf(date, today))}
+            unsent={changes.some(({ date }) => dates.includes(date))}
+            onRepeat={dates.includes(start) && Object.keys(repeats).length > 0 && (() => mark(repeats, start))}
             onMark={(next) => mark(next, dates[0])}
           />
         ))}
       </Body>
-      <Footer style={CLEAR_OF_TABS}>
-        <Wrap spread>
-          <Button
-            small
-            look="plain"
-            title="Repeat this week"
-            disabled={!Object.keys(repeats).length}
-            onPress={() => mark(repeats, start)}
-          />
-          {changes.length > 0 && <NotSentTag />}
-        </Wrap>
-        {changes.length > 0 && (
+      {changes.length > 0 && (
+        <Footer style={CLEAR_OF_TABS}>
           <ButtonRow>
             <Button guard look="plain" title="Undo" onPress={marks.discard} />
             <Button
@@ -104,8 +93,8 @@ function Calendar({ marks, booked }) {
               onPress={marks.save}
             />
           </ButtonRow>
-        )}
-      </Footer>
+        </Footer>
+      )}
     </>
   );
 }

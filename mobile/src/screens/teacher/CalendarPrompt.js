@@ -1,9 +1,12 @@
 import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
 import { isRunningOut, runningOutWords } from '@rules/availability';
 import { countOf } from '@rules/wording';
 import Button from '@/components/Button';
-import Notice from '@/components/Notice';
+import Card from '@/components/Card';
 import NotSent from '@/components/NotSent';
+import Row from '@/components/Row';
+import { palette } from '@/helpers/theme';
 import { useInFront } from '@/hooks/useInFront';
 import { useMarks } from '@/hooks/useMarks';
 import { useSettled } from '@/hooks/useSettled';
@@ -31,8 +34,17 @@ export default function CalendarPrompt() {
   if (!query.data || !isRunningOut(last, today)) return null;
   const { title } = runningOutWords(last, today);
   return (
-    <Notice tone="news" icon="calendar" title={title}>
-      <Button small role="link" look="plain" title="Mark more days" onPress={() => router.navigate('/availability')} />
-    </Notice>
+    <Card style={styles.slim}>
+      <Row
+        role="link"
+        icon="calendar"
+        color={palette.violet}
+        title={title}
+        detail="Mark more days to be offered jobs"
+        onPress={() => router.navigate('/availability')}
+      />
+    </Card>
   );
 }
+
+const styles = StyleSheet.create({ slim: { paddingVertical: 8 } });
