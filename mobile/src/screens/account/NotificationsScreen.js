@@ -58,7 +58,7 @@ export default function NotificationsScreen() {
   const query = useNotificationsInfiniteQuery();
   // One that has yet to reach this list stays unread.
   const [newest] = itemsOf(query.currentData);
-  const markAll = () => readAll({ up_to: newest.id }).unwrap();
+  const markAll = () => readAll({ up_to: newest?.id }).unwrap();
   return (
     <Screen
       title="Notifications"
