@@ -34,6 +34,9 @@ const goodValues = (agency, story) => ({
   address: 'A road',
   note: 'A note',
   job_id: story.worked.id,
+  user_id: story.teacher.id,
+  from: agency.day(0),
+  to: agency.day(3),
   rating: 3,
   device_id: 'story-phone',
   email: story.teacher.email,
@@ -96,7 +99,8 @@ function* requestsFor({ method, url, schema }, story, good) {
     '..%2fpackage.json',
     `${'x'.repeat(300)}.js`,
   ];
-  if (/:id|\*/.test(url)) for (const segment of segments) yield { ...base, path: url.replace(/:id|\*/, segment) };
+  for (const [place] of url.matchAll(/:\w+|\*/g))
+    for (const segment of segments) yield { ...base, path: story.pathOf(url.replace(place, segment)) };
   for (const name of Object.keys(query)) for (const junk of JUNK) yield { ...base, query: { ...query, [name]: junk } };
   if (method === 'GET') return yield base;
 

@@ -47,10 +47,17 @@ export async function playStory(agency, details) {
     notifications: notification.id,
     photos: school.photos[0].split('/').pop(),
     schools: id,
+    teachers: teacher.id,
     timesheets: timesheet.id,
     unopened: notification.id,
   };
   /** A route's address, with the id of this story's record of the kind that it names. */
-  const pathOf = (url) => url.replace(/(\w+)\/:id/, (match, kind) => `${kind}/${ids[kind]}`);
+  const link = await coordinator.post(`/coordinator/jobs/${offered.id}/offer-link`, { user_id: teacher.id });
+  const pathOf = (url) =>
+    url
+      .replace(':id/timesheet', `${worked.id}/timesheet`)
+      .replace(/(\w+)\/:id/, (match, kind) => `${kind}/${ids[kind]}`)
+      .replace(':user_id', teacher.id)
+      .replace(':secret', link.url.split('/').pop());
   return { teacher, school, worked, held, offered, timesheet, pathOf };
 }
