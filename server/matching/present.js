@@ -59,11 +59,12 @@ export function stateOf(job, teacher, now) {
 export function asSeenBy(job, teacher, now, state = stateOf(job, teacher, now)) {
   const theirs = state === 'yours' || isOnOffer({ state });
   return {
+    // Node 20 is many times slower to add to an object that begins with a spread.
+    state,
     ...job,
     assigned_to: state === 'yours' ? job.assigned_to : null,
     notes: theirs ? job.notes : null,
     lesson_plan_path: theirs ? job.lesson_plan_path : null,
-    state,
     travel_min: teacher.travel_min,
     travel_mode: teacher.travel_mode,
     travel_estimated: Boolean(teacher.travel_estimated),

@@ -40,4 +40,5 @@ export const forgetReach = (tx, jobs) =>
   sql`update notifications as n set delivered_at = null, opened_at = null, emailed_at = null
     where n.kind = 'match' and ${sql.raw(TOPIC)} ${tx.anyOf(topicsOf(jobs))}`.execute(tx.db);
 
+/** Every TOPIC under which a notification about one of these jobs may be stored. */
 export const topicsOf = (jobs) => [...new Set(jobs.flatMap(({ id, series_id }) => [id, series_id ?? id]))];

@@ -68,7 +68,7 @@ export function openSockets(httpServer, ctx, onConnect) {
         // `more` counts those that follow at once, so that a phone can sum them up without a timer.
         socket.emit(
           'notification',
-          { ...record, more: fresh.length - 1 - index },
+          { more: fresh.length - 1 - index, ...record },
           onAck(onReceipt, record.id, device_id),
         );
       });
