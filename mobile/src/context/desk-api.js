@@ -3,6 +3,9 @@ import { api, change, paged, read, replacing, withId } from './api';
 
 // What coordinators do with jobs.
 
+/** A job starts and ends with no event to say so. */
+export const BY_THE_CLOCK = { pollingInterval: 60_000 };
+
 const JOBS = ['Desk', 'Job', 'Reach', 'People'];
 const itsPage = replacing((job) => ['job', job.id]);
 

@@ -107,7 +107,7 @@ export default function CallList({ job }) {
           teachers.length ? (
             teachers.slice(0, shown).map((teacher) => <Candidate key={teacher.user_id} job={job} teacher={teacher} />)
           ) : (
-            <Text>Nobody who matches is left to ring. “Book a teacher” lists everyone else, nearest fit first.</Text>
+            <Text>Nobody who matches is left to ring. “Book a teacher” lists everyone else, best fit first.</Text>
           )
         }
       </Loaded>

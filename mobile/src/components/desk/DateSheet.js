@@ -11,7 +11,7 @@ const firstOf = (date) => `${date.slice(0, 7)}-01`;
 const daysOf = (first) =>
   Array.from({ length: 31 }, (_, index) => addDays(first, index)).filter((date) => firstOf(date) === first);
 
-const Fixed = (props) => <Text kind="strong" centred allowFontScaling={false} {...props} />;
+const Fixed = (props) => <Text kind="strong" centred allowFontScaling={false} style={styles.figure} {...props} />;
 
 /** A month at a time, opening on `marked`. Only the dates that are `allowed` can be picked. */
 export default function DateSheet({ title, marked, allowed = () => true, onPick, onClose, children }) {
@@ -57,7 +57,8 @@ const styles = StyleSheet.create({
   months: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   // Tall enough for six weeks, so that the arrows stay under the finger from month to month.
   grid: { flexDirection: 'row', flexWrap: 'wrap', alignContent: 'flex-start', height: 7 * TOUCH - 16, margin: -10 },
-  weekday: { width: `${SEVENTH}%` },
+  weekday: { width: `${SEVENTH}%`, fontSize: 14, lineHeight: 20 },
+  figure: { fontSize: 16, lineHeight: 22 },
   day: { width: `${SEVENTH}%`, height: TOUCH, justifyContent: 'center', borderRadius: 12 },
   marked: { backgroundColor: palette.meadow },
 });

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { addDays, formatDate, londonDate } from '@rules/time';
 import { itemsOf } from '@/context/api';
-import { useDeskJobsInfiniteQuery } from '@/context/desk-api';
+import { BY_THE_CLOCK, useDeskJobsInfiniteQuery } from '@/context/desk-api';
 import { useNow } from '@/hooks/useNow';
 import { useSearch } from '@/hooks/useSettled';
 import { useWide } from '@/hooks/useWide';
@@ -69,7 +69,7 @@ export default function DayBoard() {
   const [date, setDate] = useState();
 
   // Past runs backwards, so there the date is where it ends.
-  const query = useDeskJobsInfiniteQuery({ segment, search, [segment === 'past' ? 'to' : 'from']: date });
+  const query = useDeskJobsInfiniteQuery({ segment, search, [segment === 'past' ? 'to' : 'from']: date }, BY_THE_CLOCK);
   const jobs = itemsOf(query.currentData);
   const days = query.currentData?.pages.flatMap((page) => page.days) ?? [];
 
@@ -88,7 +88,7 @@ export default function DayBoard() {
       <View style={wide ? styles.across : styles.down}>
         <View style={[styles.across, wide && styles.grow]}>
           <View style={styles.grow}>
-            <SearchBox label="Search jobs" placeholder="School, subject, teacher" {...typing} />
+            <SearchBox label="Search jobs" {...(wide && { placeholder: 'School, subject or teacher' })} {...typing} />
           </View>
           <DateJump date={date} today={today} onChange={setDate} />
         </View>

@@ -1,13 +1,13 @@
 import { useFormikContext } from 'formik';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SUBJECTS, YEAR_GROUPS } from '@rules/catalogue';
 import { pickLessonPlan } from '@/device/pickers';
 import { palette } from '@/helpers/theme';
 import Button, { IconButton } from '../Button';
 import Card from '../Card';
 import { optionsOf } from '../form/ChipsField';
-import Field, { Pair, useFormField } from '../form/Field';
+import Field, { useFormField } from '../form/Field';
 import PickerField, { SheetField } from '../form/PickerField';
 import SchoolSheet from '../form/SchoolSheet';
 import TextField from '../form/TextField';
@@ -37,14 +37,14 @@ export function LessonFields() {
     <Card>
       <SchoolField />
       <PickerField name="subject" label="Subject" options={optionsOf(SUBJECTS)} />
-      <Pair>
-        <View style={HALF}>
+      <View style={styles.years}>
+        <View style={styles.year}>
           <PickerField name="year_group" label="Year group" options={years} />
         </View>
-        <View style={HALF}>
+        <View style={styles.year}>
           <PickerField name="last_year_group" label="Up to" options={[[null, 'Same year'], ...later]} />
         </View>
-      </Pair>
+      </View>
     </Card>
   );
 }
@@ -118,4 +118,7 @@ export function TeacherField() {
   );
 }
 
-const HALF = { flex: 1 };
+const styles = StyleSheet.create({
+  years: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
+  year: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
+});

@@ -14,20 +14,20 @@ export default function JobRow({ job, dated }) {
   const when = dated ? whenOf(job) : timesOf(job);
   return (
     <ListItem testID={`job-${job.id}`} onPress={() => router.push(`/job/${job.id}`)}>
-      <Cell share={3}>
+      <Cell share={4}>
         <Text kind="strong">{job.school.name}</Text>
       </Cell>
       {(wide || Boolean(holder)) && (
-        <Cell share={2.4}>
+        <Cell share={3}>
           <Text muted={!holder}>{holder ?? 'No teacher'}</Text>
         </Cell>
       )}
-      <Cell share={dated ? 5 : 4}>
+      <Cell share={dated ? 6 : 4.5}>
         <Text kind="small">{`${when} · ${lessonOf(job)}`}</Text>
+        {job.run && <Tag icon="repeat">{wide ? `${job.run.position}/${job.run.count}` : placeInRun(job)}</Tag>}
       </Cell>
-      <Cell share={3}>
+      <Cell width={140}>
         <Tag tone={tone}>{status}</Tag>
-        {job.run && <Tag icon="repeat">{placeInRun(job)}</Tag>}
       </Cell>
     </ListItem>
   );

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { itemsOf } from '@/context/api';
-import { useDeskJobsInfiniteQuery, useUnopenedInfiniteQuery } from '@/context/desk-api';
+import { BY_THE_CLOCK, useDeskJobsInfiniteQuery, useUnopenedInfiniteQuery } from '@/context/desk-api';
 import { tones, TOUCH } from '@/helpers/theme';
 import Button from '../Button';
 import Icon from '../Icon';
@@ -13,8 +13,8 @@ import Unopened, { unopenedTitle } from './Unopened';
 
 /** What is waiting for a coordinator: holders to ring, and jobs that are not filling by themselves. */
 export function useNeeds() {
-  const noticeQuery = useUnopenedInfiniteQuery();
-  const jobQuery = useDeskJobsInfiniteQuery({ segment: 'attention' });
+  const noticeQuery = useUnopenedInfiniteQuery(undefined, BY_THE_CLOCK);
+  const jobQuery = useDeskJobsInfiniteQuery({ segment: 'attention' }, BY_THE_CLOCK);
   const notices = itemsOf(noticeQuery.data);
   const jobs = itemsOf(jobQuery.data).filter((job) => job.needs !== 'unseen');
   return { noticeQuery, jobQuery, notices, jobs, count: notices.length + jobs.length };

@@ -72,5 +72,12 @@ export default function Reach({ job }) {
 }
 
 const styles = StyleSheet.create({
-  count: { flexGrow: 1, alignItems: 'center', padding: 8, borderRadius: 12, backgroundColor: palette.mist },
+  count: {
+    flexGrow: 1,
+    alignItems: 'center',
+    paddingVertical: 8,
+    paddingHorizontal: 4,
+    borderRadius: 12,
+    backgroundColor: palette.mist,
+  },
 });

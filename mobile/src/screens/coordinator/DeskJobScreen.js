@@ -13,6 +13,7 @@ import Loaded from '@/components/Loaded';
 import Screen, { Body } from '@/components/Screen';
 import Tag from '@/components/Tag';
 import DeskTimesheet from '@/components/timesheets/DeskTimesheet';
+import { BY_THE_CLOCK } from '@/context/desk-api';
 import { useJobQuery } from '@/context/teacher-api';
 
 function Details({ job }) {
@@ -45,7 +46,7 @@ function Details({ job }) {
 }
 
 export default function DeskJobScreen() {
-  const query = useJobQuery(useLocalSearchParams().id);
+  const query = useJobQuery(useLocalSearchParams().id, BY_THE_CLOCK);
   return (
     <Screen title="Job">
       <Loaded query={query}>{(job) => <Details job={job} />}</Loaded>
