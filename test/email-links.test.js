@@ -89,7 +89,7 @@ test('with mail off, the pages say whom to ask', async (t) => {
   const { url } = await startAgency(t, { env: { AGENCY_PHONE: '01632 960000' } });
   for (const address of [visitSignIn(url).address, `${url}/auth/forgot`]) {
     const { html } = await openPage(address);
-    assert.match(html, /Ask your coordinator for a reset link: \+441632960000/);
+    assert.match(html, /Ask your coordinator for a reset link: <a href="tel:\+441632960000">01632 960000</);
     assert.doesNotMatch(html, /href="\/auth\/forgot"|Email me/);
   }
 });

@@ -23,7 +23,7 @@ async function offered(t, details) {
 test('fetching a link changes nothing, and its first form accepts, also when tapped twice', async (t) => {
   const { agency, teacher, job, link } = await offered(t);
   const page = await openPage(link);
-  assert.match(page.html, /Maths, Year 9[^]*Tuesday 12 January, 08:30–15:30[^]*Uskside High School/);
+  assert.match(page.html, /Maths, Year 9[^]*Tuesday 12 January<br>08:30–15:30[^]*Uskside High School/);
   assert.doesNotMatch(page.html, /<script/);
   assert.deepEqual(
     [page.headers.get('referrer-policy'), page.headers.get('cache-control')],

@@ -2,6 +2,7 @@ import { existsSync, readdirSync } from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { Eta } from 'eta';
+import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
 import { publicUrlOf } from '../config.js';
 import { refusalFor } from '../http/errors.js';
 
@@ -22,6 +23,8 @@ const findFonts = () =>
  */
 export function usePages(app, ctx, folder = 'accounts') {
   const fonts = findFonts();
+  const phone = parsePhoneNumberFromString(ctx.config.agency.phone ?? '');
+  const spokenPhone = phone?.format(phone.countryCallingCode === '44' ? 'NATIONAL' : 'INTERNATIONAL');
   const show = (reply, template, data, from = folder) =>
     reply
       .type('text/html; charset=utf-8')
@@ -31,6 +34,7 @@ export function usePages(app, ctx, folder = 'accounts') {
           agency: ctx.config.agency,
           appUrl: `${publicUrlOf(ctx.config)}/app`,
           fonts,
+          spokenPhone,
           fields: {},
           ...data,
         }),

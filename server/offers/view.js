@@ -23,11 +23,13 @@ function warningsOf(job, now) {
 /** What the offer page says. */
 export function viewOf({ job, days }, now) {
   const several = days.length > 1;
+  const times = new Set((several ? days : [job]).map((day) => timesOf({ ...job, ...day })));
   return {
     job,
     title: job.notice?.title ?? TITLES[job.state] ?? REFUSALS.not_matched,
     lesson: lessonOf(job),
-    when: several ? spanOf(days.map((day) => day.date)) : `${formatDate(job.date, 'dddd D MMMM')}, ${timesOf(job)}`,
+    when: several ? spanOf(days.map((day) => day.date)) : formatDate(job.date, 'dddd D MMMM'),
+    times: times.size > 1 ? 'Times differ from day to day' : [...times][0],
     days: several ? days.map((day) => `${formatDate(day.date)}, ${timesOf({ ...job, ...day })}`) : [],
     school: `${job.school.name} (${SCHOOL_TYPES[job.school.type]})`,
     travel: travelOf(job),
