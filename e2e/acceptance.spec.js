@@ -20,7 +20,7 @@ test('1. New applicant submits', async ({ agency, open }) => {
 test('2. Coordinator approves', async ({ agency, signIn }) => {
   const applicant = await agency.applicant();
   const [theirs, desk] = [await signIn(applicant), await signIn(agency.coordinator)];
-  await tab(desk, 'Applications').click();
+  await tab(desk, 'People').click();
   await text(desk, 'Sample Teacher').click();
   await button(desk, 'Approve').click();
   await button(desk, 'Approve application').click();
@@ -40,7 +40,7 @@ test('3. Matching job appears', async ({ agency, signIn }) => {
   await expect(phone.getByRole('alert')).toContainText(/Maths, Year 9 · .* 08:30–15:30/);
   await expect(phone.getByRole('link', { name: /Maths, Year 9.*Uskside High School.*about 8 min/ })).toBeVisible();
   await expect(button(phone, 'Notifications, 2 unread')).toBeVisible();
-  await expect(desk.getByRole('group', { name: 'Delivered: 1' })).toBeVisible();
+  await expect(button(desk, 'Delivered: 1')).toBeVisible();
 });
 
 test('4. Unavailable teacher', async ({ agency, signIn }) => {
@@ -137,6 +137,7 @@ test('8. Valid timesheet', async ({ agency, worked, signIn }) => {
 test('9. Invalid times', async ({ worked, signIn }) => {
   const phone = await signIn(worked.teacher);
   await openTimesheet(phone);
+  await field(phone, 'Break (minutes)').fill('30');
   await expect(button(phone, 'Submit timesheet')).toBeEnabled();
   await field(phone, 'End').fill('08:00');
   await expect(text(phone, 'The end must be later than the start')).toBeVisible();

@@ -42,7 +42,7 @@ test('from an empty folder to an accepted job by the screens alone, and it is th
   await button(phone, 'Apply to join').click();
   await enterCredentials(phone, 'new@sample.example', 'Create account');
   await applyThroughScreens(phone);
-  await tab(desk, 'Applications').click();
+  await tab(desk, 'People').click();
   await text(desk, 'Siân O’Sample').click();
   await button(desk, 'Approve').click();
   await button(desk, 'Approve application').click();

@@ -1,5 +1,5 @@
 import { spawnServer } from '../test/support/processes.js';
-import { attach, button, dismiss, enterCredentials, expect, pick, tab, test, text } from './support/fixtures.js';
+import { attach, button, dismiss, enterCredentials, expect, field, pick, tab, test, text } from './support/fixtures.js';
 import { applyThroughScreens, PDF_FILE } from './support/journeys.js';
 import { lookAt } from './support/look.js';
 
@@ -53,8 +53,8 @@ for (const [size, { viewport, textSize }] of Object.entries(SIZES)) {
     await look(newcomer, 'application-status', 'Your application is with us');
 
     const desk = await as('Sample Coordinator');
-    await look(desk, 'desk-jobs', 'Maths, Year 9');
-    await tab(desk, 'Applications').click();
+    await look(desk, 'desk-jobs', 'Uskside High School');
+    await tab(desk, 'People').click();
     await look(desk, 'queue', 'Siân O’Sample');
     await text(desk, 'Siân O’Sample').click();
     await look(desk, 'review', 'certificate.pdf');
@@ -82,12 +82,11 @@ for (const [size, { viewport, textSize }] of Object.entries(SIZES)) {
     await link(phone, /Maths, Year 9/).click();
     await look(phone, 'job', 'Five lessons');
     await link(phone, 'Lesson plan').click();
-    await expect.poll(() => phone.frames().length).toBeGreaterThan(2);
     await look(phone, 'lesson-plan', button(phone, 'Save a copy'));
     await back(phone);
     await link(phone, /Uskside High School Secondary/).click();
     await look(phone, 'school', phone.getByRole('img', { name: 'photo 1' }));
-    await text(phone, 'Contacts').scrollIntoViewIfNeeded();
+    await text(phone, 'A straight line').scrollIntoViewIfNeeded();
     await look(phone, 'directions', 'A straight line');
     await back(phone);
     await button(phone, 'Reject').click();
@@ -105,6 +104,7 @@ for (const [size, { viewport, textSize }] of Object.entries(SIZES)) {
     await look(phone, 'my-jobs', 'Upcoming');
     await phone.getByRole('radio', { name: 'Completed' }).click();
     await button(phone, 'Fill in timesheet').click();
+    await field(phone, 'Break (minutes)').fill('0');
     await look(phone, 'timesheet', '7 hours');
     await button(phone, 'Submit timesheet').click();
     await look(phone, 'feedback', 'How did it go');
@@ -126,7 +126,7 @@ for (const [size, { viewport, textSize }] of Object.entries(SIZES)) {
 
     await back(desk);
     await tab(desk, 'Timesheets').click();
-    await look(desk, 'desk-timesheets', 'Claimed 08:30–15:30');
+    await look(desk, 'desk-timesheets', 'Sample Teacher A');
     await tab(desk, 'Schools').click();
     await look(desk, 'schools', 'Legion Fields School');
     await desk.route('**/schools/*', () => {});
@@ -146,6 +146,7 @@ for (const [size, { viewport, textSize }] of Object.entries(SIZES)) {
     await back(desk);
     await tab(desk, 'Jobs').click();
     await desk.getByRole('radio', { name: 'Booked' }).click();
+    await desk.getByRole('searchbox').fill('maths');
     await link(desk, /Maths, Year 9/).click();
     await look(desk, 'desk-job', 'Delivered');
     await button(desk, 'Duplicate').click();
@@ -153,13 +154,14 @@ for (const [size, { viewport, textSize }] of Object.entries(SIZES)) {
     await attach(desk, 'Attach a lesson plan', PDF_FILE);
     await button(desk, 'Create job').click();
     await desk.getByRole('button', { name: /^Not reached/ }).click();
-    await look(desk, 'not-reached', 'Sample Teacher B');
+    await look(desk, 'not-reached', desk.getByRole('dialog').getByText('Sample Teacher B'));
     await close(desk);
     await back(desk);
     await button(desk, 'Cancel job').click();
     await look(desk, 'confirm', 'will be told');
     await button(desk, 'Yes, cancel it').click();
     await back(desk);
+    await desk.getByRole('button', { name: /needs? you/ }).click();
     await look(desk, 'unopened', 'has not seen a cancellation');
   });
 }

@@ -1,4 +1,4 @@
-import { Kysely, PostgresDialect, sql } from 'kysely';
+import { CompiledQuery, Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 import { createChannel } from './postgres-channel.js';
 
@@ -22,13 +22,16 @@ class PreparingClient extends pg.Client {
   }
 }
 
+// PostgreSQL overrates the matching rule's many small look-ups, and would spend seconds compiling them to machine code.
+const turnOffJit = (connection) => connection.executeQuery(CompiledQuery.raw('set jit = off'));
+
 function openPool(settings) {
   // Idle connections are kept, and their plans with them.
   const pool = new pg.Pool({ ...settings, Client: PreparingClient, idleTimeoutMillis: 0 });
   // A dropped connection fails the query that is using it, and the pool opens another. Unheard, it ends the process.
   pool.on('error', () => {});
   pool.on('connect', (client) => client.on('error', () => {}));
-  return new Kysely({ dialect: new PostgresDialect({ pool }) });
+  return new Kysely({ dialect: new PostgresDialect({ pool, onCreateConnection: turnOffJit }) });
 }
 
 export function openPostgres(connectionString) {

@@ -91,3 +91,8 @@ test('a process whose queries fail while a job is posted through another alerts 
   await until(() => phone.jobIds().length);
   assert.deepEqual(phone.jobIds(), [job.id]);
 });
+
+test('no connection compiles its queries', async (t) => {
+  const { ctx } = await startAgency(t);
+  for (const pool of [ctx, ctx.urgent]) assert.deepEqual(await first(pool, sql`show jit`), { jit: 'off' });
+});
