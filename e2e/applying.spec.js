@@ -114,7 +114,7 @@ test('a second device keeps both changes, and says what a submitted application 
   await page.unroute('**/applications/me');
   await elsewhere('PUT', () => person.post('/applications/me/submit'));
   await button(page, 'Submit application').click();
-  await expect(text(page, /submitted without these changes.*Legal name: Sample Second/s)).toBeVisible();
+  await expect(text(page, /submitted without these changes.*Legal name: Sample Second/s)).toBeInViewport();
   await expect(text(page, 'Sample Teacher')).toBeVisible();
   await lookAt(page, 'application-left-out');
 

@@ -74,11 +74,11 @@ test('for a job or a draft of one, the best fit is first and the rest say why no
   const job = await agency.job();
 
   const { date, ...draft } = agency.jobForm();
-  const fits = await listed(agency, { job_id: job.id, limit: 3 });
+  const fits = await listed(agency, { job_id: job.id, limit: 2 });
   assert.deepEqual(await listed(agency, { ...draft, dates: date }), fits);
   assert.deepEqual(
-    fits.slice(0, 3).map((teacher) => teacher.name),
-    ['Z favours it', 'Y near', 'X further'],
+    fits.map((teacher) => teacher.name),
+    ['Z favours it', 'Y near', 'X further', 'Away', 'Infants', 'Far', 'Art', 'A no profile', 'Busy', 'Barred'],
   );
   assert.deepEqual(Object.fromEntries(fits.slice(3).map((teacher) => [teacher.name, teacher.misfits])), {
     Art: ['subject'],

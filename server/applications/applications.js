@@ -8,9 +8,6 @@ import { searchable } from '../db/search.js';
 
 // An application's row, as both its owner and its reviewers read and change it.
 
-/** Sent, and not yet decided. */
-export const WAITING = ['submitted', 'in_review'];
-
 const WITHDRAWN = sql`a.status = 'rejected' and 'approved' = (
   select status from application_steps where application_id = a.id order by position desc limit 1 offset 1)`;
 

@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
+import { WAITING } from '../../rules/applications.js';
 import { QUALIFICATIONS } from '../../rules/catalogue.js';
 import { findPostcode, readPostcode } from '../../rules/postcodes.js';
 import { formatDate, londonDate } from '../../rules/time.js';
@@ -8,16 +9,7 @@ import { coordinatorIds } from '../accounts/users.js';
 import { first } from '../db/queries.js';
 import { conflict, invalid, refuseIfStale } from '../errors.js';
 import { notify } from '../push/notify.js';
-import {
-  applicationOf,
-  gapsIn,
-  moveTo,
-  nameOnRecord,
-  revise,
-  summarise,
-  WAITING,
-  withDetails,
-} from './applications.js';
+import { applicationOf, gapsIn, moveTo, nameOnRecord, revise, summarise, withDetails } from './applications.js';
 import { waitFor } from './rejections.js';
 
 // What an applicant does with their own application.

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { statusOf } from '../../rules/applications.js';
+import { statusOf, WAITING } from '../../rules/applications.js';
 import { APPLICATION_STATUSES } from '../../rules/catalogue.js';
 import { endOfferLinks } from '../accounts/offer-links.js';
 import { first, page } from '../db/queries.js';
@@ -16,7 +16,6 @@ import {
   reapplyAfter,
   revise,
   summarise,
-  WAITING,
   withDetails,
 } from './applications.js';
 import { recordRejection, reverseRejection } from './rejections.js';

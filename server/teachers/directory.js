@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { addDays, instantOf } from '../../rules/time.js';
-import { bit, first, page } from '../db/queries.js';
+import { all, bit, first, page } from '../db/queries.js';
 import { containsWords } from '../db/search.js';
 import { found } from '../errors.js';
 import { fitsFor } from '../jobs/fits.js';
@@ -8,13 +8,21 @@ import { channelsOf } from '../push/channels.js';
 
 // The coordinator's list of approved teachers. Throughout, a is a teacher's application and u their account.
 
-const BY_NAME = { search_name: 'text', teacher_id: 'text' };
-const BEST_FIRST = { misfit_rank: 'integer', unfavoured: 'integer', minutes: 'integer', ...BY_NAME };
+const BY_NAME = { search_name: 'text', user_id: 'text' };
+const BEST_FIRST = {
+  unlikely: 'integer',
+  misfit_rank: 'integer',
+  unfavoured: 'integer',
+  minutes: 'integer',
+  ...BY_NAME,
+};
 
 /** Someone who has not set up a profile has no journey time, and comes after those who have. */
-const UNKNOWN_MINUTES = sql.lit(1e9);
+const NO_JOURNEY = sql.lit(1e9);
 
-const NOTHING = { columns: sql``, join: sql``, present: () => ({}) };
+const idsOf = (teachers) => teachers.map((teacher) => teacher.user_id);
+
+const NO_DAY = { columns: sql``, join: sql``, present: () => ({}) };
 
 /** How each teacher marked `date`, and which part of that no booking has taken. */
 function dayOf(date) {
@@ -37,37 +45,49 @@ const signedOut = (ctx) => sql`and not exists (
   select 1 from devices d join sessions s on s.id = d.session_id
   where d.user_id = a.user_id and s.in_doubt = 0 and s.expires_at > ${ctx.now()})`;
 
-async function fitOf(ctx, job) {
-  if (job.job_id) found(await first(ctx, sql`select 1 from jobs where id = ${job.job_id}`), 'job');
-  else found(await first(ctx, sql`select 1 from schools where id = ${job.school_id}`), 'school');
+/** A page of `teachers`, the best fit for `job` first, each with their misfits. */
+async function byFit(ctx, teachers, job, paging) {
+  if (!job.job_id) found(await first(ctx, sql`select 1 from schools where id = ${job.school_id}`), 'school');
+  const { subject } = job.job_id
+    ? found(await first(ctx, sql`select subject from jobs where id = ${job.job_id}`), 'job')
+    : job;
   const { relation, misfitsOf } = fitsFor(ctx, job);
-  return {
-    columns: sql`, fit.*, 1 - fit.favourite as unfavoured, coalesce(fit.travel_min, ${UNKNOWN_MINUTES}) as minutes`,
-    join: sql`join ${relation} as fit on fit.user_id = a.user_id`,
-    present: (row) => ({ misfits: misfitsOf(row) }),
+  const likely = sql`t.user_id in (select user_id from teacher_lessons where subject = ${subject})
+    and fit.misfit_barred + fit.misfit_clash + fit.misfit_rejected = 0`;
+  const ranked = (unlikely, only) =>
+    page(
+      ctx,
+      sql`select t.*, ${unlikely} as unlikely, fit.misfit_rank, 1 - fit.favourite as unfavoured,
+          coalesce(fit.travel_min, ${NO_JOURNEY}) as minutes
+        from (${teachers}) as t join ${relation} as fit on fit.user_id = t.user_id ${only}`,
+      { ...paging, order: BEST_FIRST },
+    );
+
+  // Those who teach the subject come first. In a large agency they fill the page, which saves ranking everyone else.
+  const shortlist = await ranked(sql`0`, sql`where ${likely}`);
+  const { items, next } = shortlist.next ? shortlist : await ranked(sql`1 - ${bit(likely)}`, sql``);
+
+  const fits = await all(ctx, sql`select * from ${relation} as fit where user_id ${ctx.anyOf(idsOf(items))}`);
+  const withFit = (teacher) => {
+    const fit = fits.find((row) => row.user_id === teacher.user_id);
+    return fit ? { ...teacher, travel_min: fit.travel_min, misfits: misfitsOf(fit) } : [];
   };
+  return { items: items.flatMap(withFit), next };
 }
 
 /** `job` is `{job_id}` or a draft of one. `free` keeps those with some of `date` free. */
 export async function listTeachers(ctx, { user_id, search, date, free, signed_out, job, cursor, limit }) {
-  const day = date ? dayOf(date) : NOTHING;
-  const fit = job ? await fitOf(ctx, job) : NOTHING;
-  const { items, next } = await page(
-    ctx,
-    sql`select a.user_id as teacher_id, a.legal_name as name, a.search_name, u.phone, u.email ${day.columns} ${fit.columns}
-      from applications a join users u on u.id = a.user_id ${day.join} ${fit.join}
-      where a.status = 'approved' and ${containsWords('a.search_name', search)} ${free ? day.isFree : sql``}
-        ${user_id ? sql`and a.user_id = ${user_id}` : sql``} ${signed_out ? signedOut(ctx) : sql``}`,
-    {
-      cursor,
-      limit,
-      order: job ? BEST_FIRST : BY_NAME,
-      present: (row) => ({ ...row, user_id: row.teacher_id, ...day.present(row), ...fit.present(row) }),
-    },
-  );
-  const channels = await channelsOf(
-    ctx,
-    items.map((item) => item.user_id),
-  );
-  return { items: items.map((item) => ({ ...item, alerts: channels.get(item.user_id) })), next };
+  const day = date ? dayOf(date) : NO_DAY;
+  const teachers = sql`
+    select a.user_id, a.legal_name as name, a.search_name, u.phone, u.email ${day.columns}
+    from applications a join users u on u.id = a.user_id ${day.join}
+    where a.status = 'approved' and ${containsWords('a.search_name', search)} ${free ? day.isFree : sql``}
+      ${user_id ? sql`and a.user_id = ${user_id}` : sql``} ${signed_out ? signedOut(ctx) : sql``}`;
+  const paging = { cursor, limit };
+  const { items, next } = await (job
+    ? byFit(ctx, teachers, job, paging)
+    : page(ctx, teachers, { ...paging, order: BY_NAME }));
+
+  const channels = await channelsOf(ctx, idsOf(items));
+  return { items: items.map((row) => ({ ...row, ...day.present(row), alerts: channels.get(row.user_id) })), next };
 }

@@ -1,3 +1,4 @@
+import { WAITING } from '@rules/applications';
 import { api, change, paged, read, replacing, withId } from './api';
 
 // Applications, and the teachers whom they become.
@@ -46,7 +47,7 @@ export const {
     submitApplication: change(build, `POST ${OWN}/submit`, ['Me'], {
       repeatable: true,
       what: 'Your application',
-      landed: (_body, get) => get(OWN).then(given(({ status }) => ['submitted', 'in_review'].includes(status))),
+      landed: (_body, get) => get(OWN).then(given(({ status }) => WAITING.includes(status))),
       ...ownApplication,
     }),
     addDocument: change(build, 'POST /documents', ['Application'], {

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { WAITING } from '@rules/applications';
 import { formatDate, londonDate } from '@rules/time';
 import Button, { IconButton } from '@/components/Button';
 import Card from '@/components/Card';
@@ -82,12 +83,15 @@ export default function ApplicationScreen() {
   const query = useApplicationQuery();
   return (
     <Screen home title="Application" actions={<SettingsButton />}>
-      <Body>
-        <Loaded fresh query={query}>
-          {(application) => <Progress application={application} />}
-        </Loaded>
-        <Help />
-      </Body>
+      <Loaded fresh query={query}>
+        {(application) => (
+          // A new Body starts at the top, where the news is.
+          <Body key={WAITING.includes(application.status)}>
+            <Progress application={application} />
+            <Help />
+          </Body>
+        )}
+      </Loaded>
     </Screen>
   );
 }
