@@ -1,6 +1,7 @@
 import { useDispatch } from 'react-redux';
 import { JOB_SLOTS } from '@rules/catalogue';
 import { jobForm } from '@rules/forms';
+import { TERMS } from '@rules/terms';
 import { isRun, lessonOf } from '@rules/wording';
 import { useCheckEditMutation, useEditJobMutation } from '@/context/desk-api';
 import { showToast } from '@/context/toast';
@@ -14,7 +15,7 @@ import { rulesOut } from '../people/misfits';
 import { Body, Footer } from '../Screen';
 import Text from '../Text';
 import { listMisfits } from './booking';
-import { TERMS, valuesToEdit } from './job-draft';
+import { valuesToEdit } from './job-draft';
 import { LessonFields, NoteFields } from './JobFields';
 import { holderOf } from './status';
 import { useSavePlan } from './useSavePlan';

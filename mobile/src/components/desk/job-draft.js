@@ -2,24 +2,13 @@ import { USUAL_TIMES } from '@rules/catalogue';
 import { check } from '@rules/fields';
 import { newJobForm } from '@rules/forms';
 import { LIMITS } from '@rules/limits';
+import { TERMS } from '@rules/terms';
 import { addDays, londonDate, londonTime, nextSchoolDay, readDate, weekdayOf } from '@rules/time';
 import { pick } from '@/helpers/merging';
 import { typedDate } from '../form/ReadFields';
 import { holderOf } from './status';
 
 // The values of the job form, and how they become a request.
-
-/** What a teacher agrees to, and so what decides who matches. */
-export const TERMS = [
-  'school_id',
-  'subject',
-  'year_group',
-  'last_year_group',
-  'date',
-  'slot',
-  'start_time',
-  'end_time',
-];
 
 const valuesOf = (job) => ({
   ...pick(job, TERMS),
