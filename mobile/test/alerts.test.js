@@ -1,25 +1,9 @@
-import { setUpPhone, until } from './support/phone';
+import { connected, setUpPhone, switchedOff, until } from './support/phone';
 
 const world = setUpPhone();
 const SOUNDED_ONCE = [expect.stringMatching(/^Maths, Year 9 · .* 08:30–15:30$/)];
 
-/** The app with no screen, registered, and with its socket open. */
-async function connected({ phone }) {
-  const app = phone.startHeadless();
-  const connects = [];
-  app.pushService.onEvent((name) => name === 'connect' && connects.push(name));
-  await app.pushService.register();
-  await until(() => connects.length);
-  return { ...app, connects };
-}
-
-/** Registers the phone, and leaves it with the app closed. */
-async function switchedOff({ phone }) {
-  await connected(world);
-  phone.kill();
-}
-
-const allAcknowledged = () => until(async () => (await world.agency.countOf('deliveries')) === 0);
+const allAcknowledged = () => until(async () => (await world.agency.countOwed()) === 0);
 
 test('an alert has an Accept button, and leaves the tray when the job is taken', async () => {
   const { agency, phone } = world;
@@ -63,7 +47,7 @@ test('a lost acknowledgement and a restart make no second alert, and a dismissed
     request.url.endsWith('/ack') ? Promise.reject(new Error('No signal')) : request,
   );
   await phone.runBackgroundTask();
-  expect([phone.sounded, await agency.countOf('deliveries')]).toEqual([SOUNDED_ONCE, 1]);
+  expect([phone.sounded, await agency.countOwed()]).toEqual([SOUNDED_ONCE, 1]);
 
   phone.tray.clear();
   await connected(world);
@@ -140,16 +124,6 @@ test('a keychain that cannot be read is not a sign-out', async () => {
   await until(() => phone.sounded.length);
 });
 
-test('without permission a background check fetches nothing, so the teacher is not counted as reached', async () => {
-  const { agency, phone } = world;
-  await switchedOff(world);
-  await agency.job();
-  phone.permission = 'denied';
-  phone.startHeadless();
-  await phone.runBackgroundTask();
-  expect(await agency.countOf('deliveries')).toBe(1);
-});
-
 test('a tap on a cold start opens the job once, and not again at the next launch', async () => {
   const { agency, phone } = world;
   await connected(world);
@@ -183,4 +157,22 @@ test('the Accept button takes the version that was alerted, and shows the result
     await until(() => phone.tray.size === 0);
   }
   expect(await agency.call(world.teacher, 'list', '/jobs/mine')).toMatchObject([{ slot: 'pm' }]);
+});
+
+test('a phone owed over 2,000 matches sounds once, acknowledges them all, and still checks its tray', async () => {
+  const { agency, phone, teacher } = world;
+  await switchedOff(world);
+  const mark = async (slot) =>
+    agency.call(teacher, 'put', '/me/availability', { days: [{ date: await agency.day(1), slot }] });
+  await mark('none');
+  await agency.copyJob(await agency.job(), 2100);
+  await mark('full');
+  const offered = () => [...phone.tray.values()].flatMap(({ request }) => request.content.data.offers).length;
+
+  const { pushService } = phone.startHeadless();
+  await pushService.check();
+  expect([offered(), phone.sounded.length, await agency.countOwed()]).toEqual([2101, 1, 0]);
+  await mark('none');
+  await pushService.check();
+  expect(offered()).toBe(0);
 });

@@ -6,11 +6,7 @@ const world = setUpPhone();
 test('signing in goes through the server’s page, and signing out leaves nothing on the phone', async () => {
   const { agency, phone, teacher } = world;
   phone.keychain.clear();
-  phone.browse = async (url) => {
-    const form = new URLSearchParams({ email: teacher.email, password: 'correct horse battery' }).toString();
-    const reply = await require('axios').post(url, form, { maxRedirects: 0, validateStatus: null });
-    return { type: 'success', url: reply.headers.location };
-  };
+  phone.signsInAs(teacher);
   const app = phone.open();
   await app.press('Sign in');
   await app.see('No matching jobs yet — check your availability');
@@ -24,7 +20,7 @@ test('signing in goes through the server’s page, and signing out leaves nothin
   await app.press(/Sign out/);
   await app.see('Apply to join');
   expect([phone.keychain.size, phone.disk.size, phone.tray.size, phone.scheduled.size]).toEqual([0, 0, 0, 0]);
-  expect(await agency.countOf('devices')).toBe(0);
+  await until(async () => (await agency.countOf('devices')) === 0);
 });
 
 test('a job arrives, is opened with its school and directions, and is accepted', async () => {
@@ -120,19 +116,4 @@ test('a coordinator’s screens draw', async () => {
     await app.press(tab, 'tab');
     await app.see(words);
   }
-});
-
-test('an iPhone photo is sent as a JPEG, by its address', async () => {
-  const { phone } = world;
-  phone.startHeadless();
-  const { pickFile } = require('@/device/pickers');
-  phone.pickedFile = { uri: 'file:///cache/IMG_1.HEIC', name: 'IMG_1.HEIC', mimeType: 'image/heic', size: 2e6 };
-  const form = new (require('react-native/Libraries/Network/FormData').default)();
-  require('@/device/files').appendFile(form, await pickFile());
-  expect(form.getParts()).toMatchObject([
-    { fieldName: 'file', uri: 'file:///cache/out.jpeg', name: 'IMG_1.jpg', headers: { 'content-type': 'image/jpeg' } },
-  ]);
-
-  phone.pickedFile.size = 10 * 2 ** 20 + 1;
-  await expect(pickFile()).rejects.toThrow('File must be under 10 MB');
 });

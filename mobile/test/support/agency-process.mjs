@@ -1,16 +1,36 @@
-import { apiClient } from '../../../test/support/client.js';
+import { v7 as newId } from 'uuid';
+import { endSessions } from '../../../server/accounts/sessions.js';
+import { owedTo } from '../../../server/push/live-records.js';
+import { apiClient, multipart } from '../../../test/support/client.js';
 import { startAgency } from '../../../test/support/agency.js';
 
 // The real server, on in-memory SQLite in a process of its own, doing what the messages from a Jest test ask.
 
 const agency = await startAgency(
   { after: (end) => process.once('disconnect', end) },
-  { startAt: Date.now(), inMemory: true },
+  { startAt: Date.now(), inMemory: true, env: { AGENCY_NAME: 'Sample Supply' } },
 );
 
 const commands = {
   ...agency,
   call: ({ token }, method, path, body) => apiClient(agency.url, token)[method](path, body),
+  attachPlan: (job, base64) =>
+    agency.coordinator.post(`/coordinator/jobs/${job.id}/lesson-plan`, multipart(Buffer.from(base64, 'base64'))),
+  endSignIns: (person) => agency.ctx.write((tx) => endSessions(tx, person.id)),
+  async copyJob({ id }, times) {
+    const row = await agency.ctx.db.selectFrom('jobs').selectAll().where('id', '=', id).executeTakeFirst();
+    const copies = Array.from({ length: times }, () => ({ ...row, id: newId() }));
+    await agency.ctx.write((tx) => tx.insertMany('jobs', copies));
+  },
+  async countOwed() {
+    const devices = await agency.ctx.db.selectFrom('devices').select('id').execute();
+    return (
+      await owedTo(
+        agency.ctx,
+        devices.map(({ id }) => id),
+      )
+    ).length;
+  },
   countOf: async (table) => (await agency.ctx.db.selectFrom(table).selectAll().execute()).length,
 };
 

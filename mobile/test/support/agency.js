@@ -1,7 +1,22 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 
-const COMMANDS = ['teacher', 'account', 'job', 'edit', 'act', 'day', 'signInAgain', 'passMinutes', 'call', 'countOf'];
+const COMMANDS = [
+  'teacher',
+  'account',
+  'job',
+  'edit',
+  'act',
+  'day',
+  'signInAgain',
+  'passMinutes',
+  'call',
+  'countOf',
+  'attachPlan',
+  'endSignIns',
+  'copyJob',
+  'countOwed',
+];
 
 /** The real server with the helpers of the server's own tests, each of which here returns a promise. */
 export async function startAgency() {

@@ -1,5 +1,8 @@
-// Stand-ins for the native modules, each doing what its library documents. They act on `global.phone`, which outlasts
-// a restart of the app: see phone.js.
+import './native-alerts';
+import './native-files';
+
+// Stand-ins for the native modules, each doing what its library's source does. They act on `global.phone`, which
+// outlasts a restart of the app: see phone.js.
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 jest.mock('react-native-reanimated', () => ({
@@ -7,7 +10,6 @@ jest.mock('react-native-reanimated', () => ({
   useReducedMotion: () => false,
 }));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
-jest.mock('react-native-pdf', () => 'Pdf');
 jest.mock('react-native-maps', () => ({
   __esModule: true,
   default: 'MapView',
@@ -15,12 +17,6 @@ jest.mock('react-native-maps', () => ({
   Polyline: 'Polyline',
 }));
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), useFonts: () => [true], isLoaded: () => true }));
-jest.mock('expo-file-system', () => ({
-  Paths: {},
-  Directory: class {
-    list = () => [];
-  },
-}));
 
 jest.mock('expo-crypto', () => {
   const crypto = require('node:crypto');
@@ -34,14 +30,11 @@ jest.mock('expo-crypto', () => {
 });
 
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: (url) => global.phone.browse(url) }));
-jest.mock('expo-document-picker', () => ({ getDocumentAsync: async () => ({ assets: [global.phone.pickedFile] }) }));
-jest.mock('expo-image-manipulator', () => ({
-  SaveFormat: { JPEG: 'jpeg' },
-  ImageManipulator: {
-    manipulate: () => ({
-      renderAsync: async () => ({ saveAsync: async ({ format }) => ({ uri: `file:///cache/out.${format}` }) }),
-    }),
-  },
+
+jest.mock('expo-location', () => ({
+  Accuracy: { Balanced: 3 },
+  requestForegroundPermissionsAsync: async () => ({ granted: Boolean(global.phone.position) }),
+  getCurrentPositionAsync: async () => ({ coords: global.phone.position }),
 }));
 
 jest.mock('@react-native-async-storage/async-storage', () => {
@@ -80,79 +73,3 @@ jest.mock('@react-native-community/netinfo', () => ({
     return global.phone.listen('network', listener).remove;
   },
 }));
-
-jest.mock('expo-task-manager', () => ({
-  defineTask: (name, task) => (global.phone.tasks[name] = task),
-  isTaskRegisteredAsync: async (name) => global.phone.scheduled.has(name),
-}));
-jest.mock('expo-background-task', () => ({
-  BackgroundTaskResult: { Success: 1, Failed: 2 },
-  registerTaskAsync: async (name, options) => void global.phone.scheduled.set(name, options),
-  unregisterTaskAsync: async (name) => void global.phone.scheduled.delete(name),
-}));
-
-jest.mock('react-native-notify-kit', () => {
-  const { phone } = global;
-  if (require('react-native').Platform.OS !== 'android') throw new Error('This library is linked on Android only');
-  let service;
-  return {
-    __esModule: true,
-    AndroidImportance: { LOW: 2 },
-    AndroidForegroundServiceType: { FOREGROUND_SERVICE_TYPE_SPECIAL_USE: 'specialUse' },
-    default: {
-      registerForegroundService: (task) => (service = task),
-      onBackgroundEvent() {},
-      createChannel: async ({ id }) => id,
-      async displayNotification({ android }) {
-        if (!android.asForegroundService) return;
-        phone.foregroundService = android.foregroundServiceTypes;
-        service();
-      },
-      stopForegroundService: async () => (phone.foregroundService = undefined),
-    },
-  };
-});
-
-jest.mock('expo-notifications', () => {
-  const { phone } = global;
-  const android = require('react-native').Platform.OS === 'android';
-  // Android 13 says 'denied' until it has asked.
-  const permissions = async () => ({
-    status: phone.permission ?? (android ? 'denied' : 'undetermined'),
-    canAskAgain: phone.permission !== 'denied',
-  });
-  let handler;
-
-  return {
-    AndroidImportance: { MAX: 7, LOW: 4 },
-    IosAuthorizationStatus: { PROVISIONAL: 3 },
-    setNotificationHandler: (given) => (handler = given),
-    getLastNotificationResponse: () => phone.lastResponse,
-    clearLastNotificationResponse: () => (phone.lastResponse = null),
-    addNotificationResponseReceivedListener: (listener) => phone.listen('response', listener),
-    ...phone.untilKilled({
-      getPermissionsAsync: permissions,
-      async requestPermissionsAsync() {
-        if (!android || phone.channels.size) phone.permission ??= phone.answerToPrompt;
-        return permissions();
-      },
-      setNotificationChannelAsync: async (id, channel) => void phone.channels.set(id, channel),
-      async setNotificationCategoryAsync(id, actions) {
-        if (/[:-]/.test(id)) throw new Error('Category ids take no : or -');
-        phone.categories.set(id, actions);
-      },
-      async scheduleNotificationAsync(request) {
-        if (android && !phone.channels.has(request.trigger.channelId)) throw new Error('No such channel');
-        const notification = { date: Date.now(), request };
-        const behaviour = phone.inFront
-          ? await handler?.handleNotification(notification)
-          : { shouldShowList: true, shouldPlaySound: true };
-        if (!behaviour?.shouldShowList) return;
-        phone.tray.set(request.identifier, notification);
-        if (request.content.sound && behaviour.shouldPlaySound) phone.sounded.push(request.content.title);
-      },
-      getPresentedNotificationsAsync: async () => [...phone.tray.values()],
-      dismissNotificationAsync: async (id) => void phone.tray.delete(id),
-    }),
-  };
-});

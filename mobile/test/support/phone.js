@@ -3,6 +3,7 @@ import { EventEmitter } from 'node:events';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { startAgency } from './agency';
+import { connect } from './network';
 
 export async function until(check) {
   for (const deadline = Date.now() + 30_000; Date.now() < deadline; await sleep(20)) {
@@ -11,13 +12,15 @@ export async function until(check) {
   throw new Error(`Still waiting for ${check}`);
 }
 
-// Killing the app takes its timers with it.
+// Killing the app takes its timers with it. Between tests, what was still under way starts no more.
 const timers = new Set();
+let betweenTests = false;
 for (const name of ['setTimeout', 'setInterval']) {
   const start = global[name];
   global[name] = (...args) => {
     const timer = start(...args);
-    timers.add(timer);
+    if (betweenTests) clearTimeout(timer);
+    else timers.add(timer);
     return timer;
   };
 }
@@ -36,7 +39,13 @@ function createPhone(agency) {
     categories: new Map(),
     scheduled: new Map(),
     tasks: {},
+    files: new Map(),
+    shared: [],
+    crashes: [],
+    postingMs: 5,
     sounded: [],
+    poppedUp: [],
+    vibrated: [],
     titles: () => [...phone.tray.values()].map(({ request }) => request.content.title),
 
     /** Once this run of the app is killed, none of these functions ever returns to it. */
@@ -60,13 +69,25 @@ function createPhone(agency) {
       phone.keychain.set('credentials', { value, options: { keychainAccessible: 1 } });
     },
 
+    /** Fills in the server's sign-in page when the app opens it. */
+    signsInAs({ email }) {
+      phone.browse = async (url) => {
+        const form = new URLSearchParams({ email, password: 'correct horse battery' }).toString();
+        const reply = await require('axios').post(url, form, { maxRedirects: 0, validateStatus: null });
+        return { type: 'success', url: reply.headers.location };
+      };
+    },
+
     /** Starts the app's JavaScript with no screen, as the system does for a background task. */
     startHeadless() {
       phone.kill();
       jest.resetModules();
       process.env.EXPO_PUBLIC_SERVER_URL = agency.url;
       app = { events: new EventEmitter() };
-      require('react-native').AppState.addEventListener = (_event, listener) => phone.listen('state', listener);
+      const { AppState } = require('react-native');
+      AppState.addEventListener = (_event, listener) => phone.listen('state', listener);
+      Object.defineProperty(AppState, 'currentState', { get: () => (phone.inFront ? 'active' : 'background') });
+      connect(phone);
       require('@/push/background');
       return Object.assign(app, require('@/push/service'), require('@/net/http'));
     },
@@ -74,9 +95,9 @@ function createPhone(agency) {
     runBackgroundTask: () => phone.tasks['check-for-alerts'](),
 
     /** Starts the whole app, through its real routes. Returns the testing library's `screen` with `press` and `see`. */
-    open() {
+    open({ inFront = true } = {}) {
       phone.startHeadless();
-      phone.inFront = true;
+      phone.inFront = inFront;
       const { render, fireEvent, configure } = require('@testing-library/react-native/pure');
       const { ExpoRoot, router } = require('expo-router');
       const routes = require('expo-router/build/testing-library/require-context-ponyfill').default;
@@ -93,8 +114,9 @@ function createPhone(agency) {
         router,
         fireEvent,
         see: (words) => screen.findByText(words),
+        // Its work is not waited for, as it may be waiting for the next press.
         press: async (name, role = 'button') =>
-          fireEvent.press(await screen.findByRole(role, { name, disabled: false })),
+          void fireEvent.press(await screen.findByRole(role, { name, disabled: false })),
       };
     },
 
@@ -103,6 +125,7 @@ function createPhone(agency) {
       const old = app;
       app = undefined;
       phone.inFront = false;
+      phone.foregroundService = undefined;
       old?.screen?.unmount();
       old?.pushService.unregister();
       for (const timer of timers) clearTimeout(timer);
@@ -117,23 +140,57 @@ function createPhone(agency) {
       return phone.lastResponse;
     },
 
-    comeToFront: () => app.events.emit('state', 'active'),
+    comeToFront() {
+      phone.inFront = true;
+      app.events.emit('state', 'active');
+    },
+
+    goToBackground() {
+      phone.inFront = false;
+      app.events.emit('state', 'background');
+    },
+
+    /** Puts a file where the document picker leaves its copy, and makes it the next one picked. */
+    willPick(name, mimeType, bytes) {
+      const uri = `file:///cache/DocumentPicker/${randomUUID()}`;
+      phone.files.set(uri, bytes);
+      phone.pickedFile = { uri, name, mimeType, size: bytes.length };
+    },
   };
   return phone;
+}
+
+/** The app with no screen, registered, and with its socket open. */
+export async function connected({ phone }) {
+  const app = phone.startHeadless();
+  const connects = [];
+  app.pushService.onEvent((name) => name === 'connect' && connects.push(name));
+  await app.pushService.register();
+  await until(() => connects.length);
+  return { ...app, connects };
+}
+
+/** Registers the phone, and leaves it with the app closed. */
+export async function switchedOff(world) {
+  await connected(world);
+  world.phone.kill();
 }
 
 /** Gives each test a new server, a new phone, and a teacher who is signed in on it and matches `agency.job()`. */
 export function setUpPhone() {
   const world = {};
   beforeEach(async () => {
+    betweenTests = false;
     world.agency = await startAgency();
     world.teacher = await world.agency.signInAgain(await world.agency.teacher(), { expiring: true });
     world.phone = global.phone = createPhone(world.agency);
     world.phone.holdsSignInOf(world.teacher);
   });
   afterEach(async () => {
+    betweenTests = true;
     world.phone.kill();
     await world.agency.stop();
+    expect(world.phone.crashes).toEqual([]);
   });
   return world;
 }
