@@ -1,4 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
+import { palette, SHADOW } from '@/helpers/theme';
 import { Spinner } from './EmptyState';
 import { Body } from './Screen';
 import PdfFailed from './PdfFailed';
@@ -86,6 +87,12 @@ export default function PdfView({ uri }) {
 }
 
 const styles = {
-  page: { position: 'relative', margin: `0 auto ${MARGIN}px`, overflow: 'hidden', background: 'white' },
+  page: {
+    position: 'relative',
+    margin: `0 auto ${MARGIN}px`,
+    overflow: 'hidden',
+    background: palette.paper,
+    ...SHADOW,
+  },
   forScreenReaders: { position: 'absolute', width: 1, height: 1, overflow: 'hidden', clipPath: 'inset(50%)' },
 };

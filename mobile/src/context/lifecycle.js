@@ -2,6 +2,7 @@ import { AppState } from 'react-native';
 import { forgetFiles } from '@/device/files';
 import { keepAppCurrent, reloadPage } from '@/device/page';
 import { forgetSignIn, stored } from '@/device/storage';
+import { hasUnsavedWork } from '@/helpers/unsaved';
 import { credentials, http, listeners, revoke } from '@/net/http';
 import { startBackgroundAlerts, stopBackgroundAlerts } from '@/push/background';
 import { pushService } from '@/push/service';
@@ -58,7 +59,7 @@ async function wipe({ notice, keepDrafts, unexpected, userId = store.getState().
   await Promise.allSettled([
     credentials.set(null),
     forgetSignIn(),
-    keepDrafts || stored.drafts(userId).remove(),
+    (keepDrafts && Object.keys(store.getState().drafts).length) || stored.drafts(userId).remove(),
     (async () => forgetFiles())(),
     pushService.unregister(),
   ]);
@@ -131,6 +132,6 @@ export function startApp() {
   listeners.onChangedElsewhere = (present) => (present ? reloadPage() : endSession({ keepDrafts: true }));
   watchConnectivity(store, wake);
   AppState.addEventListener('change', (state) => state === 'active' && wake());
-  keepAppCurrent(() => isSending());
+  keepAppCurrent(() => hasUnsavedWork() || isSending());
   resumeSession();
 }

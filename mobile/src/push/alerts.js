@@ -17,8 +17,7 @@ export const keyOf = ({ id, kind, job_id }) => `${kind === 'match' ? 'offer' : '
  */
 function alertFor(record) {
   const { id, user_id, kind, job_id, title, body, job } = record;
-  // Once a run's first day has passed, its card is a later day.
-  const offer = kind === 'match' && { job_id: job.id, offers: [job_id], version: job.version, acceptable: !job.clash };
+  const offer = kind === 'match' && { offers: [job_id], version: job.version, acceptable: !job.clash };
   const data = { ids: [id], user_id, kind, job_id, offers: [], ...offer };
   return { key: keyOf(record), title, body, data, silent: Boolean(offer && job.clash) };
 }

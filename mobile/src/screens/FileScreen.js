@@ -21,7 +21,7 @@ function ForAnotherApp({ file }) {
       <EmptyState
         icon="document-attach-outline"
         title={file.type === TYPES.pptx ? 'This is a PowerPoint presentation' : 'This is a Word document'}
-        detail={inBrowser ? 'It is saved to your downloads, and opens from there.' : undefined}
+        detail={inBrowser ? 'It will go to your downloads, and open from there.' : undefined}
       >
         <Button title="Open in another app" icon="open-outline" onPress={() => handOver(file)} />
       </EmptyState>

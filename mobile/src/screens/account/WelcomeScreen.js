@@ -44,9 +44,16 @@ export default function WelcomeScreen() {
   const notice = useSelector((state) => state.session.notice);
   const { data: agency } = useAgencyQuery();
   return (
-    <ScrollView role="main" style={styles.screen} contentContainerStyle={[styles.column, { paddingTop: insets.top }]}>
+    <ScrollView
+      role="main"
+      tabIndex={0}
+      style={styles.screen}
+      contentContainerStyle={[styles.column, { paddingTop: insets.top }]}
+    >
       <View style={styles.brand}>
-        <Logo />
+        <View>
+          <Logo />
+        </View>
         <Text kind="heading">{agency?.name ?? 'Supply Teacher Jobs'}</Text>
       </View>
       <View style={styles.picture}>
