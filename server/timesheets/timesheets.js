@@ -9,6 +9,8 @@ const timesheetOf = (ctx, jobId) => first(ctx, sql`select * from timesheets wher
 
 /** Locks and returns a job that this teacher has finished. */
 export async function lockWorkedJob(tx, userId, jobId) {
+  // Otherwise a note could slip in while the account is being deleted, and outlast it.
+  await tx.lockRow('users', userId);
   await tx.lockRow('jobs', jobId);
   const job = await first(
     tx,
