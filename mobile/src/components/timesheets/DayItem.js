@@ -30,21 +30,21 @@ const placeOf = ({ job }) => `${formatDate(job.date)} · ${job.school.name}`;
 const Line = ({ day, ofOneTeacher }) => (
   <>
     {!ofOneTeacher && (
-      <Cell share={3}>
+      <Cell share={4}>
         <Text kind="smallStrong">{nameOn(day)}</Text>
       </Cell>
     )}
     <Cell share={5}>
       <Text kind="small">{placeOf(day)}</Text>
     </Cell>
-    <Cell width={ofOneTeacher ? 180 : 80}>
+    <Cell width={ofOneTeacher ? 190 : 88}>
       {ofOneTeacher ? (
         <DayTag status={day.status} hours={day.hours} />
       ) : (
         day.id && <Text kind="smallStrong">{hoursOf(day.hours)}</Text>
       )}
     </Cell>
-    <Cell share={8}>
+    <Cell share={7}>
       {!day.differences.length && <Text kind="small">{day.id ? claimOf(day) : `Booked ${timesOf(day.job)}`}</Text>}
       <Remarks wide day={day} />
     </Cell>

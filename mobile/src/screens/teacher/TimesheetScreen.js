@@ -5,7 +5,7 @@ import { check } from '@rules/fields';
 import { timesheetFormOn } from '@rules/forms';
 import { workedHours } from '@rules/time';
 import Card from '@/components/Card';
-import { Pair } from '@/components/form/Field';
+import Field, { Pair } from '@/components/form/Field';
 import Form, { Submit } from '@/components/form/Form';
 import { TimeField } from '@/components/form/ReadFields';
 import TextField from '@/components/form/TextField';
@@ -41,22 +41,20 @@ function Fields({ values, schema }) {
           <TimeField half eager name="actual_start" label="Start" />
           <TimeField half eager name="actual_end" label="End" />
         </Pair>
-        <TextField
-          eager={!noBreak}
-          name="break_min"
-          label="Break (minutes)"
-          hint={noBreak && 'Needed before you can submit. Enter 0 if you had none.'}
-          inputMode="numeric"
-        />
-        <TextField eager name="note" label="Note (optional)" multiline />
-        {claim && (
-          <Row
-            role="status"
-            icon="time"
-            title={hoursOf(workedHours(claim))}
-            detail="To the nearest quarter of an hour"
+        <Pair>
+          <TextField
+            half
+            eager={!noBreak}
+            name="break_min"
+            label="Break (minutes)"
+            hint={noBreak && 'Needed, even if 0'}
+            inputMode="numeric"
           />
-        )}
+          <Field half label="Total" hint={claim && 'To the nearest quarter'}>
+            <Row role="status" icon="time" title={claim ? hoursOf(workedHours(claim)) : '–'} />
+          </Field>
+        </Pair>
+        <TextField eager name="note" label="Note (optional)" multiline />
       </Card>
       <Submit title="Submit timesheet" disabled={!claim} />
     </>
