@@ -9,7 +9,7 @@ import { readConfig } from '../server/config.js';
 import { uploadsInUse } from '../server/files/copy.js';
 import { serve } from '../server/serve.js';
 import { startAgency } from './support/agency.js';
-import { multipart } from './support/client.js';
+import { apiClient, multipart } from './support/client.js';
 import { contentsOf } from './support/contents.js';
 import { emptyTarget, newFolder, refusalOf, succeed } from './support/operator.js';
 import { PASSWORD, PDF } from './support/people.js';
@@ -23,14 +23,22 @@ const SQLITE = null;
 test('a backup restores every row and upload into either engine, and people carry on', async (t) => {
   const agency = await startAgency(t);
   const { teacher, held } = await playStory(agency);
+  const run = await agency.job({
+    subject: 'English',
+    date: agency.day(2),
+    dates: [agency.day(2), agency.day(3)],
+    plan_from: held.id,
+  });
+  await agency.act(run, 'book', { user_id: (await agency.teacher({ days: {} })).id });
   await sql`
     with recursive counted (n) as (select 1 union all select n + 1 from counted where n < ${sql.lit(POSTCODES)})
     insert into postcodes (generation, postcode, lat, lng)
     select 1, 'P' || n, 50 + n / 7000003.0, -n / 3000001.0 from counted`.execute(agency.ctx.db);
+  await agency.worker.catchUp();
   const original = await contentsOf(agency.ctx);
   const sessions = original.tables.sessions.map((row) => row.replace('"in_doubt":0', '"in_doubt":1'));
   const dir = await newFolder(t);
-  assert.match(await succeed(['backup', dir], agency.env), /2 accounts, 4 jobs, 3 uploads/);
+  assert.match(await succeed(['backup', dir], agency.env), /3 accounts, 6 jobs, 4 uploads/);
   assert.deepEqual(await readdir(dir), ['backup.sqlite', 'uploads']);
 
   for (const clusterUrl of CLUSTER_URL ? [CLUSTER_URL, SQLITE] : [SQLITE]) {
@@ -44,6 +52,7 @@ test('a backup restores every row and upload into either engine, and people carr
     try {
       const back = await signInAs(server.url, { email: teacher.email, password: PASSWORD });
       assert.deepEqual(await back.get(`/jobs/${held.id}/lesson-plan`), PDF);
+      assert.deepEqual(await apiClient(server.url, agency.coordinator.token).get(`/jobs/${run.id}/lesson-plan`), PDF);
       const [offered] = await back.list('/jobs/matched');
       assert.equal((await back.post(`/jobs/${offered.id}/accept`)).state, 'yours');
     } finally {

@@ -26,13 +26,13 @@ test(`kill -9, ${KILLS} times under mixed writes, loses nothing acknowledged and
   const checks = [];
   const jobNow = (job) => coordinator.get(`/jobs/${job.id}`);
 
-  let minute = 0;
+  let minute = 6 * 60;
   const nextTime = () => new Date(minute++ * 60_000).toISOString().slice(11, 16);
   async function book(teacher) {
     const job = await agency.job({ start_time: nextTime(), end_time: nextTime() });
     checks.push(() => jobNow(job));
     await teacher.post(`/jobs/${job.id}/accept`);
-    checks.push(async () => assert.equal((await jobNow(job)).assigned_to, teacher.id));
+    checks.push(async () => assert.equal((await jobNow(job)).bookings[0].user_id, teacher.id));
     await coordinator.post(`/coordinator/jobs/${job.id}/lesson-plan`, multipart(PDF));
     checks.push(async () => assert.deepEqual(await coordinator.get(`/jobs/${job.id}/lesson-plan`), PDF));
     await agency.act(job, 'cancel');
@@ -50,7 +50,7 @@ test(`kill -9, ${KILLS} times under mixed writes, loses nothing acknowledged and
     });
     const ended = Promise.allSettled(writers);
     const enough = checks.length + 10 + ((kill * 7) % 13);
-    await until(() => checks.length >= enough);
+    await Promise.race([until(() => checks.length >= enough), ...writers]);
     await agency.servers[0].stop('SIGKILL');
     for (const { reason } of await ended) assert.equal(reason.name, 'TypeError', reason);
     await agency.restart();
@@ -62,8 +62,8 @@ test(`kill -9, ${KILLS} times under mixed writes, loses nothing acknowledged and
     sql`exists (select 1 from notifications where job_id = j.id and kind = ${kind} and user_id = ${who})`;
   const halfDone = sql`select id from jobs j where
     not ${told('match', watchers[0].id)} or not ${told('match', watchers[1].id)}
-    or (status = 'cancelled' and not ${told('cancelled', sql`j.assigned_to`)})
-    or (assigned_to is not null) <> exists (select 1 from job_responses where job_id = j.id)`;
+    or (status = 'cancelled' and not ${told('cancelled', sql`(select user_id from bookings where job_id = j.id)`)})
+    or (assigned_to is not null) <> exists (select 1 from bookings where job_id = j.id and ended_at is null)`;
   assert.deepEqual(await all(ctx, halfDone), []);
 });
 
