@@ -16,7 +16,9 @@ const tapInPage = (page, taps) =>
     const control = () => under()?.closest('[role=button]');
     const first = control();
     const arrived = () => control() !== first && control()?.textContent.includes(words);
-    while (words && !arrived()) await new Promise(requestAnimationFrame);
+    for (const start = performance.now(); words && !arrived(); await new Promise(requestAnimationFrame)) {
+      if (performance.now() - start > 30_000) throw new Error(`No other "${words}" came under the finger`);
+    }
     for (const gap of gaps) {
       if (gap) await new Promise((resolve) => setTimeout(resolve, gap));
       under().dispatchEvent(new MouseEvent('click', { bubbles: true, clientX: x, clientY: y }));

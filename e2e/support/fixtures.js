@@ -33,7 +33,7 @@ export async function enterCredentials(page, email, action) {
   await button(page, action).click();
 }
 
-/** Gives a check that the app has made the fetches that follow its socket's connecting, and is waiting for no reply. */
+/** Gives a check that the app has drawn a screen, made the fetches that follow its socket's connecting, and is idle. */
 function watchStartUp(page) {
   const waiting = new Set();
   let [connected, refreshed] = [false, false];
@@ -44,7 +44,11 @@ function watchStartUp(page) {
     refreshed ||= request.method() === 'GET' && request.url().endsWith('/me');
   });
   for (const ending of ['requestfinished', 'requestfailed']) page.on(ending, (request) => waiting.delete(request));
-  return () => refreshed && !waiting.size;
+  return async () => {
+    if (!refreshed || waiting.size) return false;
+    const [screens, spinners] = await Promise.all(['main', 'progressbar'].map((role) => page.getByRole(role).count()));
+    return screens > 0 && spinners === 0 && waiting.size === 0;
+  };
 }
 
 export const test = base.extend({

@@ -15,12 +15,3 @@ export function useSearch() {
   const [typed, setTyped] = useState('');
   return { typed, setTyped, search: useSettled(typed.trim(), 200, '') };
 }
-
-const STEADY_MS = 600;
-
-/** An accept cannot be undone, so a button ignores presses for a moment after it appears, or `place` changes. */
-export function useSteady(place) {
-  const [moves, setMoves] = useState({ place, count: 0 });
-  if (moves.place !== place) setMoves({ place, count: moves.count + 1 });
-  return useSettled(moves.count, STEADY_MS) === moves.count;
-}
