@@ -1,8 +1,6 @@
-import { useSelector } from 'react-redux';
 import { useWaitingQuery } from '@/context/account-api';
-import { itemsOf } from '@/context/api';
-import { teacherApi } from '@/context/teacher-api';
 import { useMe } from './useMe';
+import { useTimesheetsDue } from './useTimesheetsDue';
 
 // A job comes to need someone as its start draws near, with no event to say so.
 const RECOUNT_MS = 60_000;
@@ -18,14 +16,10 @@ export const TABS = [
   { name: 'settings', title: 'Settings', icon: 'settings' },
 ];
 
-const finished = teacherApi.endpoints.myJobs.select({ segment: 'completed' });
-const isDue = ({ timesheet }) => !timesheet || timesheet.status === 'queried';
-const selectDue = (state) => itemsOf(finished(state).data).filter(isDue).length;
-
 /** This person's tabs, each with how many things are `waiting` in it. */
 export function useTabs() {
   const { role } = useMe();
   const { data } = useWaitingQuery(undefined, { skip: role !== 'coordinator', pollingInterval: RECOUNT_MS });
-  const counts = { ...data, due: useSelector(selectDue) };
+  const counts = { ...data, due: useTimesheetsDue() };
   return TABS.filter(({ only = role }) => only === role).map((tab) => ({ ...tab, waiting: counts[tab.counts] }));
 }

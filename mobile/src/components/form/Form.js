@@ -6,11 +6,12 @@ import { use, useLayoutEffect, useRef, useState } from 'react';
 import { check } from '@rules/fields';
 import { differences, pick } from '@/helpers/merging';
 import { problemOf } from '@/helpers/problems';
+import { readAlike } from '@/hooks/useDraft';
 import Button from '../Button';
 import { DISCARD, useConfirm } from '../Confirm';
 import { Refetch } from '../Loaded';
 import Notice from '../Notice';
-import NotSent from '../NotSent';
+import { NotSentLine } from '../NotSent';
 import { useHoldSheet } from '../Sheet';
 import { useWork } from './pending';
 import TheirChanges from './TheirChanges';
@@ -25,9 +26,11 @@ const seenIn = (record) =>
     STAMPS.filter((name) => record[name]),
   );
 
-function isOnlyRestamped(was, now) {
+/** Whether the record has moved on only by something outside the form, such as an upload, or to just what was typed. */
+function isHarmless(schema, { was, now, typed }) {
   const names = differences(was, now);
-  return names.length > 0 && names.every((name) => STAMPS.includes(name));
+  const agreed = readAlike(schema, typed, now) ? Object.keys(schema.fields) : [];
+  return names.length > 0 && names.every((name) => [...STAMPS, ...agreed].includes(name));
 }
 
 /**
@@ -73,9 +76,9 @@ export default function Form({ schema, initialValues, onSubmit, draft, labels, c
       await Promise.resolve()
         .then(refetch)
         .then(work.drawn, () => {});
-      // What raised the version, such as an upload, is no part of this form.
-      if (problem.code === 'changed' && isOnlyRestamped(base, present.current))
-        return submit(typed, helpers, present.current);
+      const now = present.current;
+      if (problem.code === 'changed' && isHarmless(schema, { was: base, now, typed }))
+        return submit(typed, helpers, now);
     }
     helpers.setErrors(nested(problem.fields));
     helpers.setStatus(problem.fields ? undefined : problem.message);
@@ -106,7 +109,7 @@ export function Submit({ guard, ...props }) {
   const submit = () => settle().then(submitForm, (error) => setStatus(problemOf(error).message));
   return (
     <>
-      {Boolean(draft) && dirty && <NotSent onDiscard={discard} />}
+      {Boolean(draft) && dirty && <NotSentLine onDiscard={discard} />}
       <TheirChanges />
       <FormProblem />
       <Button
