@@ -4,9 +4,11 @@ import { channelsOf } from '../server/push/channels.js';
 import { doubtSignIns } from '../server/accounts/sessions.js';
 import { startAgency } from './support/agency.js';
 import { refused } from './support/client.js';
+import { savedRows, serveUpgraded } from './support/formats.js';
 import { agencyWithMail, openPage } from './support/mail.js';
+import { PASSWORD } from './support/people.js';
 import { phoneOf, until } from './support/phone.js';
-import { postForm, refresh } from './support/sign-in.js';
+import { postForm, refresh, signInAs } from './support/sign-in.js';
 
 const dueRows = (ctx) => ctx.db.selectFrom('due_work').selectAll().where('kind', '=', 'undelivered').execute();
 const reachOf = ({ coordinator }, job) => coordinator.get(`/coordinator/jobs/${job.id}/reach`);
@@ -72,6 +74,35 @@ test('mail needs a confirmed address and both switches, as the test alert and th
     people.map((person) => channels.get(person.id).email),
     [true, false, false, false],
   );
+});
+
+test('an upgraded agency keeps its devices, and counts no address as confirmed', async (t) => {
+  const { ctx, url } = await serveUpgraded(t);
+  const [, { id, email }] = savedRows().find(([table, row]) => table === 'users' && row.role === 'teacher');
+  assert.deepEqual((await channelsOf(ctx, [id])).get(id), { push_enabled: true, platforms: ['ios'], email: false });
+  const { mail } = await (await signInAs(url, { email, password: PASSWORD })).get('/me');
+  assert.deepEqual(mail, { available: false, confirmed: false, enabled: true });
+});
+
+test('a run is one alert in one message, whose link takes every day', async (t) => {
+  const agency = await agencyWithMail(t);
+  const dates = [1, 2].map(agency.day);
+  const teacher = await agency.reader({ days: Object.fromEntries(dates.map((date) => [date, 'full'])) });
+  await agency.job({ date: undefined, dates });
+  const [{ subject, links }, ...others] = await agency.mailAfter(10);
+  assert.deepEqual([subject.split(' · ')[1], links.length, others], ['2 days, Tue 12 to Wed 13 Jan', 2, []]);
+  await (await openPage(links[0])).submit();
+  assert.equal((await teacher.list('/jobs/mine?segment=upcoming')).length, 2);
+});
+
+test('a teacher whose approval is withdrawn hears that their job is off, with no link to it', async (t) => {
+  const agency = await agencyWithMail(t);
+  const teacher = await agency.reader();
+  await teacher.accept(await agency.job());
+  await agency.coordinator.post(`/coordinator/applications/${teacher.application.id}/decision`, { status: 'rejected' });
+  const [{ subject, text }] = await agency.mailAfter(10);
+  assert.match(subject, /^You are no longer booked/);
+  assert.doesNotMatch(text, /\/offer\//);
 });
 
 test('after a restore, a device counts as a channel again once its sign-in has refreshed', async (t) => {

@@ -2,9 +2,11 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { readConfig } from '../server/config.js';
 import { transportOptions } from '../server/mail/smtp.js';
-import { smtpRefusal } from './support/mail-server.js';
-import { agencyWithMail } from './support/mail.js';
+import { smtpRefusal, startMailServer } from './support/mail-server.js';
+import { agencyWithMail, openPage } from './support/mail.js';
 import { phoneOf, until } from './support/phone.js';
+import { spawnServer } from './support/processes.js';
+import { visitSignIn } from './support/sign-in.js';
 
 const troubleOf = ({ coordinator }) => coordinator.get('/coordinator/mail');
 const WELL = { failing_since: null, reason: null, waiting: 0 };
@@ -102,6 +104,16 @@ test('deleting an account drops the mail that was waiting for it', async (t) => 
   await teacher.delete('/me');
   await agency.mail.start();
   assert.deepEqual(await agency.mailAfter(600), []);
+});
+
+test('the demo prints each message’s subject and link, and never uses the mail settings', async (t) => {
+  const mail = await startMailServer(t);
+  const demo = await spawnServer(mail.env, { command: 'demo' });
+  t.after(() => demo.stop());
+  const { email } = (await openPage(visitSignIn(demo.url).address)).forms[0].fields;
+  await (await openPage(`${demo.url}/auth/forgot`)).submit(0, { email });
+  const [, link] = await until(() => /Email to \S+: Set a new password.*\n\s+(\S+)\n/.exec(demo.output()));
+  assert.deepEqual([(await openPage(link)).title, mail.messages], ['Set your password', []]);
 });
 
 test('mail settings are checked at start-up, and another machine must offer TLS unless the address says not', () => {

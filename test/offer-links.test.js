@@ -126,6 +126,14 @@ test('news of one day of a booked run is shown with that day, and then the days 
   assert.match((await page.submit()).html, /<h1>Job is yours[^]*2 days, Tue 12 to Wed 13 Jan/);
 });
 
+test('a teacher who was booked before setting up a profile can say that they have seen it', async (t) => {
+  const agency = await startAgency(t);
+  const person = await agency.applicant();
+  await agency.coordinator.post(`/coordinator/applications/${person.application.id}/decision`, { status: 'approved' });
+  const page = await pageFor(agency, await agency.job({ book_user_id: person.id }), person);
+  assert.deepEqual([page.title, (await page.submit()).title], ['You are booked', 'Job is yours']);
+});
+
 test('a link dies with its job, a password reset, a withdrawal or the account', async (t) => {
   const agency = await startAgency(t);
   const { coordinator } = agency;

@@ -4,7 +4,7 @@ import { makeOfferLinks } from '../accounts/offer-links.js';
 import { digest } from '../accounts/secrets.js';
 import { all, first } from '../db/queries.js';
 import { conflict, found, Refusal } from '../errors.js';
-import { acceptJob, rejectJob } from '../jobs/respond.js';
+import { acceptJob, refuseIfTaken, rejectJob } from '../jobs/respond.js';
 import { readJob } from '../jobs/teacher-view.js';
 import { markOpened } from '../push/inbox.js';
 
@@ -40,7 +40,7 @@ async function dayOf(ctx, { user_id, job_id, run_id, ends_at, status }) {
   return next?.id ?? own;
 }
 
-async function followLink(ctx, secret) {
+async function findLink(ctx, secret) {
   const link = await first(
     ctx,
     sql`select l.user_id, l.job_id, j.run_id, j.ends_at, j.status from offer_links l
@@ -48,8 +48,13 @@ async function followLink(ctx, secret) {
       where l.secret_hash = ${digest(secret)} and u.role = 'teacher'`,
   );
   const jobId = link && (await dayOf(ctx, link));
-  const user = { id: link?.user_id };
-  const job = jobId && (await jobFor(ctx, user, jobId));
+  if (!jobId) throw dead();
+  return { user: { id: link.user_id }, jobId };
+}
+
+async function followLink(ctx, secret) {
+  const { user, jobId } = await findLink(ctx, secret);
+  const job = await jobFor(ctx, user, jobId);
   if (!job) throw dead();
   // A run's notice may be about another of its days.
   const news = job.notice && job.notice.job_id !== job.id && (await jobFor(ctx, user, job.notice.job_id));
@@ -66,6 +71,12 @@ export async function readOffer(ctx, secret) {
       where assigned_to = ${user.id} and ends_at > ${ctx.now()} and run_id = ${job.run_id} order by starts_at`,
   );
   return { job, days };
+}
+
+/** Answers dead links, and those who lost the race for a job, without their queueing for a lock. */
+export async function refuseIfHopeless(ctx, secret, { answer }) {
+  const { user, jobId } = await findLink(ctx, secret);
+  if (answer === 'accept') await refuseIfTaken(ctx, user, jobId);
 }
 
 /** Each answer names what the page showed, and is refused if that is no longer so. */

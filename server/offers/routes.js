@@ -4,7 +4,7 @@ import { usePages } from '../accounts/pages.js';
 import { checked } from '../errors.js';
 import { allow, ANYONE } from '../http/access.js';
 import { record, text } from '../http/replies.js';
-import { answerOffer, readOffer, shareOffer } from './offer.js';
+import { answerOffer, readOffer, refuseIfHopeless, shareOffer } from './offer.js';
 import { viewOf } from './view.js';
 
 const AGAIN = 'That answer could not be read. Please try again';
@@ -27,10 +27,12 @@ function offerPage(app, ctx) {
     ({ params }, reply) => showOffer(reply, params.secret),
   );
 
-  app.post('/offer/:secret', allow(ANYONE, 'Answer from that page'), async ({ params: { secret }, body }, reply) => {
+  const answering = allow(ANYONE, 'Answer from that page', { urgent: true });
+  app.post('/offer/:secret', answering, async ({ params: { secret }, body }, reply) => {
     try {
       const answer = checked(answerForm, body);
-      await ctx.write((tx) => answerOffer(tx, secret, answer));
+      await refuseIfHopeless(ctx.urgent, secret, answer);
+      await ctx.urgent.write((tx) => answerOffer(tx, secret, answer));
     } catch (error) {
       if (![400, 409].includes(error.statusCode)) throw error;
       const reason = typeof body?.reason === 'string' ? body.reason : '';

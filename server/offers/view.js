@@ -32,7 +32,7 @@ export function viewOf({ job, days }, now) {
     times: times.size > 1 ? 'Times differ from day to day' : [...times][0],
     days: several ? days.map((day) => `${formatDate(day.date)}, ${timesOf({ ...job, ...day })}`) : [],
     school: `${job.school.name} (${SCHOOL_TYPES[job.school.type]})`,
-    travel: travelOf(job),
+    travel: job.travel_mode && travelOf(job),
     warnings: warningsOf(job, now),
     onOffer: isOnOffer(job),
     off: !isOnOffer(job) && job.state !== 'yours',
