@@ -1,4 +1,5 @@
-import { button, expect, test, text } from './support/fixtures.js';
+import { readFileSync } from 'node:fs';
+import { button, expect, tab, test, text } from './support/fixtures.js';
 import { lookAt } from './support/look.js';
 import { answer500, loseRequest } from './support/signal.js';
 
@@ -59,4 +60,25 @@ test('directions that failed can be tried again', async ({ agency, signIn }) => 
   await button(phone, 'Try again').dispatchEvent('click');
   await expect(phone.getByRole('radio', { name: /Driving/ })).toBeVisible();
   await lookAt(phone, 'directions');
+});
+
+test('what release 0.1.0 saved on a device opens offline', async ({ agency, signIn }) => {
+  const teacher = await agency.teacher();
+  const phone = await signIn(teacher);
+  const old = JSON.parse(readFileSync(new URL('formats/saved-data-0.1.0.json', import.meta.url)));
+  await phone.addInitScript(
+    (text) => sessionStorage.setItem('saved-data', text),
+    JSON.stringify({ ...old, userId: teacher.id }),
+  );
+  await phone.clock.setFixedTime('2027-01-11T07:00:00Z');
+
+  await restartOffline(phone, `${agency.url}/app/jobs`);
+  await phone.getByRole('link', { name: /12:30–15:30.*Room 4/ }).click();
+  await expect(button(phone, 'Accept')).toBeDisabled();
+  await button(phone, 'Back').click();
+  await tab(phone, 'My jobs').click();
+  await phone.getByRole('link', { name: /08:30–12:00/ }).click();
+  await phone.getByRole('link', { name: /Gate School Secondary/ }).click();
+  await expect(text(phone, 'Ring the side bell')).toBeVisible();
+  await expect(text(phone, '01632 960001')).toBeVisible();
 });
