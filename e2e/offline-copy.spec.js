@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { button, expect, tab, test, text } from './support/fixtures.js';
 import { lookAt } from './support/look.js';
-import { answer500, loseRequest } from './support/signal.js';
+import { loseRequest } from './support/signal.js';
 
 const savedOn = (page) => page.evaluate(() => sessionStorage.getItem('saved-data') ?? '');
 const savedJobs = async (page) =>
@@ -52,12 +52,13 @@ test('a school’s new address and phone reach the saved copy, and lead its page
 
 test('directions that failed can be tried again', async ({ agency, signIn }) => {
   const phone = await signIn(await agency.teacher());
-  const mend = await answer500(phone, 'GET /schools/:id/travel');
+  // The app tries again by itself after a fault of the server's, and not after a refusal.
+  await phone.route(/\/travel/, (call) => call.fulfill({ status: 429 }));
   await phone.goto(`${agency.url}/app/school/${agency.usualSchool.id}`);
   await expect(text(phone, 'Travel time unavailable')).toBeVisible();
   await lookAt(phone, 'directions-failed');
-  await mend();
-  await button(phone, 'Try again').dispatchEvent('click');
+  await phone.unrouteAll();
+  await button(phone, 'Try again').click();
   await expect(phone.getByRole('radio', { name: /Driving/ })).toBeVisible();
   await lookAt(phone, 'directions');
 });

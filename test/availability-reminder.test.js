@@ -1,11 +1,7 @@
 import assert from 'node:assert/strict';
-import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
-import { readConfig } from '../server/config.js';
-import { withContext } from '../server/context.js';
-import { serve } from '../server/serve.js';
 import { startAgency } from './support/agency.js';
-import { emptyStorage } from './support/storage.js';
+import { serveUpgraded } from './support/formats.js';
 
 async function remindersAt(agency, teacher, day, time) {
   agency.setClock(agency.day(day), time);
@@ -45,20 +41,7 @@ test('a teacher who has left or been withdrawn is not reminded', async (t) => {
 });
 
 test('days marked before the upgrade get their reminder', async (t) => {
-  const format = '0001-tables';
-  const lines = readFileSync(new URL(`formats/${format}.jsonl`, import.meta.url), 'utf8')
-    .trim()
-    .split('\n');
-  const { env, remove } = await emptyStorage();
-  const config = readConfig({ ...env, PORT: '0' });
-  await withContext({ ...config, format }, (ctx) =>
-    ctx.write(async (tx) => {
-      for (const [table, row] of lines.map((line) => JSON.parse(line))) await tx.insertMany(table, [row]);
-    }),
-  );
-
-  const server = await serve(config, { clock: () => Date.parse('2027-01-12T18:30:00Z') });
-  t.after(() => server.close().then(remove));
+  const server = await serveUpgraded(t);
   await server.worker.catchUp();
   const sent = await server.ctx.db
     .selectFrom('notifications')

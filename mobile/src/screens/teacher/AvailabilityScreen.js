@@ -76,7 +76,11 @@ function Calendar({ marks, booked }) {
             week={week}
             onDay={(date) => mark(cycled(slots, [date]), weekStartOf(date, today))}
             unsent={changes.some(({ date }) => dates.includes(date))}
-            onRepeat={dates.includes(start) && Object.keys(repeats).length > 0 && (() => mark(repeats, start))}
+            onRepeat={
+              week.some((date) => dates.includes(date)) &&
+              Object.keys(repeats).length > 0 &&
+              (() => mark(repeats, start))
+            }
             onMark={(next) => mark(next, dates[0])}
           />
         ))}
@@ -86,6 +90,7 @@ function Calendar({ marks, booked }) {
           <ButtonRow>
             <Button guard look="plain" title="Undo" onPress={marks.discard} />
             <Button
+              guard
               online
               busy={marks.saving}
               title={`Save ${countOf(changes.length, 'day')}`}
