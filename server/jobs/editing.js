@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { timeFaults } from '../../rules/slots.js';
+import { TERMS } from '../../rules/terms.js';
 import { formatDate, londonTime } from '../../rules/time.js';
 import { first } from '../db/queries.js';
 import { conflict, invalid, refuseIfStale } from '../errors.js';
@@ -9,7 +10,7 @@ import { forgetReach } from '../push/alerts.js';
 import { changeDays, renewOffer, updateJobs } from './changes.js';
 import { checkDate, checkSchool, lastYearOf, withInstants } from './checks.js';
 import { followBookings, followOffers } from './follow-ups.js';
-import { daysFrom, idsOf, lockJob, pick, refuseIfTimesheet, sameIn, TERMS } from './rows.js';
+import { daysFrom, idsOf, lockJob, pick, refuseIfTimesheet, sameIn } from './rows.js';
 
 const TIMES = ['slot', 'start_time', 'end_time'];
 const jobFits = fits('jobs');

@@ -1,21 +1,10 @@
 import { sql } from 'kysely';
+import { TERMS } from '../../rules/terms.js';
 import { headlineOf } from '../../rules/wording.js';
 import { all, first } from '../db/queries.js';
 import { conflict, found, refuseIfStale } from '../errors.js';
 import { JOB_COLUMNS } from '../matching/columns.js';
 import { jobRows } from '../matching/views.js';
-
-/** What a teacher agrees to by accepting. A change to any of these makes a new version. */
-export const TERMS = [
-  'school_id',
-  'subject',
-  'year_group',
-  'last_year_group',
-  'date',
-  'slot',
-  'start_time',
-  'end_time',
-];
 
 /** What the days of a run on offer have in common. */
 export const SHARED = [...TERMS.filter((name) => name !== 'date'), 'notes', 'lesson_plan_path'];
