@@ -105,9 +105,9 @@ describe('with roads imported', { skip: NO_VALHALLA }, () => {
     const across = await at(WEST);
     await post();
     assert.deepEqual(await offers(teacher), NOT_OFFERED);
-    await coordinator.put(`/coordinator/schools/${school.id}`, { ...school, lat: 52.001 });
+    const moved = await coordinator.put(`/coordinator/schools/${school.id}`, { ...school, lat: 52.001 });
     assert.deepEqual(await offers(across), NOT_OFFERED, 'in range only by the estimate');
-    await coordinator.put(`/coordinator/schools/${school.id}`, { ...school, ...WEST });
+    await coordinator.put(`/coordinator/schools/${school.id}`, { ...moved, ...WEST });
     assert.deepEqual(await offers(teacher), OFFERED);
   });
 
