@@ -95,7 +95,7 @@ test('a refusal leaves a banner that leads to the system’s settings', async ()
   expect(require('react-native').Linking.openSettings).toHaveBeenCalled();
 });
 
-test('a coordinator’s screens draw', async () => {
+test('a coordinator duplicates a job', async () => {
   const { agency, phone } = world;
   await agency.job();
   phone.holdsSignInOf(agency.coordinator);
@@ -106,14 +106,44 @@ test('a coordinator’s screens draw', async () => {
   await app.press('Create job');
   await app.see('Job posted, but it matches nobody');
   expect(await agency.countOf('jobs')).toBe(2);
+});
 
-  app.router.dismissAll();
-  for (const [tab, words] of [
-    ['Applications', 'No applications here'],
-    ['Schools', 'Add a school'],
-    ['Timesheets', 'No submitted timesheets'],
-  ]) {
-    await app.press(tab, 'tab');
-    await app.see(words);
+/** Opens each address, and waits for words that its screen has only once its data is drawn. */
+async function visit(app, screens) {
+  await app.findByRole('tab', { name: 'Settings' });
+  for (const [address, words] of Object.entries(screens)) {
+    app.router.navigate(address);
+    await app.findAllByText(words);
   }
+}
+
+test('the screens about a worked day draw, for the teacher and for a coordinator', async () => {
+  const { agency, phone, teacher } = world;
+  const date = await agency.day(-1);
+  const job = await agency.job({ date, book_user_id: teacher.id });
+  const sheet = { job_id: job.id, actual_start: '08:30', actual_end: '15:30', break_min: 30 };
+  await agency.call(teacher, 'post', '/timesheets', sheet);
+  await visit(phone.open(), {
+    [`/timesheet/${job.id}`]: '6.5 hours',
+    [`/feedback/${job.id}`]: /^Comment/,
+    [`/job/${job.id}`]: /1 Sample Road/,
+    '/notifications': /Uskside High School/,
+  });
+
+  phone.kill();
+  phone.holdsSignInOf(agency.coordinator);
+  const week = `from=${date}&to=${date}`;
+  await visit(phone.open(), {
+    '/queue': 'Teachers',
+    '/schools': 'Uskside High School',
+    '/timesheets': /6\.5 hours/,
+    '/settings': 'Sign out',
+    [`/hours?${week}`]: 'Sample Teacher',
+    [`/hours/${teacher.id}?${week}`]: /Uskside High School/,
+    [`/teacher/${teacher.id}`]: teacher.email,
+    [`/review/${teacher.application.id}`]: /Qualified/,
+    [`/school/${job.school_id}`]: /Do not send/,
+    [`/school-form?id=${job.school_id}`]: 'Save school',
+    [`/job/${job.id}`]: /Sample Teacher/,
+  });
 });

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { acceptJob } from '@/context/responses';
 import { destinationOf } from '@/helpers/destinations';
-import { tray } from '@/push/tray';
+import { pushService } from '@/push/service';
 
 /** Opens what a tapped alert is about. Its Accept button also accepts the version that was alerted. */
 export function useAlertTaps() {
@@ -11,7 +11,7 @@ export function useAlertTaps() {
   const userId = useSelector((state) => state.session.userId);
   useEffect(
     () =>
-      tray.onTap((alert, { accept }) => {
+      pushService.onTap((alert, { accept }) => {
         if (alert.user_id !== userId) return;
         router.navigate(destinationOf(alert));
         if (accept) dispatch(acceptJob({ id: alert.job_id, version: alert.version }));

@@ -98,6 +98,7 @@ export function createAlerts({ tray, memory, onNews }) {
     }),
 
     withdraw: inTurn(withdraw),
+    dismiss: inTurn((key) => tray.dismiss(key)),
 
     /** What the tray says, which the server can confirm: the jobs that it offers, and the ids of its notices. */
     claims: inTurn(async () => {

@@ -113,6 +113,14 @@ export function createPushService({ url, platform, http, credentials, tray, memo
       if (!push_enabled) await alerts.clear();
     },
 
+    /** Calls `handler(data, {accept})` for each alert that is tapped, and takes that alert out of the tray. */
+    onTap: (handler) =>
+      tray.onTap(({ key, data }, how) => {
+        handler(data, how);
+        // In turn, or a rewording that is under way would put it back.
+        alerts.dismiss(key).catch((error) => console.warn(error));
+      }),
+
     onEvent: events.add,
     check,
     wake,

@@ -16,6 +16,7 @@ export function createLocalPushService() {
       enabled = value;
     },
     onEvent: handlerSet().add,
+    onTap: handlerSet().add,
     async check() {},
     async wake() {},
     async askToSignIn() {},

@@ -115,7 +115,7 @@ export const tray = {
 
   dismiss: (key) => Notifications.dismissNotificationAsync(key),
 
-  /** Calls `handler(data, {accept})` once for each tap, the one that started the app included. */
+  /** Calls `handler({key, data}, {accept})` once for each tap, the one that started the app included. */
   onTap(handler) {
     const inTurn = pLimit(1);
     async function handle({ actionIdentifier, notification: { date, request } }) {
@@ -124,8 +124,7 @@ export const tray = {
       const tap = [request.identifier, date, actionIdentifier].join();
       if (!request.content.data?.offers || tap === (await stored.lastAlertTap.read())) return;
       await stored.lastAlertTap.write(tap);
-      handler(request.content.data, { accept: actionIdentifier === ACCEPT });
-      await tray.dismiss(request.identifier);
+      handler({ key: request.identifier, data: request.content.data }, { accept: actionIdentifier === ACCEPT });
     }
     const enqueue = (response) => {
       if (response) inTurn(handle, response).catch((error) => console.warn(error));

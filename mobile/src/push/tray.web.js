@@ -8,10 +8,7 @@ const STATES = { granted: 'granted', default: 'unasked' };
 
 window.addEventListener('pagehide', () => showing.forEach(({ notification }) => notification?.close()));
 
-function tapped(data) {
-  taps.call(data, { accept: false });
-  for (const [key, { alert }] of showing) if (alert.data.ids[0] === data.ids[0]) tray.dismiss(key);
-}
+const tapped = (alert) => taps.call(alert, { accept: false });
 
 navigator.serviceWorker?.addEventListener('message', ({ data }) => data.tapped && tapped(data.tapped));
 
@@ -50,7 +47,9 @@ export const tray = {
     const tag = `${key}-${data.ids[0]}`;
     if (showing.get(key)?.tag !== tag) await tray.dismiss(key);
 
-    const raised = await raise(title, { body, data, tag, silent: quietly, icon: '/app/icons/192.png' }).catch(() => {});
+    const raised = await raise(title, { body, data: alert, tag, silent: quietly, icon: '/app/icons/192.png' }).catch(
+      () => {},
+    );
     if (!raised) return false;
     const { notification } = raised;
     showing.set(key, { alert, tag, notification });

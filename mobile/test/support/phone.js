@@ -103,7 +103,9 @@ function createPhone(agency) {
       const routes = require('expo-router/build/testing-library/require-context-ponyfill').default;
       const { createElement } = require('react');
       const context = routes(path.join(__dirname, '../../src/app'));
-      const screen = render(createElement(ExpoRoot, { context, location: '/' }));
+      const screen = render(createElement(ExpoRoot, { context, location: '/' }), {
+        unstable_validateStringsRenderedWithinText: true, // A phone crashes on bare text, which a browser shows.
+      });
       configure({ asyncUtilTimeout: 30_000 });
       // The server's replies change the screen whenever they come, not inside act().
       global.IS_REACT_ACT_ENVIRONMENT = false;
