@@ -17,6 +17,8 @@ const BEST_FIRST = {
   ...BY_NAME,
 };
 
+const UNLIKELY = sql`fit.misfit_subject + fit.misfit_barred + fit.misfit_clash + fit.misfit_rejected > 0`;
+
 /** Someone who has not set up a profile has no journey time, and comes after those who have. */
 const NO_JOURNEY = sql.lit(1e9);
 
@@ -52,20 +54,18 @@ async function byFit(ctx, teachers, job, paging) {
     ? found(await first(ctx, sql`select subject from jobs where id = ${job.job_id}`), 'job')
     : job;
   const { relation, misfitsOf } = fitsFor(ctx, job);
-  const likely = sql`t.user_id in (select user_id from teacher_lessons where subject = ${subject})
-    and fit.misfit_barred + fit.misfit_clash + fit.misfit_rejected = 0`;
-  const ranked = (unlikely, only) =>
+  const ranked = (only) =>
     page(
       ctx,
-      sql`select t.*, ${unlikely} as unlikely, fit.misfit_rank, 1 - fit.favourite as unfavoured,
+      sql`select t.*, ${bit(UNLIKELY)} as unlikely, fit.misfit_rank, 1 - fit.favourite as unfavoured,
           coalesce(fit.travel_min, ${NO_JOURNEY}) as minutes
         from (${teachers}) as t join ${relation} as fit on fit.user_id = t.user_id ${only}`,
       { ...paging, order: BEST_FIRST },
     );
 
-  // Those who teach the subject come first. In a large agency they fill the page, which saves ranking everyone else.
-  const shortlist = await ranked(sql`0`, sql`where ${likely}`);
-  const { items, next } = shortlist.next ? shortlist : await ranked(sql`1 - ${bit(likely)}`, sql``);
+  // In a large agency, likely teachers of the subject fill the page, which saves ranking everyone else.
+  const some = await ranked(sql`where t.user_id in (select user_id from teacher_lessons where subject = ${subject})`);
+  const { items, next } = some.next && !some.items.at(-1).unlikely ? some : await ranked(sql``);
 
   const fits = await all(ctx, sql`select * from ${relation} as fit where user_id ${ctx.anyOf(idsOf(items))}`);
   const withFit = (teacher) => {
