@@ -1,5 +1,6 @@
 import { doubleTap, nudge, spotOf, tapOnArrival } from './support/fingers.js';
 import { button, card, expect, field, tab, test, text } from './support/fixtures.js';
+import { lookAt } from './support/look.js';
 import { addLatency } from './support/signal.js';
 
 const accept = (page, job) => card(page, job).getByRole('button', { name: 'Accept' });
@@ -66,6 +67,7 @@ test('a card that slides under the finger is not accepted, whichever way the lis
     const tapped = tapOnArrival(phone, spot, 'Accept');
     await shift();
     expect(await tapped).toBe('nudged');
+    await lookAt(phone, 'nudge', { axe: false });
     await expect(nudge(phone)).toBeHidden();
   }
 
@@ -117,8 +119,10 @@ test('a double tap opens one screen, and goes back by one', async ({ agency, sig
   await button(desk, 'Back').dblclick();
   await expect(title).toHaveText(jobTitle);
 
-  await doubleTap(button(desk, 'Duplicate'), 150);
-  await expect(title).toHaveText('Post a job');
-  await button(desk, 'Back').click();
-  await expect(title).toHaveText(jobTitle);
+  for (const gap of [0, 150, 450]) {
+    await doubleTap(button(desk, 'Duplicate'), gap);
+    await expect(title).toHaveText('Post a job');
+    await button(desk, 'Back').click();
+    await expect(title).toHaveText(jobTitle);
+  }
 });

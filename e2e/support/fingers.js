@@ -19,9 +19,12 @@ const tapInPage = (page, taps) =>
     for (const start = performance.now(); words && !arrived(); await new Promise(requestAnimationFrame)) {
       if (performance.now() - start > 30_000) throw new Error(`No other "${words}" came under the finger`);
     }
+    const began = performance.now();
     for (const gap of gaps) {
       if (gap) await new Promise((resolve) => setTimeout(resolve, gap));
-      under().dispatchEvent(new MouseEvent('click', { bubbles: true, clientX: x, clientY: y }));
+      const tap = new MouseEvent('click', { bubbles: true, clientX: x, clientY: y });
+      // A real tap that a busy page keeps waiting still has the time when it was made.
+      under().dispatchEvent(Object.defineProperty(tap, 'timeStamp', { value: began + gap }));
     }
     await new Promise(requestAnimationFrame);
     return document.querySelector('[data-testid=nudge]') ? 'nudged' : 'pressed';

@@ -25,8 +25,12 @@ export const loseReply = (page, route, { times = 1, then } = {}) =>
   });
 
 /** The first `times` requests never reach the server. */
-export const loseRequest = (page, route, { times = 1 } = {}) =>
-  intercept(page, route, (call) => (times-- > 0 ? call.abort() : call.fallback()));
+export const loseRequest = (page, route, { times = 1, then } = {}) =>
+  intercept(page, route, async (call) => {
+    if (times-- <= 0) return call.fallback();
+    await then?.();
+    return call.abort();
+  });
 
 export const answer500 = (page, route) =>
   intercept(page, route, (call) =>

@@ -1,5 +1,5 @@
 import { createContext, use, useEffect, useLayoutEffect, useState } from 'react';
-import { Keyboard, KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sceneChanged } from '@/helpers/scene';
@@ -24,6 +24,22 @@ export function useHoldSheet(work) {
   }, [work, hold]);
 }
 
+const FADE_MS = 400;
+let clearAt = 0;
+
+/** iOS does not present a modal while another is fading out, so a sheet that follows another waits for it. */
+function useTurn() {
+  const [ready, setReady] = useState(Platform.OS !== 'ios');
+  useLayoutEffect(() => {
+    const timer = setTimeout(setReady, Math.max(0, clearAt - performance.now()), true);
+    return () => {
+      clearTimeout(timer);
+      clearAt = performance.now() + FADE_MS;
+    };
+  }, []);
+  return ready;
+}
+
 /** Mounted after the catcher inside the sheet, so that it too hears of the sheet's arrival. */
 function Arrival() {
   useLayoutEffect(() => {
@@ -37,11 +53,19 @@ function Arrival() {
 export default function Sheet({ title, onClose, tall, footer, children }) {
   const insets = useSafeAreaInsets();
   const animation = useReducedMotion() ? 'none' : 'fade';
+  const ready = useTurn();
   const [work, hold] = useState(false);
   const [asking, setAsking] = useState(false);
   const close = () => (work === 'unsaved' ? setAsking(true) : onClose());
   return (
-    <Modal transparent statusBarTranslucent animationType={animation} aria-label={title} onRequestClose={close}>
+    <Modal
+      visible={ready}
+      transparent
+      statusBarTranslucent
+      animationType={animation}
+      aria-label={title}
+      onRequestClose={close}
+    >
       <KeyboardAvoidingView behavior="padding" style={styles.shade}>
         <Pressable
           accessible={false}

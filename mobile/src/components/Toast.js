@@ -14,6 +14,7 @@ import Text from './Text';
 import Touchable from './Touchable';
 
 const SHOWN_MS = { good: 3500, news: 6000, warn: 10_000, bad: 6000, plain: 6000 };
+const NOTICE_MS = 15_000;
 const USUAL_HEIGHT = 160;
 
 // It starts partly in sight, so that a result can be read from its first frame.
@@ -43,7 +44,10 @@ export default function Toast() {
   useEffect(() => {
     if (!toast) return undefined;
     AccessibilityInfo.announceForAccessibility([toast.title, toast.body].filter(Boolean).join('. '));
-    const timer = setTimeout(() => dispatch(hideToast(toast.id)), SHOWN_MS[toast.tone]);
+    const timer = setTimeout(
+      () => dispatch(hideToast(toast.id)),
+      toast.importance === 'notice' ? NOTICE_MS : SHOWN_MS[toast.tone],
+    );
     return () => clearTimeout(timer);
   }, [toast, dispatch]);
 

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { AccessibilityInfo, Platform, Pressable } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useDispatch } from 'react-redux';
@@ -26,13 +26,22 @@ export default function Touchable({ onPress, guard, disabled, role = 'button', l
   const { ref, wary, admits } = usePressGuard(guard, disabled);
   const [nudged, setNudged] = useNudge();
 
+  // Two taps can be handled before anything is drawn, and the second must see what the first did.
+  const [presses, setPresses] = useState(0);
+  const undrawn = useRef(false);
+  useEffect(() => void (undrawn.current = false), [presses]);
+
   async function press(event) {
-    if (working.current || isEcho(event)) return;
-    if (!admits()) {
+    if (working.current || undrawn.current) return;
+    const echo = isEcho(event);
+    if (echo && !guard) return;
+    if (echo || !admits()) {
       setNudged({});
       AccessibilityInfo.announceForAccessibility(NUDGE);
       return;
     }
+    undrawn.current = true;
+    setPresses(presses + 1);
     setNudged(undefined);
     const result = onPress();
     if (!result?.then) return;

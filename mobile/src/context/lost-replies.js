@@ -34,6 +34,7 @@ function keepAsking(address, doubt, dispatch) {
     const title = `${doubt.what} ${answer.data ? 'did reach' : 'did not reach'} the server`;
     dispatch(showToast({ tone: answer.data ? 'good' : 'warn', importance: 'notice', title }));
     doubt.refresh();
+    doubt.resolve();
   }, ASK_AGAIN_MS);
 }
 
@@ -42,7 +43,7 @@ export const forgetDoubts = () => doubts.clear();
 /**
  * Runs `send`, and gives its `{data}` or `{error}` as far as the truth can be known. A `repeatable` write is sent once
  * more. `landed(get)` reads the server and gives the record if the write is there; if the server cannot be asked now,
- * it is asked until it can, and a banner gives the answer.
+ * it is asked until it can, a banner gives the answer, and the error's `answered` resolves.
  */
 export async function sendAndVerify(
   send,
@@ -62,9 +63,11 @@ export async function sendAndVerify(
 
   const answer = landed && (await ask(landed));
   if (answer) return answer.error && result.error.status ? result : answer;
-  if (landed) {
-    doubts.set(address, { landed, what, refresh });
-    keepAsking(address, doubts.get(address), dispatch);
-  }
-  return result.error.code === 'unreachable' ? { error: { ...result.error, ...UNSURE } } : result;
+  const answered =
+    landed &&
+    new Promise((resolve) => {
+      doubts.set(address, { landed, what, refresh, resolve });
+      keepAsking(address, doubts.get(address), dispatch);
+    });
+  return { error: { ...result.error, ...(result.error.code === 'unreachable' && UNSURE), answered } };
 }

@@ -25,8 +25,9 @@ export const echoZone = () => (lastPress?.overtaken && performance.now() < lastP
 export function isEcho(event) {
   const { pageX: x, pageY: y } = event?.nativeEvent ?? {};
   if (!x && !y) return false;
-  const zone = echoZone();
-  if (zone && Math.hypot(x - zone.x, y - zone.y) < FINGER / 2) return true;
-  lastPress = { x, y, until: performance.now() + DOUBLE_TAP_MS };
+  // By the events' own times, since drawing a new screen can keep the second tap waiting.
+  const soon = lastPress?.overtaken && event.timeStamp - lastPress.at < DOUBLE_TAP_MS;
+  if (soon && Math.hypot(x - lastPress.x, y - lastPress.y) < FINGER / 2) return true;
+  lastPress = { x, y, at: event.timeStamp, until: performance.now() + DOUBLE_TAP_MS };
   return false;
 }

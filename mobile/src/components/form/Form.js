@@ -82,6 +82,7 @@ export default function Form({ schema, initialValues, onSubmit, draft, labels, c
     }
     helpers.setErrors(nested(problem.fields));
     helpers.setStatus(problem.fields ? undefined : problem.message);
+    problem.answered?.then(() => helpers.setStatus(undefined));
   }
 
   useHoldSheet(edits.dirty && (draft ? 'kept' : 'unsaved'));

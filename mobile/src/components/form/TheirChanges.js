@@ -3,8 +3,6 @@ import { isSame } from '@/helpers/merging';
 import Button from '../Button';
 import Notice from '../Notice';
 
-const LONGEST = 200;
-
 function plainly(value) {
   if (Array.isArray(value)) return value.map(plainly).join(', ');
   if (typeof value !== 'object' || value === null) return String(value ?? '');
@@ -13,8 +11,7 @@ function plainly(value) {
 
 function lineFor(label, name, record) {
   const [title, describe] = [label].flat();
-  const words = plainly(describe ? describe(record) : record[name]) || 'none';
-  return `${title}: ${words.length > LONGEST ? `${words.slice(0, LONGEST)}…` : words}`;
+  return `${title}: ${plainly(describe ? describe(record) : record[name]) || 'none'}`;
 }
 
 /** What was changed elsewhere during this edit, of the values that the form has `labels` for. */
@@ -27,7 +24,7 @@ export default function TheirChanges() {
   const clash = names.some((name) => !isSame(values[name], base[name]) && !Array.isArray(base[name]));
   const outcome = clash ? 'Saving puts what you typed in its place.' : 'Saving keeps this, and your changes too.';
   return (
-    <Notice title="Changed elsewhere while you were editing" detail={[...lines, outcome].join('\n')}>
+    <Notice long title="Changed elsewhere while you were editing" detail={[...lines, outcome].join('\n')}>
       {clash && <Button small look="plain" title="Use theirs" onPress={takeTheirs} />}
     </Notice>
   );
