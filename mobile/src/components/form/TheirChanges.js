@@ -22,9 +22,11 @@ export default function TheirChanges() {
 
   const lines = new Set(names.map((name) => lineFor(labels[name], name, base)));
   const clash = names.some((name) => !isSame(values[name], base[name]) && !Array.isArray(base[name]));
-  const outcome = clash ? 'Saving puts what you typed in its place.' : 'Saving keeps this, and your changes too.';
+  const outcome = clash
+    ? 'Where you both changed a field, saving keeps yours. Theirs:'
+    : 'Saving keeps your changes, and these too:';
   return (
-    <Notice long title="Changed elsewhere while you were editing" detail={[...lines, outcome].join('\n')}>
+    <Notice long title="Changed elsewhere while you were editing" detail={[outcome, ...lines].join('\n')}>
       {clash && <Button small look="plain" title="Use theirs" onPress={takeTheirs} />}
     </Notice>
   );
