@@ -48,7 +48,14 @@ async function matchesWhere(ctx, { columns = NOTHING, join = NOTHING, where, lim
 /** Of these notifications, those that are unread and still true, worded as of now. Each has `delivered_at`. */
 export async function liveRecords(ctx, ids) {
   const where = sql`n.id ${ctx.anyOf(ids)} and n.read = 0`;
-  const found = [...(await noticesWhere(ctx, { where })), ...(await matchesWhere(ctx, { where }))];
+  // Naming the jobs saves looking through all that each teacher matches.
+  const jobs = await all(
+    ctx,
+    sql`select n.job_id as id from notifications n where ${where} and n.kind = 'match'
+      union select j.id from notifications n join jobs j on j.series_id = n.run_id where ${where}`,
+  );
+  const ofThoseJobs = sql`${where} and m.id ${ctx.anyOf(jobs.map((job) => job.id))}`;
+  const found = [...(await noticesWhere(ctx, { where })), ...(await matchesWhere(ctx, { where: ofThoseJobs }))];
   return found.sort(byId).map(({ row, record }) => ({ ...record, delivered_at: row.delivered_at }));
 }
 

@@ -10,6 +10,7 @@ const JOBS = `
   alter table jobs add column series_id text;
   alter table jobs add column replaced_by text;
   create index jobs_run on jobs (run_id, starts_at) where run_id is not null;
+  create index jobs_series on jobs (series_id) where series_id is not null;
   create index jobs_start on jobs (starts_at, id);
   create index jobs_holder_day on jobs (assigned_to, date) where assigned_to is not null;
   create index jobs_plan on jobs (lesson_plan_path) where lesson_plan_path is not null`;
