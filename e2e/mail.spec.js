@@ -79,7 +79,10 @@ test('a teacher in a browser is asked to confirm their address, and Settings say
   expect((await teacher.get('/me')).mail).toEqual({ available: true, confirmed: true, enabled: false });
 });
 
-test('with the mail server down, a coordinator is told, and copies a teacher’s link', async ({ agency, signIn }) => {
+test('with the mail server down, a coordinator is told, and texts or copies a teacher’s link', async ({
+  agency,
+  signIn,
+}) => {
   const teacher = await agency.reader();
   await agency.mail.stop();
   const job = await agency.job();
@@ -89,11 +92,14 @@ test('with the mail server down, a coordinator is told, and copies a teacher’s
   await expect(text(page, '1 email could not be sent')).toBeVisible();
   await lookAt(page, 'mail-trouble');
   await page.goto(`${agency.url}/app/job/${job.id}`);
-  await button(page, 'Copy the offer for Sample Teacher').click();
-  await expect(text(page, 'Copied')).toBeVisible();
+  await page.evaluate(() => (window.open = (address) => (window.opened = address)));
+  await button(page, 'Text Sample Teacher').click();
+  const texted = await (await page.waitForFunction(() => window.opened)).jsonValue();
+  expect(decodeURIComponent(texted)).toMatch(/^sms:\+447700900123[?&]body=.*Maths, Year 9.*\/offer\/[\w-]{43}$/);
   await lookAt(page, 'share-offer');
 
-  const words = await page.evaluate(() => navigator.clipboard.readText());
+  await button(page, 'Copy the offer for Sample Teacher').click();
+  const words = await until(() => page.evaluate(() => navigator.clipboard.readText()));
   expect(words).toMatch(/Maths, Year 9 · .* 08:30–15:30, Uskside High School/);
   await page.goto(/http\S+/.exec(words)[0]);
   await button(page, 'Accept').click();

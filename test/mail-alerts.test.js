@@ -179,6 +179,22 @@ test('a change to the notes is emailed without the notes, and a change that was 
   assert.match((await openPage(links[0])).html, /Go to the other site/);
 });
 
+test('a change that is put back while its email is on its way is corrected by another', async (t) => {
+  const agency = await agencyWithMail(t);
+  const teacher = await agency.reader();
+  const job = await agency.job();
+  await teacher.accept(job);
+  const moved = await agency.edit(job, { end_time: '15:00' });
+  agency.mail.onMessage = () => agency.edit(moved, { end_time: '15:30' });
+  const messages = await agency.mailAfter(10);
+  agency.mail.onMessage = undefined;
+  messages.push(...(await agency.mailAfter(10)));
+  assert.deepEqual(
+    messages.map(({ text }) => /Now: .*–(\S+)/.exec(text)[1]),
+    ['15:00', '15:30'],
+  );
+});
+
 test('today’s jobs go before a backlog of later ones', async (t) => {
   const agency = await agencyWithMail(t);
   for (let index = 0; index < 6; index++) await agency.reader();

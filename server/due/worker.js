@@ -4,7 +4,7 @@ import { all, first } from '../db/queries.js';
 import { runErrands } from './errands.js';
 import { retryAt } from './schedule.js';
 
-const EVERY_MS = 1000;
+const EVERY_MS = 500;
 const BATCH = 100;
 const GRACE_MS = 1000;
 

@@ -48,9 +48,19 @@ function messageOf(config, user, alerts) {
   };
 }
 
+async function markEmailed(tx, alerts, at) {
+  const ids = alerts.map((alert) => alert.id);
+  if (ids.length) await sql`update notifications set emailed_at = ${at} where id ${tx.anyOf(ids)}`.execute(tx.db);
+}
+
+const alertsIn = (messages) => messages.flatMap((message) => message.alerts);
+const noticesAmong = (alerts) => alerts.filter((alert) => !isMatch(alert));
+
 export const alertMail = {
   async write(tx, orders) {
     const alerts = await alertsFor(tx, orders);
+    // A holder may read a notice from now on, so a change that is put back while it is on its way must be news too.
+    await markEmailed(tx, noticesAmong(alerts), tx.now());
     return orders.map(({ user, ids }) => {
       const theirs = alerts.filter((alert) => ids.includes(alert.id));
       return theirs.length && messageOf(tx.config, user, theirs);
@@ -58,14 +68,11 @@ export const alertMail = {
   },
 
   async record(tx, { sent, unsent }) {
-    const emailed = sent.flatMap((message) => message.alerts);
-    if (emailed.length) {
-      const ids = emailed.map((alert) => alert.id);
-      await sql`update notifications set emailed_at = ${tx.now()} where id ${tx.anyOf(ids)}`.execute(tx.db);
-    }
-    for (const job_id of new Set(emailed.map((alert) => alert.job_id))) tx.publish({ type: 'reach', job_id });
+    await markEmailed(tx, alertsIn(sent), tx.now());
+    for (const job_id of new Set(alertsIn(sent).map((alert) => alert.job_id))) tx.publish({ type: 'reach', job_id });
 
-    const unused = unsent.flatMap((message) => message.alerts.flatMap((alert) => alert.link?.secret_hash ?? []));
+    await markEmailed(tx, noticesAmong(alertsIn(unsent.filter(({ row }) => row.begun === 1))), null);
+    const unused = alertsIn(unsent).flatMap((alert) => alert.link?.secret_hash ?? []);
     if (unused.length) await sql`delete from offer_links where secret_hash ${tx.anyOf(unused)}`.execute(tx.db);
   },
 };

@@ -9,17 +9,32 @@ import Text from '../Text';
 
 // Apple's Messages wants an ampersand where the standard has a question mark.
 const onApple = Platform.OS === 'ios' || /iPhone|iPad|Macintosh/.test(globalThis.navigator?.userAgent);
+// A browser would block a new window once a reply has been waited for.
 const openText = (phone, words) =>
-  Linking.openURL(`sms:${phone}${onApple ? '&' : '?'}body=${encodeURIComponent(words)}`);
+  Linking.openURL(`sms:${phone}${onApple ? '&' : '?'}body=${encodeURIComponent(words)}`, '_self');
+
+const COPIED_MS = 3000;
 
 /** Text and Copy for one row of a call list: the job, with a link that lets this teacher accept it. */
 export default function ShareOffer({ job, teacher }) {
   const { agency } = useMe();
-  const [makeLink, { data: link }] = useMakeOfferLinkMutation();
-  const [copied, setCopied] = useState();
+  const [makeLink] = useMakeOfferLinkMutation();
+  const [copied, setCopied] = useState(false);
+  const [uncopied, setUncopied] = useState(null);
 
-  const wordsWith = ({ url }) => `${agency.name}: ${headlineOf(job)}, ${job.school.name}. To accept or reject: ${url}`;
-  const words = async () => wordsWith(link ?? (await makeLink({ id: job.id, user_id: teacher.user_id }).unwrap()));
+  async function words() {
+    const { url } = await makeLink({ id: job.id, user_id: teacher.user_id }).unwrap();
+    return `${agency.name}: ${headlineOf(job)}, ${job.school.name}. To accept or reject: ${url}`;
+  }
+
+  // A browser may refuse the clipboard after that wait. The words are shown instead, and a second tap copies them with no wait.
+  async function copy() {
+    const text = uncopied ?? (await words());
+    const done = await setStringAsync(text);
+    setCopied(done);
+    setUncopied(done ? null : text);
+    setTimeout(() => setCopied(false), COPIED_MS);
+  }
 
   return (
     <>
@@ -42,13 +57,12 @@ export default function ShareOffer({ job, teacher }) {
           icon={copied ? 'checkmark' : 'copy-outline'}
           title={copied ? 'Copied' : 'Copy'}
           label={`${copied ? 'Copied' : 'Copy'} the offer for ${teacher.name}`}
-          onPress={async () => setCopied(await setStringAsync(await words()))}
+          onPress={copy}
         />
       </ButtonRow>
-      {/* A browser may refuse the clipboard once a reply has been waited for. The second tap has no wait. */}
-      {copied === false && (
+      {Boolean(uncopied) && (
         <Text selectable kind="small">
-          {wordsWith(link)}
+          {uncopied}
         </Text>
       )}
     </>
