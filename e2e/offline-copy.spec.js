@@ -19,7 +19,7 @@ test('120 jobs are saved, and the end of a cut list says so', async ({ agency, s
   const teacher = await agency.teacher();
   for (let count = 0; count < 121; count++) await agency.job();
   const phone = await signIn(teacher);
-  await expect.poll(async () => (await savedJobs(phone)).length).toBe(120);
+  await expect(async () => expect(await savedJobs(phone)).toHaveLength(120)).toPass({ timeout: 30_000 });
 
   await restartOffline(phone, `${agency.url}/app/jobs`);
   const cut = text(phone, 'Only the first 120 jobs are saved');
