@@ -1,4 +1,5 @@
 import { flag, listOf, maybe, number, record, text, whole } from '../http/replies.js';
+import { JOB_IN_BRIEF } from '../matching/brief.js';
 
 export const SCHOOL_SUMMARY = record({
   id: text,
@@ -24,15 +25,5 @@ export const BARRED_TEACHER = record({
   name: maybe(text),
   email: text,
   barred_at: text,
-  bookings: listOf(
-    record({
-      id: text,
-      subject: text,
-      year_group: whole,
-      last_year_group: maybe(whole),
-      date: text,
-      start_time: text,
-      end_time: text,
-    }),
-  ),
+  bookings: listOf(record(JOB_IN_BRIEF)),
 });

@@ -6,6 +6,7 @@ import { checked, invalid } from '../errors.js';
 import { allow } from '../http/access.js';
 import { flag, listOf, maybe, pageOf, record, text, whole } from '../http/replies.js';
 import { listQuery } from '../http/validation.js';
+import { JOB_IN_BRIEF } from '../matching/brief.js';
 import { listTeachers } from './directory.js';
 import { readTeacher } from './directory-page.js';
 
@@ -52,16 +53,7 @@ const LISTED = record({
   misfits: listOf(text),
 });
 
-const BOOKING = record({
-  id: text,
-  school_name: text,
-  subject: text,
-  year_group: whole,
-  last_year_group: maybe(whole),
-  date: text,
-  start_time: text,
-  end_time: text,
-});
+const BOOKING = record({ ...JOB_IN_BRIEF, school_name: text });
 
 const TEACHER = record({
   ...CONTACT,

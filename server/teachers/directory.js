@@ -54,20 +54,24 @@ async function byFit(ctx, teachers, job, paging) {
     ? found(await first(ctx, sql`select subject from jobs where id = ${job.job_id}`), 'job')
     : job;
   const { relation, misfitsOf } = fitsFor(ctx, job);
-  const ranked = (only) =>
-    page(
+  // A list of ids is the one filter that PostgreSQL applies before it works out how a draft fits.
+  const fitsOf = (some) => sql`select * from ${relation} as fit where user_id ${ctx.anyOf(idsOf(some))}`;
+  async function ranked(only) {
+    const some = await all(ctx, sql`select user_id from (${teachers}) as t ${only}`);
+    return page(
       ctx,
       sql`select t.*, ${bit(UNLIKELY)} as unlikely, fit.misfit_rank, 1 - fit.favourite as unfavoured,
           coalesce(fit.travel_min, ${NO_JOURNEY}) as minutes
-        from (${teachers}) as t join ${relation} as fit on fit.user_id = t.user_id ${only}`,
+        from (${teachers}) as t join (${fitsOf(some)}) as fit on fit.user_id = t.user_id`,
       { ...paging, order: BEST_FIRST },
     );
+  }
 
   // In a large agency, likely teachers of the subject fill the page, which saves ranking everyone else.
-  const some = await ranked(sql`where t.user_id in (select user_id from teacher_lessons where subject = ${subject})`);
-  const { items, next } = some.next && !some.items.at(-1).unlikely ? some : await ranked(sql``);
+  const top = await ranked(sql`where t.user_id in (select user_id from teacher_lessons where subject = ${subject})`);
+  const { items, next } = top.next && !top.items.at(-1).unlikely ? top : await ranked(sql``);
 
-  const fits = await all(ctx, sql`select * from ${relation} as fit where user_id ${ctx.anyOf(idsOf(items))}`);
+  const fits = await all(ctx, fitsOf(items));
   const withFit = (teacher) => {
     const fit = fits.find((row) => row.user_id === teacher.user_id);
     return fit ? { ...teacher, travel_min: fit.travel_min, misfits: misfitsOf(fit) } : [];
