@@ -69,6 +69,7 @@ test('unless it is kept, a sign-in stays in its tab, even beside a kept one', as
 
   const second = await anotherTab(first);
   await signInAt(second, agency.coordinator, { keep: true });
+  await first.evaluate(() => sessionStorage.removeItem('keep-signed-in')); // As release 0.1.0 left its tabs.
   await first.reload();
   await expect(tab(first, 'My jobs')).toBeVisible();
   await expect(tab(second, 'Schools')).toBeVisible();

@@ -28,8 +28,10 @@ test('a PDF lesson plan opens, goes to another app, and is gone from the phone a
   expect(phone.files.size).toBe(0);
 });
 
-test('a damaged PDF says so', async () => {
+test('a damaged PDF says so, and its copy goes at the next start', async () => {
   await (await openPlan(PDF.subarray(0, 100))).see('This PDF could not be shown');
+  await world.phone.open().see('Maths, Year 9');
+  expect(world.phone.files.size).toBe(0);
 });
 
 test('a photographed plan can be zoomed', async () => {

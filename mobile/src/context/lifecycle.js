@@ -1,5 +1,5 @@
 import { AppState } from 'react-native';
-import { forgetFiles } from '@/device/files';
+import { forgetDownloads, forgetFiles } from '@/device/files';
 import { keepAppCurrent, reloadPage } from '@/device/page';
 import { forgetSignIn, stored } from '@/device/storage';
 import { hasUnsavedWork } from '@/helpers/unsaved';
@@ -60,7 +60,7 @@ async function wipe({ notice, keepDrafts, unexpected, userId = store.getState().
     credentials.set(null),
     forgetSignIn(),
     (keepDrafts && Object.keys(store.getState().drafts).length) || stored.drafts(userId).remove(),
-    (async () => forgetFiles())(),
+    forgetFiles(),
     pushService.unregister(),
   ]);
   // What was being shown may have been remembered since. Android may freeze the app once its service stops.
@@ -133,5 +133,6 @@ export function startApp() {
   watchConnectivity(store, wake);
   AppState.addEventListener('change', (state) => state === 'active' && wake());
   keepAppCurrent(() => hasUnsavedWork() || isSending());
+  forgetDownloads().catch((error) => console.warn(error));
   resumeSession();
 }

@@ -24,10 +24,15 @@ export function dropDownload(uri) {
 /** Opens the system's share sheet, which offers the apps that can open or store the file. */
 export const handOver = ({ uri, type, name }) => shareAsync(uri, { mimeType: type, dialogTitle: name });
 
-/** Removes downloads, and the copies that the pickers leave in the app's cache. */
-export function forgetFiles() {
-  const ours = [DOWNLOADS, 'DocumentPicker', 'ImagePicker', 'ImageManipulator'];
-  for (const entry of Paths.cache.list()) {
-    if (ours.includes(entry.name) || entry.name.endsWith('.pdf')) entry.delete();
-  }
+function removeFromCache(isUnwanted) {
+  for (const entry of Paths.cache.list()) if (isUnwanted(entry.name)) entry.delete();
 }
+
+/** An app that is killed leaves behind the downloads that it was showing. */
+export const forgetDownloads = async () => removeFromCache((name) => name === DOWNLOADS);
+
+/** Removes downloads, the pickers' copies, and the last PDF that release 0.1.0 showed. */
+export const forgetFiles = async () =>
+  removeFromCache((name) =>
+    [DOWNLOADS, 'DocumentPicker', 'ImagePicker', 'ImageManipulator', 'viewing.pdf'].includes(name),
+  );

@@ -8,4 +8,5 @@ export async function handOver({ uri, name }) {
   Object.assign(document.createElement('a'), { href: uri, download: name }).click();
 }
 
-export function forgetFiles() {}
+export async function forgetDownloads() {}
+export async function forgetFiles() {}

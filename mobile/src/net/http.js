@@ -44,7 +44,7 @@ async function refresh(old) {
     // Only the server's refusal signs anyone out. A bad signal never does.
     if (error.response?.status !== 400 || !error.response.data?.error) throw error;
     if (held === old) {
-      await Promise.all([credentials.set(null), stored.signInRefused.write(true)]);
+      await Promise.allSettled([credentials.set(null), stored.signInRefused.write(true)]);
       await listeners.onRefused();
     }
     throw signedOut();
