@@ -93,8 +93,9 @@ export async function* batchesOf(ctx, range, select) {
       sql`${select} where j.status = 'assigned' and (j.ends_at, j.id) > (${last.ends_at}, ${last.job_id})
         and j.ends_at <= ${end} order by j.ends_at, j.id limit ${sql.lit(BATCH)}`,
     );
-    yield days;
     last = days[BATCH - 1];
+    // Left in pg's result, rows outlive minor collections, and a year of them adds 70 MiB to the heap.
+    yield days.splice(0);
     await setImmediate();
   }
 }
