@@ -1,30 +1,13 @@
 import assert from 'node:assert/strict';
-import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
-import { readConfig } from '../server/config.js';
-import { withContext } from '../server/context.js';
-import { serve } from '../server/serve.js';
+import { savedRows, serveUpgraded } from './support/formats.js';
 import { decide, download } from './support/pay.js';
 import { populate } from './support/people.js';
-import { emptyStorage } from './support/storage.js';
-
-const FORMAT = '0001-tables';
-const ROWS = readFileSync(new URL(`formats/${FORMAT}.jsonl`, import.meta.url), 'utf8')
-  .trim()
-  .split('\n')
-  .map((line) => JSON.parse(line));
 
 /** Opens the first release's database, whose one timesheet has these `changes`, after all its jobs have ended. */
 async function upgraded(t, changes) {
-  const { env, remove } = await emptyStorage();
-  const config = readConfig({ ...env, PORT: '0' });
-  await withContext({ ...config, format: FORMAT }, (ctx) =>
-    ctx.write(async (tx) => {
-      for (const [table, row] of ROWS) await tx.insertMany(table, [{ ...row, ...(table === 'timesheets' && changes) }]);
-    }),
-  );
-  const server = await serve(config, { clock: () => Date.parse('2027-01-15T18:00:00Z') });
-  t.after(() => server.close().then(remove));
+  const rows = savedRows().map(([table, row]) => [table, { ...row, ...(table === 'timesheets' && changes) }]);
+  const server = await serveUpgraded(t, { rows, at: '2027-01-15T18:00:00Z' });
   const agency = { ...server, ...(await populate(server.ctx, server.url)) };
   return { agency, sheet: (await agency.coordinator.list('/coordinator/timesheets'))[0] };
 }

@@ -1,4 +1,5 @@
 import { listOf, maybe, number, pageOf, record, text, whole } from '../http/replies.js';
+import { JOB } from '../matching/shapes.js';
 
 const CLAIM = {
   id: text,
@@ -10,6 +11,7 @@ const CLAIM = {
   submitted_at: text,
 };
 const BESIDES = { job_id: text, user_id: maybe(text), status: text, note: maybe(text), coordinator_note: maybe(text) };
+const OF_JOB = ['id', 'subject', 'year_group', 'last_year_group', 'date', 'start_time', 'end_time'];
 const RATING = { rating: whole, comment: maybe(text) };
 const HOURS = { approved_hours: number, waiting_hours: number, missing: whole, upcoming: whole };
 
@@ -22,16 +24,7 @@ export const DAY = record({
   teacher_name: maybe(text),
   teacher_email: maybe(text),
   teacher_phone: maybe(text),
-  job: record({
-    id: text,
-    subject: text,
-    year_group: whole,
-    last_year_group: maybe(whole),
-    date: text,
-    start_time: text,
-    end_time: text,
-    school: record({ name: text }),
-  }),
+  job: record({ ...Object.fromEntries(OF_JOB.map((name) => [name, JOB[name]])), school: record({ name: text }) }),
   feedback: maybe(record(RATING)),
   differences: listOf(text),
   decisions: listOf(
