@@ -1,5 +1,5 @@
 import { useFormik } from 'formik';
-import { useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { useDispatch, useStore } from 'react-redux';
 import { draftChanged, draftDropped } from '@/context/drafts';
 import { differences, isSame, merge, pick } from '@/helpers/merging';
@@ -54,8 +54,13 @@ export function useEdits({ schema, present, draft, ...options }) {
     if (behind) follow();
   }, [behind, present]);
 
+  // An untouched form leaves alone a draft that another tab has started since.
+  const drafted = useRef(opening.restored);
   useEffect(() => {
-    if (draft) dispatch(dirty ? draftChanged({ key: draft, typed: values, base }) : draftDropped(draft));
+    if (!draft) return;
+    if (dirty) dispatch(draftChanged({ key: draft, typed: values, base }));
+    else if (drafted.current) dispatch(draftDropped(draft));
+    drafted.current = dirty;
   }, [draft, dirty, values, base, dispatch]);
 
   useEffect(() => (dirty ? holdWork() : undefined), [dirty]);
