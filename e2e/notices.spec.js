@@ -24,9 +24,12 @@ test('a cancellation, a change and two new jobs each get a banner, gravest first
   for (const slot of ['am', 'pm']) await agency.job({ slot, date: agency.day(20) });
 
   await phone.goto(`${agency.url}/app/jobs`);
-  for (const words of [CANCELLED, CHANGED, '2 new jobs match you']) {
-    await expect(phone.getByRole('alert').filter({ has: button(phone, 'Dismiss') })).toContainText(words);
+  const banner = phone.getByRole('alert').filter({ has: button(phone, 'Dismiss') });
+  for (const words of [CANCELLED, CHANGED]) {
+    await expect(banner).toContainText(words);
+    await button(phone, 'Dismiss').click();
   }
+  await expect(banner).toContainText('2 new jobs match you');
 });
 
 test('a notice stays on Jobs and My jobs after a fresh sign-in, until it is read on any device', async ({
