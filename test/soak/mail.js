@@ -36,7 +36,8 @@ export async function mailSoak(t, { seed, teachers, jobs, kills, ...deployment }
   /** Kills the server when the mail server has a message, and has not yet said so. */
   async function killMidMessage() {
     let killing;
-    mail.onMessage = () => (killing ??= agency.servers[0].stop('SIGKILL').then(() => true));
+    let spared = Math.floor((rolls[rolled++ % rolls.length] / 1000) * teachers * 0.75);
+    mail.onMessage = () => spared-- <= 0 && (killing ??= agency.servers[0].stop('SIGKILL').then(() => true));
     await until(() => killing, 60_000);
     mail.onMessage = undefined;
     const outage = ++counts.kills % 2 === 0;
