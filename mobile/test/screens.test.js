@@ -132,6 +132,7 @@ test('the screens about a worked day draw, for the teacher and for a coordinator
 
   phone.kill();
   phone.holdsSignInOf(agency.coordinator);
+  const { application } = await agency.teacher();
   const week = `from=${date}&to=${date}`;
   await visit(phone.open(), {
     '/queue': 'Teachers',
@@ -141,7 +142,7 @@ test('the screens about a worked day draw, for the teacher and for a coordinator
     [`/hours?${week}`]: 'Sample Teacher',
     [`/hours/${teacher.id}?${week}`]: /Uskside High School/,
     [`/teacher/${teacher.id}`]: teacher.email,
-    [`/review/${teacher.application.id}`]: /Qualified/,
+    [`/review/${application.id}`]: /Qualified/,
     [`/school/${job.school_id}`]: /Do not send/,
     [`/school-form?id=${job.school_id}`]: 'Save school',
     [`/job/${job.id}`]: /Sample Teacher/,
