@@ -9,9 +9,9 @@ const timesheetOf = (ctx, jobId) => first(ctx, sql`select * from timesheets wher
 
 /** Locks and returns a job that this teacher has finished. */
 export async function lockWorkedJob(tx, userId, jobId) {
+  await tx.lockRow('jobs', jobId);
   // Otherwise a note could slip in while the account is being deleted, and outlast it.
   await tx.lockRow('users', userId);
-  await tx.lockRow('jobs', jobId);
   const job = await first(
     tx,
     sql`select status, date, ends_at, school_id from jobs j where id = ${jobId} and (assigned_to = ${userId}
