@@ -43,6 +43,8 @@ export async function setHolder(
     );
     await recordResponse(tx, jobs, holder, 'accepted');
     await followBookings(tx, jobs);
+    // A job has one piece of feedback, and it is that of the teacher who works it.
+    await sql`delete from feedback where job_id ${tx.anyOf(ids)} and user_id <> ${holder}`.execute(tx.db);
   } else {
     await sql`update bookings set ended_at = ${now}, end_reason = ${reason} where job_id ${tx.anyOf(ids)} and ended_at is null`.execute(
       tx.db,

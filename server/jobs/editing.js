@@ -9,10 +9,11 @@ import { fits } from '../matching/rule.js';
 import { forgetReach } from '../push/alerts.js';
 import { changeDays, renewOffer, updateJobs } from './changes.js';
 import { checkDate, checkSchool, lastYearOf, withInstants } from './checks.js';
-import { followBookings, followOffers } from './follow-ups.js';
-import { daysFrom, idsOf, lockJob, pick, refuseIfTimesheet, sameIn } from './rows.js';
+import { followBookings, followOffersAgain } from './follow-ups.js';
+import { daysFrom, idsOf, onOfferNow, lockJob, pick, refuseIfTimesheet, sameIn } from './rows.js';
 
 const TIMES = ['slot', 'start_time', 'end_time'];
+const YEARS = ['year_group', 'last_year_group'];
 const jobFits = fits('jobs');
 
 /** The days that an edit reaches. Those of a run on offer share their details. */
@@ -22,7 +23,8 @@ export const editedDays = (job, following) => (job.status === 'open' ? job.offer
 export function changesOf(job, { last_year_group = job.last_year_group, ...form }) {
   const edited = { ...form, last_year_group: lastYearOf({ ...form, last_year_group }) };
   const differing = [...TERMS, 'notes'].filter((name) => edited[name] !== job[name]);
-  return pick(edited, differing);
+  // Half of a range would make no sense on a later day that has another.
+  return pick(edited, sameIn(YEARS, edited, job) ? differing : [...differing, ...YEARS]);
 }
 
 /** Each of `days` as the changes would leave it. Only the job's own date moves. */
@@ -55,11 +57,11 @@ export async function applyChanges(tx, job, days, changes, options) {
     }
     if (job.assigned_to && moved.length) await refuseIfClashing(tx, moved);
     if (job.status !== 'open' || !reworded.length) return;
-    await renewOffer(tx, job);
+    await renewOffer(tx, job, onOfferNow(tx, job) ? [] : edited);
     await forgetReach(tx, days);
   }
   await changeDays(tx, job, days, change, options);
-  await (job.status === 'open' ? followOffers : followBookings)(tx, moved);
+  await (job.status === 'open' ? followOffersAgain : followBookings)(tx, moved);
   tx.publish({ type: 'desk' });
 }
 
@@ -88,11 +90,19 @@ export async function editJob(tx, id, { version, revision, following, ...form })
     throw invalid({ date: 'This run already has that day' });
   }
   if (changes.school_id) await checkSchool(tx, changes.school_id);
-  if (changes.school_id && job.assigned_to) await refuseIfBarred(tx, job.assigned_to, changes.school_id);
+  const movedAhead = changes.date && edited.ends_at > tx.now();
+  if (job.status === 'assigned' && movedAhead) await refuseIfGone(tx, edited);
+  if (job.assigned_to && (movedAhead || changes.school_id)) await refuseIfBarred(tx, edited);
   await applyChanges(tx, job, days, changes);
 }
 
-async function refuseIfBarred(tx, user_id, school_id) {
+async function refuseIfGone(tx, { assigned_to }) {
+  if (!(await first(tx, sql`select 1 from users where id = ${assigned_to} and role = 'teacher'`))) {
+    throw conflict('not_a_teacher', 'This job’s teacher is no longer with the agency. Duplicate the job instead');
+  }
+}
+
+async function refuseIfBarred(tx, { assigned_to: user_id, school_id }) {
   if (await first(tx, sql`select 1 from barred_teachers where school_id = ${school_id} and user_id = ${user_id}`)) {
     throw conflict('barred', 'This job’s teacher is on that school’s Do not send list');
   }

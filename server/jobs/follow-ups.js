@@ -1,5 +1,8 @@
+import { sql } from 'kysely';
 import { minutesAfter } from '../../rules/time.js';
+import { coordinatorIds } from '../accounts/users.js';
 import { schedule } from '../due/schedule.js';
+import { idsOf } from './rows.js';
 
 /** A job that is still open this long before its start needs a coordinator. */
 export const SOON_MINUTES = 45;
@@ -7,7 +10,7 @@ export const SOON_MINUTES = 45;
 // Whoever posts a job later than that knows it already, so its alert is given a moment to work.
 const GRACE_MINUTES = 1;
 
-/** For jobs that have just come on offer, or have moved while on offer. */
+/** For jobs that have just come on offer. */
 export function followOffers(tx, jobs) {
   const earliest = minutesAfter(tx.now(), GRACE_MINUTES);
   return schedule(
@@ -17,6 +20,14 @@ export function followOffers(tx, jobs) {
       { kind: 'job-ends', key, run_at: ends_at },
     ]),
   );
+}
+
+/** For jobs that are reopened, or have moved while on offer. An earlier warning about one no longer holds. */
+export async function followOffersAgain(tx, jobs) {
+  if (!jobs.length) return;
+  await sql`update notifications set live_until = ${tx.now()} where user_id ${tx.anyOf(await coordinatorIds(tx))}
+    and kind <> 'match' and read = 0 and kind = 'unfilled' and job_id ${tx.anyOf(idsOf(jobs))}`.execute(tx.db);
+  await followOffers(tx, jobs);
 }
 
 /** For jobs that have just been booked, or have moved while booked. */

@@ -3,8 +3,8 @@ import { conflict } from '../errors.js';
 import { forgetReach } from '../push/alerts.js';
 import { setHolder } from './bookings.js';
 import { changeDays, renewOffer, updateJobs } from './changes.js';
-import { followOffers } from './follow-ups.js';
-import { daysFrom, lockJob, refuseIfTimesheet, sameIn, SHARED } from './rows.js';
+import { followOffersAgain } from './follow-ups.js';
+import { daysFrom, lockJob, refuseIfTimesheet } from './rows.js';
 
 export async function cancelJob(tx, id, { revision, following }) {
   const job = await lockJob(tx, id, revision);
@@ -26,18 +26,12 @@ export async function reopenJob(tx, id, { revision, following }) {
   if (job.status === 'open') return;
   const days = daysFrom(job, following).filter((day) => !day.replaced_by);
   await refuseIfTimesheet(tx, days);
-
-  // One card stands for all the open days of a run, so a day that differs from the others leaves it.
-  const open = job.run.filter((day) => day.status === 'open');
-  const [model = job] = open;
-  const apart = days.filter((day) => !sameIn(SHARED, day, model) || open.some((other) => other.date === day.date));
   await changeDays(tx, job, days, async () => {
     await setHolder(tx, days, { status: 'open', reason: 'released' });
-    if (apart.length) await updateJobs(tx, apart, { run_id: null });
-    await renewOffer(tx, job);
+    await renewOffer(tx, job, days);
     await forgetReach(tx, days);
   });
-  await followOffers(tx, days);
+  await followOffersAgain(tx, days);
 }
 
 /** Offers each day of a run as a job of its own. Those who had the run's alert get no other. */

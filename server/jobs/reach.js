@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { first, page } from '../db/queries.js';
 import { suitedOrRejected } from '../matching/rule.js';
 import { ALERTS_TO_MATCH } from '../push/records.js';
-import { jobInRun } from './rows.js';
+import { idsOf, jobInRun } from './rows.js';
 
 // How far the news of a job has got. With no push vendor, a coordinator's phone call is the last resort.
 
@@ -24,14 +24,15 @@ export const REACH_GROUPS = {
 
 /** Everyone whom the job or its run suits as it is now, but for those who were taken off it. */
 async function audience(ctx, jobId) {
-  const [{ id }] = (await jobInRun(ctx, jobId)).offer;
+  const ids = idsOf((await jobInRun(ctx, jobId)).offer);
   return sql`(select m.user_id, m.favourite, m.travel_min, m.clash_date, n.delivered_at, n.opened_at, n.emailed_at, r.reason,
       case when r.response = 'rejected' then 'rejected' when m.assigned_to = m.user_id then 'accepted' end as response,
       case when n.opened_at is not null then 'opened' when n.delivered_at is not null then 'delivered'
         when n.emailed_at is not null then 'emailed' else 'not_reached' end as news
     from ${suitedOrRejected(ctx)} as m left join notifications n on ${sql.raw(ALERTS_TO_MATCH)}
-    left join job_responses r on r.job_id = m.id and r.user_id = m.user_id
-    where m.id = ${id} and coalesce(r.response, '') <> 'released')`;
+    left join job_responses r on r.user_id = m.user_id and r.job_id = (select min(job_id) from job_responses
+      where job_id ${ctx.anyOf(ids)} and user_id = m.user_id and response <> 'accepted')
+    where m.id = ${ids[0]} and coalesce(r.response, '') <> 'released')`;
 }
 
 const COUNTS = sql.raw(

@@ -11,6 +11,7 @@ export const SHARED = [...TERMS.filter((name) => name !== 'date'), 'notes', 'les
 
 export const pick = (job, names) => Object.fromEntries(names.map((name) => [name, job[name]]));
 export const sameIn = (names, a, b) => names.every((name) => a[name] === b[name]);
+export const onOfferNow = (ctx, day) => day.status === 'open' && day.ends_at > ctx.now();
 export const idsOf = (jobs) => jobs.map((job) => job.id);
 export const describe = (job) => `${headlineOf(job)} at ${job.school_name}`;
 
@@ -32,9 +33,8 @@ export async function jobInRun(ctx, id) {
     run.find((day) => day.id === id),
     'job',
   );
-  const now = ctx.now();
-  const isOnOffer = (day) => day.status === 'open' && day.ends_at > now;
-  return { ...job, run, offer: isOnOffer(job) ? run.filter(isOnOffer) : [job] };
+  const offer = run.filter((day) => onOfferNow(ctx, day));
+  return { ...job, run, offer: offer.includes(job) ? offer : [job] };
 }
 
 function presently({ status, replaced_by }) {

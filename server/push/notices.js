@@ -34,15 +34,19 @@ const isSame = (a, b) => (a.state === 'held' ? isDeepStrictEqual(a, b) : a.state
 /** Whether they may have learnt of a notice without opening it. */
 const mayKnow = (notice) => Boolean(notice.delivered_at || notice.emailed_at || notice.read || !notice.chase_until);
 
-/** How each day was when the teacher last knew it, given the days that have just `moved`. */
+/**
+ * How each day was when the teacher last knew it, given the days that have just `moved`. It is marked `heard` once they
+ * may have learnt of a change to it, and stays so however often the notice is replaced.
+ */
 function seenAfter(notice, moved, known) {
   const seen = JSON.parse(notice?.seen ?? '{}');
+  if (notice && mayKnow(notice)) for (const day of Object.values(seen)) day.heard = true;
   for (const { was, now } of moved) {
     const earlier = seen[now.id];
     // Putting a day back is news to someone who may have heard that it had moved.
-    const undone = earlier && !kindOf({ was: earlier, now }) && mayKnow(notice);
+    const undone = earlier?.heard && !kindOf({ was: earlier, now });
     if (known) delete seen[now.id];
-    else if (!earlier || undone) seen[now.id] = was;
+    else if (!earlier || undone) seen[now.id] = { ...was, heard: undone };
   }
   return seen;
 }
