@@ -6,6 +6,7 @@ import { openContext } from './context.js';
 import { startWorker } from './due/worker.js';
 import { startHousekeeping } from './housekeeping/index.js';
 import { watchConnections } from './http/connections.js';
+import { startFiling } from './push/filing.js';
 import { TASKS } from './tasks.js';
 
 // After a restart, every phone reconnects at once.
@@ -24,9 +25,10 @@ const refuseIfReadOnly = (ctx) => ctx.write((tx) => sql`delete from upkeep where
 /** Opens the data and listens. `close()` lets requests under way finish first. */
 export async function serve(config, { clock, onRoute } = {}) {
   const ctx = await openContext({ ...config }, { clock });
-  let drain, stopHousekeeping, worker;
+  let drain, stopFiling, stopHousekeeping, worker;
 
   async function close() {
+    await stopFiling?.();
     await stopHousekeeping?.();
     await worker?.stop();
     await drain?.();
@@ -43,6 +45,7 @@ export async function serve(config, { clock, onRoute } = {}) {
       throw explainListening(config, error);
     });
     ctx.config.port = app.server.address().port;
+    stopFiling = startFiling(ctx);
     stopHousekeeping = startHousekeeping(ctx);
     worker = startWorker(ctx, TASKS);
     return { ctx, app, worker, url: publicUrlOf(ctx.config), close };

@@ -17,7 +17,7 @@ import { owedTo } from './live-records.js';
 // an alert that has gone stale is either not sent or is followed by its withdrawal.
 
 // Looking through all of a teacher's jobs is the slow step, so a crowd that connects together is taken in rounds.
-const FULL_CHECKS_PER_ROUND = 50;
+const FULL_CHECKS_PER_ROUND = 20;
 
 export function createRelay(ctx, sockets, receipts) {
   /** Sends each socket the records that `recordsFor` gives it, and returns the sockets for which there were none. */

@@ -64,15 +64,12 @@ const HOLDERS_NOTICE = `kind in ('changed', 'cancelled', 'released')`;
 
 // Of a holder's unopened notices about one job, the newest stays live. `seen` is explained in push/notices.js.
 const NOTIFICATIONS = `
-  drop index notifications_user;
   drop index notifications_one_match;
-  alter table notifications drop column filed;
   alter table notifications add column run_id text;
   alter table notifications add column seen text;
   alter table notifications add column live_until text;
   alter table notifications add column emailed_at text;
   alter table notifications add column about_user_id text references users on delete cascade;
-  create index notifications_user on notifications (user_id, id);
   create unique index notifications_one_match on notifications ((coalesce(run_id, job_id)), user_id) where kind = 'match';
   create index notifications_unread on notifications (user_id, id) where kind <> 'match' and read = 0;
   create index notifications_about on notifications (about_user_id) where about_user_id is not null;
