@@ -1,5 +1,5 @@
 import { flag, listOf, maybe, number, record, text, whole } from '../http/replies.js';
-import { JOB_IN_BRIEF } from '../matching/brief.js';
+import { JOB_IN_BRIEF } from '../matching/shapes.js';
 
 export const SCHOOL_SUMMARY = record({
   id: text,

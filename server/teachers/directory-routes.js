@@ -6,7 +6,7 @@ import { checked, invalid } from '../errors.js';
 import { allow } from '../http/access.js';
 import { flag, listOf, maybe, pageOf, record, text, whole } from '../http/replies.js';
 import { listQuery } from '../http/validation.js';
-import { JOB_IN_BRIEF } from '../matching/brief.js';
+import { JOB_IN_BRIEF } from '../matching/shapes.js';
 import { listTeachers } from './directory.js';
 import { readTeacher } from './directory-page.js';
 
