@@ -5,6 +5,7 @@ import sharp from 'sharp';
 import { startAgency } from './support/agency.js';
 import { multipart, refused } from './support/client.js';
 import { APPLICATION, PDF } from './support/people.js';
+import { photographOf } from './support/story.js';
 import { zipOf } from './support/zip.js';
 
 const MB = 1024 * 1024;
@@ -81,11 +82,7 @@ test('a photographed lesson plan is turned upright, and loses its position', asy
   const agency = await startAgency(t);
   const job = await agency.job();
   for (const format of ['jpeg', 'png', 'webp']) {
-    const taken = await picture(30, 20)
-      .withExif({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '51/1 35/1 0/1' } })
-      .withMetadata({ orientation: 6 })
-      .toFormat(format)
-      .toBuffer();
+    const taken = await photographOf(format);
     assert.ok((await sharp(taken).metadata()).exif);
     await addPlan(agency, job, taken);
     const { width, height, exif } = await sharp(await agency.coordinator.get(`/jobs/${job.id}/lesson-plan`)).metadata();

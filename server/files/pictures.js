@@ -12,16 +12,16 @@ function refuseAsDamaged() {
   throw invalid({ file: 'This picture is damaged. Save it again, or choose another' });
 }
 
-/** The picture as a JPEG: upright, no larger than `longestSide`, and with no metadata, its location included. */
-export const redraw = (file, longestSide) =>
+/** The picture in `format`: upright, no larger than `longestSide`, and with no metadata, its location included. */
+export const redraw = (file, longestSide, format = 'jpg') =>
   oneAtATime(async () => {
     const { default: sharp } = await import('sharp');
     sharp.cache(false);
     // Some phone cameras write JPEGs that the decoder warns of, and reads whole.
     const picture = sharp(file, { failOn: 'error', limitInputPixels: false });
 
-    const { format, isProgressive, width, height } = await picture.metadata().catch(refuseAsDamaged);
-    const most = MOST_MEGAPIXELS[format === 'jpeg' && !isProgressive ? 'fromCamera' : 'other'];
+    const { format: given, isProgressive, width, height } = await picture.metadata().catch(refuseAsDamaged);
+    const most = MOST_MEGAPIXELS[given === 'jpeg' && !isProgressive ? 'fromCamera' : 'other'];
     if (Math.max(width, height) > MOST_PIXELS_ACROSS) throw invalid({ file: 'This picture is too long. Crop it' });
     if (width * height > most * 1e6) {
       throw invalid({ file: `This picture has too many pixels. Save it at under ${most} megapixels` });
@@ -30,7 +30,7 @@ export const redraw = (file, longestSide) =>
       .resize(longestSide, longestSide, { fit: 'inside', withoutEnlargement: true })
       .autoOrient()
       .flatten({ background: 'white' })
-      .jpeg({ quality: 80 })
+      .toFormat(format)
       .toBuffer()
       .catch(refuseAsDamaged);
   });

@@ -6,6 +6,7 @@ import { pipeline } from 'node:stream/promises';
 import { FILE_TOO_LARGE, LIMITS } from '../../rules/limits.js';
 import { invalid, Refusal } from '../errors.js';
 import { extensionOf, isPicture } from './kinds.js';
+import { redrawIfOld } from './old-plans.js';
 import { redraw } from './pictures.js';
 import { withRoomFor } from './room.js';
 
@@ -79,8 +80,10 @@ export const receiveUpload = (ctx, request, kind, keep) =>
   });
 
 /** Sends a stored file so that no browser will run it as a page. */
-export const sendUpload = (ctx, reply, name) =>
-  reply
+export async function sendUpload(ctx, reply, name) {
+  await redrawIfOld(ctx, name, reply.request.user);
+  return reply
     .header('content-disposition', 'attachment')
     .header('content-security-policy', "default-src 'none'; sandbox")
     .sendFile(name, ctx.uploadsDir, { cacheControl: false });
+}

@@ -8,6 +8,14 @@ export const PICTURE = await sharp({ create: { width: 8, height: 8, channels: 3,
   .png()
   .toBuffer();
 
+/** As a phone held on its side takes it: 30 by 20 pixels, to be turned upright, with where it was taken. */
+export const photographOf = (format) =>
+  sharp({ create: { width: 30, height: 20, channels: 3, background: 'green' } })
+    .withExif({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '51/1 35/1 0/1' } })
+    .withMetadata({ orientation: 6 })
+    .toFormat(format)
+    .toBuffer();
+
 /**
  * Gives an agency one of everything. Its teacher has worked a job, whose timesheet was queried, holds another, rejected
  * a third and is offered a fourth. `details` are as for `agency.teacher`. Leaves the clock on the evening of `day(1)`.
