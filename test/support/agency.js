@@ -1,7 +1,7 @@
 import { instantOf } from '../../rules/time.js';
 import { readConfig } from '../../server/config.js';
-import { serve } from '../../server/serve.js';
 import { apiClient } from './client.js';
+import { serveByClock } from './clock.js';
 import { populate } from './people.js';
 import { emptyStorage } from './storage.js';
 
@@ -15,7 +15,7 @@ export async function startAgency(t, { env, startAt = MONDAY_MORNING, onRoute, i
   const storage = await emptyStorage();
   let offset = startAt - Date.now();
   const config = readConfig({ PORT: '0', LOG_LEVEL: 'error', ...storage.env, ...env });
-  const server = await serve({ ...config, inMemory }, { clock: () => Date.now() + offset, onRoute });
+  const server = await serveByClock({ ...config, inMemory }, () => Date.now() + offset, { onRoute });
   t.after(async () => {
     await server.close();
     await storage.remove();

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { readConfig } from '../../server/config.js';
 import { withContext } from '../../server/context.js';
-import { serve } from '../../server/serve.js';
+import { serveByClock } from './clock.js';
 import { emptyStorage } from './storage.js';
 
 // The files in formats/ stand for agencies' data, so they never change. scripts/save-format.js writes a new one.
@@ -24,7 +24,7 @@ export async function serveUpgraded(t, { format = '0001-tables', rows = savedRow
       for (const [table, row] of rows) await tx.insertMany(table, [row]);
     }),
   );
-  const server = await serve(config, { clock: () => Date.parse(at) });
+  const server = await serveByClock(config, () => Date.parse(at));
   t.after(() => server.close().then(remove));
   return server;
 }
