@@ -54,4 +54,5 @@ export async function saveAvailability(tx, user_id, days) {
     await tx.insertMany('availability', rows, REMARK);
     if (!covered) await marksExtended(tx, user_id, last);
   });
+  tx.publish({ type: 'changed', user_ids: [user_id] });
 }

@@ -88,5 +88,6 @@ export function saveProfile(tx, user_id, form) {
       await tx.insertMany(table, rows);
     }
     await measureCatchments(tx, [user_id]);
+    tx.publish({ type: 'changed', user_ids: [user_id] });
   });
 }

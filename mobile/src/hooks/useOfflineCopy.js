@@ -6,6 +6,7 @@ import { useLiveNoticesQuery } from '@/context/inbox-api';
 import { SAVED_PAGES, saveSchools } from '@/context/saved-data';
 import { useAvailabilityQuery, useMatchedJobsInfiniteQuery, useMyJobsInfiniteQuery } from '@/context/teacher-api';
 import { useOffline } from './useOffline';
+import { useOwnRecords } from './useOwnRecords';
 
 // What is only for later waits, so that it is not fetched while everyone is racing to accept.
 const quietMs = () => 2000 * (1 + Math.random());
@@ -31,6 +32,7 @@ export function useOfflineCopy() {
   useSavedPages(useMyJobsInfiniteQuery({ segment: 'history' }));
   useLiveNoticesQuery();
   useAvailabilityQuery();
+  useOwnRecords();
 
   useEffect(() => {
     if (!offline) dispatch(saveSchools(itemsOf(upcoming)));
