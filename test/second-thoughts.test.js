@@ -148,3 +148,23 @@ test('a day that is given to the teacher who really worked it takes their feedba
   assert.equal((await right.get(`/jobs/${job.id}`)).has_feedback, false);
   assert.equal((await right.post('/feedback', { job_id: job.id, rating: 5 })).rating, 5);
 });
+
+test('a reminder goes when its day is cancelled or moved ahead, and comes again once it has been worked', async (t) => {
+  const agency = await startAgency(t);
+  const teacher = await agency.teacher();
+  const [cancelled, moved] = [
+    await agency.job({ book_user_id: teacher.id, date: agency.day(-4) }),
+    await agency.job({ book_user_id: teacher.id, date: agency.day(-3) }),
+  ];
+  async function reminded() {
+    await agency.worker.catchUp();
+    return (await teacher.alerts('timesheet')).filter((item) => !item.read).map((item) => item.body);
+  }
+  assert.equal((await reminded()).length, 2);
+
+  await agency.act(cancelled, 'cancel');
+  await agency.edit(moved, { date: agency.day(1) });
+  assert.deepEqual(await reminded(), []);
+  agency.setClock(agency.day(1), '16:00');
+  assert.match((await reminded()).join(), /^[^\n]*Tue 12 Jan[^·]*$/);
+});

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
 import { all } from '../db/queries.js';
-import { followBookings } from './follow-ups.js';
+import { dropReminders, followBookings } from './follow-ups.js';
 import { idsOf } from './rows.js';
 
 const ANSWER_AGAIN =
@@ -49,6 +49,7 @@ export async function setHolder(
     await sql`update bookings set ended_at = ${now}, end_reason = ${reason} where job_id ${tx.anyOf(ids)} and ended_at is null`.execute(
       tx.db,
     );
+    await dropReminders(tx, jobs);
     const takenOff = reason === 'cancelled' ? [] : jobs.filter((job) => job.assigned_to);
     for (const job of takenOff) await recordResponse(tx, [job], job.assigned_to, 'released');
   }

@@ -9,7 +9,7 @@ import { fits } from '../matching/rule.js';
 import { forgetReach } from '../push/alerts.js';
 import { changeDays, renewOffer, updateJobs } from './changes.js';
 import { checkDate, checkSchool, lastYearOf, withInstants } from './checks.js';
-import { followBookings, followOffersAgain } from './follow-ups.js';
+import { dropReminders, followBookings, followOffersAgain } from './follow-ups.js';
 import { daysFrom, idsOf, onOfferNow, lockJob, pick, refuseIfTimesheet, sameIn } from './rows.js';
 
 const TIMES = ['slot', 'start_time', 'end_time'];
@@ -61,6 +61,8 @@ export async function applyChanges(tx, job, days, changes, options) {
     await forgetReach(tx, days);
   }
   await changeDays(tx, job, days, change, options);
+  const ahead = moved.filter((day) => day.ends_at > tx.now());
+  await dropReminders(tx, ahead);
   await (job.status === 'open' ? followOffersAgain : followBookings)(tx, moved);
   tx.publish({ type: 'desk' });
 }

@@ -36,3 +36,11 @@ export const followBookings = (tx, jobs) =>
     tx,
     jobs.map(({ id: key, ends_at }) => ({ kind: 'timesheet-reminder', key, run_at: ends_at })),
   );
+
+/** For jobs with no timesheet that their holder turns out not to have worked, or not yet. */
+export async function dropReminders(tx, jobs) {
+  const held = jobs.filter((job) => job.assigned_to);
+  if (!held.length) return;
+  await sql`delete from notifications where user_id ${tx.anyOf(held.map((job) => job.assigned_to))}
+    and kind = 'timesheet' and job_id ${tx.anyOf(idsOf(held))}`.execute(tx.db);
+}
