@@ -5,7 +5,8 @@ import { invalid } from '../errors.js';
 
 const PAGE_SIZE = 30;
 
-export const all = async (ctx, query) => (await query.execute(ctx.db)).rows;
+// Rows that are left in pg's result outlive minor collections, and pile up in the heap.
+export const all = async (ctx, query) => (await query.execute(ctx.db)).rows.splice(0);
 export const first = async (ctx, query) => (await all(ctx, query))[0];
 
 /** A condition as 1 or 0, which is how both engines give back true and false. */

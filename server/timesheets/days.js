@@ -94,8 +94,7 @@ export async function* batchesOf(ctx, range, select) {
         and j.ends_at <= ${end} order by j.ends_at, j.id limit ${sql.lit(BATCH)}`,
     );
     last = days[BATCH - 1];
-    // Left in pg's result, rows outlive minor collections, and a year of them adds 70 MiB to the heap.
-    yield days.splice(0);
+    yield days;
     await setImmediate();
   }
 }
