@@ -2,13 +2,13 @@ import { sql } from 'kysely';
 import { all } from '../db/queries.js';
 import { matches } from '../matching/rule.js';
 import { storeAlerts } from '../push/alerts.js';
-import { ALERTS_TO_MATCH } from '../push/records.js';
+import { ALERT_ID } from '../push/records.js';
 
 const MOST_JOBS_NAMED = 10;
 
 const KEYS = 'm.id, m.user_id';
 const ALL = `${KEYS}, m.run_id, m.revision, m.push_enabled, m.travel_mode, m.travel_min, m.travel_estimated, m.clash_date,
-  m.short_by_min, m.favourite, (select 1 from notifications n where ${ALERTS_TO_MATCH} limit 1) as alerted`;
+  m.short_by_min, m.favourite, ${ALERT_ID} as alerted`;
 
 function pairsIn(tx, { job_ids, ...scope }, columns) {
   const conditions = Object.entries(scope).map(([name, id]) => sql`${sql.ref(`m.${name}`)} = ${id}`);

@@ -36,6 +36,8 @@ export const measureCatchments = (tx, userIds) =>
       from preferred_areas area where area.user_id = p.user_id
     ) as bounds) where p.user_id ${tx.anyOf(userIds)}`.execute(tx.db);
 
+const IN_CATCHMENT = mayBeWithin(HOME, 'p.catchment_km');
+
 const bit = (condition) => `case when ${condition} then 1 else 0 end`;
 const everyDay = (days, holdsOn) => `${overDays(days, 'min', (day) => bit(holdsOn(day)))} = 1`;
 
@@ -49,7 +51,7 @@ const conditionsOver = (days) => ({
     (day) =>
       `(select a.slot from availability a where a.date = ${day}.date and a.user_id = u.id) in (${day}.slot, 'full')`,
   ),
-  distance: `${mayBeWithin(HOME, 'p.catchment_km')} and (
+  distance: `${IN_CATCHMENT} and (
     (te.minutes is not null or ${mayBeWithin(HOME, 'p.max_travel_min')}) and ${TRAVEL_MIN} <= p.max_travel_min
     or exists (select 1 from preferred_areas area where area.user_id = p.user_id
       and ${mayBeWithin(AREA, 'area.radius_km')} and ${distanceKm(AREA, SCHOOL)} <= area.radius_km))`,
@@ -68,15 +70,18 @@ const conditionsOver = (days) => ({
 
 /**
  * Joins j to each teacher who meets every condition but those `waived`. Ends inside a where clause. Teachers are found
- * by the job's subject and first year group, which settles both unless it has several.
+ * by the job's subject and first year group, which settles both unless it has several. The `case` keeps a planner from
+ * making the look-ups before it has tried the catchment.
  */
 export function candidates(days, ...waived) {
   const { subject: _joined, year_group, ...others } = conditionsOver(days);
   const conditions = Object.entries(others).flatMap(([name, condition]) => (waived.includes(name) ? [] : condition));
+  const near = waived.includes('distance') ? 'true' : IN_CATCHMENT;
   return `${days} j join schools s on s.id = j.school_id
     join teacher_lessons tl on tl.subject = j.subject and tl.year_group = j.year_group
     join teacher_profiles p on p.user_id = tl.user_id ${ROAD_TIME} join users u on u.id = p.user_id
-    where u.role = 'teacher' and ${conditions.join(' and ')} and (j.last_year_group is null or ${year_group})`;
+    where u.role = 'teacher' and ${near}
+      and case when ${near} then ${conditions.join(' and ')} and (j.last_year_group is null or ${year_group}) end`;
 }
 
 const pairs = (from) => atNow(`(select ${JOB_COLUMNS}, ${TEACHER_COLUMNS} from ${from})`);

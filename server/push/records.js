@@ -17,8 +17,18 @@ export const NOTIFICATION = record({
 /** What the notification n is about: a run, or else a job. A teacher has one match, and one live notice, for each. */
 export const TOPIC = 'coalesce(n.run_id, n.job_id)';
 
-/** True if n is the alert of teacher m.user_id to the job m.id, alone or as a day of the run that it was posted in. */
-export const ALERTS_TO_MATCH = `n.kind = 'match' and ${TOPIC} in (m.id, m.series_id) and n.user_id = m.user_id`;
+// SQLite uses an index on an expression for `in`, but not for `=` with a text column.
+const alertAbout = (topic) =>
+  `(select n.id from notifications n where n.kind = 'match' and ${TOPIC} in (${topic}) and n.user_id = m.user_id)`;
+
+/**
+ * The id of teacher m.user_id's alert to the job m.id, alone or as a day of the run that it was posted in. Asked for
+ * both at once, PostgreSQL would read all the teacher's notifications.
+ */
+export const ALERT_ID = `coalesce(${alertAbout('m.id')}, case when m.series_id is not null then ${alertAbout('m.series_id')} end)`;
+
+/** True if n is that alert. */
+export const ALERTS_TO_MATCH = `n.id = ${ALERT_ID} and n.user_id = m.user_id`;
 
 export const recordOf = ({ id, user_id, job_id, kind, title, body, sent_at, read }) => ({
   id,
