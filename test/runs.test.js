@@ -193,3 +193,17 @@ test('a run across a clock change keeps its London times', async (t) => {
     ],
   );
 });
+
+test('losing one day of a run is not worded as losing the job', async (t) => {
+  const agency = await startWeek(t);
+  const teacher = await agency.free();
+  const run = await agency.run();
+  await teacher.post(`/jobs/${run.id}/accept`);
+  const titles = async () =>
+    (await teacher.list('/notifications')).filter((item) => !item.read).map(({ title }) => title);
+
+  await agency.coordinator.post(`/coordinator/jobs/${run.days[1].id}/cancel`);
+  assert.deepEqual(await titles(), ['1 day is cancelled']);
+  await agency.coordinator.post(`/coordinator/jobs/${run.days[2].id}/cancel`);
+  assert.deepEqual(await titles(), ['2 days are cancelled']);
+});

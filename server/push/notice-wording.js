@@ -1,14 +1,15 @@
 import { spanOf } from '../../rules/wording.js';
 
-// What a holder is told. A day is `{was, now}`: two of the snapshots that notices.js takes.
+// What a holder is told. A day is `{was, now, ofRun}`, with two of the snapshots that notices.js takes.
 
 const DETAILS = { notes: 'The notes have changed.', plan: 'The lesson plan has changed.' };
 
+// For a job, for one day of a run, and for several.
 const TITLES = {
-  cancelled: ['Your job is cancelled', 'days are cancelled'],
-  released: ['You are no longer booked for this job', 'days are no longer yours'],
-  booked: ['You are booked', 'days are booked for you'],
-  changed: ['Your job has changed', 'days have changed'],
+  cancelled: ['Your job is cancelled', '1 day is cancelled', 'days are cancelled'],
+  released: ['You are no longer booked for this job', '1 day is no longer yours', 'days are no longer yours'],
+  booked: ['You are booked', '1 day is booked for you', 'days are booked for you'],
+  changed: ['Your job has changed', '1 day has changed', 'days have changed'],
 };
 const LABELS = { cancelled: 'Cancelled', released: 'No longer yours', booked: 'Booked', changed: 'Changed' };
 
@@ -58,7 +59,8 @@ export function wordNotice(days) {
     const told = group.kind === 'changed' ? changesIn(group.days) : linesOf(group.days.map((day) => day.now));
     return groups.length > 1 ? [`${LABELS[group.kind]}:`, ...told] : told;
   });
-  const [one, several] = TITLES[kind];
+  const [job, day, several] = TITLES[kind];
+  const one = gravest[0].ofRun ? day : job;
   return {
     kind,
     job_id: gravest[0].now.id,

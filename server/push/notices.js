@@ -59,7 +59,9 @@ async function retell(tx, { user_id, topic, notice, moved }, { told, knownTo }) 
 
   const present = await jobRows(tx, Object.keys(seen));
   const endOf = ({ was, now }) => (was.ends_at > now.ends_at ? was : now).ends_at;
-  const news = present.map((job) => ({ was: seen[job.id], now: snapshot(job, user_id) })).filter(kindOf);
+  const news = present
+    .map((job) => ({ was: seen[job.id], now: snapshot(job, user_id), ofRun: Boolean(job.run_id) }))
+    .filter(kindOf);
   const coming = news.filter((day) => endOf(day) > tx.now());
   // News of days that are all over is kept for the list, and never sent.
   const days = coming.length ? coming : news;
