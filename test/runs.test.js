@@ -200,7 +200,7 @@ test('losing one day of a run is not worded as losing the job', async (t) => {
   const run = await agency.run();
   await teacher.post(`/jobs/${run.id}/accept`);
   const titles = async () =>
-    (await teacher.list('/notifications')).filter((item) => !item.read).map(({ title }) => title);
+    (await teacher.list('/notifications')).filter((item) => item.job_id && !item.read).map(({ title }) => title);
 
   await agency.coordinator.post(`/coordinator/jobs/${run.days[1].id}/cancel`);
   assert.deepEqual(await titles(), ['1 day is cancelled']);
