@@ -42,12 +42,12 @@ const GAPS = {
 };
 
 export function queue(ctx, { status, search, ...query }) {
-  const statuses = status === 'waiting' ? WAITING : [status ?? SENT].flat();
-  return page(
-    ctx,
-    sql`${APPLICATIONS} where a.status in (${sql.join(statuses)}) and ${containsWords('a.search_name', search)}`,
-    { ...query, order: { submitted_at: 'text', id: 'text' }, present: summarise },
-  );
+  const inQueue = status ? sql`in (${sql.join(status === 'waiting' ? WAITING : [status])})` : sql`<> 'draft'`;
+  return page(ctx, sql`${APPLICATIONS} where a.status ${inQueue} and ${containsWords('a.search_name', search)}`, {
+    ...query,
+    order: { submitted_at: 'text', id: 'text' },
+    present: summarise,
+  });
 }
 
 const sentRow = async (ctx, id) =>

@@ -19,16 +19,22 @@ const wordsIn = (typed) =>
     .replace(/['’]/g, '')
     .match(/[\p{L}\p{N}]+/gu) ?? [''];
 
-/**
- * True where searchable() text holds every word of `typed`, so that "saint marys" finds "St. Mary’s". `text` is a
- * column's name, or SQL.
- */
-export function containsWords(text, typed) {
+function holds(text, word) {
   const stored = typeof text === 'string' ? sql.ref(text) : text;
-  function holds(word) {
-    const asTyped = sql`${stored} like ${`%${word}%`}`;
-    const saintly = word.length > 1 && 'saint'.startsWith(word);
-    return saintly ? sql`(${asTyped} or ' ' || ${stored} || ' ' like '% st %')` : asTyped;
-  }
-  return sql.join(wordsIn(typed ?? '').map(holds), sql` and `);
+  const asTyped = sql`${stored} like ${`%${word}%`}`;
+  const saintly = word.length > 1 && 'saint'.startsWith(word);
+  return saintly ? sql`(${asTyped} or ' ' || ${stored} || ' ' like '% st %')` : asTyped;
 }
+
+/**
+ * True where `where(isIn)` is for every word of `typed`. `isIn(text)` is true if the word is in that searchable() text,
+ * which is a column's name, or SQL.
+ */
+export const forEveryWord = (typed, where) =>
+  sql.join(
+    [...new Set(wordsIn(typed ?? ''))].map((word) => where((text) => holds(text, word))),
+    sql` and `,
+  );
+
+/** True where `text` holds every word of `typed`, so that "saint marys" finds "St. Mary’s". */
+export const containsWords = (text, typed) => forEveryWord(typed, (isIn) => isIn(text));

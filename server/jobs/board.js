@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { addDays, instantOf, londonDate } from '../../rules/time.js';
 import { all, first, page } from '../db/queries.js';
-import { containsWords } from '../db/search.js';
+import { forEveryWord } from '../db/search.js';
 import { atNow, LEADS } from '../matching/columns.js';
 import { deskJobs, someoneIsFree, startsSoon, unseenJobs } from './desk.js';
 
@@ -38,12 +38,11 @@ export const DESK_SEGMENTS = {
 };
 const EVERY_JOB = { by: 'ends_at', newestFirst: true, where: () => sql`1 = 1` };
 
-const matching = (search) =>
-  search
-    ? sql`and exists (select 1 from (select (select search_name from schools where id = j.school_id) || ' ' || lower(j.subject)
-        || ' ' || coalesce((select search_name from applications where user_id = j.assigned_to), '') as words
-      ) as job where ${containsWords('words', search)})`
-    : sql``;
+const namedInJob = (isIn) => sql`(${isIn(sql`lower(j.subject)`)}
+  or j.school_id in (select id from schools where ${isIn('search_name')})
+  or j.assigned_to in (select user_id from applications where ${isIn('search_name')}))`;
+
+const matching = (search) => (search ? sql`and ${forEveryWord(search, namedInJob)}` : sql``);
 
 /** How many jobs are open and booked on each of the days that these jobs are on. */
 async function dayCounts(ctx, jobs, search) {

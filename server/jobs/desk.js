@@ -13,7 +13,13 @@ import { SOON_MINUTES } from './follow-ups.js';
 const anyone = (relation, condition = sql``) =>
   sql`(select 1 from ${relation} as m where m.id = j.id ${condition} limit 1) is not null`;
 
-export const someoneIsFree = (ctx) => anyone(suited(ctx), sql`and m.clash_date is null`);
+const FREE = sql`and m.clash_date is null`;
+const FIRST_ALERTED = sql.raw(`and m.user_id = (select min(n.user_id) from notifications n
+  where n.kind = 'match' and ${TOPIC} in (coalesce(j.run_id, j.id)))`);
+
+/** One who was alerted is usually still free, which saves looking through all who teach the subject. */
+export const someoneIsFree = (ctx) =>
+  sql`(${anyone(suited(ctx), sql`${FREE} ${FIRST_ALERTED}`)} or ${anyone(suited(ctx), FREE)})`;
 export const startsSoon = (ctx) => sql`j.starts_at <= ${minutesAfter(ctx.now(), SOON_MINUTES)}`;
 export const unseenJobs = (ctx) => sql`(select job_id from notifications where chase_until > ${ctx.now()})`;
 
