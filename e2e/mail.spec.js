@@ -98,6 +98,13 @@ test('with the mail server down, a coordinator is told, and texts or copies a te
   expect(decodeURIComponent(texted)).toMatch(/^sms:\+447700900123[?&]body=.*Maths, Year 9.*\/offer\/[\w-]{43}$/);
   await lookAt(page, 'share-offer');
 
+  await page.evaluate(() => {
+    navigator.clipboard.writeText = () => Promise.reject(new DOMException('Refused', 'NotAllowedError'));
+  });
+  await button(page, 'Copy the offer for Sample Teacher').click();
+  await expect(text(page, 'Not copied')).toBeVisible();
+  await lookAt(page, 'share-offer-refused');
+  await page.evaluate(() => delete navigator.clipboard.writeText);
   await button(page, 'Copy the offer for Sample Teacher').click();
   const words = await until(() => page.evaluate(() => navigator.clipboard.readText()));
   expect(words).toMatch(/Maths, Year 9 · .* 08:30–15:30, Uskside High School/);

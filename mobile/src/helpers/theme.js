@@ -43,6 +43,8 @@ const face = (font, size, leading) => ({
   fontFamily: web ? `${font}, system-ui, sans-serif` : font,
   fontSize: scalable(size),
   lineHeight: scalable(leading),
+  // A browser would let one long word, such as a link, push text out of its row.
+  ...(web && { maxWidth: '100%' }),
 });
 
 export const type = {

@@ -1,8 +1,8 @@
-import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 import { Linking, Platform } from 'react-native';
 import { headlineOf } from '@rules/wording';
 import { useMakeOfferLinkMutation } from '@/context/mail-api';
+import { copyText } from '@/helpers/clipboard';
 import { useMe } from '@/hooks/useMe';
 import Button, { ButtonRow } from '../Button';
 import Text from '../Text';
@@ -30,7 +30,7 @@ export default function ShareOffer({ job, teacher }) {
   // A browser may refuse the clipboard after that wait. The words are shown instead, and a second tap copies them with no wait.
   async function copy() {
     const text = uncopied ?? (await words());
-    const done = await setStringAsync(text);
+    const done = await copyText(text);
     setCopied(done);
     setUncopied(done ? null : text);
     setTimeout(() => setCopied(false), COPIED_MS);
@@ -61,9 +61,14 @@ export default function ShareOffer({ job, teacher }) {
         />
       </ButtonRow>
       {Boolean(uncopied) && (
-        <Text selectable kind="small">
-          {uncopied}
-        </Text>
+        <>
+          <Text role="status" kind="smallStrong">
+            Not copied. Tap Copy again, or select these words:
+          </Text>
+          <Text selectable kind="small">
+            {uncopied}
+          </Text>
+        </>
       )}
     </>
   );

@@ -1,4 +1,3 @@
-import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 import { passwordLinkForm } from '@rules/forms';
 import Button from '@/components/Button';
@@ -7,6 +6,7 @@ import TextField from '@/components/form/TextField';
 import Sheet from '@/components/Sheet';
 import Text from '@/components/Text';
 import { useMakePasswordLinkMutation } from '@/context/people-api';
+import { copyText } from '@/helpers/clipboard';
 
 /** For an applicant or teacher who has forgotten their password. */
 export default function PasswordLinkSheet({ email = '', onClose }) {
@@ -23,7 +23,7 @@ export default function PasswordLinkSheet({ email = '', onClose }) {
           <Button
             icon="copy-outline"
             title={copied ? 'Copied' : 'Copy link'}
-            onPress={() => setStringAsync(link.url).then(setCopied)}
+            onPress={() => copyText(link.url).then(setCopied)}
           />
         </>
       ) : (
