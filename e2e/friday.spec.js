@@ -93,7 +93,8 @@ test('a Friday: 40 timesheets from 12 teachers are chased, checked, approved and
   await segment(phone, 'Completed').click();
   await button(card(phone, forgotten), 'Fill in timesheet').click();
   await expect(field(phone, 'Break (minutes)')).toHaveValue('');
-  await expect(button(phone, 'Submit timesheet')).toBeDisabled();
+  await button(phone, 'Submit timesheet').click();
+  await expect(field(phone, 'Break (minutes)')).toHaveAttribute('aria-invalid', 'true');
   await field(phone, 'Break (minutes)').fill('45');
   await lookAt(phone, 'friday-timesheet');
   await field(phone, 'Note (optional)').fill('Long lunch');

@@ -60,3 +60,15 @@ test('a save from a stale screen shows the other device’s change, and then kee
   await expect(field(phone, JOURNEY)).toHaveValue('55');
   await expect(text(phone, 'Not sent')).toBeHidden();
 });
+
+test('a refused save goes to the field at fault', async ({ agency, signIn }) => {
+  const phone = await signIn(await agency.teacher(), { viewport: { width: 320, height: 640 } });
+  await tab(phone, 'Preferences').click();
+  await field(phone, JOURNEY).fill('500');
+  await text(phone, 'What you teach').scrollIntoViewIfNeeded();
+  await expect(field(phone, JOURNEY)).not.toBeInViewport();
+  await button(phone, 'Save preferences').click();
+  await expect(field(phone, JOURNEY)).toBeFocused();
+  await expect(field(phone, JOURNEY)).toBeInViewport();
+  await lookAt(phone, 'preferences-refused');
+});

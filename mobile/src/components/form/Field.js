@@ -3,6 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { palette } from '@/helpers/theme';
 import Text from '../Text';
 
+export const firstMessage = (errors) =>
+  typeof errors === 'string'
+    ? errors
+    : Object.values(errors ?? {})
+        .map(firstMessage)
+        .find(Boolean);
+
 /** A field's value and setter, and its message once the person has been in it or has tried to submit. */
 export function useFormField(name, { eager } = {}) {
   const [{ value }, { error, touched }, { setValue, setTouched }] = useField(name);

@@ -13,6 +13,7 @@ import { Refetch } from '../Loaded';
 import Notice from '../Notice';
 import { NotSentLine } from '../NotSent';
 import { useHoldSheet } from '../Sheet';
+import { firstMessage } from './Field';
 import { useWork } from './pending';
 import TheirChanges from './TheirChanges';
 import { useEdits } from './useEdits';
@@ -89,13 +90,6 @@ export default function Form({ schema, initialValues, onSubmit, draft, labels, c
   const form = { ...edits, ...work, labels };
   return <FormikProvider value={form}>{typeof children === 'function' ? children(form) : children}</FormikProvider>;
 }
-
-const firstMessage = (errors) =>
-  typeof errors === 'string'
-    ? errors
-    : Object.values(errors ?? {})
-        .map(firstMessage)
-        .find(Boolean);
 
 /** Why the last try failed. The field at fault may have scrolled out of sight, so its message is repeated here. */
 function FormProblem() {

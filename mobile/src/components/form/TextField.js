@@ -1,6 +1,8 @@
+import { useFormikContext } from 'formik';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { Platform, StyleSheet, TextInput } from 'react-native';
 import { palette, type } from '@/helpers/theme';
-import Field, { box, useFormField } from './Field';
+import Field, { box, firstMessage, useFormField } from './Field';
 
 function Input({ label, faulty, multiline, ...props }) {
   return (
@@ -28,9 +30,21 @@ export const SearchBox = ({ label, typed, setTyped, ...props }) => (
   />
 );
 
+/** Gives a ref for the input. A refused form puts the cursor there, and so scrolls to it, if `error` is its first. */
+function useFocusOnRefusal(error) {
+  const input = useRef(null);
+  const { errors, submitCount, isSubmitting } = useFormikContext();
+  const focus = useEffectEvent(() => error && error === firstMessage(errors) && input.current?.focus());
+  useEffect(() => {
+    if (submitCount > 0 && !isSubmitting) focus();
+  }, [submitCount, isSubmitting]);
+  return input;
+}
+
 /** `eager` shows its message as the person types, rather than when they leave it. */
 export default function TextField({ name, label, hint, half, eager, onBlur, onChange, ...props }) {
   const { value, error, set, touch } = useFormField(name, { eager });
+  const input = useFocusOnRefusal(error);
   function change(typed) {
     set(typed);
     onChange?.(typed);
@@ -41,7 +55,15 @@ export default function TextField({ name, label, hint, half, eager, onBlur, onCh
   }
   return (
     <Field label={label} hint={hint} error={error} half={half}>
-      <Input label={label} faulty={error} value={String(value ?? '')} onChangeText={change} onBlur={leave} {...props} />
+      <Input
+        ref={input}
+        label={label}
+        faulty={error}
+        value={String(value ?? '')}
+        onChangeText={change}
+        onBlur={leave}
+        {...props}
+      />
     </Field>
   );
 }

@@ -34,6 +34,8 @@ function valuesOf({ timesheet, start_time, end_time, slot }) {
 function Fields({ values, schema }) {
   const claim = check(schema, values).value;
   const noBreak = values.break_min === '';
+  // An empty break shows no error until Submit is pressed, so it must not be what disables Submit.
+  const ready = noBreak ? check(schema, { ...values, break_min: 0 }).value : claim;
   return (
     <>
       <Card>
@@ -56,7 +58,7 @@ function Fields({ values, schema }) {
         </Pair>
         <TextField eager name="note" label="Note (optional)" multiline />
       </Card>
-      <Submit title="Submit timesheet" disabled={!claim} />
+      <Submit title="Submit timesheet" disabled={!ready} />
     </>
   );
 }
