@@ -72,6 +72,9 @@ test('a cancel says what became of it, and a second Reopen leaves the new holder
   await loseReply(desk, 'POST /coordinator/jobs/:id/cancel');
   await loseRequest(desk, 'POST /coordinator/jobs/:id/cancel');
   await button(desk, 'Cancel job').click();
+  await expect(sheet(desk)).toContainText(/Maths, Year 9 · .*, at Uskside High School/);
+  await button(desk, 'Go back').click();
+  await button(desk, 'Cancel job').click();
   await button(desk, 'Yes, cancel it').click();
   await expect(sheet(desk)).toContainText('That did not get through');
   await button(desk, 'Yes, cancel it').click();

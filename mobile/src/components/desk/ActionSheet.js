@@ -1,15 +1,17 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
+import { headlineOf } from '@rules/wording';
 import { showProblem } from '@/context/toast';
 import Button from '../Button';
 import Notice from '../Notice';
 import Sheet from '../Sheet';
+import Text from '../Text';
 
 /**
- * A sheet of choices over `actions`, each `{title, look?, run}`. It closes on success, or to show a job that has
- * moved on. After any other failure it stays, choices kept, for another try.
+ * A sheet of choices about `job` over `actions`, each `{title, look?, run}`. It closes on success, or to show a job
+ * that has moved on. After any other failure it stays, choices kept, for another try.
  */
-export default function ActionSheet({ title, actions, onClose, children }) {
+export default function ActionSheet({ title, job, actions, onClose, children }) {
   const dispatch = useDispatch();
   const [problem, setProblem] = useState();
   function fail(error) {
@@ -19,11 +21,13 @@ export default function ActionSheet({ title, actions, onClose, children }) {
   }
   return (
     <Sheet title={title} onClose={onClose}>
+      <Text kind="strong">{`${headlineOf(job)}, at ${job.school.name}`}</Text>
       {children}
       {problem && <Notice tone="bad" title={problem} />}
       {actions.map(({ run, ...button }) => (
         <Button key={button.title} guard online {...button} onPress={() => run().then(onClose, fail)} />
       ))}
+      <Button title="Go back" look="plain" onPress={onClose} />
     </Sheet>
   );
 }

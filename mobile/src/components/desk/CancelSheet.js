@@ -39,7 +39,7 @@ export default function CancelSheet({ job, onClose }) {
   ];
 
   return (
-    <ActionSheet title="Cancel this job?" actions={actions.filter(Boolean)} onClose={onClose}>
+    <ActionSheet title="Cancel this job?" job={job} actions={actions.filter(Boolean)} onClose={onClose}>
       <Text>{consequenceOf(holder, started)}</Text>
       <WhichDays job={job} value={following} onChange={setFollowing} />
     </ActionSheet>

@@ -26,7 +26,12 @@ export default function ReplaceSheet({ job, onClose }) {
   }
 
   return (
-    <ActionSheet title={`Replace ${holderOf(job)}`} actions={[{ title: 'Find a replacement', run }]} onClose={onClose}>
+    <ActionSheet
+      title={`Replace ${holderOf(job)}`}
+      job={job}
+      actions={[{ title: 'Find a replacement', run }]}
+      onClose={onClose}
+    >
       <Text>
         {started
           ? 'They keep the part already worked. The rest goes out as a new job to everyone else who matches.'
