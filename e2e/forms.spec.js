@@ -203,5 +203,6 @@ test('a withdrawn approval takes a teacher’s jobs off the screen and the devic
   await expect.poll(saved).toContain(job.id);
   await agency.coordinator.post(`/coordinator/applications/${teacher.application.id}/decision`, { status: 'rejected' });
   await expect(text(phone, /approval .*withdrawn/i).first()).toBeVisible();
+  await expect(phone.getByRole('button', { name: /^Jobs you have worked/ })).toBeInViewport();
   await expect.poll(saved).not.toContain(job.id);
 });

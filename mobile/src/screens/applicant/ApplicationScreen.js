@@ -30,6 +30,21 @@ export const SettingsButton = () => (
   <IconButton icon="settings" color={palette.leafDeep} label="Settings" onPress={() => router.push('/account')} />
 );
 
+/** A former teacher's way to their pay. */
+function WorkedJobs() {
+  if (!useMe().has_profile) return null;
+  return (
+    <Card>
+      <Row
+        icon="time"
+        title="Jobs you have worked"
+        detail="You can still send their timesheets"
+        onPress={() => router.push('/worked')}
+      />
+    </Card>
+  );
+}
+
 function Progress({ application }) {
   const today = londonDate(useNow());
   const [reapplying, setReapplying] = useState(false);
@@ -42,6 +57,7 @@ function Progress({ application }) {
   return (
     <>
       {title && <Notice tone={APPLICATION_TONES[status]} title={title} detail={detail} />}
+      <WorkedJobs />
       {waiting && (
         <Card>
           <Row icon="calendar" title={`You can apply again from ${formatDate(reapply_from, 'D MMMM YYYY')}`} />
@@ -56,25 +72,12 @@ function Progress({ application }) {
 }
 
 function Help() {
-  const { has_profile, agency } = useMe();
+  const { agency } = useMe();
+  if (!agency.phone && !agency.email) return null;
   return (
-    <>
-      {has_profile && (
-        <Card>
-          <Row
-            icon="time"
-            title="Jobs you have worked"
-            detail="You can still send their timesheets"
-            onPress={() => router.push('/worked')}
-          />
-        </Card>
-      )}
-      {Boolean(agency.phone || agency.email) && (
-        <Card title="Any questions?">
-          <Contact name={agency.name} phone={agency.phone} email={agency.email} />
-        </Card>
-      )}
-    </>
+    <Card title="Any questions?">
+      <Contact name={agency.name} phone={agency.phone} email={agency.email} />
+    </Card>
   );
 }
 
