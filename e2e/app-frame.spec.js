@@ -96,6 +96,9 @@ test('at a desk the tabs are at the side, stay there, and say what is waiting', 
   await button(desk, 'Discard').click();
   await expect(desk.getByRole('heading', { level: 1 })).toHaveText('Schools');
   await expect(tab(desk, 'Schools')).toHaveAttribute('aria-selected', 'true');
+  await desk.goto(`${agency.url}/app/hours`);
+  await expect(tab(desk, 'Timesheets')).toHaveAttribute('aria-selected', 'true');
+  await tab(desk, 'Schools').click();
 
   await desk.setViewportSize({ width: 320, height: 568 });
   await expect(desk.getByRole('navigation')).toBeHidden();

@@ -127,6 +127,7 @@ for (const [size, { viewport, textSize }] of Object.entries(SIZES)) {
     await back(desk);
     await tab(desk, 'Timesheets').click();
     await look(desk, 'desk-timesheets', 'Sample Teacher A');
+    expect((await desk.getByRole('radiogroup', { name: 'Status' }).boundingBox()).height).toBeLessThan(60);
     await tab(desk, 'Schools').click();
     await look(desk, 'schools', 'Legion Fields School');
     await desk.route('**/schools/*', () => {});

@@ -14,7 +14,8 @@ test('a coordinator finds who is free on a day, reads their page and changes the
   signIn,
 }) => {
   const date = agency.day(1);
-  const named = (legal_name, slot) => agency.teacher({ application: { legal_name }, days: { [date]: slot } });
+  const named = (legal_name, slot) =>
+    agency.teacher({ application: { legal_name }, year_groups: [0, 1, 2, 7, 9, 10], days: { [date]: slot } });
   const teacher = await named('Sample Afternoon', 'full');
   await teacher.accept(await agency.job({ slot: 'am' }));
   await named('Sample Away', 'none');
@@ -31,6 +32,7 @@ test('a coordinator finds who is free on a day, reads their page and changes the
 
   await row(desk, 'Sample Afternoon').click();
   await expect(text(desk, 'No alert can reach them')).toBeVisible();
+  await expect(text(desk, 'Reception to Year 2, Year 7, Year 9 to Year 10')).toBeVisible();
   await expect(row(desk, 'Uskside High School')).toBeVisible();
   await expect(text(desk, `${formatDate(date, 'ddd')} (booked)`)).toBeVisible();
   await lookAt(desk, 'teacher-320');

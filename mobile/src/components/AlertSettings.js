@@ -29,7 +29,7 @@ function howAlertsArrive({ permission, instant }) {
 
 export default function AlertSettings() {
   const dispatch = useDispatch();
-  const { push_enabled: enabled, mail } = useMe();
+  const { push_enabled: enabled, mail, role } = useMe();
   const settings = useAlertSettings();
   const [sendTest] = useSendTestAlertMutation();
 
@@ -43,7 +43,7 @@ export default function AlertSettings() {
       <Toggle
         icon="notifications"
         title="Notifications"
-        detail={`On all your devices${mail?.available ? ', and by email' : ''}. The bell lists them either way.`}
+        detail={`On all your devices${mail?.available && role === 'teacher' ? ', and by email' : ''}. The bell lists them either way.`}
         value={enabled}
         onChange={setEnabled}
       />

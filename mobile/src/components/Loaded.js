@@ -40,7 +40,7 @@ export default function Loaded({ query, fresh, children }) {
       icon={query.error.code === 'unreachable' ? 'cloud-offline-outline' : 'alert-circle-outline'}
       title={query.error.message}
     >
-      <Button title="Try again" look="plain" onPress={query.refetch} />
+      {query.error.status !== 404 && <Button title="Try again" look="plain" onPress={query.refetch} />}
     </EmptyState>
   );
 }

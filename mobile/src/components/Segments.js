@@ -7,7 +7,10 @@ import Text from './Text';
 export default function Segments({ label, options, value, onChange }) {
   const values = Object.keys(options);
   const share = 100 / values.length;
-  const tight = useWindowDimensions().width / values.length < 96;
+  const room = useWindowDimensions().width / values.length;
+  const tight = room < 96;
+  // Text grows only as far as the longest title still fits its segment.
+  const most = tight ? 1 : Math.min(room / 88, 1.3);
   const slide = useReducedMotion() ? null : { transitionProperty: 'left', transitionDuration: 200 };
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
@@ -22,7 +25,7 @@ export default function Segments({ label, options, value, onChange }) {
         >
           <Text
             kind="smallStrong"
-            most={tight ? 1 : 1.3}
+            most={most}
             centred
             color={each === value ? palette.paper : palette.ink}
             style={[styles.title, tight && styles.tight]}

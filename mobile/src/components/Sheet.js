@@ -121,7 +121,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     padding: 10,
-    paddingLeft: GUTTER + 4,
+    paddingLeft: GUTTER,
   },
   content: { gap: 12, padding: GUTTER, paddingTop: 0 },
   footer: { padding: GUTTER, paddingTop: 8 },

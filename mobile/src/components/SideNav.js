@@ -11,6 +11,9 @@ import Logo from './Logo';
 import Text from './Text';
 import Touchable from './Touchable';
 
+// The tab that a screen is under when it is opened by its address.
+const PARENTS = { hours: 'timesheets', review: 'queue', teacher: 'queue', school: 'schools', 'school-form': 'schools' };
+
 const go = (path) => (router.canDismiss() ? router.dismissTo(path) : router.navigate(path));
 
 function Item({ name, title, icon, waiting, selected }) {
@@ -39,7 +42,7 @@ export default function SideNav() {
   const tabs = [...all.filter(({ name }) => name === 'jobs'), ...all.filter(({ name }) => name !== 'jobs')];
   const { top } = useSafeAreaInsets();
   const here = usePathname().slice(1);
-  const [selected, select] = useState('jobs');
+  const [selected, select] = useState(PARENTS[here.split('/')[0]] ?? 'jobs');
   if (here !== selected && tabs.some(({ name }) => name === here)) select(here);
 
   return (

@@ -6,29 +6,47 @@ import Tag from '../Tag';
 import Text from '../Text';
 import { holderOf, placeInRun, statusOf } from './status';
 
+const Status = ({ job }) => {
+  const [status, tone] = statusOf(job);
+  return <Tag tone={tone}>{status}</Tag>;
+};
+
+const Line = ({ job, holder, about, dated }) => (
+  <>
+    <Cell share={3}>
+      <Text muted={!holder}>{holder ?? 'No teacher'}</Text>
+    </Cell>
+    <Cell share={dated ? 6 : 4.5}>
+      <Text kind="small">{about}</Text>
+      {job.run && <Tag icon="repeat">{`${job.run.position}/${job.run.count}`}</Tag>}
+    </Cell>
+    <Cell width={140}>
+      <Status job={job} />
+    </Cell>
+  </>
+);
+
+const Lines = ({ job, holder, about }) => (
+  <>
+    <Text kind="small">{about}</Text>
+    <Cell>
+      <Status job={job} />
+      {Boolean(holder) && <Text>{holder}</Text>}
+      {job.run && <Tag icon="repeat">{placeInRun(job)}</Tag>}
+    </Cell>
+  </>
+);
+
 /** A job on the board. It is `dated` when it has no day's heading over it. */
 export default function JobRow({ job, dated }) {
-  const wide = useWide();
-  const [status, tone] = statusOf(job);
-  const holder = holderOf(job);
-  const when = dated ? whenOf(job) : timesOf(job);
+  const Facts = useWide() ? Line : Lines;
+  const about = `${dated ? whenOf(job) : timesOf(job)} · ${lessonOf(job)}`;
   return (
     <ListItem testID={`job-${job.id}`} onPress={() => router.push(`/job/${job.id}`)}>
       <Cell share={4}>
         <Text kind="strong">{job.school.name}</Text>
       </Cell>
-      {(wide || Boolean(holder)) && (
-        <Cell share={3}>
-          <Text muted={!holder}>{holder ?? 'No teacher'}</Text>
-        </Cell>
-      )}
-      <Cell share={dated ? 6 : 4.5}>
-        <Text kind="small">{`${when} · ${lessonOf(job)}`}</Text>
-        {job.run && <Tag icon="repeat">{wide ? `${job.run.position}/${job.run.count}` : placeInRun(job)}</Tag>}
-      </Cell>
-      <Cell width={140}>
-        <Tag tone={tone}>{status}</Tag>
-      </Cell>
+      <Facts job={job} holder={holderOf(job)} about={about} dated={dated} />
     </ListItem>
   );
 }

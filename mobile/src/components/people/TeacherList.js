@@ -6,7 +6,7 @@ import { useTeachersInfiniteQuery } from '@/context/people-api';
 import { spokenPhone } from '@/helpers/links';
 import { useNow } from '@/hooks/useNow';
 import { useSearch } from '@/hooks/useSettled';
-import Chip from '../Chip';
+import { Filter } from '../Chip';
 import DateSheet from '../desk/DateSheet';
 import EmptyState from '../EmptyState';
 import { SearchBox } from '../form/TextField';
@@ -58,13 +58,12 @@ export default function TeacherList({ header }) {
             {header}
             <SearchBox label="Search teachers" {...typing} />
             <Wrap>
-              <Chip
-                role="checkbox"
+              <Filter
                 title={`Free on ${date ? formatDate(date) : 'a date'}`}
                 chosen={Boolean(date)}
                 onPress={() => (date ? setDate(undefined) : setChoosing(true))}
               />
-              <Chip role="checkbox" title="Signed out" chosen={signedOut} onPress={() => setSignedOut(!signedOut)} />
+              <Filter title="Signed out" chosen={signedOut} onPress={() => setSignedOut(!signedOut)} />
             </Wrap>
           </>
         }

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import Button from '@/components/Button';
-import Chip from '@/components/Chip';
+import { Filter } from '@/components/Chip';
 import Notice from '@/components/Notice';
 import { Wrap } from '@/components/Row';
 import SchoolList from '@/components/school/SchoolList';
@@ -26,7 +26,7 @@ export default function SchoolsScreen() {
             )}
             <Wrap spread>
               <Button small look="accent" icon="add" title="Add a school" onPress={() => router.push('/school-form')} />
-              <Chip role="checkbox" title="Archived" chosen={archived} onPress={() => setArchived(!archived)} />
+              <Filter title="Archived" chosen={archived} onPress={() => setArchived(!archived)} />
             </Wrap>
           </>
         }

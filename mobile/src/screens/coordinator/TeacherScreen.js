@@ -15,6 +15,16 @@ import { useTeacherQuery } from '@/context/people-api';
 import PasswordLinkSheet from './PasswordLinkSheet';
 import RenameSheet from './RenameSheet';
 
+/** "Reception to Year 2, Year 7". */
+function spansOf(years) {
+  const sorted = [...years].sort((a, b) => a - b);
+  const lasts = sorted.filter((year) => !years.includes(year + 1));
+  return sorted
+    .filter((year) => !years.includes(year - 1))
+    .map((first, index) => [...new Set([first, lasts[index]])].map((year) => YEAR_GROUPS[year]).join(' to '))
+    .join(', ');
+}
+
 function Teaching({ teacher }) {
   const { has_profile, subjects, year_groups, qualification, home_label, transport_mode, max_travel_min } = teacher;
   return (
@@ -23,7 +33,7 @@ function Teaching({ teacher }) {
       <Row icon="ribbon" title="Qualification" detail={QUALIFICATIONS[qualification]} />
       {has_profile ? (
         <>
-          <Row icon="people" title="Year groups" detail={year_groups.map((year) => YEAR_GROUPS[year]).join(', ')} />
+          <Row icon="people" title="Year groups" detail={spansOf(year_groups)} />
           <Row
             icon="navigate"
             title="Travel"
