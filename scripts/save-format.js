@@ -10,8 +10,8 @@ import { visitSignIn } from '../test/support/sign-in.js';
 import { playStory } from '../test/support/story.js';
 import { ROOT } from './steps.js';
 
-// Writes a few rows of every table, as this release stores them, for test/formats.test.js. Run it once for each new
-// migration. Each line is a table's name and a row, so the file loads into either engine.
+// Writes a few rows of every table, as this release stores them, for test/formats.test.js. Run it at each release
+// that adds a migration. Each line is a table's name and a row, so the file loads into either engine.
 
 const endings = [];
 const agency = await agencyWithMail({ after: (end) => endings.unshift(end) });
