@@ -67,5 +67,7 @@ export async function playStory(agency, details) {
       .replace(/(\w+)\/:id/, (match, kind) => `${kind}/${ids[kind]}`)
       .replace(':user_id', teacher.id)
       .replace(':secret', link.url.split('/').pop());
+  // The clock has moved, and work that fell due would otherwise change the data under a test.
+  await agency.worker.catchUp();
   return { teacher, school, worked, held, offered, timesheet, pathOf };
 }
