@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { first, page } from '../db/queries.js';
 import { suitedOrRejected } from '../matching/rule.js';
-import { ALERTS_TO_MATCH } from '../push/records.js';
+import { ALERT_ID } from '../push/records.js';
 import { idsOf, jobInRun } from './rows.js';
 
 // How far the news of a job has got. With no push vendor, a coordinator's phone call is the last resort.
@@ -29,7 +29,7 @@ async function audience(ctx, jobId) {
       case when r.response = 'rejected' then 'rejected' when m.assigned_to = m.user_id then 'accepted' end as response,
       case when n.opened_at is not null then 'opened' when n.delivered_at is not null then 'delivered'
         when n.emailed_at is not null then 'emailed' else 'not_reached' end as news
-    from ${suitedOrRejected(ctx)} as m left join notifications n on ${sql.raw(ALERTS_TO_MATCH)}
+    from ${suitedOrRejected(ctx)} as m left join notifications n on n.id = ${sql.raw(ALERT_ID)}
     left join job_responses r on r.user_id = m.user_id and r.job_id = (select min(job_id) from job_responses
       where job_id ${ctx.anyOf(ids)} and user_id = m.user_id and response <> 'accepted')
     where m.id = ${ids[0]} and coalesce(r.response, '') <> 'released')`;

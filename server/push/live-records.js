@@ -3,7 +3,7 @@ import { all } from '../db/queries.js';
 import { atNow } from '../matching/columns.js';
 import { presentForTeacher } from '../matching/present.js';
 import { matches } from '../matching/rule.js';
-import { ALERTS_TO_MATCH, matchRecord, recordOf } from './records.js';
+import { ALERT_ID, matchRecord, recordOf } from './records.js';
 
 // Notifications that are still true. A match is true while it holds, so one that was kept back goes out on a reopening.
 
@@ -13,7 +13,7 @@ export const stillTrue = atNow(`(n.live_until is null or n.live_until > :now)
 
 /** `from` and `where` for the unread n that are not matches and are still true, and for the n that are true matches. */
 export const liveNotices = (ctx) => sql`n.kind <> 'match' and n.read = 0 and ${stillTrue(ctx)}`;
-export const liveMatches = (ctx) => sql`${matches(ctx)} as m join notifications n on ${sql.raw(ALERTS_TO_MATCH)}`;
+export const liveMatches = (ctx) => sql`${matches(ctx)} as m join notifications n on n.id = ${sql.raw(ALERT_ID)}`;
 
 const NOTHING = sql``;
 const byId = (a, b) => (a.record.id < b.record.id ? -1 : 1);
@@ -54,7 +54,7 @@ export async function liveRecords(ctx, ids) {
     sql`select n.job_id as id from notifications n where ${where} and n.kind = 'match'
       union select j.id from notifications n join jobs j on j.series_id = n.run_id where ${where}`,
   );
-  const ofThoseJobs = sql`${where} and m.id ${ctx.anyOf(jobs.map((job) => job.id))}`;
+  const ofThoseJobs = sql`${where} and m.user_id = n.user_id and m.id ${ctx.anyOf(jobs.map((job) => job.id))}`;
   const found = [...(await noticesWhere(ctx, { where })), ...(await matchesWhere(ctx, { where: ofThoseJobs }))];
   return found.sort(byId).map(({ row, record }) => ({ ...record, delivered_at: row.delivered_at }));
 }
@@ -66,16 +66,17 @@ export async function liveRecords(ctx, ids) {
 export async function owedTo(ctx, deviceIds, { job_ids, most } = {}) {
   const query = {
     columns: sql`, d.id as device_id`,
-    join: sql`join devices d on d.user_id = n.user_id`,
+    join: sql`, devices d`,
     where: sql`d.id ${ctx.anyOf(deviceIds)} and n.read = 0 and n.id > d.owed_after
       and (select push_enabled from users where id = d.user_id) = 1
       and (select 1 from receipts r where r.notification_id = n.id and r.device_id = d.id) is null`,
     limit: most && sql`limit ${sql.lit(most)}`,
   };
+  const and = (condition) => ({ ...query, where: sql`${query.where} and ${condition}` });
   const among = job_ids ? sql`and m.id ${ctx.anyOf(job_ids)}` : NOTHING;
   const found = [
-    ...(await noticesWhere(ctx, query)),
-    ...(job_ids?.length === 0 ? [] : await matchesWhere(ctx, { ...query, where: sql`${query.where} ${among}` })),
+    ...(await noticesWhere(ctx, and(sql`d.user_id = n.user_id`))),
+    ...(job_ids?.length === 0 ? [] : await matchesWhere(ctx, and(sql`d.user_id = m.user_id ${among}`))),
   ];
   return found
     .sort(byId)

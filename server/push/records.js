@@ -27,9 +27,6 @@ const alertAbout = (topic) =>
  */
 export const ALERT_ID = `coalesce(${alertAbout('m.id')}, case when m.series_id is not null then ${alertAbout('m.series_id')} end)`;
 
-/** True if n is that alert. */
-export const ALERTS_TO_MATCH = `n.id = ${ALERT_ID} and n.user_id = m.user_id`;
-
 export const recordOf = ({ id, user_id, job_id, kind, title, body, sent_at, read }) => ({
   id,
   user_id,
