@@ -11,9 +11,12 @@ import { ALERT_ID, matchRecord, recordOf } from './records.js';
 export const stillTrue = atNow(`(n.live_until is null or n.live_until > :now)
   and (n.kind <> 'unfilled' or (select status from jobs where id = n.job_id) = 'open')`);
 
+// The condition always holds. It needs all of m's tables, so that SQLite looks for no alert until it has a match.
+const ALERT_OF_MATCH = sql.raw(`case when m.travel_estimated is not null then ${ALERT_ID} end`);
+
 /** `from` and `where` for the unread n that are not matches and are still true, and for the n that are true matches. */
 export const liveNotices = (ctx) => sql`n.kind <> 'match' and n.read = 0 and ${stillTrue(ctx)}`;
-export const liveMatches = (ctx) => sql`${matches(ctx)} as m join notifications n on n.id = ${sql.raw(ALERT_ID)}`;
+export const liveMatches = (ctx) => sql`${matches(ctx)} as m join notifications n on n.id = ${ALERT_OF_MATCH}`;
 
 const NOTHING = sql``;
 const byId = (a, b) => (a.record.id < b.record.id ? -1 : 1);
