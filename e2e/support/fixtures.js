@@ -22,6 +22,7 @@ export async function pick(page, label, ...choices) {
 }
 
 export async function attach(page, name, file) {
+  await expect(button(page, name)).toHaveAttribute('aria-busy', 'false');
   const choosing = page.waitForEvent('filechooser');
   await button(page, name).click();
   await (await choosing).setFiles(file);
