@@ -40,11 +40,23 @@ export function createRelay(ctx, sockets, receipts) {
     return send(targets, ({ device_id }) => devices.get(device_id));
   }
 
-  async function withdraw({ job_id, reason, user_ids }) {
-    const others = sql`select user_id from ${suited(ctx)} as m
-      where m.id = ${job_id} and m.user_id <> coalesce(m.assigned_to, '')`;
-    const offered = user_ids ?? (await all(ctx, others)).map((row) => row.user_id);
-    sockets.tell(sockets.of(offered), 'job:closed', { job_id, reason });
+  /** Maps each of these jobs to the connected teachers whom it suits, but for its holder. */
+  async function offeredTo(jobIds) {
+    const teachers = new Map(jobIds.map((id) => [id, []]));
+    if (!jobIds.length) return teachers;
+    const pairs = await all(
+      ctx,
+      sql`select m.id, m.user_id from ${suited(ctx)} as m where m.id ${ctx.anyOf(jobIds)}
+        and m.user_id ${ctx.anyOf(sockets.userIds())} and m.user_id <> coalesce(m.assigned_to, '')`,
+    );
+    for (const { id, user_id } of pairs) teachers.get(id).push(user_id);
+    return teachers;
+  }
+
+  async function withdraw(closed) {
+    const offered = await offeredTo(closed.filter((event) => !event.user_ids).map((event) => event.job_id));
+    for (const { job_id, reason, user_ids } of closed)
+      sockets.tell(sockets.of(user_ids ?? offered.get(job_id)), 'job:closed', { job_id, reason });
   }
 
   /** Groups the sockets to check by the jobs to look at. The key is undefined for all jobs. */
@@ -77,7 +89,7 @@ export function createRelay(ctx, sockets, receipts) {
       if (unsent) noteUnsent(unsent);
       else toRead.push(event);
     }
-    for (const event of closed) await withdraw(event);
+    await withdraw(closed);
 
     const [ofSomeJobs, ofAll] = [toRead.filter((event) => event.job_ids), toRead.filter((event) => !event.job_ids)];
     const [checking, arrivals] = [ofAll.splice(0, FULL_CHECKS_PER_ROUND), of('arrived')];

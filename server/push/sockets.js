@@ -57,6 +57,7 @@ export function openSockets(httpServer, ctx, onConnect) {
 
   return {
     any: () => byUser.size > 0,
+    userIds: () => [...byUser.keys()],
     of: (userIds) => userIds.flatMap((id) => [...of(id)]),
 
     /** Sends those of `records` that are its user's and that it has not had. Returns how many those were. */
