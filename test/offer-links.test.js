@@ -122,7 +122,7 @@ test('news of one day of a booked run is shown with that day, and then the days 
   await agency.act((await teacher.list('/jobs/mine?segment=upcoming'))[2], 'cancel');
 
   const page = await openPage(link);
-  assert.match(page.html, /<h1>Your job is cancelled[^]*Thursday 14 January/);
+  assert.match(page.html, /<h1>1 day is cancelled[^]*Thursday 14 January/);
   assert.match((await page.submit()).html, /<h1>Job is yours[^]*2 days, Tue 12 to Wed 13 Jan/);
 });
 
