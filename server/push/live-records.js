@@ -63,23 +63,25 @@ export async function liveRecords(ctx, ids) {
 }
 
 /**
- * What these devices are owed, as `{device_id, record}`, oldest first: all that is unread and true, was written since
- * they registered or alerts were turned on, and has no receipt. With `job_ids`, it looks for matches to those only.
+ * What these devices, each `{user, device_id}`, are owed: all that is unread and true, was written since they registered
+ * or alerts were turned on, and has no receipt. It gives `{device_id, record}`, oldest first. With `job_ids`, it looks
+ * for matches to those only.
  */
-export async function owedTo(ctx, deviceIds, { job_ids, most } = {}) {
-  const query = {
+export async function owedTo(ctx, devices, { job_ids, most } = {}) {
+  const [userIds, deviceIds] = [devices.map(({ user }) => user.id), devices.map(({ device_id }) => device_id)];
+  // Planners are made to start from the users. From the devices, PostgreSQL may work out everybody's matches first.
+  const query = (owner, among = NOTHING) => ({
     columns: sql`, d.id as device_id`,
-    join: sql`, devices d`,
-    where: sql`d.id ${ctx.anyOf(deviceIds)} and n.read = 0 and n.id > d.owed_after
+    join: sql`join devices d on d.user_id = ${owner}`,
+    where: sql`${owner} ${ctx.anyOf(userIds)} and d.id || '' ${ctx.anyOf(deviceIds)} and n.read = 0 and n.id > d.owed_after
       and (select push_enabled from users where id = d.user_id) = 1
-      and (select 1 from receipts r where r.notification_id = n.id and r.device_id = d.id) is null`,
+      and (select 1 from receipts r where r.notification_id = n.id and r.device_id = d.id) is null ${among}`,
     limit: most && sql`limit ${sql.lit(most)}`,
-  };
-  const and = (condition) => ({ ...query, where: sql`${query.where} and ${condition}` });
-  const among = job_ids ? sql`and m.id ${ctx.anyOf(job_ids)}` : NOTHING;
+  });
+  const among = job_ids && sql`and m.id ${ctx.anyOf(job_ids)}`;
   const found = [
-    ...(await noticesWhere(ctx, and(sql`d.user_id = n.user_id`))),
-    ...(job_ids?.length === 0 ? [] : await matchesWhere(ctx, and(sql`d.user_id = m.user_id ${among}`))),
+    ...(await noticesWhere(ctx, query(sql`n.user_id`))),
+    ...(job_ids?.length === 0 ? [] : await matchesWhere(ctx, query(sql`m.user_id`, among))),
   ];
   return found
     .sort(byId)

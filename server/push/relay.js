@@ -35,8 +35,8 @@ export function createRelay(ctx, sockets, receipts) {
   async function sendOwed(targets, job_ids) {
     if (!targets.length) return [];
     const devices = new Map(targets.map((socket) => [socket.data.device_id, []]));
-    for (const { device_id, record } of await owedTo(ctx, [...devices.keys()], { job_ids }))
-      devices.get(device_id).push(record);
+    const holders = targets.map((socket) => socket.data);
+    for (const { device_id, record } of await owedTo(ctx, holders, { job_ids })) devices.get(device_id).push(record);
     return send(targets, ({ device_id }) => devices.get(device_id));
   }
 

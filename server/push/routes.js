@@ -51,7 +51,7 @@ export function pushRoutes(app, ctx) {
     async ({ user, body }) => {
       await requireDevice(ctx, user, body.device_id);
       await ctx.receipts.store();
-      const owed = await owedTo(ctx, [body.device_id], { most: OWED_PER_POLL + 1 });
+      const owed = await owedTo(ctx, [{ user, device_id: body.device_id }], { most: OWED_PER_POLL + 1 });
       return {
         owed: owed.slice(0, OWED_PER_POLL).map((each) => each.record),
         more: owed.length > OWED_PER_POLL,
