@@ -23,13 +23,9 @@ const commands = {
     await agency.ctx.write((tx) => tx.insertMany('jobs', copies));
   },
   async countOwed() {
-    const devices = await agency.ctx.db.selectFrom('devices').select('id').execute();
-    return (
-      await owedTo(
-        agency.ctx,
-        devices.map(({ id }) => id),
-      )
-    ).length;
+    const rows = await agency.ctx.db.selectFrom('devices').select(['id', 'user_id']).execute();
+    const devices = rows.map(({ id, user_id }) => ({ user: { id: user_id }, device_id: id }));
+    return (await owedTo(agency.ctx, devices)).length;
   },
   countOf: async (table) => (await agency.ctx.db.selectFrom(table).selectAll().execute()).length,
 };
