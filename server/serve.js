@@ -45,7 +45,7 @@ export async function serve(config, { clock, onRoute } = {}) {
       throw explainListening(config, error);
     });
     ctx.config.port = app.server.address().port;
-    stopFiling = startFiling(ctx);
+    stopFiling = startFiling(ctx, app.takeTurn);
     stopHousekeeping = startHousekeeping(ctx);
     worker = startWorker(ctx, TASKS);
     return { ctx, app, worker, url: publicUrlOf(ctx.config), close };

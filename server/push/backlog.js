@@ -1,13 +1,13 @@
-import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
+import { setImmediate, setTimeout as sleep } from 'node:timers/promises';
 
 const FIRST_WAIT_MS = 100;
 const LONGEST_WAIT_MS = 3000;
 
 /**
  * Gives `handle` all the events that have come since it last ran, so that it can never fall behind them. It may return
- * events for its next run. If it throws, it is given the same ones again after a wait.
+ * events for its next run. If it throws, it is given the same ones again after a wait. Each run awaits `nextTurn()`.
  */
-export function createBacklog(handle, onError) {
+export function createBacklog(handle, onError, nextTurn = setImmediate) {
   const stop = new AbortController();
   let events = [];
   let running;

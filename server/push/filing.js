@@ -16,13 +16,13 @@ async function fileSome(tx) {
 }
 
 /** Returns the function that stops it. What is left unfiled is still found, and is filed after the next alert. */
-export function startFiling(ctx) {
+export function startFiling(ctx, takeTurn) {
   if (ctx.engine.name !== 'sqlite') return undefined;
   const stop = new AbortController();
 
   async function fileAll() {
     await sleep(WAIT_MS, undefined, stop).catch(() => {});
-    while (!stop.signal.aborted && (await ctx.write(fileSome))) await sleep(1);
+    while (!stop.signal.aborted && (await ctx.write(fileSome))) await takeTurn();
     return [];
   }
 

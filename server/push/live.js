@@ -8,7 +8,7 @@ export async function openLiveChannel(app, ctx) {
   const report = (error) => ctx.log.error(error);
   const receipts = batchReceipts(ctx);
   const sockets = openSockets(app.server, ctx, (socket) => backlog.add({ type: 'arrived', socket }));
-  const backlog = createBacklog(createRelay(ctx.urgent, sockets, receipts), report);
+  const backlog = createBacklog(createRelay(ctx.urgent, sockets, receipts), report, app.quietTurn);
 
   ctx.events.on('event', backlog.add);
   await ctx.engine.listen({ onEvent: backlog.add, onGap: () => backlog.add({ type: 'gap' }), onError: report });
