@@ -53,7 +53,7 @@ export function openPostgres(connectionString) {
     db,
     urgentDb,
     confirmStored() {},
-    anyOf: (values) => sql`= any(${values}::text[])`,
+    anyOf: (values) => (values.length === 1 ? sql`= ${values[0]}` : sql`= any(${values}::text[])`),
     keyedTable: '',
     within: (trx) => ({
       lockRow: (table, id) => trx.selectFrom(table).select('id').where('id', '=', id).forNoKeyUpdate().execute(),
