@@ -36,8 +36,11 @@ export function withDraft(days) {
 const [jobFits, draftFits] = [fits('jobs'), fits('draft')];
 const misfitsOf = (row) => MISFITS.filter((name) => row[`misfit_${name}`]);
 
+/** The lowest rank of anyone who does not teach the subject. It is above that of all the lesser misfits together. */
+export const OTHER_SUBJECT = 5;
+
 // Those who cannot be booked come last, after those who have said no.
-const WEIGHTS = { barred: 100, clash: 50, rejected: 10 };
+const WEIGHTS = { barred: 100, clash: 50, rejected: 10, subject: OTHER_SUBJECT };
 const RANK = sql.raw(MISFITS.map((name) => `misfit_${name} * ${WEIGHTS[name] ?? 1}`).join(' + '));
 
 /**

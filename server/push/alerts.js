@@ -26,13 +26,18 @@ export async function storeAlerts(tx, pairs) {
   return pairs.map((pair, index) => ({ pair, alert: rows[index] }));
 }
 
-/** The records of one job's stored alerts, for those who have alerts on. What they share is made once. */
-export function recordsOf(row, stored, now) {
+/**
+ * For one job's stored alerts, a function that gives a user's records: one, or none if they have alerts off. What they
+ * share is made once, and the rest only for those who are connected.
+ */
+export function freshRecords(row, stored, now) {
   const job = presentJob(row, now);
   const title = headlineOf(job);
-  return stored
-    .filter(({ pair }) => pair.push_enabled)
-    .map(({ pair, alert }) => matchRecord(alert, asSeenBy(job, pair, now), title));
+  const byUser = new Map(stored.map((each) => [each.pair.user_id, each]));
+  return (userId) => {
+    const { pair, alert } = byUser.get(userId);
+    return pair.push_enabled ? [matchRecord(alert, asSeenBy(job, pair, now), title)] : [];
+  };
 }
 
 /** When a job is reopened or its terms change, nobody has yet had the news of it as it now is. */

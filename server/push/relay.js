@@ -1,15 +1,14 @@
-import { sql } from 'kysely';
-import { all } from '../db/queries.js';
-import { suited } from '../matching/rule.js';
 import { jobRows } from '../matching/views.js';
-import { recordsOf } from './alerts.js';
+import { freshRecords } from './alerts.js';
 import { owedTo } from './live-records.js';
+import { offeredTo } from './offered.js';
 
 // Turns the events of committed transactions, from this process or another, into socket messages.
 //
 //   notified {user_ids, job_ids?, local?}  They may be owed something. Any match among it is to one of job_ids.
 //   changed {user_ids}                     Their lists are out of date.
-//   closed {job_id, reason, user_ids?}     An offer has gone, for these or for all whom it suits.
+//   closed {job_id, reason, user_ids}      An offer has gone for these.
+//   closed {job_id, reason, series_id}     It has gone for all who had it.
 //   desk, reach {job_id}                   Coordinators' screens are out of date.
 //   signed_out, gap, arrived               Sockets are to be closed, or one has opened.
 //
@@ -28,8 +27,8 @@ export function createRelay(ctx, sockets, receipts) {
   async function sendFresh({ user_ids, local: { job, stored } }) {
     const [row] = await jobRows(ctx, [job.id]);
     if (row.revision !== job.revision) return undefined;
-    const records = new Map(recordsOf(row, stored, ctx.now()).map((record) => [record.user_id, [record]]));
-    return send(sockets.of(user_ids), ({ user }) => records.get(user.id));
+    const recordsFor = freshRecords(row, stored, ctx.now());
+    return send(sockets.of(user_ids), ({ user }) => recordsFor(user.id));
   }
 
   async function sendOwed(targets, job_ids) {
@@ -40,23 +39,11 @@ export function createRelay(ctx, sockets, receipts) {
     return send(targets, ({ device_id }) => devices.get(device_id));
   }
 
-  /** Maps each of these jobs to the connected teachers whom it suits, but for its holder. */
-  async function offeredTo(jobIds) {
-    const teachers = new Map(jobIds.map((id) => [id, []]));
-    if (!jobIds.length) return teachers;
-    const pairs = await all(
-      ctx,
-      sql`select m.id, m.user_id from ${suited(ctx)} as m where m.id ${ctx.anyOf(jobIds)}
-        and m.user_id ${ctx.anyOf(sockets.userIds())} and m.user_id <> coalesce(m.assigned_to, '')`,
-    );
-    for (const { id, user_id } of pairs) teachers.get(id).push(user_id);
-    return teachers;
-  }
-
   async function withdraw(closed) {
-    const offered = await offeredTo(closed.filter((event) => !event.user_ids).map((event) => event.job_id));
+    const forAll = closed.filter((event) => !event.user_ids).map(({ job_id: id, series_id }) => ({ id, series_id }));
+    const offered = await offeredTo(ctx, forAll, sockets.userIds());
     for (const { job_id, reason, user_ids } of closed)
-      sockets.tell(sockets.of(user_ids ?? offered.get(job_id)), 'job:closed', { job_id, reason });
+      sockets.tell(sockets.of(user_ids ?? [...offered.get(job_id)]), 'job:closed', { job_id, reason });
   }
 
   /** Groups the sockets to check by the jobs to look at. The key is undefined for all jobs. */

@@ -3,21 +3,13 @@ import { addDays, instantOf } from '../../rules/time.js';
 import { all, bit, first, page } from '../db/queries.js';
 import { containsWords } from '../db/search.js';
 import { found } from '../errors.js';
-import { fitsFor } from '../jobs/fits.js';
+import { fitsFor, OTHER_SUBJECT } from '../jobs/fits.js';
 import { channelsOf } from '../push/channels.js';
 
 // The coordinator's list of approved teachers. Throughout, a is a teacher's application and u their account.
 
 const BY_NAME = { search_name: 'text', user_id: 'text' };
-const BEST_FIRST = {
-  unlikely: 'integer',
-  misfit_rank: 'integer',
-  unfavoured: 'integer',
-  minutes: 'integer',
-  ...BY_NAME,
-};
-
-const UNLIKELY = sql`fit.misfit_subject + fit.misfit_barred + fit.misfit_clash + fit.misfit_rejected > 0`;
+const BEST_FIRST = { misfit_rank: 'integer', unfavoured: 'integer', minutes: 'integer', ...BY_NAME };
 
 /** Someone who has not set up a profile has no journey time, and comes after those who have. */
 const NO_JOURNEY = sql.lit(1e9);
@@ -60,7 +52,7 @@ async function byFit(ctx, teachers, job, paging) {
     const some = await all(ctx, sql`select user_id from (${teachers}) as t ${only}`);
     return page(
       ctx,
-      sql`select t.*, ${bit(UNLIKELY)} as unlikely, fit.misfit_rank, 1 - fit.favourite as unfavoured,
+      sql`select t.*, fit.misfit_rank, 1 - fit.favourite as unfavoured,
           coalesce(fit.travel_min, ${NO_JOURNEY}) as minutes
         from (${teachers}) as t join (${fitsOf(some)}) as fit on fit.user_id = t.user_id`,
       { ...paging, order: BEST_FIRST },
@@ -69,7 +61,7 @@ async function byFit(ctx, teachers, job, paging) {
 
   // In a large agency, likely teachers of the subject fill the page, which saves ranking everyone else.
   const top = await ranked(sql`where t.user_id in (select user_id from teacher_lessons where subject = ${subject})`);
-  const { items, next } = top.next && !top.items.at(-1).unlikely ? top : await ranked(sql``);
+  const { items, next } = top.next && top.items.at(-1).misfit_rank < OTHER_SUBJECT ? top : await ranked(sql``);
 
   const fits = await all(ctx, fitsOf(items));
   const withFit = (teacher) => {
