@@ -5,6 +5,18 @@ import { createBacklog } from '../server/push/backlog.js';
 import { startAgency } from './support/agency.js';
 import { phoneOf, until } from './support/phone.js';
 
+/** Gives what `work` does, and the events that it caused, which the live channel has not heard. */
+async function holdingEvents({ ctx: { events } }, work) {
+  const [[relay], heldBack] = [events.listeners('event'), []];
+  const hold = (event) => heldBack.push(event);
+  events.off('event', relay).on('event', hold);
+  const result = await work();
+  events.off('event', hold).prependListener('event', relay);
+  return [result, heldBack];
+}
+
+const release = ({ ctx }, events) => events.forEach((event) => ctx.events.emit('event', event));
+
 test('an alert goes out in the next turn, however many events are ahead of it', async () => {
   const batches = [];
   const backlog = createBacklog(async (events) => (batches.push(events.length), []), assert.fail);
@@ -34,23 +46,40 @@ test('an alert whose event comes after the news that its job has gone is not sen
   const agency = await startAgency(t);
   const [rival, early, late] = [await agency.teacher(), await agency.teacher(), await agency.teacher({ days: {} })];
   const phones = [await phoneOf(t, early), await phoneOf(t, late)];
-  const { events } = agency.ctx;
-  const [relay] = events.listeners('event');
-  const heldBack = [];
-  const hold = (event) => heldBack.push(event);
 
-  events.off('event', relay).on('event', hold);
-  const job = await agency.job();
-  await late.mark({ [job.date]: 'full' });
-  events.off('event', hold).on('event', relay);
+  const [job, heldBack] = await holdingEvents(agency, async () => {
+    const posted = await agency.job();
+    await late.mark({ [posted.date]: 'full' });
+    return posted;
+  });
   await rival.accept(job);
   await until(() => phones.every((phone) => phone.closed.length));
 
-  heldBack.forEach(relay);
+  release(agency, heldBack);
   for (const phone of phones) await phone.settle();
   assert.deepEqual(
     [heldBack.filter((event) => event.type === 'notified').length, ...phones.map((phone) => phone.jobIds())],
     [2, [], []],
+  );
+});
+
+test('an offer is withdrawn from a teacher whom it has stopped suiting since it was taken', async (t) => {
+  const agency = await startAgency(t);
+  const [rival, teacher, refuser] = [await agency.teacher(), await agency.teacher(), await agency.teacher()];
+  const [phone, refusers] = [await phoneOf(t, teacher), await phoneOf(t, refuser)];
+  const job = await agency.job();
+  await refuser.post(`/jobs/${job.id}/reject`);
+  await until(() => phone.jobIds().length && refusers.closed.length);
+
+  const [, heldBack] = await holdingEvents(agency, async () => {
+    await rival.accept(job);
+    await teacher.mark({ [job.date]: 'none' });
+  });
+  release(agency, heldBack);
+  for (const each of [phone, refusers]) await each.settle();
+  assert.deepEqual(
+    [phone.closed, refusers.closed],
+    [[{ job_id: job.id, reason: 'taken' }], [{ job_id: job.id, reason: 'rejected' }]],
   );
 });
 

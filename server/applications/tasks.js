@@ -1,3 +1,0 @@
-import { forgetRejection } from './rejections.js';
-
-export const applicationTasks = { forget_rejection: forgetRejection };
