@@ -6,11 +6,13 @@ import Database from 'better-sqlite3';
 import { sql } from 'kysely';
 import { firstCoordinatorLink } from '../server/accounts/password-links.js';
 import { readConfig } from '../server/config.js';
+import { withContext } from '../server/context.js';
 import { uploadsInUse } from '../server/files/copy.js';
 import { serve } from '../server/serve.js';
 import { startAgency } from './support/agency.js';
 import { apiClient, multipart } from './support/client.js';
 import { contentsOf } from './support/contents.js';
+import { savedRows, storeAs } from './support/formats.js';
 import { emptyTarget, newFolder, refusalOf, succeed } from './support/operator.js';
 import { PASSWORD, PDF } from './support/people.js';
 import { signInAs } from './support/sign-in.js';
@@ -120,4 +122,27 @@ test('neither command overwrites anything, and a backup that is not whole says s
   new Database(file).exec(`insert into kysely_migration values ('9999-later', '2099-01-01T00:00:00.000Z')`).close();
   assert.match(await refusalOf(['restore', dir], target.env), /newer release/);
   assert.deepEqual((await target.read(contentsOf)).tables.users, []);
+});
+
+test('no command migrates an older release’s database, and its backup is one that the older release can restore', async (t) => {
+  const [{ env }, dir] = [await emptyTarget(t), await newFolder(t)];
+  await storeAs(env);
+  const asItIs = (work) => withContext({ ...readConfig(env), keepFormat: true }, work);
+  await asItIs(async (ctx) => {
+    for (const name of await uploadsInUse(ctx)) await writeFile(path.join(ctx.uploadsDir, name), PDF);
+  });
+
+  await succeed(['backup', dir], env);
+  assert.match(await refusalOf(['add-coordinator', 'new@sample.example'], env), /from an older release/);
+  assert.match(await refusalOf(['restore', dir], env), /already holds data/);
+  assert.equal(await asItIs(({ engine }) => engine.format), '0001-tables');
+
+  const backup = new Database(path.join(dir, 'backup.sqlite'), { readonly: true });
+  t.after(() => backup.close());
+  assert.deepEqual(backup.prepare('select name from kysely_migration').pluck().all(), ['0001-tables']);
+  for (const table of new Set(savedRows().map(([name]) => name))) {
+    const saved = savedRows().filter(([name]) => name === table);
+    assert.equal(backup.prepare(`select count(*) from ${table}`).pluck().get(), saved.length, table);
+  }
+  await succeed(['restore', dir], (await emptyTarget(t)).env);
 });

@@ -3,7 +3,7 @@ import { copyTables, inSnapshot, tablesOf } from '../db/copy.js';
 import { copyUploads, uploadsInUse } from '../files/copy.js';
 import { removeUploads } from '../files/uploads.js';
 import { inScratchFolder, makeEmptyFolder, moveData, report } from './backup-folder.js';
-import { refuseIfNoDatabase, withData } from './data-folder.js';
+import { refuseIfNoDatabase, withDataAsItIs } from './data-folder.js';
 
 /**
  * A file is written before its row and removed after it. So one that a snapshot names can be gone only if its row has
@@ -36,7 +36,7 @@ async function copySnapshot(live, backup) {
 export async function writeBackup(live, dir) {
   await makeEmptyFolder(dir);
   return inScratchFolder(dir, async (dataDir) => {
-    const copied = await withContext({ dataDir }, (backup) => copySnapshot(live, backup));
+    const copied = await withContext({ dataDir, format: live.engine.format }, (backup) => copySnapshot(live, backup));
     await moveData(dataDir, dir);
     return copied;
   });
@@ -44,5 +44,5 @@ export async function writeBackup(live, dir) {
 
 export async function backupCommand(config, dir) {
   refuseIfNoDatabase(config);
-  report(`Backed up to ${dir}`, await withData(config, (live) => writeBackup(live, dir)));
+  report(`Backed up to ${dir}`, await withDataAsItIs(config, (live) => writeBackup(live, dir)));
 }

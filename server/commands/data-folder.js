@@ -3,7 +3,8 @@ import path from 'node:path';
 import Database from 'better-sqlite3';
 import { withContext } from '../context.js';
 import { sqliteFileIn } from '../db/index.js';
-import { wrongSetting } from '../errors.js';
+import { FORMATS } from '../db/migrate.js';
+import { OperatorError, wrongSetting } from '../errors.js';
 
 // A mistyped DATA_DIR, the wrong user and a second server all look like success, unless a command checks for them.
 
@@ -25,14 +26,26 @@ export function describeData(config) {
   return isNew ? `${place}. Created a new ${created} there: if the agency already has one, check DATA_DIR` : place;
 }
 
-/** Runs `work(ctx)`, having said which data it is for. That goes to standard error, to leave the result alone. */
-export function withData(config, work) {
+/**
+ * Runs `work(ctx)`, having said which data it is for. That goes to standard error, to leave the result alone. An older
+ * release may still be serving the database, so it is not migrated.
+ */
+export function withDataAsItIs(config, work) {
   const description = describeData(config);
-  return withContext(config, (ctx) => {
+  return withContext({ ...config, keepFormat: true }, (ctx) => {
     console.error(description);
     return work(ctx);
   });
 }
+
+/** The same, for work that needs this release's tables. */
+export const withData = (config, work) =>
+  withDataAsItIs(config, (ctx) => {
+    if (ctx.engine.format === FORMATS.at(-1)) return work(ctx);
+    throw new OperatorError(
+      'This database is from an older release. Take a backup and start this release’s server, which upgrades it. Then run this again',
+    );
+  });
 
 /** Files are written for their owner alone, so the server could not read another user's. It made `uploads` itself. */
 export function refuseIfAnotherUser({ dataDir }) {

@@ -45,13 +45,16 @@ async function load(tx, { backup, dir }, signIns) {
   return { counts, kept, files: names.length, missing: await copyUploads(names, uploadsIn(dir), tx.uploadsDir) };
 }
 
-const fillEmpty = (config, source) =>
-  withContext(config, (live) =>
+async function fillEmpty(config, source) {
+  // A refusal must not have migrated an older release's data.
+  await withContext({ ...config, keepFormat: true }, refuseIfInUse);
+  return withContext(config, (live) =>
     live.write(async (tx) => {
       await refuseIfInUse(tx);
       return load(tx, source);
     }),
   );
+}
 
 /** The old files are moved as they are, since they may be damaged or a newer release's, once the new ones are whole. */
 const replaceSqlite = ({ dataDir }, source, aside) =>

@@ -19,16 +19,15 @@ export const sqliteFileIn = (dataDir) => path.join(dataDir, 'database.sqlite');
  * - `lostRace(error)`: whether running the transaction again may succeed.
  * - `refreshStatistics()` and `noteBulkLoad(table)`, for the planner; and `close()`.
  *
- * Opening migrates to the newest format. Tests name an older `format` to make a database as an earlier release did.
+ * Opening migrates to the newest format, or to an older `format`, unless `keepFormat`. The engine's `format` is the result.
  */
-export async function openEngine({ databaseUrl, dataDir, inMemory, format }) {
+export async function openEngine({ databaseUrl, dataDir, inMemory, format, keepFormat }) {
   let engine;
   try {
     engine = databaseUrl
       ? (await import('./postgres.js')).openPostgres(databaseUrl)
       : (await import('./sqlite.js')).openSqlite(inMemory ? ':memory:' : sqliteFileIn(dataDir));
-    await migrate(engine, format);
-    return engine;
+    return { ...engine, format: await migrate(engine, { format, keepFormat }) };
   } catch (error) {
     await engine?.close();
     if (error instanceof OperatorError || isDiskFull(error)) throw error;

@@ -16,12 +16,15 @@ const migrationTo = (format, engine) => ({
   },
 });
 
-export async function migrate(engine, format = FORMATS.at(-1)) {
+/** Migrates to `format`, and returns the format that the database is then in. With `keepFormat`, only a new one changes. */
+export async function migrate(engine, { format = FORMATS.at(-1), keepFormat }) {
   const migrations = Object.fromEntries(FORMATS.map((name) => [name, migrationTo(name, engine)]));
   const migrator = new Migrator({ db: engine.db, provider: { getMigrations: async () => migrations } });
-  const { error } = await migrator.migrateTo(format);
+  const kept = keepFormat && (await migrator.getMigrations()).findLast((migration) => migration.executedAt)?.name;
+  const { error } = await migrator.migrateTo(kept || format);
   if (/previously executed migration .* is missing/.test(error?.message)) {
     throw new OperatorError('This database was written by a newer release. Upgrade supply-teacher-jobs to open it.');
   }
   if (error) throw error;
+  return kept || format;
 }

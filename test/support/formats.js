@@ -15,15 +15,19 @@ export const savedRows = (format = '0001-tables') =>
     .split('\n')
     .map((line) => JSON.parse(line));
 
-/** Stores `rows` as the release of that format did, and starts today's server on them with its clock stopped `at`. */
-export async function serveUpgraded(t, { format = '0001-tables', rows = savedRows(format), at = SAVED_AT } = {}) {
-  const { env, remove } = await emptyStorage();
-  const config = readConfig({ ...env, PORT: '0', LOG_LEVEL: 'error' });
-  await withContext({ ...config, format }, (ctx) =>
+/** Stores `rows` as the release of that format did. */
+export const storeAs = (env, format = '0001-tables', rows = savedRows(format)) =>
+  withContext({ ...readConfig(env), format }, (ctx) =>
     ctx.write(async (tx) => {
       for (const [table, row] of rows) await tx.insertMany(table, [row]);
     }),
   );
+
+/** Starts today's server on such rows, with its clock stopped `at`. */
+export async function serveUpgraded(t, { format, rows, at = SAVED_AT } = {}) {
+  const { env, remove } = await emptyStorage();
+  const config = readConfig({ ...env, PORT: '0', LOG_LEVEL: 'error' });
+  await storeAs(env, format, rows);
   const server = await serveByClock(config, () => Date.parse(at));
   t.after(() => server.close().then(remove));
   return server;
