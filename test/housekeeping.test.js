@@ -14,17 +14,11 @@ import { emptyTarget } from './support/operator.js';
 import { APPLICATION, PDF } from './support/people.js';
 import { refresh } from './support/sign-in.js';
 import { playStory } from './support/story.js';
+import { sweepOnTime } from './support/sweeps.js';
 
 const DAY = 24 * 60;
 
 const rowsIn = async (ctx, table) => (await all(ctx, sql`select 1 from ${sql.table(table)}`)).length;
-
-/** Sweeps as a server does that has been sweeping hourly until now. */
-async function sweepOnTime(ctx) {
-  const row = { name: 'swept_to', at: ctx.now() };
-  await ctx.write((tx) => tx.insertMany('upkeep', [row], 'on conflict (name) do update set at = excluded.at'));
-  await dropExpired(ctx);
-}
 
 /** Lets days go by for people who go on using the app. */
 async function passDays({ ctx, passMinutes }, days) {

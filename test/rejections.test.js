@@ -1,19 +1,18 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createUser } from '../server/accounts/users.js';
+import { dropExpired } from '../server/housekeeping/index.js';
 import { startAgency } from './support/agency.js';
 import { multipart, refused } from './support/client.js';
 import { APPLICATION, PDF } from './support/people.js';
+import { sweepOnTime } from './support/sweeps.js';
 
 const addressOf = (person) => `/coordinator/applications/${person.application.id}`;
 const decide = (coordinator, person, body) => coordinator.post(`${addressOf(person)}/decision`, body);
 const latestNews = async (person) =>
   (await person.list('/notifications')).find((item) => item.kind === 'application').title;
 
-async function kept({ ctx }) {
-  const due = await ctx.db.selectFrom('due_work').select('key').where('kind', '=', 'forget_rejection').execute();
-  return [...(await ctx.db.selectFrom('rejections').selectAll().execute()), ...due];
-}
+const kept = ({ ctx }) => ctx.db.selectFrom('rejections').selectAll().execute();
 
 async function signUpAgain(agency, person) {
   await person.delete('/me');
@@ -33,14 +32,18 @@ test('deleting the account and signing up again does not skip the 90 days', asyn
   assert.deepEqual(Object.keys(rejection), ['email_hash', 'reapply_from']);
   assert.ok(!rejection.email_hash.includes('@'));
 
-  agency.setClock(agency.day(89), '23:50');
+  // One sweep under a wrong clock does not end the wait.
+  agency.setClock(agency.day(400), '12:00');
   await agency.worker.catchUp();
+  await dropExpired(agency.ctx);
+
+  agency.setClock(agency.day(89), '23:50');
   await refused(person.send('PUT', '/applications/me', APPLICATION), 409, 'too_soon');
   await refused(person.send('POST', '/documents', multipart(PDF, { kind: 'id' })), 409, 'too_soon');
 
   agency.setClock(agency.day(90), '00:00');
   assert.equal((await person.put('/applications/me', APPLICATION)).reapply_from, null);
-  await agency.worker.catchUp();
+  await sweepOnTime(agency.ctx);
   assert.deepEqual(await kept(agency), []);
 });
 

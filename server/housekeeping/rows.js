@@ -52,6 +52,7 @@ export async function* pruneRows(ctx, now) {
   for (const [table, key] of Object.entries(KEYS_OF_EXPIRING))
     yield* prune(ctx, table, [key], sql`expires_at < ${now}`);
   yield* prune(ctx, 'tokens', ['access_hash'], spentTokens(now));
+  yield* prune(ctx, 'rejections', ['email_hash'], sql`reapply_from <= ${londonDate(now)}`);
   yield* prune(ctx, 'availability', ['date', 'user_id'], sql`date < ${londonDate(yearAgo)}`);
   yield* prune(ctx, 'notifications', ['id'], await oldNotifications(ctx, now, yearAgo));
 }

@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 import { sql } from 'kysely';
 import { findPostcode } from '../../../rules/postcodes.js';
-import { addDays, instantOf, londonDate } from '../../../rules/time.js';
+import { addDays, londonDate } from '../../../rules/time.js';
 import { all } from '../queries.js';
 import { searchable } from '../search.js';
 import { runStatements } from '../statements.js';
@@ -43,10 +43,6 @@ async function recordRejections(db) {
     const email_hash = hash('sha256', email, 'base64url');
     const reapply_from = addDays(londonDate(updated_at), 90);
     await db.insertInto('rejections').values({ email_hash, reapply_from }).execute();
-    await db
-      .insertInto('due_work')
-      .values({ kind: 'forget_rejection', key: email_hash, run_at: instantOf(reapply_from, '00:00') })
-      .execute();
   }
 }
 
