@@ -15,7 +15,7 @@ const JOBS = `
   create index jobs_holder_day on jobs (assigned_to, date) where assigned_to is not null;
   create index jobs_plan on jobs (lesson_plan_path) where lesson_plan_path is not null`;
 
-// Each accept becomes a booking, under its job's id and its teacher's. Those of deleted accounts have only the job.
+// Each accept becomes a booking, under its job's id and a number. Those of deleted accounts have only the job.
 const BOOKINGS = `
   create table bookings (
     id text primary key, job_id text not null references jobs, user_id text references users on delete set null,
@@ -33,7 +33,7 @@ const BOOKINGS = `
       where n.user_id = accepts.user_id and n.job_id = accepts.job_id and n.kind = accepts.end_reason
     ), at) end, end_reason
   from (
-    select j.id || r.user_id as id, r.job_id, r.user_id, r.at, case
+    select j.id || '-' || row_number() over (partition by j.id order by r.at) as id, r.job_id, r.user_id, r.at, case
         when j.assigned_to is null or j.assigned_to <> r.user_id then 'released'
         when j.status = 'cancelled' then 'cancelled' end as end_reason
     from job_responses r join jobs j on j.id = r.job_id where r.response = 'accepted'
