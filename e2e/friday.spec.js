@@ -1,6 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { mondayOf } from '../rules/claims.js';
-import { addDays, formatDate, londonDate, londonTime } from '../rules/time.js';
+import { addDays, formatDate, londonDate, londonTime, mondayOf } from '../rules/time.js';
 import { bookDay, claim, decide, readCsv, teacherFor } from '../test/support/pay.js';
 import { doubleTap } from './support/fingers.js';
 import { button, card, dismiss, expect, field, test, text } from './support/fixtures.js';

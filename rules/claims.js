@@ -1,4 +1,5 @@
-import { addDays, instantOf, londonTime, weekdayOf } from './time.js';
+import { TIMESHEET_STATUSES } from './catalogue.js';
+import { instantOf, londonTime } from './time.js';
 import { countOf } from './wording.js';
 
 // How a timesheet compares with its booking, and how days add up.
@@ -9,15 +10,12 @@ export const NAMELESS = 'A deleted account';
 
 /** Where a booked day stands: its timesheet's status, or why it has none. */
 export const DAY_STATUSES = {
-  submitted: 'Submitted',
-  queried: 'Queried',
-  approved: 'Approved',
+  ...TIMESHEET_STATUSES,
   missing: 'Missing',
   upcoming: 'Not finished',
 };
 
 export const hoursOf = (hours) => countOf(hours, 'hour');
-export const mondayOf = (date) => addDays(date, -weekdayOf(date));
 
 export const FUTURE_END = 'A timesheet cannot end in the future';
 export const endsInFuture = (date, actual_end, now) => instantOf(date, actual_end) > now;

@@ -57,6 +57,12 @@ function readSwitchboard(typed) {
 }
 
 export const date = () => spelled(readDate, 'Enter a real date, such as 12/01/2027').required('Choose a date');
+const isDate = (value) => typeof value === 'string' && readDate(value) === value;
+/** The end of a range that starts at `from`. */
+export const lastDate = () =>
+  date().test('order', 'The last date must not be before the first', (to, { parent: { from } }) => {
+    return !isDate(to) || !isDate(from) || to >= from;
+  });
 export const time = () => spelled(readTime, 'Enter a time such as 08:30').required('Enter a time such as 08:30');
 export const phone = () => spelled(readPhone, 'Enter a phone number such as 07700 900123');
 /** Stored as "+441632960000 ext 204". */

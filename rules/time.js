@@ -19,6 +19,7 @@ export const addDays = (date, days) => moment.utc(date).add(days, 'days').format
 
 /** 0 for Monday to 6 for Sunday. */
 export const weekdayOf = (date) => moment.utc(date).isoWeekday() - 1;
+export const mondayOf = (date) => addDays(date, -weekdayOf(date));
 
 /** Schools are shut at weekends, so the day after a Friday is a Monday. */
 export const nextSchoolDay = (date) => addDays(date, weekdayOf(date) < 4 ? 1 : 7 - weekdayOf(date));

@@ -25,6 +25,13 @@ test('one reminder goes out as marks run out, and another only after they are ex
   assert.deepEqual((await remindersAt(agency, teacher, 14, '17:00'))[0], ['Your marked days end today', false]);
 });
 
+test('a day off far ahead does not put the reminder off', async (t) => {
+  const agency = await startAgency(t);
+  const teacher = await agency.teacher({ days: { [agency.day(8)]: 'full', [agency.day(60)]: 'full' } });
+  await teacher.mark({ [agency.day(60)]: 'none' });
+  assert.deepEqual(await remindersAt(agency, teacher, 3, '17:00'), [['Your marked days end on Tue 19 Jan', false]]);
+});
+
 test('a teacher who has left or been withdrawn is not reminded', async (t) => {
   const agency = await startAgency(t);
   const [left, withdrawn] = [await agency.teacher(), await agency.teacher()];

@@ -250,3 +250,14 @@ test('the unsubscribe link changes nothing until it is posted, by its page or a 
   assert.equal(await enabled(), false);
   assert.equal((await openPage(`${link}x`)).status, 404);
 });
+
+test('the email about a job that was cut short has no link, since that would be dead', async (t) => {
+  const agency = await agencyWithMail(t);
+  const [teacher, job] = [await agency.reader(), await agency.job()];
+  await teacher.accept(job);
+  agency.setClock(job.date, '10:00');
+  await agency.act(job, 'end');
+  const [message] = await agency.mailAfter(10);
+  assert.match(message.text, /08:30–10:00/);
+  assert.doesNotMatch(message.text, /\/offer\//);
+});

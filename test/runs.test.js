@@ -88,6 +88,41 @@ test('offering the days separately alerts only those who newly match', async (t)
   assert.deepEqual(await agency.holders(run), [always.id, null, null, null]);
 });
 
+test('the alert to a run that was split stands for a day still on offer, in the list as on the bell', async (t) => {
+  const agency = await startWeek(t);
+  const [teacher, rival] = [await agency.free(), await agency.free()];
+  await teacher.post('/notifications/read');
+  const run = await agency.run();
+  await agency.act(run, 'split');
+  await rival.accept(run);
+  const [{ job_id, read }] = await teacher.alerts();
+  assert.deepEqual([job_id, read, await teacher.get('/notifications/unread')], [run.days[1].id, false, { unread: 1 }]);
+});
+
+test('an edit to later days names those whose own details it would replace', async (t) => {
+  const agency = await startWeek(t);
+  const run = await agency.run();
+  await (await agency.free()).accept(run);
+  const [first, third] = await Promise.all(
+    [0, 2].map((index) => agency.coordinator.get(`/jobs/${run.days[index].id}`)),
+  );
+  await agency.edit(third, { notes: 'Go to the other site' });
+  const replaced = async (changes) =>
+    (await agency.act(first, 'check', { ...first, following: true, ...changes })).replaces;
+
+  assert.deepEqual(await replaced({ notes: 'Room 4' }), [third.date]);
+  for (const harmless of [
+    { notes: 'Go to the other site' },
+    { start_time: '09:00' },
+    { notes: 'Room 4', following: false },
+    { new_plan: true },
+  ]) {
+    assert.deepEqual(await replaced(harmless), []);
+  }
+  await agency.coordinator.post(`/coordinator/jobs/${third.id}/lesson-plan`, multipart(PDF));
+  assert.deepEqual(await replaced({ new_plan: true }), [third.date]);
+});
+
 test('when its first day ends, the rest is one card still, and alerts only those who now match', async (t) => {
   const agency = await startWeek(t);
   const [always, later] = [await agency.free(), await agency.free(agency.dates.slice(1))];

@@ -1,7 +1,7 @@
 import { APPROVED_TOGETHER, endsInFuture, FUTURE_END } from '../claims.js';
 import * as field from '../fields.js';
 import { LIMITS } from '../limits.js';
-import { readDate, workedHours } from '../time.js';
+import { workedHours } from '../time.js';
 import { decision, endAfter, isTime, version } from './shared.js';
 
 const { optional, record, whole } = field;
@@ -40,14 +40,7 @@ export const approvalsForm = record({
     .required('Name the timesheets'),
 });
 
-const isDate = (value) => typeof value === 'string' && readDate(value) === value;
-
-export const rangeForm = record({
-  from: field.date(),
-  to: field.date().test('order', 'The last date must not be before the first', (to, { parent: { from } }) => {
-    return !isDate(to) || !isDate(from) || to >= from;
-  }),
-});
+export const rangeForm = record({ from: field.date(), to: field.lastDate() });
 
 export const timesheetDecisionForm = decision(['approved', 'queried'], 'queried', 'Say what needs checking');
 

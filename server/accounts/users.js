@@ -1,6 +1,7 @@
 import { hash, verify } from '@node-rs/argon2';
 import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
+import { first } from '../db/queries.js';
 import { invalid } from '../errors.js';
 import { countAttempt } from './attempts.js';
 
@@ -13,6 +14,9 @@ export const userByEmail = (ctx, email) =>
     .select(['id', 'role', 'password_hash', 'email_confirmed_at', 'sign_up_visit'])
     .where('email', '=', email)
     .executeTakeFirst();
+
+export const isTeacher = async (ctx, id) =>
+  Boolean(await first(ctx, sql`select 1 from users where id = ${id} and role = 'teacher'`));
 
 export async function coordinatorIds(ctx) {
   const rows = await ctx.db

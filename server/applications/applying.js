@@ -5,10 +5,9 @@ import { WAITING } from '../../rules/applications.js';
 import { QUALIFICATIONS } from '../../rules/catalogue.js';
 import { findPostcode, readPostcode } from '../../rules/postcodes.js';
 import { formatDate, londonDate } from '../../rules/time.js';
-import { coordinatorIds } from '../accounts/users.js';
 import { first } from '../db/queries.js';
 import { conflict, invalid, refuseIfStale } from '../errors.js';
-import { notify } from '../push/notify.js';
+import { notifyCoordinators } from '../push/notify.js';
 import { applicationOf, gapsIn, moveTo, nameOnRecord, revise, summarise, withDetails } from './applications.js';
 import { waitFor } from './rejections.js';
 
@@ -91,13 +90,9 @@ export async function submitApplication(tx, user_id, version) {
   await moveTo(tx, application, 'submitted', { ...nameOnRecord(application.legal_name), submitted_at: tx.now() });
 
   // It has no name in it, since it would outlive the applicant's account.
-  const news = {
+  await notifyCoordinators(tx, {
     kind: 'applied',
     title: application.status === 'info_needed' ? 'An applicant has answered' : 'New application',
     body: [QUALIFICATIONS[application.qualification], ...application.subjects].join(' · '),
-  };
-  await notify(
-    tx,
-    (await coordinatorIds(tx)).map((id) => ({ ...news, user_id: id })),
-  );
+  });
 }

@@ -1,11 +1,11 @@
 import * as field from '../../rules/fields.js';
 import { jobForm, newJobForm } from '../../rules/forms.js';
-import { invalid } from '../errors.js';
 import { allow } from '../http/access.js';
 import { listOf, noContent, record, text } from '../http/replies.js';
 import { listQuery } from '../http/validation.js';
 import { countWaiting, DESK_SEGMENTS, listDeskJobs } from './board.js';
-import { misfitsOfEdit, previewJob } from './fits.js';
+import { checkEdit } from './edit-check.js';
+import { previewJob } from './fits.js';
 import { markTold, REACH_GROUPS, reachCounts, reachGroup, unopenedNotices } from './reach.js';
 import { BOARD, PREVIEW, REACH, REACHED, UNOPENED, WAITING } from './shapes.js';
 
@@ -13,18 +13,16 @@ const boardQuery = listQuery({
   segment: field.choice(DESK_SEGMENTS),
   search: field.text(),
   from: field.optional(field.date().notRequired()),
-  to: field.optional(field.date().notRequired()),
+  to: field.optional(field.lastDate().notRequired()),
 });
 
 /** What coordinators read about jobs. */
 export function boardRoutes(app, ctx) {
   const desk = (summary, schemas) => allow('coordinator', summary, schemas);
 
-  app.get('/coordinator/jobs', desk('List jobs', { querystring: boardQuery, reply: BOARD }), ({ query }) => {
-    if (query.from && query.to && query.to < query.from)
-      throw invalid({ to: 'The last day must not be before the first' });
-    return listDeskJobs(ctx, query);
-  });
+  app.get('/coordinator/jobs', desk('List jobs', { querystring: boardQuery, reply: BOARD }), ({ query }) =>
+    listDeskJobs(ctx, query),
+  );
 
   app.get('/coordinator/waiting', desk('How many things wait in each tab, up to 100', { reply: WAITING }), () =>
     countWaiting(ctx),
@@ -38,11 +36,11 @@ export function boardRoutes(app, ctx) {
 
   app.post(
     '/coordinator/jobs/:id/check',
-    desk('How an edit would not suit the job’s holder. Changes nothing', {
-      body: jobForm.shape({ following: field.flag() }),
-      reply: record({ misfits: listOf(text) }),
+    desk('How an edit would not suit the job’s holder, and which later days’ own details it would replace', {
+      body: jobForm.shape({ following: field.flag(), new_plan: field.flag() }),
+      reply: record({ misfits: listOf(text), replaces: listOf(text) }),
     }),
-    async ({ params, body }) => ({ misfits: await misfitsOfEdit(ctx, params.id, body) }),
+    ({ params, body }) => checkEdit(ctx, params.id, body),
   );
 
   app.get('/coordinator/jobs/:id/reach', desk('How many teachers a job has reached', { reply: REACH }), ({ params }) =>

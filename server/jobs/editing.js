@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { timeFaults } from '../../rules/slots.js';
 import { TERMS } from '../../rules/terms.js';
 import { formatDate, londonTime } from '../../rules/time.js';
+import { isTeacher } from '../accounts/users.js';
 import { first } from '../db/queries.js';
 import { conflict, invalid, refuseIfStale } from '../errors.js';
 import { removeUploads } from '../files/uploads.js';
@@ -99,7 +100,7 @@ export async function editJob(tx, id, { version, revision, following, ...form })
 }
 
 async function refuseIfGone(tx, { assigned_to }) {
-  if (!(await first(tx, sql`select 1 from users where id = ${assigned_to} and role = 'teacher'`))) {
+  if (!(await isTeacher(tx, assigned_to))) {
     throw conflict('not_a_teacher', 'This job’s teacher is no longer with the agency. Duplicate the job instead');
   }
 }

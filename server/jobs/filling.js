@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { REFUSALS } from '../../rules/catalogue.js';
 import { formatDate } from '../../rules/time.js';
+import { isTeacher } from '../accounts/users.js';
 import { first } from '../db/queries.js';
 import { conflict, invalid } from '../errors.js';
 import { fits } from '../matching/rule.js';
@@ -15,9 +16,7 @@ const jobFits = fits('jobs');
 
 async function lockTeacher(tx, id, field = 'user_id') {
   await tx.lockRow('users', id);
-  if (!(await first(tx, sql`select 1 from users where id = ${id} and role = 'teacher'`))) {
-    throw invalid({ [field]: 'Choose an approved teacher' });
-  }
+  if (!(await isTeacher(tx, id))) throw invalid({ [field]: 'Choose an approved teacher' });
 }
 
 /** Books these open, locked days for a teacher, all or none. Only a clash or a bar stands in the way. */

@@ -1,10 +1,8 @@
 import { sql } from 'kysely';
-import { all, first } from '../db/queries.js';
+import { all } from '../db/queries.js';
 import { atNow, clashDate } from '../matching/columns.js';
 import { candidates, fits, MISFITS } from '../matching/rule.js';
-import { changesOf, editedDays, withChanges } from './editing.js';
 import { draftDays } from './posting.js';
-import { jobInRun } from './rows.js';
 
 // How teachers fit a job that is stored, or one that is still a form.
 
@@ -33,8 +31,9 @@ export function withDraft(days) {
   return sql`with draft (${sql.raw([...TEXTS, ...NUMBERS].join())}) as (values ${sql.join(days.map(rowOf))})`;
 }
 
-const [jobFits, draftFits] = [fits('jobs'), fits('draft')];
-const misfitsOf = (row) => MISFITS.filter((name) => row[`misfit_${name}`]);
+const jobFits = fits('jobs');
+export const draftFits = fits('draft');
+export const misfitsOf = (row) => MISFITS.filter((name) => row[`misfit_${name}`]);
 
 /** The lowest rank of anyone who does not teach the subject. It is above that of all the lesser misfits together. */
 export const OTHER_SUBJECT = 5;
@@ -70,32 +69,4 @@ export async function previewJob(ctx, form) {
   const days = await count(run.map((day) => ({ ...day, run_id: null })));
   const [{ matched, free }] = run.length > 1 ? await count(run, sql`and j.id = ${run[0].id}`) : days;
   return { matched, free, days };
-}
-
-/** The fields on which each misfit depends. */
-const CAUSES = {
-  subject: ['subject'],
-  year_group: ['year_group', 'last_year_group'],
-  availability: ['date', 'slot'],
-  distance: ['school_id'],
-  barred: ['school_id'],
-  clash: ['date', 'start_time', 'end_time'],
-};
-
-/** The ways in which an edit would make a booked job unsuitable for its holder. `past` means that it would be over. */
-export async function misfitsOfEdit(ctx, id, { following, ...form }) {
-  const job = await jobInRun(ctx, id);
-  if (!job.assigned_to) return [];
-  const changes = changesOf(job, form);
-  const days = withChanges(job, editedDays(job, following), changes);
-  const worst = await first(
-    ctx,
-    sql`${withDraft(days)} select ${sql.raw(MISFITS.map((name) => `max(misfit_${name}) as misfit_${name}`).join())}
-      from ${draftFits(ctx)} as f where user_id = ${job.assigned_to}`,
-  );
-  const caused = misfitsOf(worst).filter((name) => CAUSES[name]?.some((field) => field in changes));
-  const [{ ends_at }] = days;
-  return ends_at <= ctx.now() && ends_at !== job.ends_at && (job.ends_at > ctx.now() || changes.date)
-    ? ['past', ...caused]
-    : caused;
 }

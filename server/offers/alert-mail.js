@@ -4,6 +4,7 @@ import { makeOfferLinks } from '../accounts/offer-links.js';
 import { all } from '../db/queries.js';
 import { bodyOf, oneLine } from '../mail/text.js';
 import { liveRecords } from '../push/live-records.js';
+import { dayOf } from './offer.js';
 
 const isMatch = (record) => record.kind === 'match';
 const linesOf = (record) => (isMatch(record) ? [record.body] : record.body.split('\n'));
@@ -16,14 +17,17 @@ async function alertsFor(tx, orders) {
   );
   const missed = records.filter((record) => !record.delivered_at && !(isMatch(record) && record.job.clash));
   const held = missed.filter((record) => !record.job).map((record) => record.job_id);
-  const jobs = held.length ? await all(tx, sql`select id, date, starts_at from jobs where id ${tx.anyOf(held)}`) : [];
+  const jobs = held.length ? await all(tx, sql`select * from jobs where id ${tx.anyOf(held)}`) : [];
   const alerts = missed
     .map((record) => ({ ...record, job: record.job ?? jobs.find(({ id }) => id === record.job_id) }))
     .sort((a, b) => isMatch(a) - isMatch(b) || a.job.starts_at.localeCompare(b.job.starts_at));
 
-  // Someone whose approval was withdrawn still hears that their jobs are off, but gets no link.
+  // There is no link for someone whose approval was withdrawn, or to a job that has been cut short and so is over.
   const teachers = orders.filter(({ user }) => user.role === 'teacher').map(({ user }) => user.id);
-  const linked = alerts.filter((alert) => teachers.includes(alert.user_id));
+  const linked = [];
+  for (const alert of alerts) {
+    if (teachers.includes(alert.user_id) && (await dayOf(tx, { ...alert.job, ...alert }))) linked.push(alert);
+  }
   for (const [index, link] of (await makeOfferLinks(tx, linked)).entries()) linked[index].link = link;
   return alerts;
 }

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { REFUSALS } from '../../rules/catalogue.js';
 import { makeOfferLinks } from '../accounts/offer-links.js';
 import { digest } from '../accounts/secrets.js';
+import { isTeacher } from '../accounts/users.js';
 import { all, first } from '../db/queries.js';
 import { conflict, found, Refusal } from '../errors.js';
 import { acceptJob, refuseIfTaken, rejectJob } from '../jobs/respond.js';
@@ -19,7 +20,7 @@ const jobFor = (ctx, user, jobId) =>
 
 export async function shareOffer(tx, jobId, user_id) {
   found(await first(tx, sql`select 1 from jobs where id = ${jobId}`), 'job');
-  found(await first(tx, sql`select 1 from users where id = ${user_id} and role = 'teacher'`), 'teacher');
+  found(await isTeacher(tx, user_id), 'teacher');
   const job = await jobFor(tx, { id: user_id }, jobId);
   if (!job) throw conflict('not_matched', 'This job does not match that teacher. You can book them instead');
   if (job.ends_at <= tx.now()) throw conflict('expired', REFUSALS.expired);
@@ -27,8 +28,8 @@ export async function shareOffer(tx, jobId, user_id) {
   return { url };
 }
 
-/** A link to a run moves on to its next day when its own is over, or was cancelled while on offer. */
-async function dayOf(ctx, { user_id, job_id, run_id, ends_at, status }) {
+/** The job that a link opens, if any. One to a run moves on when its own day is over, or was cancelled while on offer. */
+export async function dayOf(ctx, { user_id, job_id, run_id, ends_at, status }) {
   const own = ends_at > ctx.now() ? job_id : undefined;
   if (!run_id || (own && status !== 'cancelled')) return own;
   if (own && (await first(ctx, sql`select 1 from bookings where job_id = ${own} and user_id = ${user_id}`))) return own;

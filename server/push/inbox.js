@@ -5,7 +5,7 @@ import { atNow, onOffer } from '../matching/columns.js';
 import { presentForTeacher } from '../matching/present.js';
 import { rowsFor } from '../matching/views.js';
 import { topicsOf } from './alerts.js';
-import { liveMatches, liveNotices, stillTrue, unreadNotices } from './live-records.js';
+import { liveMatches, liveNotices, liveRecords, stillTrue, unreadNotices } from './live-records.js';
 import { matchRecord, recordOf, TOPIC } from './records.js';
 
 const UNREAD_SHOWN = 100;
@@ -14,6 +14,13 @@ const UNREAD_SHOWN = 100;
 const offeredJob = atNow(`coalesce((select d.id from jobs d where d.run_id = n.run_id and ${onOffer('d')}
   order by d.starts_at limit 1), n.job_id)`);
 
+/** Once its days are offered separately, it stands for the first that still matches, as it does on the bell. */
+async function followSplitRuns(ctx, alerts) {
+  const ids = alerts.filter((alert) => alert.run_id && !alert.read).map((alert) => alert.id);
+  for (const { id, job_id } of ids.length ? await liveRecords(ctx, ids) : [])
+    alerts.find((alert) => alert.id === id).offered = job_id;
+}
+
 /** What has gone stale is listed as read. */
 export async function listNotifications(ctx, user, query) {
   const { items, next } = await page(
@@ -21,7 +28,9 @@ export async function listNotifications(ctx, user, query) {
     sql`select n.*, ${offeredJob(ctx)} as offered, ${bit(stillTrue(ctx))} as holds from notifications n where n.user_id = ${user.id}`,
     { ...query, order: { id: 'text' }, newestFirst: true },
   );
-  const ids = items.filter((item) => item.kind === 'match').map((item) => item.offered);
+  const alerts = items.filter((item) => item.kind === 'match');
+  await followSplitRuns(ctx, alerts);
+  const ids = alerts.map((item) => item.offered);
   const now = ctx.now();
   const jobs = new Map((await rowsFor(ctx, user.id, ids)).map((row) => [row.id, presentForTeacher(row, now)]));
   function present(item) {

@@ -1,10 +1,10 @@
 import { sql } from 'kysely';
 import { LIMITS } from '../../rules/limits.js';
 import { addDays, formatDate, londonDate } from '../../rules/time.js';
-import { all, first } from '../db/queries.js';
+import { all } from '../db/queries.js';
 import { invalid } from '../errors.js';
 import { rematch } from '../jobs/rematch.js';
-import { marksExtended } from './reminder.js';
+import { followMarks } from './reminder.js';
 
 const REMARK =
   'on conflict (date, user_id) do update set slot = excluded.slot where availability.slot <> excluded.slot';
@@ -42,17 +42,9 @@ export function checkDays(ctx, days) {
 export async function saveAvailability(tx, user_id, days) {
   if (!days.length) return;
   const rows = days.map((day) => ({ user_id, ...day }));
-  const last = days
-    .map((day) => day.date)
-    .sort()
-    .at(-1);
   await rematch(tx, { user_id }, 'new', async () => {
-    const covered = await first(
-      tx,
-      sql`select 1 from availability where user_id = ${user_id} and date >= ${last} limit 1`,
-    );
+    await followMarks(tx, user_id, days);
     await tx.insertMany('availability', rows, REMARK);
-    if (!covered) await marksExtended(tx, user_id, last);
   });
   tx.publish({ type: 'changed', user_ids: [user_id] });
 }

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
-import { addDay, mondayOf, noHours } from '../../rules/claims.js';
+import { addDay, noHours } from '../../rules/claims.js';
+import { mondayOf } from '../../rules/time.js';
 import { all, page } from '../db/queries.js';
 import { batchesOf, BOOKED, statusAt } from './days.js';
 

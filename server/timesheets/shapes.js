@@ -1,5 +1,5 @@
 import { listOf, maybe, number, pageOf, record, text, whole } from '../http/replies.js';
-import { JOB } from '../matching/shapes.js';
+import { JOB_IN_BRIEF } from '../matching/shapes.js';
 
 const CLAIM = {
   id: text,
@@ -11,7 +11,6 @@ const CLAIM = {
   submitted_at: text,
 };
 const BESIDES = { job_id: text, user_id: maybe(text), status: text, note: maybe(text), coordinator_note: maybe(text) };
-const OF_JOB = ['id', 'subject', 'year_group', 'last_year_group', 'date', 'start_time', 'end_time'];
 const RATING = { rating: whole, comment: maybe(text) };
 const HOURS = { approved_hours: number, waiting_hours: number, missing: whole, upcoming: whole };
 
@@ -24,7 +23,7 @@ export const DAY = record({
   teacher_name: maybe(text),
   teacher_email: maybe(text),
   teacher_phone: maybe(text),
-  job: record({ ...Object.fromEntries(OF_JOB.map((name) => [name, JOB[name]])), school: record({ name: text }) }),
+  job: record({ ...JOB_IN_BRIEF, school: record({ name: text }) }),
   feedback: maybe(record(RATING)),
   differences: listOf(text),
   decisions: listOf(

@@ -1,10 +1,9 @@
 import { JOB_SLOTS } from '@rules/catalogue';
-import { addDays, formatDate, weekdayOf } from '@rules/time';
+import { formatDate, mondayOf } from '@rules/time';
 import Card from '../Card';
 import Row from '../Row';
 import Text from '../Text';
 
-const mondayOf = (date) => addDays(date, -weekdayOf(date));
 
 /** The days that a teacher has marked as available, a line for each week. */
 export default function FreeDays({ teacher: { availability, bookings } }) {

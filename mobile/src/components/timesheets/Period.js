@@ -1,9 +1,8 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
-import { mondayOf } from '@rules/claims';
 import { check } from '@rules/fields';
 import { rangeForm } from '@rules/forms';
-import { addDays, londonDate } from '@rules/time';
+import { addDays, londonDate, mondayOf } from '@rules/time';
 import { useNow } from '@/hooks/useNow';
 import Button, { IconButton } from '../Button';
 import Card from '../Card';
