@@ -221,3 +221,15 @@ test('Welcome names the agency, and over plain HTTP says that signing in needs H
   await lookAt(page, 'welcome-plain-http');
   await page.unrouteAll({ behavior: 'ignoreErrors' });
 });
+
+test('the browser asks before a reload that would lose typed work, and not otherwise', async ({ agency, signIn }) => {
+  const desk = await signIn(agency.coordinator);
+  const asked = [];
+  desk.on('dialog', (dialog) => (asked.push(dialog.type()), dialog.dismiss()));
+  await button(desk, 'Post a job').click();
+  await desk.reload();
+  await field(desk, 'Notes (optional)').fill('Room 4');
+  await desk.evaluate(() => void setTimeout(() => location.reload()));
+  await expect.poll(() => asked).toEqual(['beforeunload']);
+  await expect(field(desk, 'Notes (optional)')).toHaveValue('Room 4');
+});

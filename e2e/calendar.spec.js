@@ -1,5 +1,6 @@
 import { calendarFrom } from '../rules/availability.js';
 import { formatDate, weekdayOf } from '../rules/time.js';
+import { remindToMark } from '../server/teachers/reminder.js';
 import { button, card, expect, tab, test, text } from './support/fixtures.js';
 import { lookAt } from './support/look.js';
 import { addLatency, loseRequest } from './support/signal.js';
@@ -81,4 +82,17 @@ test('three headings and Repeat this week mark Tuesdays to Thursdays for a term'
   expect(await marksOf(teacher)).toEqual(Object.fromEntries(expected));
   await phone.setViewportSize({ width: 390, height: 844 });
   await lookAt(phone, 'calendar-saved');
+});
+
+test('a reminder opens the one calendar, which does not save a day in passing', async ({ agency, signIn }) => {
+  const teacher = await agency.teacher();
+  await agency.ctx.write((tx) => remindToMark(tx, teacher.id));
+  const phone = await signIn(teacher);
+  await tab(phone, 'Availability').click();
+  await phone.getByRole('button', { name: /^Notifications/ }).click();
+  await phone.getByRole('button', { name: /Your marked days end/ }).click();
+  await day(phone, agency.day(3)).click();
+  await expect(button(phone, 'Save 1 day')).toBeVisible();
+  await expect(phone.locator('[role=tablist]')).toHaveCount(1);
+  expect(await marksOf(teacher)).toEqual({ [agency.day(1)]: 'full' });
 });

@@ -1,4 +1,4 @@
-import { button, card, expect, tab, test, text } from './support/fixtures.js';
+import { button, card, expect, field, tab, test, text } from './support/fixtures.js';
 import { lookAt } from './support/look.js';
 import { addLatency, stall } from './support/signal.js';
 
@@ -92,4 +92,27 @@ test('an offer that has gone is not tagged New', async ({ agency, signIn }) => {
   await lookAt(phone, 'notifications-gone');
   await button(phone, 'Mark all as read').click();
   await expect(text(phone, 'New', { exact: true })).toHaveCount(0);
+});
+
+test('a banner shows over a sheet, and leads away from it unless work would be lost', async ({ agency, signIn }) => {
+  const teacher = await agency.teacher();
+  const phone = await signIn(teacher);
+  await tab(phone, 'Settings').click();
+  await phone.getByRole('button', { name: /Your phone number/ }).click();
+  const sheet = phone.getByRole('dialog');
+  const number = field(phone, 'Phone');
+  const saved = await number.inputValue();
+  async function tapAlertTo(job, words) {
+    await agency.job(job);
+    await sheet.getByRole('button', { name: words }).click();
+    await expect(button(phone, 'Dismiss')).toHaveCount(0);
+  }
+
+  await number.fill('07700 9');
+  await tapAlertTo({ slot: 'am' }, '08:30–12:00');
+  await expect(number).toHaveValue('07700 9');
+  await number.fill(saved);
+  await tapAlertTo({ slot: 'pm', notes: 'Room 4' }, '12:30–15:30');
+  await expect(text(phone, 'Room 4')).toBeVisible();
+  await expect(sheet).toHaveCount(0);
 });

@@ -101,3 +101,41 @@ test('a booked day is edited or cancelled with all the days after it', async ({ 
     week.slice(0, 2),
   );
 });
+
+test('an edit to later days asks before it replaces a colleague’s, and refuses to copy nothing', async ({
+  agency,
+  atDesk,
+}) => {
+  const week = nextWeek(agency);
+  await (await agency.teacher({ days: marked(week) })).accept(await agency.job({ date: undefined, dates: week }));
+  const days = await everyJob(agency);
+  const desk = await atDesk(days[0]);
+  await button(desk, 'Edit').click();
+  await desk.getByRole('radio', { name: 'This and 4 later days' }).click();
+  await button(desk, 'Save changes').click();
+  await expect(text(desk, 'Only what you change here is copied')).toBeVisible();
+  await lookAt(desk, 'desk/nothing-to-copy');
+
+  await agency.edit(days[2], { notes: 'Go to the other site' });
+  await field(desk, 'Notes (optional)').fill('Room 4');
+  await button(desk, 'Save changes').click();
+  await expect(text(desk, `It replaces what was set separately for ${formatDate(week[2])}.`)).toBeVisible();
+  await lookAt(desk, 'desk/replaces-own');
+  await button(desk, 'Save anyway').click();
+  await expect(text(desk, 'Job saved')).toBeVisible();
+  expect((await everyJob(agency)).map((job) => job.notes)).toEqual(Array(5).fill('Room 4'));
+});
+
+test('cancelling a run on offer takes all of it, or says what stays', async ({ agency, atDesk }) => {
+  const week = nextWeek(agency);
+  const desk = await atDesk(await agency.job({ date: undefined, dates: week }));
+  await button(desk, 'Cancel job').click();
+  await expect(desk.getByRole('radio', { name: 'This and 4 later days' })).toBeChecked();
+  await desk.getByRole('radio', { name: `Only ${formatDate(week[0])}` }).click();
+  await expect(text(desk, '4 other days will stay on offer.')).toBeVisible();
+  await lookAt(desk, 'desk/cancel-one-day');
+  await desk.getByRole('radio', { name: 'This and 4 later days' }).click();
+  await button(desk, 'Yes, cancel them').click();
+  await expect(text(desk, 'Days cancelled')).toBeVisible();
+  expect((await everyJob(agency)).map((job) => job.status)).toEqual(Array(5).fill('cancelled'));
+});

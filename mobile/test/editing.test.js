@@ -24,6 +24,17 @@ test('merging loses no change that either side made alone, and keeps what was ty
     }
   }));
 
+test('two edits to one item of a list make one item, with both', () => {
+  const office = { role: 'Office', phone: '01632 960100', email: 'office@school.example' };
+  const head = { role: 'Head', phone: '01632 960101', email: '' };
+  const [phone, email] = ['01632 960200', 'desk@school.example'];
+  const merged = (mine, theirs) => merge({ contacts: [office] }, { contacts: mine }, { contacts: theirs }).contacts;
+
+  expect(merged([{ ...office, phone }], [head, { ...office, email }])).toEqual([{ ...office, phone, email }, head]);
+  expect(merged([{ ...office, phone }], [{ ...office, phone: '01632 960300' }])).toEqual([{ ...office, phone }]);
+  expect(merged([{ ...office, phone }], [head])).toEqual([{ ...office, phone }, head]);
+});
+
 test('a number typed again, or a blank left blank, is no change', () => {
   expect(differences({ a: 30, b: null, c: [1], d: 0 }, { a: '30', b: '', c: ['1'], d: '' })).toEqual(['d']);
   expect(isSame({ list: [1] }, { list: [1, 2] })).toBe(false);

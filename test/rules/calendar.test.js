@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { calendarFrom, cycled, isRunningOut, repeated, weekStartOf } from '../../rules/availability.js';
+import { calendarFrom, cycled, isRunningOut, lastMarked, repeated, weekStartOf } from '../../rules/availability.js';
 import { addDays, weekdayOf } from '../../rules/time.js';
 
 test('dates tapped together take the next mark, or Full day if they differ', () => {
@@ -33,4 +33,18 @@ test('marks are running out from five days before the last', () => {
     [undefined, '2027-01-16', '2027-01-17'].map((last) => isRunningOut(last, '2027-01-11')),
     [true, true, false],
   );
+});
+
+test('marks end with the last free day, or with the days off that follow on from it', () => {
+  const today = '2027-01-11';
+  const lastOf = (marks) =>
+    lastMarked(
+      Object.fromEntries(Object.entries(marks).map(([offset, slot]) => [addDays(today, Number(offset)), slot])),
+      today,
+    );
+  assert.equal(lastOf({ 4: 'am', 60: 'none' }), addDays(today, 4));
+  assert.equal(lastOf({ 4: 'full', 7: 'none', 14: 'none', 22: 'none' }), addDays(today, 14));
+  assert.equal(lastOf({ 1: 'none', 40: 'pm' }), addDays(today, 40));
+  assert.equal(lastOf({ 0: 'none', 1: 'none' }), addDays(today, 1));
+  assert.equal(lastOf({ [-1]: 'full', 30: 'none' }), undefined);
 });

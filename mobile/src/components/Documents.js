@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useFormikContext } from 'formik';
 import { use, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -6,6 +5,7 @@ import { DOCUMENT_KINDS } from '@rules/catalogue';
 import { LIMITS } from '@rules/limits';
 import { useAddDocumentMutation, useRemoveDocumentMutation } from '@/context/people-api';
 import { pickFile, pickPhoto } from '@/device/pickers';
+import { openFile } from '@/helpers/destinations';
 import { problemOf } from '@/helpers/problems';
 import { palette } from '@/helpers/theme';
 import Button, { ButtonRow, IconButton, WIDE } from './Button';
@@ -26,7 +26,7 @@ export const DocumentRow = ({ document: { name, kind, size_bytes, file_path }, .
     icon="document-text"
     title={name}
     detail={`${DOCUMENT_KINDS[kind]} · ${sizeOf(size_bytes)}`}
-    onPress={() => router.push({ pathname: '/file', params: { path: file_path, title: 'Document' } })}
+    onPress={() => openFile(file_path, 'Document')}
     {...props}
   />
 );

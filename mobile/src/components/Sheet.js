@@ -8,18 +8,16 @@ import Button, { IconButton } from './Button';
 import Notice from './Notice';
 import { EchoCatcher } from './Nudge';
 import Text from './Text';
+import { Banner } from './Toast';
 
 const Hold = createContext(null);
 
-/**
- * While a sheet holds work, a tap outside does not close it. Work that is 'kept' elsewhere lets its X close it; work
- * that is 'unsaved' makes that ask first.
- */
+/** While a sheet holds unsaved `work`, a tap outside does not close it, and its X asks first. */
 export function useHoldSheet(work) {
   const hold = use(Hold);
   useEffect(() => {
     if (!work || !hold) return undefined;
-    hold(work);
+    hold(true);
     return () => hold(false);
   }, [work, hold]);
 }
@@ -56,7 +54,7 @@ export default function Sheet({ title, onClose, tall, footer, children }) {
   const ready = useTurn();
   const [work, hold] = useState(false);
   const [asking, setAsking] = useState(false);
-  const close = () => (work === 'unsaved' ? setAsking(true) : onClose());
+  const close = () => (work ? setAsking(true) : onClose());
   return (
     <Modal
       visible={ready}
@@ -99,6 +97,7 @@ export default function Sheet({ title, onClose, tall, footer, children }) {
           </Hold>
         </View>
       </KeyboardAvoidingView>
+      <Banner pinned={work} onLeave={onClose} />
       <EchoCatcher />
       <Arrival />
     </Modal>

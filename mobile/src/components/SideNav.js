@@ -1,7 +1,8 @@
-import { router, usePathname } from 'expo-router';
+import { usePathname } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { goTo } from '@/helpers/destinations';
 import { palette, TOUCH } from '@/helpers/theme';
 import { useMe } from '@/hooks/useMe';
 import { useTabs } from '@/hooks/useTabs';
@@ -14,8 +15,6 @@ import Touchable from './Touchable';
 // The tab that a screen is under when it is opened by its address.
 const PARENTS = { hours: 'timesheets', review: 'queue', teacher: 'queue', school: 'schools', 'school-form': 'schools' };
 
-const go = (path) => (router.canDismiss() ? router.dismissTo(path) : router.navigate(path));
-
 function Item({ name, title, icon, waiting, selected }) {
   const color = selected ? palette.paper : palette.ink;
   return (
@@ -25,7 +24,7 @@ function Item({ name, title, icon, waiting, selected }) {
       {...counted(`${name}-count`, waiting)}
       aria-selected={selected}
       style={[styles.item, selected && styles.selected]}
-      onPress={() => go(`/${name}`)}
+      onPress={() => goTo(`/${name}`)}
     >
       <Icon name={selected ? icon : `${icon}-outline`} size={22} color={color} />
       <Text kind="strong" color={color} most={1.3} style={styles.title}>

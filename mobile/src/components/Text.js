@@ -1,5 +1,5 @@
 import { createContext, use } from 'react';
-import { Text as NativeText } from 'react-native';
+import { Platform, Text as NativeText } from 'react-native';
 import { growingTo, palette, type } from '@/helpers/theme';
 
 const HEADINGS = { display: 1, title: 1, heading: 2 };
@@ -7,8 +7,25 @@ const HEADINGS = { display: 1, title: 1, heading: 2 };
 /** Inside a one-line row, text is cut short rather than wrapped. */
 export const OneLine = createContext(false);
 
+const TIME_RANGE = /(\d\d:\d\d–\d\d:\d\d)/;
+const UNBROKEN = { whiteSpace: 'nowrap' };
+
+/** A browser would break "08:30–15:30" at its dash. */
+function keepTimesWhole(words) {
+  if (Platform.OS !== 'web' || typeof words !== 'string' || !TIME_RANGE.test(words)) return words;
+  return words.split(TIME_RANGE).map((part, index) =>
+    index % 2 ? (
+      <span key={index} style={UNBROKEN}>
+        {part}
+      </span>
+    ) : (
+      part
+    ),
+  );
+}
+
 /** `kind` is a step of the type scale. `most` limits how many times larger the system's text size can make it. */
-export default function Text({ kind = 'body', color = palette.ink, muted, centred, most, style, ...props }) {
+export default function Text({ kind = 'body', color = palette.ink, muted, centred, most, style, children, ...props }) {
   const limit = most && growingTo(most, kind);
   return (
     <NativeText
@@ -23,6 +40,8 @@ export default function Text({ kind = 'body', color = palette.ink, muted, centre
         style,
       ]}
       {...props}
-    />
+    >
+      {keepTimesWhole(children)}
+    </NativeText>
   );
 }

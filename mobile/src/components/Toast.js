@@ -1,13 +1,14 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { router } from 'expo-router';
 import { useEffect, useLayoutEffect, useRef } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
 import { hideToast } from '@/context/toast';
+import { goTo } from '@/helpers/destinations';
 import { sceneChanged } from '@/helpers/scene';
 import { COLUMN, GUTTER, palette, tones } from '@/helpers/theme';
+import { useOnTop } from '@/hooks/useOnTop';
 import { IconButton } from './Button';
 import Icon from './Icon';
 import Text from './Text';
@@ -35,30 +36,28 @@ function Drop({ children }) {
   );
 }
 
-/** Results and alerts drop from the top, over whatever is open. */
-export default function Toast() {
-  const toast = useSelector((state) => state.toast[0]);
+const selectToast = (state) => state.toast[0];
+
+/**
+ * The banner in sight. A sheet has a window of its own, so each draws this too, and only the topmost shows. A tap that
+ * leads elsewhere calls `onLeave` first. While `pinned`, it leads nowhere.
+ */
+export function Banner({ pinned, onLeave }) {
+  const toast = useSelector(selectToast);
   const dispatch = useDispatch();
   const insets = useSafeAreaInsets();
+  const onTop = useOnTop();
 
-  useEffect(() => {
-    if (!toast) return undefined;
-    AccessibilityInfo.announceForAccessibility([toast.title, toast.body].filter(Boolean).join('. '));
-    const timer = setTimeout(
-      () => dispatch(hideToast(toast.id)),
-      toast.importance === 'notice' ? NOTICE_MS : SHOWN_MS[toast.tone],
-    );
-    return () => clearTimeout(timer);
-  }, [toast, dispatch]);
-
-  if (!toast) return null;
+  if (!toast || !onTop) return null;
   const { fill, text, icon } = tones[toast.tone];
   const hide = () => dispatch(hideToast(toast.id));
   // A tap meant for what it has just covered must not throw a notice away unread.
   const guard = toast.importance === 'notice';
   function open() {
     hide();
-    if (toast.opens) router.navigate(toast.opens);
+    if (!toast.opens || pinned) return;
+    onLeave?.();
+    goTo(toast.opens);
   }
 
   return (
@@ -83,6 +82,24 @@ export default function Toast() {
       </LinearGradient>
     </Drop>
   );
+}
+
+/** Results and alerts drop from the top, over whatever is open. */
+export default function Toast() {
+  const toast = useSelector(selectToast);
+  const dispatch = useDispatch();
+
+  useEffect(() => {
+    if (!toast) return undefined;
+    AccessibilityInfo.announceForAccessibility([toast.title, toast.body].filter(Boolean).join('. '));
+    const timer = setTimeout(
+      () => dispatch(hideToast(toast.id)),
+      toast.importance === 'notice' ? NOTICE_MS : SHOWN_MS[toast.tone],
+    );
+    return () => clearTimeout(timer);
+  }, [toast, dispatch]);
+
+  return <Banner />;
 }
 
 const styles = StyleSheet.create({

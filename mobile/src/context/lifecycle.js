@@ -1,6 +1,7 @@
 import { AppState } from 'react-native';
+import { keeping } from '@/device/disk';
 import { forgetDownloads, forgetFiles } from '@/device/files';
-import { keepAppCurrent, reloadPage } from '@/device/page';
+import { askBeforeLeaving, keepAppCurrent, reloadPage } from '@/device/page';
 import { forgetSignIn, stored } from '@/device/storage';
 import { hasUnsavedWork } from '@/helpers/unsaved';
 import { credentials, http, listeners, revoke } from '@/net/http';
@@ -123,6 +124,8 @@ function wake() {
 
 const isSending = () => Object.values(store.getState().api.mutations).some((write) => write.status === 'pending');
 
+const hasDraftsInTabAlone = () => !keeping.lasts && Object.keys(store.getState().drafts).length > 0;
+
 let started;
 
 export function startApp() {
@@ -132,6 +135,7 @@ export function startApp() {
   listeners.onChangedElsewhere = (present) => (present ? reloadPage() : endSession({ keepDrafts: true }));
   watchConnectivity(store, wake);
   AppState.addEventListener('change', (state) => state === 'active' && wake());
+  askBeforeLeaving(() => status() === 'signed_in' && (hasUnsavedWork() || hasDraftsInTabAlone()));
   keepAppCurrent(() => hasUnsavedWork() || isSending());
   forgetDownloads().catch((error) => console.warn(error));
   resumeSession();

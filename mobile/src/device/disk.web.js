@@ -31,6 +31,7 @@ export const disk = {
 
 export const keeping = {
   isOptional: !fromHomeScreen,
+  lasts: shelf === localStorage,
   /** It holds from the next page load, which the sign-in page's return is. */
   choose: (keep) => sessionStorage.setItem(CHOICE, String(keep || fromHomeScreen)),
 };

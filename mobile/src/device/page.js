@@ -2,4 +2,5 @@
 
 export const needsHttps = false;
 export function reloadPage() {}
+export function askBeforeLeaving() {}
 export function keepAppCurrent() {}

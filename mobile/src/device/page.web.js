@@ -5,7 +5,18 @@ const RETRY_MS = 1000;
 /** Browsers withhold the cryptography that signing in needs from pages on plain HTTP, except at localhost. */
 export const needsHttps = !window.isSecureContext;
 
-export const reloadPage = () => window.location.reload();
+const asking = new AbortController();
+
+/** Has the browser ask before the tab is closed or reloaded, whenever `wouldLoseWork()`. */
+export const askBeforeLeaving = (wouldLoseWork) =>
+  window.addEventListener('beforeunload', (event) => wouldLoseWork() && event.preventDefault(), {
+    signal: asking.signal,
+  });
+
+export function reloadPage() {
+  asking.abort();
+  window.location.reload();
+}
 
 /**
  * Installs the service worker that holds the app for use with no signal. When it has fetched a new release, the page

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { TABS } from './tabs';
 
 const PLACES = {
   availability: '/availability',
@@ -13,6 +14,14 @@ export function destinationOf({ kind, job_id }) {
   if (!job_id) return kind === 'staffing' ? '/jobs' : '/';
   return kind === 'timesheet' ? `/timesheet/${job_id}` : `/job/${job_id}`;
 }
+
+/** Opens a screen. A tab is gone back to, since `navigate` would put a second set of tabs on top of an inner screen. */
+export function goTo(href) {
+  const isTab = TABS.some(({ name }) => href.split('?')[0] === `/${name}`);
+  return isTab && router.canDismiss() ? router.dismissTo(href) : router.navigate(href);
+}
+
+export const openFile = (path, title) => router.push({ pathname: '/file', params: { path, title } });
 
 /** A screen opened by its address has nothing behind it. */
 export const goBack = () => (router.canGoBack() ? router.back() : router.replace('/'));

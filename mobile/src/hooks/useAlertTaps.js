@@ -1,8 +1,7 @@
-import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { acceptJob } from '@/context/responses';
-import { destinationOf } from '@/helpers/destinations';
+import { destinationOf, goTo } from '@/helpers/destinations';
 import { pushService } from '@/push/service';
 
 /** Opens what a tapped alert is about. Its Accept button also accepts the version that was alerted. */
@@ -13,7 +12,7 @@ export function useAlertTaps() {
     () =>
       pushService.onTap((alert, { accept }) => {
         if (alert.user_id !== userId) return;
-        router.navigate(destinationOf(alert));
+        goTo(destinationOf(alert));
         if (accept) dispatch(acceptJob({ id: alert.job_id, version: alert.version }));
       }),
     [dispatch, userId],

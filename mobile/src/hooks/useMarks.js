@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { useDispatch } from 'react-redux';
+import { slotsOf } from '@rules/availability';
 import { londonDate } from '@rules/time';
 import { useAvailabilityQuery, useSaveAvailabilityMutation } from '@/context/teacher-api';
 import { showDone } from '@/context/toast';
@@ -17,7 +18,7 @@ export function useMarks() {
   const [send, { isLoading: saving }] = useSaveAvailabilityMutation({ fixedCacheKey: 'marks' });
   const [edits, setEdits] = useDraft('availability');
 
-  const saved = Object.fromEntries(query.data?.days.map(({ date, slot }) => [date, slot]) ?? []);
+  const saved = slotsOf(query.data?.days ?? []);
   const unsent = Object.entries({ ...edits }).filter(([date, slot]) => date >= today && saved[date] !== slot);
   const changes = unsent.map(([date, slot]) => ({ date, slot }));
 

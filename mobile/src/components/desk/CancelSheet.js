@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
+import { countOf, isRun } from '@rules/wording';
 import { useCancelJobMutation, useEndJobMutation } from '@/context/desk-api';
 import { showDone } from '@/context/toast';
 import { useNow } from '@/hooks/useNow';
@@ -8,7 +9,9 @@ import ActionSheet from './ActionSheet';
 import { holderOf } from './status';
 import WhichDays from './WhichDays';
 
-function consequenceOf(holder, started) {
+function consequenceOf(job, holder, { started, following }) {
+  const staying = isRun(job) && job.days.filter(({ date }) => (following ? date < job.date : date !== job.date)).length;
+  if (staying) return `${countOf(staying, 'other day')} will stay on offer.`;
   if (!holder) return 'It will leave every teacher’s list.';
   return started
     ? `This job has started. If you go on, ${holder} cannot send a timesheet for it.`
@@ -20,7 +23,7 @@ export default function CancelSheet({ job, onClose }) {
   const now = useNow();
   const [cancel] = useCancelJobMutation();
   const [end] = useEndJobMutation();
-  const [following, setFollowing] = useState(false);
+  const [following, setFollowing] = useState(isRun(job) && job.days[0].id === job.id);
   const holder = holderOf(job);
   const started = job.starts_at <= now;
 
@@ -40,7 +43,7 @@ export default function CancelSheet({ job, onClose }) {
 
   return (
     <ActionSheet title="Cancel this job?" job={job} actions={actions.filter(Boolean)} onClose={onClose}>
-      <Text>{consequenceOf(holder, started)}</Text>
+      <Text>{consequenceOf(job, holder, { started, following })}</Text>
       <WhichDays job={job} value={following} onChange={setFollowing} />
     </ActionSheet>
   );

@@ -2,11 +2,12 @@ import { useDispatch } from 'react-redux';
 import { JOB_SLOTS } from '@rules/catalogue';
 import { jobForm } from '@rules/forms';
 import { TERMS } from '@rules/terms';
+import { formatDate } from '@rules/time';
 import { isRun, lessonOf } from '@rules/wording';
 import { useCheckEditMutation, useEditJobMutation } from '@/context/desk-api';
 import { showToast } from '@/context/toast';
 import { goBack } from '@/helpers/destinations';
-import { isSame, pick } from '@/helpers/merging';
+import { differences } from '@/helpers/merging';
 import Card from '../Card';
 import { useConfirm } from '../Confirm';
 import { useFormField } from '../form/Field';
@@ -38,11 +39,15 @@ const LABELS = {
   plan: ['Lesson plan', (job) => (job.plan ? 'a new file' : 'removed')],
 };
 
-function moveQuestion(holder, misfits) {
+const NOTHING_TO_COPY = 'Only what you change here is copied to the later days, and nothing has changed yet';
+
+function editQuestion(holder, { misfits, replaces }) {
   const others = misfits.filter((misfit) => misfit !== 'past');
   const message = [
     misfits.includes('past') && `This puts the job in the past, so it counts as worked and ${holder} can claim for it.`,
     others.length && `It would no longer suit ${holder}:\n${listMisfits(others)}`,
+    replaces.length &&
+      `It replaces what was set separately for ${replaces.map((date) => formatDate(date)).join(', ')}.`,
   ];
   return {
     title: `${holder} holds this job`,
@@ -75,15 +80,19 @@ export default function EditForm({ job }) {
   const savePlan = useSavePlan();
 
   // The server words the refusal of a clash itself.
-  async function mayMove(holder, change) {
-    const { misfits } = await checkEdit(change).unwrap();
-    return !misfits.length || misfits.some(rulesOut) || confirm(moveQuestion(holder, misfits));
+  async function maySave(holder, change) {
+    const { misfits, replaces } = await checkEdit(change).unwrap();
+    const doubtful = misfits.length + replaces.length > 0 && !misfits.some(rulesOut);
+    return !doubtful || confirm(editQuestion(holder, { misfits, replaces }));
   }
 
   async function submit(clean, { typed, base }) {
-    const change = { ...clean, id: job.id, following: typed.following };
-    const moved = !isSame(pick(typed, TERMS), pick(base, TERMS));
-    if (base.holder && moved && !(await mayMove(base.holder, change))) return false;
+    const { following } = typed;
+    const change = { ...clean, id: job.id, following };
+    const changed = differences(typed, base).filter((name) => name !== 'following');
+    if (following && !changed.length) throw { fields: { following: NOTHING_TO_COPY } };
+    const needsCheck = base.holder && (following || changed.some((name) => TERMS.includes(name)));
+    if (needsCheck && !(await maySave(base.holder, { ...change, new_plan: changed.includes('plan') }))) return false;
 
     const saved = await edit(change).unwrap();
     dispatch(showToast(await savePlan(saved, typed, 'Job saved')));

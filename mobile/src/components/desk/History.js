@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { NAMELESS } from '@rules/claims';
 import { formatInstant } from '@rules/time';
 import Card from '../Card';
 import Row from '../Row';
@@ -27,7 +28,7 @@ export default function History({ job }) {
         <Row
           key={index}
           icon={booking.ended_at ? 'person-remove' : 'person'}
-          title={booking.name ?? 'A deleted account'}
+          title={booking.name ?? NAMELESS}
           detail={storyOf(booking)}
           {...(booking.user_id && { role: 'link', onPress: () => router.push(`/teacher/${booking.user_id}`) })}
         />

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { NAMELESS } from '@rules/claims';
 import { formatDate } from '@rules/time';
 import { isRun, spanOf } from '@rules/wording';
 import Card from '../Card';
@@ -16,7 +17,7 @@ export default function RunDays({ job }) {
         <Row
           key={id}
           title={formatDate(date)}
-          detail={WITHOUT_TEACHER[status] ?? teacher_name ?? 'A deleted account'}
+          detail={WITHOUT_TEACHER[status] ?? teacher_name ?? NAMELESS}
           {...(id !== job.id && { role: 'link', onPress: () => router.replace(`/job/${id}`) })}
         >
           {id === job.id && <Text kind="smallStrong">This day</Text>}

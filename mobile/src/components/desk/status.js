@@ -1,3 +1,5 @@
+import { NAMELESS } from '@rules/claims';
+
 /** Why a job needs a coordinator, by the API's names, most urgent first. */
 export const NEEDS = {
   unseen: 'Change not seen',
@@ -12,7 +14,7 @@ export const NEEDS = {
 export const isStuck = (job) => ['matches_nobody', 'nobody_free', 'all_said_no'].includes(job.needs);
 
 const isBooked = (job) => ['assigned', 'completed'].includes(job.status);
-export const holderOf = (job) => (isBooked(job) ? (job.teacher?.name ?? 'A deleted account') : undefined);
+export const holderOf = (job) => (isBooked(job) ? (job.teacher?.name ?? NAMELESS) : undefined);
 
 /** A job's state in a word, with its tone. */
 export function stateOf(job) {

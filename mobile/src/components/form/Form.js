@@ -86,7 +86,7 @@ export default function Form({ schema, initialValues, onSubmit, draft, labels, c
     problem.answered?.then(() => helpers.setStatus(undefined));
   }
 
-  useHoldSheet(edits.dirty && (draft ? 'kept' : 'unsaved'));
+  useHoldSheet(edits.dirty);
   const form = { ...edits, ...work, labels };
   return <FormikProvider value={form}>{typeof children === 'function' ? children(form) : children}</FormikProvider>;
 }

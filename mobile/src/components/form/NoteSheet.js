@@ -3,10 +3,7 @@ import Text from '../Text';
 import Form, { Submit } from './Form';
 import TextField from './TextField';
 
-/**
- * A sheet that asks for one note before it acts. `fixed` holds the rest of what `schema` needs. With `draft`, a note
- * that was not sent is there when the sheet is next opened.
- */
+/** A sheet that asks for one note before it acts. `fixed` holds the rest of what `schema` needs. */
 export default function NoteSheet({
   title,
   message,
@@ -16,7 +13,6 @@ export default function NoteSheet({
   label,
   action,
   look,
-  draft,
   onSubmit,
   onClose,
   children,
@@ -25,7 +21,6 @@ export default function NoteSheet({
     <Sheet title={title} onClose={onClose}>
       <Form
         schema={schema}
-        draft={draft}
         initialValues={{ ...fixed, [name]: '' }}
         onSubmit={(values) => onSubmit(values).then(onClose)}
       >

@@ -1,5 +1,5 @@
 import { useFormikContext } from 'formik';
-import { isSame } from '@/helpers/merging';
+import { has, isSame } from '@/helpers/merging';
 import Button from '../Button';
 import Notice from '../Notice';
 
@@ -8,6 +8,9 @@ function plainly(value) {
   if (typeof value !== 'object' || value === null) return String(value ?? '');
   return value.name ?? value.label ?? Object.values(value).filter(Boolean).join(' ');
 }
+
+const keepsAll = (mine, theirs) =>
+  Array.isArray(theirs) ? theirs.every((item) => has(mine, item)) : isSame(mine, theirs);
 
 function lineFor(label, name, record) {
   const [title, describe] = [label].flat();
@@ -21,7 +24,7 @@ export default function TheirChanges() {
   if (!names.length) return null;
 
   const lines = new Set(names.map((name) => lineFor(labels[name], name, base)));
-  const clash = names.some((name) => !isSame(values[name], base[name]) && !Array.isArray(base[name]));
+  const clash = names.some((name) => !keepsAll(values[name], base[name]));
   const outcome = clash
     ? 'Where you both changed a field, saving keeps yours. Theirs:'
     : 'Saving keeps your changes, and these too:';

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { openFile } from '@/helpers/destinations';
 import { View } from 'react-native';
 import { JOB_SLOTS, SCHOOL_TYPES } from '@rules/catalogue';
 import { formatDate } from '@rules/time';
@@ -8,8 +9,6 @@ import Row, { Wrap } from '../Row';
 import Tag from '../Tag';
 import Text from '../Text';
 import JobSummary from './JobSummary';
-
-export const openFile = (path, title) => router.push({ pathname: '/file', params: { path, title } });
 
 /** All of a job's fields, for a teacher or a coordinator. `children` are more tags. */
 export default function JobFacts({ job, schoolOpens = true, children }) {

@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
-import { useMeQuery } from '@/context/account-api';
-import { useConfirmEmailMutation, useSwitchMailMutation } from '@/context/mail-api';
+import { useMeQuery, useChangeMeMutation } from '@/context/account-api';
+import { useConfirmEmailMutation } from '@/context/mail-api';
 import { useMe } from '@/hooks/useMe';
 import Button from '../Button';
 import Notice from '../Notice';
@@ -38,18 +38,12 @@ const REASONS = {
 /** For the teachers whom nothing else can reach while the app is closed. */
 export default function ConfirmEmail() {
   const { mail, email, push_enabled } = useMe();
-  const [switchMail] = useSwitchMailMutation();
+  const [changeMe] = useChangeMeMutation();
   const reason = REASONS[Platform.OS];
   if (!reason || !push_enabled || !mail?.available || !mail.enabled || mail.confirmed) return null;
   return (
     <ConfirmNotice title="Get jobs by email too" reason={`${reason} Confirm ${email} to get the alerts you miss.`}>
-      <Button
-        small
-        online
-        look="plain"
-        title="No thanks"
-        onPress={() => switchMail({ mail_enabled: false }).unwrap()}
-      />
+      <Button small online look="plain" title="No thanks" onPress={() => changeMe({ mail_enabled: false }).unwrap()} />
     </ConfirmNotice>
   );
 }

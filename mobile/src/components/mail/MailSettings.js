@@ -1,4 +1,4 @@
-import { useSwitchMailMutation } from '@/context/mail-api';
+import { useChangeMeMutation } from '@/context/account-api';
 import { useMe } from '@/hooks/useMe';
 import Toggle from '../Toggle';
 import { ConfirmNotice } from './ConfirmEmail';
@@ -11,7 +11,7 @@ function whatMailDoes({ mail, email }) {
 
 export default function MailSettings() {
   const me = useMe();
-  const [switchMail] = useSwitchMailMutation();
+  const [changeMe] = useChangeMeMutation();
   if (!me.mail?.available) return null;
   return (
     <>
@@ -21,7 +21,7 @@ export default function MailSettings() {
           title="Job emails"
           detail={whatMailDoes(me)}
           value={me.mail.enabled}
-          onChange={(mail_enabled) => switchMail({ mail_enabled }).unwrap()}
+          onChange={(mail_enabled) => changeMe({ mail_enabled }).unwrap()}
         />
       )}
       {!me.mail.confirmed && (

@@ -4,7 +4,6 @@ import Card from '../Card';
 import Row from '../Row';
 import Text from '../Text';
 
-
 /** The days that a teacher has marked as available, a line for each week. */
 export default function FreeDays({ teacher: { availability, bookings } }) {
   const days = availability.filter((day) => day.slot !== 'none');

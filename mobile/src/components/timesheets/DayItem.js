@@ -13,12 +13,13 @@ import DayTag from './DayTag';
 import Rating from './Rating';
 import { claimOf, nameOn } from './wording';
 
-function Remarks({ day: { differences, feedback, note, status, coordinator_note }, wide }) {
+const LowRating = ({ day: { feedback } }) => feedback?.rating <= LOW_RATING && <Rating rating={feedback.rating} />;
+
+function Remarks({ day: { differences, note, status, coordinator_note }, wide }) {
   const notes = [status !== 'approved' && coordinator_note && `Query: ${coordinator_note}`, note].filter(Boolean);
   return (
     <>
       <Differences differences={wide && differences.length ? [differences.join(' · ')] : differences} />
-      {feedback?.rating <= LOW_RATING && <Rating rating={feedback.rating} />}
       {notes.length > 0 && <Text kind="small">{notes.join(wide ? ' · ' : '\n')}</Text>}
     </>
   );
@@ -45,6 +46,7 @@ const Line = ({ day, ofOneTeacher }) => (
       )}
     </Cell>
     <Cell share={7}>
+      <LowRating day={day} />
       {!day.differences.length && <Text kind="small">{day.id ? claimOf(day) : `Booked ${timesOf(day.job)}`}</Text>}
       <Remarks wide day={day} />
     </Cell>
@@ -58,6 +60,7 @@ const Lines = ({ day, ofOneTeacher }) => (
     <Text kind="small" muted>{`Booked ${timesOf(day.job)}`}</Text>
     {day.id && <Text kind="small">{`Claimed ${claimOf(day)}`}</Text>}
     <DayTag status={day.status} hours={day.hours} />
+    <LowRating day={day} />
     <Remarks day={day} />
   </>
 );

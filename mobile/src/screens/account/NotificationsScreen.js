@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { formatInstant } from '@rules/time';
 import { IconButton } from '@/components/Button';
 import Card from '@/components/Card';
@@ -15,7 +14,7 @@ import {
   useOpenNotificationMutation,
   useReadAllNotificationsMutation,
 } from '@/context/inbox-api';
-import { destinationOf } from '@/helpers/destinations';
+import { destinationOf, goTo } from '@/helpers/destinations';
 
 const ICONS = {
   match: 'briefcase',
@@ -37,7 +36,7 @@ function Item({ record }) {
   const [state, tone] = stateWordsOf(record.job) ?? [];
   function open() {
     markOpened({ id: record.id });
-    router.navigate(destinationOf(record));
+    goTo(destinationOf(record));
   }
   return (
     <Card onPress={open}>

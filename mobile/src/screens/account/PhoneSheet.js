@@ -3,7 +3,7 @@ import * as field from '@rules/fields';
 import Form, { Submit } from '@/components/form/Form';
 import TextField from '@/components/form/TextField';
 import Sheet from '@/components/Sheet';
-import { useChangePhoneMutation } from '@/context/account-api';
+import { useChangeMeMutation } from '@/context/account-api';
 import { showDone } from '@/context/toast';
 import { spokenPhone } from '@/helpers/links';
 import { useMe } from '@/hooks/useMe';
@@ -13,7 +13,7 @@ const phoneForm = field.record({ phone: field.phone().required('Enter your phone
 export default function PhoneSheet({ onClose }) {
   const dispatch = useDispatch();
   const { phone } = useMe();
-  const [change] = useChangePhoneMutation();
+  const [change] = useChangeMeMutation();
 
   async function submit(values) {
     await change(values).unwrap();

@@ -1,11 +1,11 @@
-import { Redirect, router, useFocusEffect } from 'expo-router';
+import { router, useFocusEffect } from 'expo-router';
 import { useCallback, useEffect } from 'react';
 import { useDispatch } from 'react-redux';
 import { draftDropped } from '@/context/drafts';
 import { APPLICATION_DRAFT } from '@/context/people-api';
 import { useMe } from '@/hooks/useMe';
 
-/** Goes back to a form that is already open, where a redirect would put a second copy on top of it. */
+/** Goes back to a screen that is already open, where a redirect would put a second copy on top of it. */
 function ReturnTo({ href }) {
   useFocusEffect(useCallback(() => router.dismissTo(href), [href]));
   return null;
@@ -20,5 +20,5 @@ export default function StartScreen() {
   }, [role, dispatch]);
 
   if (role === 'applicant') return <ReturnTo href="/join" />;
-  return role === 'teacher' && !has_profile ? <ReturnTo href="/setup" /> : <Redirect href="/jobs" />;
+  return <ReturnTo href={role === 'teacher' && !has_profile ? '/setup' : '/jobs'} />;
 }

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { calendarFrom, cycled, repeated, weekStartOf } from '@rules/availability';
+import { calendarFrom, cycled, lastMarked, repeated, weekStartOf } from '@rules/availability';
 import { formatDate } from '@rules/time';
 import { countOf } from '@rules/wording';
 import Button, { ButtonRow, WIDE } from '@/components/Button';
@@ -44,8 +44,7 @@ function Calendar({ marks, booked }) {
   const [touched, setTouched] = useState();
   useSaveOnLeaving(marks);
 
-  const lastMarked = calendar.findLast((date) => saved[date]) ?? today;
-  const start = touched >= today ? touched : weekStartOf(lastMarked, today);
+  const start = touched >= today ? touched : weekStartOf(lastMarked(saved, today) ?? today, today);
   const week = calendar.filter((date) => date >= start).slice(0, 7);
   const repeats = repeated(slots, calendar, start);
 

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
-import { isRunningOut, runningOutWords } from '@rules/availability';
+import { isRunningOut, lastMarked, runningOutWords } from '@rules/availability';
 import { countOf } from '@rules/wording';
 import Button from '@/components/Button';
 import Card from '@/components/Card';
@@ -30,7 +30,7 @@ export default function CalendarPrompt() {
     );
   }
 
-  const last = query.data && Object.keys(saved).at(-1);
+  const last = lastMarked(saved, today);
   if (!query.data || !isRunningOut(last, today)) return null;
   const { title } = runningOutWords(last, today);
   return (

@@ -1,7 +1,7 @@
 import { Tabs } from 'expo-router/js-tabs';
 import TabBar from '@/components/TabBar';
 import { useMe } from '@/hooks/useMe';
-import { TABS } from '@/hooks/useTabs';
+import { TABS } from '@/helpers/tabs';
 import { useWide } from '@/hooks/useWide';
 
 export default function TabsLayout() {
