@@ -5,17 +5,23 @@ import { AppState, Platform } from 'react-native';
 const LOOK_EVERY_MS = 100;
 const SLIGHT = 8;
 
-/** `top` is in the window. Scrolling changes neither `laidAt` nor `room`, the height of all that the view is inside. */
-function placeOf(node) {
-  const box = node?.getBoundingClientRect?.();
-  if (!box?.height) return undefined;
-  // From its centre, which stays put while a press shrinks it.
-  const place = { top: box.top + box.height / 2, laidAt: 0, room: 0 };
-  for (let view = node; view; view = view.offsetParent) {
-    place.laidAt += view.offsetTop;
-    place.room += view.offsetHeight;
+/**
+ * Scrolling changes neither `laidAt` nor `room`, the height of all that the view is inside. Asking is slow, so views that
+ * are looked at together share what is `known` of the views around them.
+ */
+function layoutOf(view, known) {
+  if (!view) return { laidAt: 0, room: 0 };
+  if (!known.has(view)) {
+    const { laidAt, room } = layoutOf(view.offsetParent, known);
+    known.set(view, { laidAt: laidAt + view.offsetTop, room: room + view.offsetHeight });
   }
-  return place;
+  return known.get(view);
+}
+
+/** `top` is in the window, and is of the view's centre, which stays put while a press shrinks it. */
+function placeOf(node, known = new Map()) {
+  const box = node?.getBoundingClientRect?.();
+  return box?.height ? { top: box.top + box.height / 2, ...layoutOf(node, known) } : undefined;
 }
 
 // A scrolled list also slips down when it loses a row further on.
@@ -23,13 +29,23 @@ const isShift = (was, now) =>
   Math.abs(now.top - was.top) > SLIGHT && (Math.abs(now.laidAt - was.laidAt) > SLIGHT || now.room < was.room - SLIGHT);
 
 const looks = new Set();
-const lookAtAll = () => AppState.currentState === 'background' || looks.forEach((look) => look());
 let stopLooking;
+
+function lookAtAll() {
+  if (AppState.currentState === 'background') return;
+  const known = new Map();
+  for (const look of looks) look(known);
+}
 
 function startLooking() {
   const timer = setInterval(lookAtAll, LOOK_EVERY_MS);
-  // A browser can also say at once that the page has changed.
-  const observer = Platform.OS === 'web' ? new MutationObserver(lookAtAll) : undefined;
+  // A browser can also say that the page has changed, in time for the frame that shows it.
+  let frame;
+  function lookInNextFrame() {
+    cancelAnimationFrame(frame);
+    frame = requestAnimationFrame(lookAtAll);
+  }
+  const observer = Platform.OS === 'web' ? new MutationObserver(lookInNextFrame) : undefined;
   observer?.observe(document.body, { childList: true, subtree: true });
   return () => {
     clearInterval(timer);
@@ -40,9 +56,9 @@ function startLooking() {
 /** Calls `onShift` when `node` has moved. Gives `look()`, which checks now, `isAbove(depth)` and `stop()`. */
 export function watchMovement(node, onShift) {
   let place = placeOf(node);
-  function look() {
+  function look(known) {
     const was = place;
-    place = placeOf(node);
+    place = placeOf(node, known);
     if (was && place && isShift(was, place)) onShift();
   }
 

@@ -6,7 +6,12 @@ import { isUnreachable } from '@/helpers/problems';
 import { SERVER_URL } from '@/helpers/server-address';
 
 /** The app's one connection to the API. Pass `anonymous: true` to send no token. */
-export const http = create({ baseURL: SERVER_URL, timeout: 15_000 });
+export const http = create({
+  baseURL: SERVER_URL,
+  timeout: 15_000,
+  // The API uses no cookies. Looking for one would hold each request, an accept too, until the browser had drawn a frame.
+  withXSRFToken: false,
+});
 
 /** The store fills these in. A background check runs without it. */
 export const listeners = { onContact() {}, onRefused() {}, onChangedElsewhere() {} };
