@@ -4,10 +4,14 @@ import { isRun } from '@rules/wording';
 import { selectAccepting } from '@/context/board';
 import { acceptJob } from '@/context/responses';
 import { tones } from '@/helpers/theme';
+import { useSettled } from '@/hooks/useSettled';
 import Button from '../Button';
 import Icon from '../Icon';
 import Text from '../Text';
 import { stateWordsOf } from './states';
+
+// Most replies come sooner than this, and drawing a spinner first would hold them up.
+const SPINNER_AFTER_MS = 200;
 
 /** As tall as the button that it replaces, so that nothing under it moves. */
 function Outcome({ words, tone }) {
@@ -26,6 +30,7 @@ function Outcome({ words, tone }) {
 export default function AcceptButton({ job, style }) {
   const dispatch = useDispatch();
   const progress = useSelector((state) => selectAccepting(state, job.id));
+  const slow = useSettled(Boolean(progress), SPINNER_AFTER_MS, false);
   const [words, tone] = stateWordsOf(job) ?? [];
 
   if (progress === 'unsure') return <Outcome tone="warn" words="No reply yet. Checking whether it is yours…" />;
@@ -35,7 +40,7 @@ export default function AcceptButton({ job, style }) {
       online
       title={isRun(job) ? `Accept all ${job.days.length} days` : 'Accept'}
       guard={`${job.version} ${job.days?.length}`}
-      busy={Boolean(progress)}
+      busy={Boolean(progress) && slow}
       style={style}
       onPress={() => void dispatch(acceptJob(job))}
     />
