@@ -176,7 +176,7 @@ test('a queried timesheet goes back to its teacher, and is then approved', async
   await button(phone, 'Submit timesheet').click();
   await expect(text(desk, '60 min break')).toBeVisible();
   await button(desk, 'Approve').click();
-  await expect(text(phone, 'Approved · 6 hours')).toBeVisible();
+  await expect(text(phone, 'Approved · 6 hours', { exact: true })).toBeVisible();
 });
 
 test('deleting an account leaves nothing in the browser', async ({ agency, signIn }) => {
