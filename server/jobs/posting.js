@@ -5,7 +5,7 @@ import { conflict, invalid } from '../errors.js';
 import { checkDate, checkSchool, lastYearOf, withInstants } from './checks.js';
 import { bookDays } from './filling.js';
 import { followOffers } from './follow-ups.js';
-import { rematch } from './rematch.js';
+import { matchNew } from './rematch.js';
 import { idsOf, jobInRun, pick, sameIn, SHARED } from './rows.js';
 
 const FROM_FORM = SHARED.filter((name) => name !== 'lesson_plan_path');
@@ -25,7 +25,7 @@ export const draftDays = (form, more) =>
 
 /** Stores new days and alerts their teachers. `also` makes any other change that decides who matches them. */
 export async function offerDays(tx, days, also) {
-  await rematch(tx, { job_ids: idsOf(days) }, 'all', async () => {
+  await matchNew(tx, idsOf(days), async () => {
     await tx.insertMany('jobs', days);
     await also?.();
   });

@@ -7,8 +7,8 @@ import { ALERT_ID } from '../push/records.js';
 const MOST_JOBS_NAMED = 10;
 
 const KEYS = 'm.id, m.user_id';
-const ALL = `${KEYS}, m.run_id, m.revision, m.push_enabled, m.travel_mode, m.travel_min, m.travel_estimated, m.clash_date,
-  m.short_by_min, m.favourite, ${ALERT_ID} as alerted`;
+const FOR_ALERTS = `${KEYS}, m.run_id, m.revision, m.push_enabled, m.travel_mode, m.travel_min, m.travel_estimated,
+  m.clash_date, m.short_by_min, m.favourite`;
 
 function pairsIn(tx, { job_ids, ...scope }, columns) {
   const conditions = Object.entries(scope).map(([name, id]) => sql`${sql.ref(`m.${name}`)} = ${id}`);
@@ -28,6 +28,13 @@ function notified(pairs) {
   };
 }
 
+async function alertTo(tx, due, scope) {
+  if (!due.length) return;
+  const [stored, event] = [await storeAlerts(tx, due), notified(due)];
+  const oneJob = scope.job_ids && event.job_ids?.length === 1;
+  tx.publish({ ...event, ...(oneJob && { local: { job: due[0], stored } }) });
+}
+
 function withdraw(tx, lost, reason) {
   const losers = new Map(distinct(lost, 'id').map((id) => [id, []]));
   for (const pair of lost) losers.get(pair.id).push(pair.user_id);
@@ -36,7 +43,7 @@ function withdraw(tx, lost, reason) {
 
 /**
  * Makes a `change` that can alter who matches what, and tells the teachers whom it affects. Every such change goes
- * through here and takes the matching lock, so that two at once cannot each miss the match that they make together.
+ * through this file and takes the matching lock, so that two at once cannot each miss the match that they make together.
  * Changes to different teachers cannot, so they share it.
  *
  * `scope` names all that the change can touch, by any of job_ids, user_id and school_id. `alert` says which of the
@@ -48,7 +55,7 @@ export async function rematch(tx, scope, alert, change, reason = 'not_matched') 
   if (scope.user_id) await tx.lockRow('users', scope.user_id);
   const before = await pairsIn(tx, scope, KEYS);
   await change();
-  const after = await pairsIn(tx, scope, ALL);
+  const after = await pairsIn(tx, scope, `${FOR_ALERTS}, ${ALERT_ID} as alerted`);
 
   const kept = new Set(before.length ? after.map(keyOf) : []);
   withdraw(
@@ -61,14 +68,17 @@ export async function rematch(tx, scope, alert, change, reason = 'not_matched') 
   const isNew = (pair) => !old.has(keyOf(pair));
   const isDue = (pair) => !pair.alerted && (alert === 'all' || (alert === 'new' && isNew(pair)));
   const [due, others] = [after.filter(isDue), after.filter((pair) => !isDue(pair))];
-  if (due.length) {
-    const [stored, event] = [await storeAlerts(tx, due), notified(due)];
-    const oneJob = scope.job_ids && event.job_ids?.length === 1;
-    tx.publish({ ...event, ...(oneJob && { local: { job: due[0], stored } }) });
-  }
+  await alertTo(tx, due, scope);
 
   // An alert that was kept back while its match did not hold can now go out.
   const revived = others.filter((pair) => pair.alerted && isNew(pair));
   if (revived.length) tx.publish(notified(revived));
   if (others.length) tx.publish({ type: 'changed', user_ids: distinct(others, 'user_id') });
+}
+
+/** The same for jobs that `create` stores, which nobody can have matched or been alerted to before. */
+export async function matchNew(tx, job_ids, create) {
+  await tx.lockMatching();
+  await create();
+  await alertTo(tx, await pairsIn(tx, { job_ids }, FOR_ALERTS), { job_ids });
 }
