@@ -23,6 +23,9 @@ export function startFiling(ctx, takeTurn) {
   async function fileAll() {
     await sleep(WAIT_MS, undefined, stop).catch(() => {});
     while (!stop.signal.aborted && (await ctx.write(fileSome))) await takeTurn();
+    // Whichever commit fills the log waits while it is copied into the database. That must not be the next post's.
+    await takeTurn();
+    await sql`pragma wal_checkpoint(passive)`.execute(ctx.db);
     return [];
   }
 
