@@ -17,7 +17,7 @@ export async function describeUser(ctx, user) {
   const row = await first(
     ctx,
     sql`select u.id, u.auth_id, u.role, u.email, u.phone, u.created_at, u.push_enabled, u.mail_enabled,
-        u.email_confirmed_at, a.legal_name as name, a.status as application_status, p.user_id as has_profile
+        u.email_confirmed_at, u.name, a.status as application_status, p.user_id as has_profile
       from users u left join applications a on a.user_id = u.id left join teacher_profiles p on p.user_id = u.id
       where u.id = ${user.id}`,
   );

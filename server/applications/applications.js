@@ -57,6 +57,10 @@ export async function revise(tx, { id, user_id, version }, columns) {
     .where('id', '=', id)
     .returning('status')
     .executeTakeFirst();
+  if ('search_name' in columns) {
+    const name = { name: columns.legal_name, search_name: columns.search_name };
+    await tx.db.updateTable('users').set(name).where('id', '=', user_id).execute();
+  }
   tx.publish({ type: 'changed', user_ids: [user_id] });
   if (status !== 'draft') tx.publish({ type: 'desk' });
 }

@@ -40,7 +40,7 @@ const EVERY_JOB = { by: 'ends_at', newestFirst: true, where: () => sql`1 = 1` };
 
 const namedInJob = (isIn) => sql`(${isIn(sql`lower(j.subject)`)}
   or j.school_id in (select id from schools where ${isIn('search_name')})
-  or j.assigned_to in (select user_id from applications where ${isIn('search_name')}))`;
+  or j.assigned_to in (select id from users where ${isIn('search_name')}))`;
 
 const matching = (search) => (search ? sql`and ${forEveryWord(search, namedInJob)}` : sql``);
 

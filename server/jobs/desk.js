@@ -42,11 +42,11 @@ const daysInRun = (condition) => sql.raw(`(select count(*) from jobs d where d.r
 export async function deskJobs(ctx, ids) {
   const rows = await all(
     ctx,
-    sql`select ${sql.raw(JOB_COLUMNS)}, a.legal_name as teacher_name, u.phone as teacher_phone, ${needs(ctx)} as needs,
+    sql`select ${sql.raw(JOB_COLUMNS)}, u.name as teacher_name, u.phone as teacher_phone, ${needs(ctx)} as needs,
         (select 1 from notifications n where n.kind = 'match' and ${sql.raw(TOPIC)} in (j.id, j.series_id) limit 1) as alerted_anyone,
         ${daysInRun('')} as run_count, ${daysInRun('and d.starts_at <= j.starts_at')} as run_position
       from jobs j join schools s on s.id = j.school_id
-      left join users u on u.id = j.assigned_to left join applications a on a.user_id = j.assigned_to
+      left join users u on u.id = j.assigned_to
       where j.id ${ctx.anyOf(ids)}`,
   );
   const now = ctx.now();
@@ -67,16 +67,16 @@ export async function deskJobs(ctx, ids) {
 const bookingsOf = (ctx, id) =>
   all(
     ctx,
-    sql`select b.*, a.legal_name as name, u.email as booked_by_email from bookings b
-      left join applications a on a.user_id = b.user_id left join users u on u.id = b.booked_by
+    sql`select b.*, holder.name, u.email as booked_by_email from bookings b
+      left join users holder on holder.id = b.user_id left join users u on u.id = b.booked_by
       where b.job_id = ${id} order by b.booked_at, b.id`,
   );
 
 async function daysOfRun(ctx, run_id) {
   const days = await all(
     ctx,
-    sql`select j.id, j.date, j.status, j.ends_at, a.legal_name as teacher_name from jobs j
-      left join applications a on a.user_id = j.assigned_to where j.run_id = ${run_id} order by j.starts_at`,
+    sql`select j.id, j.date, j.status, j.ends_at, u.name as teacher_name from jobs j
+      left join users u on u.id = j.assigned_to where j.run_id = ${run_id} order by j.starts_at`,
   );
   return days.map((day) => ({ ...day, status: statusOf(day, ctx.now()) }));
 }

@@ -6,7 +6,7 @@ import { idsOf, jobInRun } from './rows.js';
 
 // How far the news of a job has got. With no push vendor, a coordinator's phone call is the last resort.
 
-const CONTACT = sql.raw(`join users u on u.id = who.user_id left join applications a on a.user_id = who.user_id`);
+const CONTACT = sql.raw(`join users u on u.id = who.user_id`);
 
 const FREE = `response is null and clash_date is null`;
 
@@ -48,7 +48,7 @@ export const reachCounts = async (ctx, jobId) =>
 export const reachGroup = async (ctx, jobId, { group, ...query }) =>
   page(
     ctx,
-    sql`select who.*, 1 - who.favourite as rank, a.legal_name as name, u.phone
+    sql`select who.*, 1 - who.favourite as rank, u.name, u.phone
       from ${await audience(ctx, jobId)} as who ${CONTACT} where ${sql.raw(REACH_GROUPS[group])}`,
     { ...query, order: { rank: 'integer', travel_min: 'integer', user_id: 'text' } },
   );
@@ -57,7 +57,7 @@ export const reachGroup = async (ctx, jobId, { group, ...query }) =>
 export const unopenedNotices = (ctx, query) =>
   page(
     ctx,
-    sql`select who.id, who.job_id, who.user_id, who.kind, who.body, who.sent_at, who.chase_until, a.legal_name as name, u.phone
+    sql`select who.id, who.job_id, who.user_id, who.kind, who.body, who.sent_at, who.chase_until, u.name, u.phone
       from notifications who ${CONTACT} where who.chase_until > ${ctx.now()}`,
     { ...query, order: { chase_until: 'text', id: 'text' } },
   );

@@ -39,13 +39,13 @@ export function closeOffer(tx, [{ id: job_id, series_id }], holder) {
 }
 
 async function tellCoordinators(tx, user, [lead]) {
-  const teacher = await first(tx, sql`select legal_name from applications where user_id = ${user.id}`);
+  const teacher = await first(tx, sql`select name from users where id = ${user.id}`);
   const late = lead.starts_at < tx.now() ? ', after its start' : '';
   await notifyCoordinators(tx, {
     kind: 'accepted',
     job_id: lead.id,
     about_user_id: user.id,
-    title: `${teacher?.legal_name ?? 'A teacher'} accepted a job${late}`,
+    title: `${teacher.name ?? 'A teacher'} accepted a job${late}`,
     body: describe({ ...lead, ...presentJob(lead, tx.now()) }),
   });
 }

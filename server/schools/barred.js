@@ -7,8 +7,8 @@ import { schoolRow } from './schools.js';
 // A school's "Do not send" list. Only coordinators see it.
 
 const barredAt = (school_id) => sql`
-  select b.user_id, b.barred_at, a.legal_name as name, coalesce(a.search_name, '') as search_name, u.email
-  from barred_teachers b join users u on u.id = b.user_id join applications a on a.user_id = b.user_id
+  select b.user_id, b.barred_at, u.name, u.search_name, u.email
+  from barred_teachers b join users u on u.id = b.user_id
   where b.school_id = ${school_id}`;
 
 /** Barring ends no booking, so each entry lists those that a coordinator has still to replace. */

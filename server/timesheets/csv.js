@@ -31,7 +31,7 @@ export async function* csvOf(ctx, range) {
   yield stringify([Object.keys(COLUMNS)], { ...FOR_EXCEL, quoted_string: false, bom: true });
   const select = sql`
     select j.id as job_id, j.ends_at, j.date, j.start_time, j.end_time, j.assigned_to as user_id, u.email,
-      a.legal_name as name, s.name as school, t.actual_start, t.actual_end, t.break_min, t.hours,
+      u.name, s.name as school, t.actual_start, t.actual_end, t.break_min, t.hours,
       ${statusAt(ctx.now())} as status, d.decided_at, c.email as decided_by_email
     from ${BOOKED} ${NAMED}
     left join timesheet_decisions d on d.timesheet_id = t.id and d.version = t.version and d.status = 'approved'

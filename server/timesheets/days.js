@@ -13,7 +13,7 @@ const BATCH = 50;
 export const BOOKED = sql`jobs j left join timesheets t on t.job_id = j.id`;
 
 export const NAMED = sql`join schools s on s.id = j.school_id
-  left join users u on u.id = j.assigned_to left join applications a on a.user_id = j.assigned_to`;
+  left join users u on u.id = j.assigned_to`;
 
 export const statusAt = (now) =>
   sql`coalesce(t.status, case when j.ends_at <= ${now} then 'missing' else 'upcoming' end)`;
@@ -21,7 +21,7 @@ export const statusAt = (now) =>
 const daysWhere = (ctx, condition) => sql`
   select t.id, j.id as job_id, j.assigned_to as user_id, ${statusAt(ctx.now())} as status,
     t.actual_start, t.actual_end, t.break_min, t.hours, t.note, t.coordinator_note, t.version, t.submitted_at,
-    a.legal_name as teacher_name, u.email as teacher_email, u.phone as teacher_phone,
+    u.name as teacher_name, u.email as teacher_email, u.phone as teacher_phone,
     j.subject, j.year_group, j.last_year_group, j.date, j.start_time, j.end_time, j.ends_at,
     s.name as school_name, f.rating, f.comment, b.booked_at as accepted_at
   from ${BOOKED} ${NAMED}

@@ -27,8 +27,8 @@ export async function feedbackOn(ctx, schoolId, query) {
   );
   const listed = await page(
     ctx,
-    sql`select f.*, j.date, a.legal_name as teacher_name from feedback f join jobs j on j.id = f.job_id
-      left join applications a on a.user_id = f.user_id where f.school_id = ${schoolId}`,
+    sql`select f.*, j.date, u.name as teacher_name from feedback f join jobs j on j.id = f.job_id
+      left join users u on u.id = f.user_id where f.school_id = ${schoolId}`,
     { ...query, order: { id: 'text' }, newestFirst: true },
   );
   return { ...listed, count, low: low ?? 0, average: count ? Math.round((10 * stars) / count) / 10 : null };

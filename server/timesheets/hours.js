@@ -21,8 +21,7 @@ export async function hoursByTeacher(ctx, { from, to, ...query }) {
   }
   const { items, next } = await page(
     ctx,
-    sql`select u.id as user_id, u.email, a.legal_name as name, coalesce(a.search_name, '') as search_name
-      from users u left join applications a on a.user_id = u.id
+    sql`select u.id as user_id, u.email, u.name, u.search_name from users u
       where u.id ${ctx.anyOf([...byTeacher.keys()].filter(Boolean))}`,
     { ...query, order: { search_name: 'text', user_id: 'text' } },
   );
