@@ -47,3 +47,7 @@ export const forgetReach = (tx, jobs) =>
 
 /** Every TOPIC under which a notification about one of these jobs may be stored. */
 export const topicsOf = (jobs) => [...new Set(jobs.flatMap(({ id, series_id }) => [id, series_id ?? id]))];
+
+/** SQL that is true if the notification n is the alert to an offer: anyone's, or one teacher's. Both are given as SQL. */
+export const isAlertTo = (offer, user) =>
+  `n.kind = 'match' and ${TOPIC} in (${offer})${user ? ` and n.user_id = ${user}` : ''}`;

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
 import { coordinatorIds } from '../accounts/users.js';
 
@@ -30,3 +31,11 @@ export const notifyCoordinators = async (tx, draft) =>
     tx,
     (await coordinatorIds(tx)).map((user_id) => ({ ...draft, user_id })),
   );
+
+// Earlier than any instant, so that no correction of the clock can undo it.
+const LONG_AGO = '0';
+
+/** Notes that these users' notifications of one kind no longer hold: all of them, or those about `job_ids`. */
+export const retire = (tx, { user_ids, kind, job_ids }) =>
+  sql`update notifications set live_until = ${LONG_AGO} where user_id ${tx.anyOf(user_ids)} and kind = ${kind}
+    and kind <> 'match' and read = 0 ${job_ids ? sql`and job_id ${tx.anyOf(job_ids)}` : sql``}`.execute(tx.db);
