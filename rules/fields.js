@@ -57,6 +57,8 @@ function readSwitchboard(typed) {
 }
 
 export const date = () => spelled(readDate, 'Enter a real date, such as 12/01/2027').required('Choose a date');
+const noSuchDate = ({ value }) => `“${value.slice(0, 40)}” is not a real date. Put the day first, as in 31/01/2027`;
+export const optionalDate = () => optional(spelled(readDate, noSuchDate));
 const isDate = (value) => typeof value === 'string' && readDate(value) === value;
 /** The end of a range that starts at `from`. */
 export const lastDate = () =>

@@ -1,4 +1,5 @@
 import { AVAILABILITY_SLOTS, TRANSPORT_MODES, YEAR_GROUPS } from '../catalogue.js';
+import { CHECKS } from '../checks.js';
 import * as field from '../fields.js';
 import { LIMITS } from '../limits.js';
 import { atLeastOne, subjects, version, yearGroup } from './shared.js';
@@ -22,6 +23,41 @@ export const profileForm = record({
   home_lng: field.longitude().required('Choose where you live'),
   preferred_areas: list(area, LIMITS.areas),
   favourite_school_ids: list(field.id(), LIMITS.favourites),
+  revision: version(),
+});
+
+const halfOfHome = (coordinate, other) =>
+  coordinate.nullable().test('pair', 'Give both latitude and longitude', (value, { parent }) => {
+    return typeof value === 'number' || typeof parent[other] !== 'number';
+  });
+
+/** A coordinator may know only some of a profile. */
+export const partialProfileForm = profileForm.shape({
+  subjects: subjects(),
+  year_groups: list(yearGroup(), YEAR_GROUPS.length),
+  max_travel_min: whole(15, 120),
+  transport_mode: choice(TRANSPORT_MODES),
+  home_label: text().nullable(),
+  home_lat: halfOfHome(field.latitude(), 'home_lng'),
+  home_lng: halfOfHome(field.longitude(), 'home_lat'),
+});
+
+export const personForm = record({
+  name: text().required('Enter their name'),
+  email: field.email().required('Enter their email address'),
+  phone: field.phone().required('Enter their phone number'),
+});
+
+export const newTeacherForm = personForm.concat(partialProfileForm.omit(['revision']));
+
+export const checksForm = record({
+  cleared_until: field.optionalDate(),
+  dbs_number: optional(
+    text()
+      .transform((typed) => (typeof typed === 'string' ? typed.replace(/[\s-]/g, '') : typed))
+      .matches(/^\d{12}$/, 'A DBS certificate number has 12 digits, counting any zeros at its start'),
+  ),
+  dates: record(Object.fromEntries(Object.keys(CHECKS).map((name) => [name, field.optionalDate()]))),
   revision: version(),
 });
 

@@ -2,17 +2,26 @@ import { hash, verify } from '@node-rs/argon2';
 import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
 import { first } from '../db/queries.js';
+import { searchable } from '../db/search.js';
 import { invalid } from '../errors.js';
 import { countAttempt } from './attempts.js';
 
 const normalised = (password) => password.normalize('NFKC');
 export const hashPassword = (password) => hash(normalised(password));
 
+/** The password_hash of someone who was added by a coordinator, until they choose a password. */
+export const NO_PASSWORD = '';
+
+/** The columns of users that hold a name. */
+export const named = (name) => ({ name, search_name: searchable(name ?? '') });
+
+/** A removed coordinator's row only keeps their name on what they decided, so it is not found. */
 export const userByEmail = (ctx, email) =>
   ctx.db
     .selectFrom('users')
     .select(['id', 'role', 'password_hash', 'email_confirmed_at', 'sign_up_visit'])
     .where('email', '=', email)
+    .where('role', '<>', 'former_coordinator')
     .executeTakeFirst();
 
 export const isTeacher = async (ctx, id) =>
@@ -48,8 +57,8 @@ export async function signIn(ctx, { email, password }, address) {
     await countAttempt(ctx, 'passwordFromAnywhere', email, target),
   ];
   // An unknown address costs a hash too, so that the time taken does not tell who has an account.
-  const right = await (user ? verify(user.password_hash, normalised(password)) : hashPassword(password));
-  if (!user || !right) throw invalid({ password: 'That email address and password do not match' });
+  const right = await (target ? verify(target, normalised(password)) : hashPassword(password));
+  if (!target || !right) throw invalid({ password: 'That email address and password do not match' });
   for (const refund of refunds) await refund();
   return user;
 }
