@@ -20,6 +20,7 @@ const SERVER_FLOORS = [
   ['app.js', 'tasks.js', 'housekeeping'],
   ['applications', 'confirmations', 'imports', 'leaving', 'offers'],
   ['holidays', 'manual', 'schools', 'teachers', 'timesheets'],
+  ['roster'],
   ['jobs'],
   ['push'],
   ['matching'],
