@@ -18,11 +18,21 @@ async function openPdf(url) {
   return pdfjs.getDocument({ url, isEvalSupported: false, ...folders }).promise;
 }
 
+/** Not `getTextContent()`, which loops over a stream in a way that Safari cannot. */
+async function wordsOn(page) {
+  const reader = page.streamTextContent().getReader();
+  const words = [];
+  for (let chunk = await reader.read(); !chunk.done; chunk = await reader.read())
+    words.push(...chunk.value.items.map((item) => item.str));
+  return words.join(' ');
+}
+
 /** Only pages near the screen hold a picture, so a long document does not run a phone out of memory. */
 function Page({ pdf, number, width }) {
   const box = useRef();
   const [near, setNear] = useState(false);
-  const [{ aspectRatio, words }, setFacts] = useState({ aspectRatio: 1 / Math.SQRT2 });
+  const [aspectRatio, setAspectRatio] = useState(1 / Math.SQRT2);
+  const [words, setWords] = useState();
 
   useEffect(() => {
     const observer = new IntersectionObserver((entries) => setNear(entries.at(-1).isIntersecting));
@@ -37,11 +47,12 @@ function Page({ pdf, number, width }) {
     async function draw() {
       const page = await pdf.getPage(number);
       const size = page.getViewport({ scale: 1 });
+      setAspectRatio(size.width / size.height);
       const sharpest = Math.sqrt(MOST_PIXELS / (size.width * size.height));
       const viewport = page.getViewport({ scale: Math.min(sharpest, (width * devicePixelRatio) / size.width) });
       Object.assign(canvas, { width: viewport.width, height: viewport.height });
-      const [{ items }] = await Promise.all([page.getTextContent(), page.render({ canvas, viewport }).promise]);
-      setFacts({ aspectRatio: size.width / size.height, words: items.map((item) => item.str).join(' ') });
+      await page.render({ canvas, viewport }).promise;
+      setWords(await wordsOn(page));
     }
     draw().catch((error) => pdf.loadingTask.destroyed || console.warn(error));
     return () => canvas.remove();

@@ -21,6 +21,8 @@ export function dropDownload(uri) {
   if (folder.exists) folder.delete();
 }
 
+export const usesShareSheet = true;
+
 /** Opens the system's share sheet, which offers the apps that can open or store the file. */
 export const handOver = ({ uri, type, name }) => shareAsync(uri, { mimeType: type, dialogTitle: name });
 

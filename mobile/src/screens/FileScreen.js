@@ -1,6 +1,5 @@
 import { Image } from 'expo-image';
 import { Redirect, useLocalSearchParams } from 'expo-router';
-import { Platform } from 'react-native';
 import Button from '@/components/Button';
 import EmptyState from '@/components/EmptyState';
 import Loaded from '@/components/Loaded';
@@ -9,11 +8,10 @@ import Screen, { Body, Footer } from '@/components/Screen';
 import Zoom from '@/components/Zoom';
 import { useDownloadQuery } from '@/context/file-api';
 import { TYPES } from '@/device/file-types';
-import { handOver } from '@/device/files';
+import { handOver, usesShareSheet } from '@/device/files';
 
 // The path comes from a link, and the request carries the user's token, so it must be one of our own files.
 const OUR_FILES = /^\/(documents\/[\w-]+|jobs\/[\w-]+\/lesson-plan(\?file=[\w.-]+)?)$/;
-const inBrowser = Platform.OS === 'web';
 
 function ForAnotherApp({ file }) {
   return (
@@ -21,7 +19,7 @@ function ForAnotherApp({ file }) {
       <EmptyState
         icon="document-attach-outline"
         title={file.type === TYPES.pptx ? 'This is a PowerPoint presentation' : 'This is a Word document'}
-        detail={inBrowser ? 'It will go to your downloads, and open from there.' : undefined}
+        detail={usesShareSheet ? undefined : 'It will go to your downloads, and open from there.'}
       >
         <Button title="Open in another app" icon="open-outline" onPress={() => handOver(file)} />
       </EmptyState>
@@ -51,7 +49,7 @@ function Viewer({ file, title }) {
       )}
       <Footer>
         <Button
-          title={inBrowser ? 'Save a copy' : 'Save or share'}
+          title={usesShareSheet ? 'Save or share' : 'Save a copy'}
           icon="download-outline"
           look="plain"
           onPress={() => handOver(file)}
