@@ -1,8 +1,11 @@
+import { useChangeMeMutation } from '@/context/account-api';
 import { useAlertSettings } from '@/hooks/useAlertSettings';
 import { useMe } from '@/hooks/useMe';
 import { tray } from '@/push/tray';
 import Button from './Button';
+import ConfirmEmail, { ConfirmNotice } from './mail/ConfirmEmail';
 import Notice from './Notice';
+import Text from './Text';
 
 export function PermissionPrompt({ settings: { permission, askPermission } }) {
   if (permission === 'unasked') {
@@ -29,10 +32,7 @@ export function PermissionPrompt({ settings: { permission, askPermission } }) {
   );
 }
 
-/** What a teacher with a new profile is asked, one thing at a time. */
-export default function AlertPrompts() {
-  const settings = useAlertSettings();
-  if (!useMe().push_enabled) return null;
+function DevicePrompt({ settings }) {
   if (settings.permission !== 'granted' || settings.instant !== null) return <PermissionPrompt settings={settings} />;
   return (
     <Notice
@@ -44,5 +44,45 @@ export default function AlertPrompts() {
       <Button small look="accent" title="Turn on Instant alerts" onPress={() => settings.setInstant(true)} />
       <Button small look="plain" title="Not now" onPress={() => settings.setInstant(false)} />
     </Notice>
+  );
+}
+
+/** What will reach a teacher whose browser has no notifications, as Safari on an iPhone has none. */
+function WithoutNotifications() {
+  const { mail, email } = useMe();
+  const [changeMe] = useChangeMeMutation();
+  const title = 'This browser cannot alert you';
+  const limit = 'New jobs show only while this page is on screen.';
+
+  if (!mail?.available)
+    return <Notice tone="news" title={title} detail={`${limit} Look each morning, or ask your agency to ring you.`} />;
+  if (!mail.enabled) {
+    return (
+      <Notice tone="news" icon="mail" title={title} detail={`${limit} Your job emails are off.`}>
+        <Button
+          small
+          online
+          look="accent"
+          title="Turn on job emails"
+          onPress={() => changeMe({ mail_enabled: true }).unwrap()}
+        />
+      </Notice>
+    );
+  }
+  if (!mail.confirmed)
+    return <ConfirmNotice title={title} reason={`${limit} Confirm ${email} to get them by email.`} />;
+  return <Text kind="small">{`${title}, so jobs and changes that you miss here are emailed to ${email}.`}</Text>;
+}
+
+/** What a teacher is asked on Jobs, until alerts can reach them. */
+export default function AlertPrompts() {
+  const settings = useAlertSettings();
+  if (!useMe().push_enabled || !settings.permission) return null;
+  if (settings.permission === 'unavailable') return <WithoutNotifications />;
+  return (
+    <>
+      <DevicePrompt settings={settings} />
+      <ConfirmEmail />
+    </>
   );
 }
