@@ -30,7 +30,9 @@ export function nextWeek(agency) {
 /** In an open calendar that shows the month of `from`. */
 export async function pickDate(page, date, from) {
   if (date.slice(0, 7) !== from.slice(0, 7)) await button(page, date > from ? 'Month after' : 'Month before').click();
-  await button(page, formatDate(date, 'dddd D MMMM')).click();
+  await sheet(page)
+    .getByRole('button', { name: new RegExp(`^${formatDate(date, 'dddd D MMMM')}`) })
+    .click();
 }
 
 /** Opens the job form, and fills in all but the date: Maths, Year 9. */

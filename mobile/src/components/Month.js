@@ -2,11 +2,14 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { allMarked, cycled } from '@rules/availability';
 import { AVAILABILITY_SLOTS } from '@rules/catalogue';
-import { formatDate, weekdayOf } from '@rules/time';
+import { holidayOn, isSchoolDay } from '@rules/holidays';
+import { formatDate } from '@rules/time';
 import { palette, tones } from '@/helpers/theme';
+import { useHolidays } from '@/hooks/useHolidays';
 import Button from './Button';
 import Card from './Card';
 import Icon from './Icon';
+import MonthGrid, { CellText } from './MonthGrid';
 import { NotSentTag } from './NotSent';
 import { Wrap } from './Row';
 import Text from './Text';
@@ -19,32 +22,30 @@ const MARKS = {
   pm: { word: 'PM', ground: tones.news.tint, text: tones.news.text },
   none: { word: 'Off', ground: tones.bad.tint, text: tones.bad.text },
   unset: { word: '–', ground: palette.field, text: palette.ink },
+  holiday: { word: 'Hol', ground: palette.amberTint, text: palette.amberDeep },
 };
 
-const Fixed = (props) => <Text kind="smallStrong" centred allowFontScaling={false} {...props} />;
-
-const WEEKDAYS = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
-
-function Day({ date, slot, booked, ringed, onCycle }) {
-  const { word, ground, text } = MARKS[slot ?? 'unset'];
+function Day({ date, holiday, slot, booked, ringed, onCycle }) {
+  const { word, ground, text } = MARKS[slot ?? (holiday ? 'holiday' : 'unset')];
+  const state = [AVAILABILITY_SLOTS[slot] ?? 'Not set', booked && 'booked', holiday?.label].filter(Boolean);
   const cycle = () => onCycle(date);
   return (
     <GestureDetector gesture={Gesture.Tap().runOnJS(true).maxDistance(12).onStart(cycle)} touchAction="pan-y">
       <View
         accessible
         role="button"
-        aria-label={`${formatDate(date, 'dddd D MMMM')}: ${AVAILABILITY_SLOTS[slot] ?? 'Not set'}${booked ? ', booked' : ''}`}
+        aria-label={`${formatDate(date, 'dddd D MMMM')}: ${state.join(', ')}`}
         accessibilityActions={[{ name: 'activate' }]}
         onAccessibilityAction={cycle}
         style={styles.cell}
       >
         <View style={[styles.day, { backgroundColor: ground }, ringed && styles.ringed]}>
-          <Fixed color={text} style={styles.number}>
+          <CellText size={16} color={text}>
             {Number(date.slice(8))}
-          </Fixed>
-          <Fixed color={text} style={styles.word}>
+          </CellText>
+          <CellText size={12} color={text}>
             {word}
-          </Fixed>
+          </CellText>
           {booked && <Icon name="briefcase" size={10} color={text} style={styles.booked} />}
         </View>
       </View>
@@ -77,7 +78,39 @@ export default function Month({ dates, slots, booked, week, unsent, onDay, onMar
   // Seven days of 44 points need all of a small phone's width.
   const narrow = useWindowDimensions().width < 360;
   const name = formatDate(dates[0], 'MMMM');
-  const unmarkedWeekdays = dates.filter((date) => weekdayOf(date) < 5 && !slots[date]);
+  const holidays = useHolidays();
+  const unmarkedWeekdays = dates.filter((date) => isSchoolDay(date, holidays) && !slots[date]);
+
+  function heading(weekday, itsDates) {
+    // A holiday follows its column only once it has been marked by itself.
+    const column = itsDates.filter((date) => slots[date] || !holidayOn(date, holidays));
+    return (
+      <Touchable
+        label={`${weekday}s in ${name}`}
+        disabled={!column.length}
+        style={styles.cell}
+        onPress={() => onMark(cycled(slots, column))}
+      >
+        <View style={styles.weekday}>
+          <CellText size={12} color={palette.leafDeep}>
+            {weekday.slice(0, 3)}
+          </CellText>
+        </View>
+      </Touchable>
+    );
+  }
+
+  const day = (date, holiday) => (
+    <Day
+      date={date}
+      holiday={holiday}
+      slot={slots[date]}
+      booked={booked.includes(date)}
+      ringed={week.includes(date)}
+      onCycle={onDay}
+    />
+  );
+
   return (
     <Card style={[styles.month, narrow && styles.edgeToEdge]}>
       <View style={styles.header}>
@@ -93,37 +126,7 @@ export default function Month({ dates, slots, booked, week, unsent, onDay, onMar
           />
         </Wrap>
       </View>
-      <View style={styles.grid}>
-        {WEEKDAYS.map((weekday, index) => {
-          const column = dates.filter((date) => weekdayOf(date) === index);
-          return (
-            <Touchable
-              key={weekday}
-              label={`${weekday}s in ${name}`}
-              disabled={!column.length}
-              style={styles.cell}
-              onPress={() => onMark(cycled(slots, column))}
-            >
-              <View style={styles.weekday}>
-                <Fixed color={palette.leafDeep} style={styles.word}>
-                  {weekday.slice(0, 3)}
-                </Fixed>
-              </View>
-            </Touchable>
-          );
-        })}
-        <View style={{ width: `${weekdayOf(dates[0]) * SEVENTH}%` }} />
-        {dates.map((date) => (
-          <Day
-            key={date}
-            date={date}
-            slot={slots[date]}
-            booked={booked.includes(date)}
-            ringed={week.includes(date)}
-            onCycle={onDay}
-          />
-        ))}
-      </View>
+      <MonthGrid dates={dates} heading={heading} day={day} />
       <View style={styles.header}>
         <Wrap spread>
           <Button
@@ -144,19 +147,14 @@ export default function Month({ dates, slots, booked, week, unsent, onDay, onMar
   );
 }
 
-const SEVENTH = 14.28;
-
 const styles = StyleSheet.create({
   month: { paddingHorizontal: 6, paddingVertical: 12 },
   edgeToEdge: { marginHorizontal: -16 },
   header: { gap: 6, paddingHorizontal: 12 },
-  grid: { flexDirection: 'row', flexWrap: 'wrap' },
-  cell: { width: `${SEVENTH}%`, padding: 2, cursor: 'pointer' },
+  cell: { padding: 2, cursor: 'pointer' },
   day: { height: 48, justifyContent: 'center', borderRadius: 12 },
   ringed: { borderWidth: 2, borderColor: palette.violet },
   weekday: { height: 40, justifyContent: 'center', borderRadius: 20, borderWidth: 1, borderColor: palette.meadow },
-  number: { fontSize: 16, lineHeight: 20 },
-  word: { fontSize: 12, lineHeight: 16 },
   booked: { position: 'absolute', top: 3, right: 4 },
   key: { paddingHorizontal: 10, paddingVertical: 3, borderRadius: 10 },
 });

@@ -1,8 +1,10 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { holidayOn } from '@rules/holidays';
 import { addDays, formatDate, londonDate } from '@rules/time';
 import { itemsOf } from '@/context/api';
 import { BY_THE_CLOCK, useDeskJobsInfiniteQuery } from '@/context/desk-api';
+import { useHolidays } from '@/hooks/useHolidays';
 import { useNow } from '@/hooks/useNow';
 import { useSearch } from '@/hooks/useSettled';
 import { useWide } from '@/hooks/useWide';
@@ -26,12 +28,12 @@ const EMPTY = {
 };
 const NONE_FOUND = { title: 'No jobs found', detail: 'Try fewer words, another date, or another of the four lists.' };
 
-function DayHeading({ date, today, counts }) {
+function DayHeading({ date, today, holiday, counts }) {
   const name = { [today]: 'Today, ', [addDays(today, 1)]: 'Tomorrow, ' }[date] ?? '';
   return (
     <View style={useWide() ? styles.tightDay : styles.day}>
       <Wrap spread>
-        <Text kind="heading">{name + formatDate(date)}</Text>
+        <Text kind="heading">{name + formatDate(date) + (holiday ? ` (${holiday.label})` : '')}</Text>
         {counts && <Text kind="smallStrong">{`${counts.open} open · ${counts.booked} booked`}</Text>}
       </Wrap>
     </View>
@@ -64,6 +66,7 @@ function DateJump({ date, today, onChange }) {
 export default function DayBoard() {
   const wide = useWide();
   const today = londonDate(useNow());
+  const holidays = useHolidays();
   const { search, ...typing } = useSearch();
   const [segment, setSegment] = useState('coming');
   const [date, setDate] = useState();
@@ -76,7 +79,12 @@ export default function DayBoard() {
   const renderJob = ({ item, index }) => (
     <>
       {item.date !== jobs[index - 1]?.date && (
-        <DayHeading date={item.date} today={today} counts={days.find((day) => day.date === item.date)} />
+        <DayHeading
+          date={item.date}
+          today={today}
+          holiday={holidayOn(item.date, holidays)}
+          counts={days.find((day) => day.date === item.date)}
+        />
       )}
       <JobRow job={item} />
     </>

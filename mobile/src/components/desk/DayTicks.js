@@ -1,54 +1,46 @@
-import { useFormikContext } from 'formik';
 import { StyleSheet, View } from 'react-native';
+import { holidayOn } from '@rules/holidays';
 import { formatDate, weekdayOf } from '@rules/time';
 import { palette } from '@/helpers/theme';
+import { useHolidays } from '@/hooks/useHolidays';
 import { toggled } from '../form/ChipsField';
-import Field, { useFormField } from '../form/Field';
+import Field from '../form/Field';
 import Icon from '../Icon';
-import Text from '../Text';
+import { CellText } from '../MonthGrid';
 import Touchable from '../Touchable';
-import { termsOf } from './job-draft';
-import { usePreview } from './Preview';
+import { ticked } from './job-draft';
 
-function Day({ date, ticked, free, onPress }) {
-  const words = {
-    centred: true,
-    allowFontScaling: false,
-    color: ticked ? palette.paper : palette.ink,
-    style: styles.words,
-  };
-  const counted = ticked && free !== undefined;
+function Day({ date, holiday, chosen, free, onPress }) {
+  const color = chosen ? palette.paper : palette.ink;
+  const count = chosen && free !== undefined && `${free} free`;
   return (
     <Touchable
       role="checkbox"
-      aria-checked={ticked}
-      label={`${formatDate(date)}${counted ? `, ${free} free` : ''}`}
+      aria-checked={chosen}
+      label={[formatDate(date), count, holiday?.label].filter(Boolean).join(', ')}
       style={styles.cell}
       onPress={onPress}
     >
-      <View style={[styles.day, ticked && styles.ticked]}>
-        <Icon name={ticked ? 'checkmark' : 'add'} size={14} color={words.color} />
-        <Text kind="smallStrong" {...words}>{`${formatDate(date, 'ddd')}\n${formatDate(date, 'D MMM')}`}</Text>
-        <Text kind="small" {...words}>
-          {counted ? `${free} free` : '\u00a0'}
-        </Text>
+      <View style={[styles.day, holiday && styles.holiday, chosen && styles.ticked]}>
+        <Icon name={chosen ? 'checkmark' : 'add'} size={14} color={color} />
+        <CellText size={12} color={color}>{`${formatDate(date, 'ddd')}\n${formatDate(date, 'D MMM')}`}</CellText>
+        <CellText kind="small" size={12} color={color}>
+          {count || (holiday ? 'Holiday' : '\u00a0')}
+        </CellText>
       </View>
     </Touchable>
   );
 }
 
-/** The days of a run, a week to a line, each with how many teachers are free for it. */
-export default function DayTicks({ offered }) {
-  const { values } = useFormikContext();
-  const { value: unticked, set } = useFormField('unticked');
-  const { error } = useFormField('dates');
-  const counts = usePreview()?.days ?? [];
-  const ticked = offered.filter((date) => !unticked.includes(date));
+/** The days of a run, a week to a line. `counts` say how many teachers are free for each. */
+export default function DayTicks({ offered, flipped, onChange, counts = [], error }) {
+  const holidays = useHolidays();
+  const dates = ticked(offered, flipped, holidays);
   return (
     <Field
-      label={`Days (${ticked.length})`}
+      label={`Days (${dates.length})`}
       hint="One teacher takes them all. Untick any that are not needed."
-      error={termsOf(values).fields?.dates ?? error}
+      error={error}
     >
       <View role="group" aria-label="Days" style={styles.weeks}>
         {/* A first day at a weekend takes Friday's place, so that each Monday starts a line. */}
@@ -57,9 +49,10 @@ export default function DayTicks({ offered }) {
           <Day
             key={date}
             date={date}
-            ticked={ticked.includes(date)}
+            holiday={holidayOn(date, holidays)}
+            chosen={dates.includes(date)}
             free={counts.find((day) => day.date === date)?.free}
-            onPress={() => set(toggled(unticked, date))}
+            onPress={() => onChange(toggled(flipped, date))}
           />
         ))}
       </View>
@@ -78,6 +71,6 @@ const styles = StyleSheet.create({
     borderColor: palette.line,
     backgroundColor: palette.field,
   },
+  holiday: { backgroundColor: palette.amberTint },
   ticked: { borderColor: palette.leafDeep, backgroundColor: palette.leafFill },
-  words: { fontSize: 12, lineHeight: 16 },
 });

@@ -13,7 +13,7 @@ import SchoolSheet from '../form/SchoolSheet';
 import TextField from '../form/TextField';
 import TeacherSheet from '../people/TeacherSheet';
 import Row from '../Row';
-import { filtersOf, termsOf } from './job-draft';
+import { filtersOf, useTerms } from './job-draft';
 
 function SchoolField() {
   const { values, setValues } = useFormikContext();
@@ -87,13 +87,13 @@ export const NoteFields = () => (
 
 /** For when a school asks for someone by name. */
 export function TeacherField() {
-  const { values } = useFormikContext();
+  const terms = useTerms().value;
   const { value: teacher, set } = useFormField('teacher');
   const { error } = useFormField('book_user_id');
   const sheet = (close) => (
     <TeacherSheet
       title="Book a teacher"
-      filters={filtersOf(termsOf(values).value)}
+      filters={filtersOf(terms)}
       onClose={close}
       onPick={({ user_id, name }) => {
         set({ user_id, name });

@@ -4,6 +4,7 @@ import { useDispatch } from 'react-redux';
 import { newJobForm } from '@rules/forms';
 import { useCreateJobMutation, useLazyMisfitsQuery } from '@/context/desk-api';
 import { showToast } from '@/context/toast';
+import { useHolidays } from '@/hooks/useHolidays';
 import Card from '../Card';
 import { useConfirm } from '../Confirm';
 import Form, { LeaveGuard, Submit } from '../form/Form';
@@ -21,7 +22,8 @@ import { DayFields, TimeFields } from './WhenFields';
 export default function PostForm({ original }) {
   const dispatch = useDispatch();
   const confirm = useConfirm();
-  const [initialValues] = useState(() => valuesToPost(original));
+  const holidays = useHolidays();
+  const [initialValues] = useState(() => valuesToPost(original, holidays));
   const [create] = useCreateJobMutation();
   const [findMisfits] = useLazyMisfitsQuery();
   const savePlan = useSavePlan();
@@ -34,7 +36,7 @@ export default function PostForm({ original }) {
 
   async function submit({ notes }, { typed, headers }) {
     const { teacher, plan } = typed;
-    const { value: terms, fields } = termsOf(typed);
+    const { value: terms, fields } = termsOf(typed, holidays);
     if (fields) throw { fields };
     if (teacher && !(await mayBook(teacher, terms))) return false;
 

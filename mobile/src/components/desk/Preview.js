@@ -4,14 +4,15 @@ import { usePreviewQuery } from '@/context/desk-api';
 import { tones } from '@/helpers/theme';
 import { useSettled } from '@/hooks/useSettled';
 import Text from '../Text';
-import { termsOf } from './job-draft';
+import { useTerms } from './job-draft';
 
 const PAUSE_MS = 250;
 
 /** Who matches the job in the form. Undefined until that is known for exactly what is in it. */
 export function usePreview() {
   const { values } = useFormikContext();
-  const terms = values.teacher ? undefined : termsOf(values).value;
+  const { value } = useTerms();
+  const terms = values.teacher ? undefined : value;
   const key = JSON.stringify(terms);
   const settled = useSettled(key, PAUSE_MS) === key;
   return usePreviewQuery(terms, { skip: !terms || !settled }).currentData;

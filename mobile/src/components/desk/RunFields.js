@@ -2,10 +2,20 @@ import { useFormikContext } from 'formik';
 import { formatDate, londonDate, readDate, weekdayOf } from '@rules/time';
 import { useNow } from '@/hooks/useNow';
 import Button from '../Button';
+import { useFormField } from '../form/Field';
 import { SheetField } from '../form/PickerField';
 import DateSheet from './DateSheet';
 import DayTicks from './DayTicks';
-import { daysOffered, lastDayOfRuns } from './job-draft';
+import { daysOffered, lastDayOfRuns, useTerms } from './job-draft';
+import { usePreview } from './Preview';
+
+function RunTicks({ offered }) {
+  const { value, set } = useFormField('flipped');
+  const { error } = useFormField('dates');
+  const { fields } = useTerms();
+  const counts = usePreview()?.days;
+  return <DayTicks offered={offered} flipped={value} onChange={set} counts={counts} error={fields?.dates ?? error} />;
+}
 
 /** Makes a new job a run of school days. */
 export default function RunFields() {
@@ -27,7 +37,7 @@ export default function RunFields() {
         <Button
           look="plain"
           title="One day only"
-          onPress={() => close(void setValues({ ...values, until: null, unticked: [] }))}
+          onPress={() => close(void setValues({ ...values, until: null, flipped: [] }))}
         />
       )}
     </DateSheet>
@@ -41,7 +51,7 @@ export default function RunFields() {
         chosen={running ? formatDate(values.until, 'dddd D MMMM') : undefined}
         sheet={sheet}
       />
-      {running && <DayTicks offered={offered} />}
+      {running && <RunTicks offered={offered} />}
     </>
   );
 }

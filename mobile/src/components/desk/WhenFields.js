@@ -1,17 +1,21 @@
 import { useFormikContext } from 'formik';
 import { useState } from 'react';
 import { JOB_SLOTS, USUAL_TIMES } from '@rules/catalogue';
+import { holidayOn, nextSchoolDay } from '@rules/holidays';
 import { slotFor } from '@rules/slots';
-import { addDays, formatDate, londonDate, nextSchoolDay, readDate, readTime, weekdayOf } from '@rules/time';
+import { addDays, formatDate, londonDate, readDate, readTime, weekdayOf } from '@rules/time';
+import { useHolidays } from '@/hooks/useHolidays';
 import { useNow } from '@/hooks/useNow';
 import { Chips } from '../form/ChipsField';
 import Field, { Pair, useFormField } from '../form/Field';
 import { DateField, TimeField, typedDate } from '../form/ReadFields';
 import Segments from '../Segments';
+import Tag from '../Tag';
 
-function comingDays(today) {
-  const days = [weekdayOf(today) < 5 ? today : nextSchoolDay(today)];
-  while (days.length < 5) days.push(nextSchoolDay(days.at(-1)));
+/** Today is among them even in a holiday, since not every school keeps the same ones. */
+function comingDays(today, holidays) {
+  const days = [weekdayOf(today) < 5 ? today : nextSchoolDay(today, holidays)];
+  while (days.length < 5) days.push(nextSchoolDay(days.at(-1), holidays));
   const names = { [today]: 'Today', [addDays(today, 1)]: 'Tomorrow' };
   return days.map((date) => [date, names[date] ?? formatDate(date, 'ddd D')]);
 }
@@ -19,12 +23,15 @@ function comingDays(today) {
 export function DayFields() {
   const { value, set } = useFormField('date');
   const today = londonDate(useNow());
+  const holidays = useHolidays();
+  const holiday = holidayOn(readDate(value), holidays);
   return (
     <>
       <DateField name="date" label="Date" />
+      {holiday && <Tag tone="warn">{`Holiday: ${holiday.label}`}</Tag>}
       <Chips
         label="Coming days"
-        options={comingDays(today)}
+        options={comingDays(today, holidays)}
         value={readDate(value)}
         onChange={(day) => set(typedDate(day))}
       />

@@ -1,10 +1,13 @@
+import { useFormikContext } from 'formik';
 import { USUAL_TIMES } from '@rules/catalogue';
 import { check } from '@rules/fields';
 import { newJobForm } from '@rules/forms';
+import { holidayOn, isSchoolDay, nextSchoolDay } from '@rules/holidays';
 import { LIMITS } from '@rules/limits';
 import { TERMS } from '@rules/terms';
-import { addDays, londonDate, londonTime, nextSchoolDay, readDate, weekdayOf } from '@rules/time';
+import { addDays, londonDate, londonTime, readDate } from '@rules/time';
 import { pick } from '@/helpers/merging';
+import { useHolidays } from '@/hooks/useHolidays';
 import { typedDate } from '../form/ReadFields';
 import { holderOf } from './status';
 
@@ -27,17 +30,17 @@ export const valuesToEdit = (job) => ({
 });
 
 /** A morning's job is most likely for today; an afternoon's, for the next school day; a copy, for the day after. */
-export function valuesToPost(original) {
+export function valuesToPost(original, holidays) {
   const [today, time] = [londonDate(Date.now()), londonTime(Date.now())];
-  const soonest = weekdayOf(today) < 5 && time < '12:00' ? today : nextSchoolDay(today);
-  const after = original && nextSchoolDay(original.days?.at(-1).date ?? original.date);
+  const soonest = isSchoolDay(today, holidays) && time < '12:00' ? today : nextSchoolDay(today, holidays);
+  const after = original && nextSchoolDay(original.days?.at(-1).date ?? original.date, holidays);
   const job = original ?? { slot: 'full', ...USUAL_TIMES.full };
-  return { ...valuesOf({ ...job, date: after > today ? after : soonest }), until: null, unticked: [], teacher: null };
+  return { ...valuesOf({ ...job, date: after > today ? after : soonest }), until: null, flipped: [], teacher: null };
 }
 
 export const lastDayOfRuns = (today) => addDays(today, LIMITS.calendarDays - 1);
 
-/** The first day and the school days after it, up to `until`. Empty for a single day. */
+/** The first day and the weekdays after it, up to `until`. Empty for a single day. */
 export function daysOffered({ date, until }) {
   const first = readDate(date);
   if (!first || !(until > first)) return [];
@@ -46,13 +49,20 @@ export function daysOffered({ date, until }) {
   return days;
 }
 
+/** Holidays start unticked, and other days ticked. Those that have been `flipped` are the other way. */
+export const ticked = (offered, flipped, holidays) =>
+  offered.filter((date) => flipped.includes(date) === Boolean(holidayOn(date, holidays)));
+
 /** The terms of a new job, with `dates` in place of `date` for a run, as `{value}`, or `{fields}` if any is at fault. */
-export function termsOf(values) {
+export function termsOf(values, holidays) {
   const offered = daysOffered(values);
-  const dates = offered.filter((day) => !values.unticked.includes(day));
+  const dates = ticked(offered, values.flipped, holidays);
   const when = offered.length ? { date: undefined, dates } : {};
   return check(newJobForm, { ...pick(values, TERMS), ...when });
 }
+
+/** The terms in the form that is open. */
+export const useTerms = () => termsOf(useFormikContext().values, useHolidays());
 
 /** Terms as the teachers' list takes them. */
 export const filtersOf = (terms) => terms && { ...terms, date: undefined, dates: (terms.dates ?? [terms.date]).join() };
