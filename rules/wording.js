@@ -1,5 +1,5 @@
 import { TRANSPORT_MODES, YEAR_GROUPS } from './catalogue.js';
-import { formatDate } from './time.js';
+import { formatDate, londonDate, londonTime } from './time.js';
 
 // How a job is described, in alerts and on screens alike.
 
@@ -23,6 +23,12 @@ export const timesOf = (job) => `${job.start_time}–${job.end_time}`;
 export const whenOf = (job) =>
   isRun(job) ? spanOf(job.days.map((day) => day.date)) : `${formatDate(job.date)} ${timesOf(job)}`;
 export const headlineOf = (job) => `${lessonOf(job)} · ${whenOf(job)}`;
+
+/** When a first refusal ends: "07:15" if that is today, and otherwise "Tue 12 Jan 07:15". */
+export function heldUntil({ first_until }, now) {
+  const date = londonDate(first_until);
+  return `${date === londonDate(now) ? '' : `${formatDate(date)} `}${londonTime(first_until)}`;
+}
 
 export const minutesOf = (minutes, estimated) => `${estimated ? 'about ' : ''}${minutes} min`;
 

@@ -31,5 +31,5 @@ export async function renewOffer(tx, { run, run_id }, joining = []) {
     const belongs = offer.every((other) => sameIn(SHARED, day, other) && other.date !== day.date);
     (belongs ? offer : apart).push(day);
   }
-  if (apart.length) await updateJobs(tx, apart, { run_id: null });
+  if (apart.length) await updateJobs(tx, apart, { run_id: null, offer_id: sql`id` });
 }

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { REFUSALS } from '../../rules/catalogue.js';
 import { conflict } from '../errors.js';
 import { forgetReach } from '../push/alerts.js';
@@ -43,7 +44,7 @@ export async function splitRun(tx, id, { revision }) {
     throw conflict('not_a_run', 'Only a run that is still open can be offered as separate days');
   await changeDays(tx, job, open, async () => {
     await renewOffer(tx, job);
-    await updateJobs(tx, open, { run_id: null });
+    await updateJobs(tx, open, { run_id: null, offer_id: sql`id` });
   });
   tx.publish({ type: 'desk' });
 }

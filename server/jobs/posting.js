@@ -14,7 +14,17 @@ const FROM_FORM = SHARED.filter((name) => name !== 'lesson_plan_path');
 export function newDays(details, dates) {
   const run_id = dates.length > 1 ? newId() : null;
   const shared = { lesson_plan_path: null, ...details, status: 'open', version: 1, run_id, series_id: run_id };
-  return dates.map((date) => withInstants({ ...shared, id: newId(), date, idempotency_key: null }));
+  const ids = dates.map(() => newId());
+  return ids.map((id, index) =>
+    withInstants({
+      cover_id: ids[0],
+      ...shared,
+      id,
+      offer_id: run_id ?? id,
+      date: dates[index],
+      idempotency_key: null,
+    }),
+  );
 }
 
 export const datesOf = (form) => form.dates ?? [form.date];

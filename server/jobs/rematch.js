@@ -7,7 +7,7 @@ import { ALERT_ID } from '../push/records.js';
 const MOST_JOBS_NAMED = 10;
 
 const KEYS = 'm.id, m.user_id';
-const FOR_ALERTS = `${KEYS}, m.run_id, m.revision, m.push_enabled, m.travel_mode, m.travel_min, m.travel_estimated,
+const FOR_ALERTS = `${KEYS}, m.run_id, m.offer_id, m.cover_id, m.starts_at, m.revision, m.push_enabled, m.travel_mode, m.travel_min, m.travel_estimated,
   m.clash_date, m.short_by_min, m.favourite`;
 
 function pairsIn(tx, { job_ids, ...scope }, columns) {

@@ -28,7 +28,7 @@ async function postCopies(tx, days, created_by) {
   const ids = [];
   for (const originals of alike.values()) {
     const copies = newDays(
-      { ...pick(originals[0], SHARED), created_by },
+      { ...pick(originals[0], SHARED), cover_id: originals[0].cover_id, created_by },
       originals.map((day) => day.date),
     );
     await offerDays(tx, copies, async () => {

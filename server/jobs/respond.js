@@ -33,9 +33,9 @@ function refusalFor(row, version, now) {
 }
 
 /** Takes the offer of a job or a run off every list, once `holder` has it. */
-export function closeOffer(tx, [{ id: job_id, series_id }], holder) {
+export function closeOffer(tx, [{ id: job_id, offer_id, series_id }], holder) {
   tx.publish({ type: 'closed', job_id, reason: 'yours', user_ids: [holder] });
-  tx.publish({ type: 'closed', job_id, series_id, reason: 'taken' });
+  tx.publish({ type: 'closed', job_id, offer_id, series_id, reason: 'taken' });
 }
 
 async function tellCoordinators(tx, user, [lead]) {

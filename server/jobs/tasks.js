@@ -13,7 +13,7 @@ async function warnOfUnfilled(tx, id) {
 async function withdrawEnded(tx, id) {
   const job = await jobInRun(tx, id);
   if (job.status !== 'open') return;
-  tx.publish({ type: 'closed', job_id: id, series_id: job.series_id, reason: 'expired' });
+  tx.publish({ type: 'closed', job_id: id, offer_id: job.offer_id, series_id: job.series_id, reason: 'expired' });
   tx.publish({ type: 'desk' });
   if (job.run_id) await rematch(tx, { job_ids: idsOf(job.run) }, 'all', () => {});
 }

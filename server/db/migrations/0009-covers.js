@@ -1,0 +1,44 @@
+import { runStatements } from '../statements.js';
+
+// Days that were posted together have one series_id, and a single job has none. Each such posting either began a cover
+// or replaced days of one other posting, so following those links down from the first finds all of a cover.
+const COVERS = `
+  alter table jobs add column cover_id text not null default '';
+  alter table jobs add column offer_id text not null default '';
+  update jobs set cover_id = coalesce(series_id, id), offer_id = coalesce(run_id, id);
+
+  create table replacements (posting text primary key, original text not null);
+  insert into replacements select fresh.cover_id, min(j.cover_id) from jobs j join jobs fresh on fresh.id = j.replaced_by
+    group by fresh.cover_id;
+  create index replacements_original on replacements (original);
+  create index jobs_cover on jobs (cover_id);
+
+  with recursive chain (posting, cover_id) as (
+    select posting, original from replacements r where not exists (select 1 from replacements where posting = r.original)
+    union all select r.posting, chain.cover_id from chain join replacements r on r.original = chain.posting
+  ) update jobs set cover_id = chain.cover_id from chain where jobs.cover_id = chain.posting;
+  drop table replacements;
+
+  create index jobs_offer on jobs (offer_id, starts_at)`;
+
+// `days` is how many days a teacher said no to at once.
+const RESPONSES = `
+  alter table job_responses add column days integer not null default 1;
+  update job_responses set days = run.days from (
+    select r.job_id, r.user_id, count(*) over (partition by j.run_id, r.user_id) as days
+    from job_responses r join jobs j on j.id = r.job_id where r.response = 'rejected' and j.run_id is not null
+  ) as run where run.job_id = job_responses.job_id and run.user_id = job_responses.user_id`;
+
+// A mark is overruled when a coordinator books the teacher in spite of it.
+const MARKS = `alter table availability add column overruled integer not null default 0`;
+
+const FIRST_REFUSAL = (keyed) => `
+  alter table jobs add column first_until text;
+  create table asked_first (
+    job_id text not null references jobs, user_id text not null references users on delete cascade,
+    primary key (job_id, user_id)
+  ) ${keyed};
+  create index asked_first_user on asked_first (user_id)`;
+
+export const addCovers = (db, { keyedTable }) =>
+  runStatements(db, [COVERS, RESPONSES, MARKS, FIRST_REFUSAL(keyedTable)].join(';'));
