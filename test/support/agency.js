@@ -3,7 +3,7 @@ import { readConfig } from '../../server/config.js';
 import { apiClient } from './client.js';
 import { serveByClock } from './clock.js';
 import { populate } from './people.js';
-import { emptyStorage } from './storage.js';
+import { migratedStorage } from './storage.js';
 
 const MONDAY_MORNING = Date.parse('2027-01-11T06:45:00Z');
 
@@ -12,7 +12,7 @@ const MONDAY_MORNING = Date.parse('2027-01-11T06:45:00Z');
  * function that ends it.
  */
 export async function startAgency(t, { env, startAt = MONDAY_MORNING, onRoute, inMemory } = {}) {
-  const storage = await emptyStorage();
+  const storage = await migratedStorage();
   let offset = startAt - Date.now();
   const config = readConfig({ PORT: '0', LOG_LEVEL: 'error', ...storage.env, ...env });
   const server = await serveByClock({ ...config, inMemory }, () => Date.now() + offset, { onRoute });
