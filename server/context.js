@@ -5,6 +5,7 @@ import path from 'node:path';
 import pLimit from 'p-limit';
 import { wrongSetting } from './errors.js';
 import { openEngine } from './db/index.js';
+import { confirmFormat } from './db/migrate.js';
 
 const WRITE_ATTEMPTS = 5;
 
@@ -22,7 +23,7 @@ const IN_TURN = { usual: 2, urgent: 1 };
  * `ctx.writeInTurn` is for transactions that take the matching lock and may come in crowds. `ctx.urgent` is a context
  * with connections of its own, for posts, accepts and alerts.
  */
-export async function openContext(config, { clock = Date.now } = {}) {
+export async function openContext(config, { clock = Date.now, onMigration } = {}) {
   const uploadsDir = path.join(config.dataDir, 'uploads');
   try {
     await mkdir(uploadsDir, { recursive: true, mode: 0o700 });
@@ -30,7 +31,7 @@ export async function openContext(config, { clock = Date.now } = {}) {
   } catch (error) {
     throw wrongSetting('DATA_DIR', `Must be a folder that this user can write to (${error.message})`);
   }
-  const engine = await openEngine(config);
+  const engine = await openEngine(config, onMigration);
 
   const shared = {
     config,
@@ -75,6 +76,7 @@ export async function openContext(config, { clock = Date.now } = {}) {
   async function transact(ctx, work) {
     const [events, actions] = [[], []];
     const result = await ctx.db.transaction().execute(async (db) => {
+      await confirmFormat(db, engine.format);
       const tx = {
         ...ctx,
         ...engine.within(db),

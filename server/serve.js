@@ -23,8 +23,8 @@ function explainListening({ host, port }, error) {
 const refuseIfReadOnly = (ctx) => ctx.write((tx) => sql`delete from upkeep where 1 = 0`.execute(tx.db));
 
 /** Opens the data and listens. `close()` lets requests under way finish first. */
-export async function serve(config, { clock, onRoute } = {}) {
-  const ctx = await openContext({ ...config }, { clock });
+export async function serve(config, { clock, onRoute, onMigration } = {}) {
+  const ctx = await openContext({ ...config }, { clock, onMigration });
   let drain, stopFiling, stopHousekeeping, worker;
 
   async function close() {

@@ -16,7 +16,7 @@ function lacksHttps({ host, publicUrl }) {
 
 async function serveUntilStopped(config, dataDescription) {
   const stop = toldToStop();
-  const server = await serve(config);
+  const server = await serve(config, { onMigration: (format) => console.log(`Upgrading the database to ${format}`) });
   try {
     const link = await firstCoordinatorLink(server.ctx);
     console.log(dataDescription);

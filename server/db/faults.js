@@ -7,7 +7,7 @@ const ENDED_ITSELF = /^cannot rollback - no transaction is active/;
 
 // PostgreSQL's classes are 08 for the connection and 57P for a shutdown or start-up. 53300 is too many connections.
 const NO_ANSWER =
-  /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENETUNREACH|ENOTFOUND|EAI_AGAIN|SQLITE_BUSY.*|08...|57P..|53300|DATABASE_GONE)$/;
+  /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENETUNREACH|ENOTFOUND|EAI_AGAIN|SQLITE_BUSY.*|08...|57P..|53300|DATABASE_GONE|FORMAT_CHANGED)$/;
 // These come from pg without a code.
 const DROPPED = /^(Connection terminated|timeout exceeded when trying to connect|Client .* is not queryable)/;
 

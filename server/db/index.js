@@ -20,14 +20,15 @@ export const sqliteFileIn = (dataDir) => path.join(dataDir, 'database.sqlite');
  * - `refreshStatistics()` and `noteBulkLoad(table)`, for the planner; and `close()`.
  *
  * Opening migrates to the newest format, or to an older `format`, unless `keepFormat`. The engine's `format` is the result.
+ * `onMigration(format)` is called as each step of an upgrade begins.
  */
-export async function openEngine({ databaseUrl, dataDir, inMemory, format, keepFormat }) {
+export async function openEngine({ databaseUrl, dataDir, inMemory, format, keepFormat }, onMigration) {
   let engine;
   try {
     engine = databaseUrl
       ? (await import('./postgres.js')).openPostgres(databaseUrl)
       : (await import('./sqlite.js')).openSqlite(inMemory ? ':memory:' : sqliteFileIn(dataDir));
-    return { ...engine, format: await migrate(engine, { format, keepFormat }) };
+    return { ...engine, format: await migrate(engine, { format, keepFormat, onMigration }) };
   } catch (error) {
     await engine?.close();
     if (error instanceof OperatorError || isDiskFull(error)) throw error;
