@@ -2,6 +2,7 @@
 
 export * from './forms/accounts.js';
 export * from './forms/applications.js';
+export * from './forms/holidays.js';
 export * from './forms/jobs.js';
 export * from './forms/schools.js';
 export * from './forms/teachers.js';

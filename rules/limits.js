@@ -10,6 +10,8 @@ export const LIMITS = {
   calendarDays: 90,
   runDays: 60,
   jobDaysAhead: 400,
+  holidays: 200,
+  holidayDays: 100,
   reapplyDays: 90,
   draftDays: 90,
   breakMinutes: 120,

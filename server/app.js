@@ -3,12 +3,13 @@ import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import staticFiles from '@fastify/static';
 import Fastify from 'fastify';
-import { sql } from 'kysely';
 import { accountRoutes } from './accounts/routes.js';
 import { userOfToken } from './accounts/sessions.js';
 import { signInRoutes } from './accounts/sign-in-routes.js';
 import { applicationRoutes } from './applications/routes.js';
+import { confirmFormat } from './db/migrate.js';
 import { MULTIPART_LIMITS } from './files/uploads.js';
+import { holidayRoutes } from './holidays/routes.js';
 import { allow, ANYONE, enforceAccess } from './http/access.js';
 import { TIMEOUTS } from './http/connections.js';
 import { handleError } from './http/errors.js';
@@ -42,6 +43,7 @@ const FEATURES = [
   teacherRoutes,
   directoryRoutes,
   schoolRoutes,
+  holidayRoutes,
   placeRoutes,
   travelRoutes,
   teacherJobRoutes,
@@ -102,7 +104,7 @@ export async function buildApp(ctx, { onRoute } = {}) {
     '/health',
     allow(ANYONE, 'Whether the server and its database answer', { reply: record({ ok: flag }) }),
     async () => {
-      await sql`select 1`.execute(ctx.db);
+      await confirmFormat(ctx.db, ctx.engine.format);
       ctx.engine.confirmStored();
       return { ok: true };
     },

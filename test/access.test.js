@@ -13,7 +13,7 @@ const RULES = {
   'applicant former teacher coordinator': `
     GET /me, PATCH /me, DELETE /me, GET /me/deletion, POST /auth/sign-out, GET /documents/:id,
     POST /me/push, POST /me/push/poll, POST /me/push/ack, POST /me/push/test, POST /me/email/confirm,
-    GET /notifications/live,
+    GET /notifications/live, GET /holidays,
     GET /notifications, GET /notifications/unread, POST /notifications/read, POST /notifications/:id/read`,
   'applicant former teacher': 'GET /applications/me',
   'applicant former': 'PUT /applications/me, POST /applications/me/submit, POST /documents, DELETE /documents/:id',
@@ -23,6 +23,7 @@ const RULES = {
   teacher: `
     GET /me/profile, PUT /me/profile, GET /me/availability, PUT /me/availability, PUT /me/favourites/:id,
     DELETE /me/favourites/:id, GET /jobs/matched, POST /jobs/:id/accept, POST /jobs/:id/reject`,
+  coordinator: 'PUT /holidays',
   'teacher coordinator': `
     GET /schools, GET /schools/:id, GET /schools/:id/travel, GET /photos/:id, GET /places, GET /places/status`,
 };

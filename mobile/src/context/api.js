@@ -40,6 +40,7 @@ export const TAGS = [
   'Job',
   'Inbox',
   'Schools',
+  'Holidays',
   'Desk',
   'Reach',
   'People',

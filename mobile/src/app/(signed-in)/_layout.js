@@ -37,6 +37,7 @@ function Screens({ me: { role, has_profile } }) {
     'teacher/[id]': coordinator,
     'hours/index': coordinator,
     'hours/[id]': coordinator,
+    holidays: coordinator,
     'job-form': coordinator,
     'school-form': coordinator,
   };

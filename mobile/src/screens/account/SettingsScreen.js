@@ -41,6 +41,12 @@ export default function SettingsScreen({ home }) {
         {me.role === 'coordinator' && (
           <Card>
             <Row
+              icon="sunny"
+              title="Holidays"
+              detail="Half-terms and other days when schools are shut"
+              onPress={() => router.push('/holidays')}
+            />
+            <Row
               icon="key"
               title="Reset someone’s password"
               detail="Make a one-time link for an applicant or teacher"
