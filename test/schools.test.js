@@ -35,6 +35,33 @@ test('schools are found by name as typed, and by postcode', async (t) => {
   }
 });
 
+test('schools are found by town, after those that have it in their name', async (t) => {
+  const agency = await startAgency(t);
+  await agency.school({ name: 'Abbey Sample', address: '3 High Street, Cwmbrân, NP44 1AA' });
+  await agency.school({ name: 'Cwmbran Sample', address: '4 Sample Road, Pontypool' });
+  assert.deepEqual(await found(agency.coordinator, 'search=cwmbran&limit=1'), ['Cwmbran Sample', 'Abbey Sample']);
+  assert.deepEqual(await found(agency.coordinator, 'search=sample+pontypool'), ['Cwmbran Sample']);
+});
+
+test('a school that is probably there already is known by its name and its site together', async (t) => {
+  const agency = await startAgency(t);
+  const mary = { name: 'St. Mary’s R.C. Primary School', type: 'primary', address: '2 Sample Road, NP20 4UR' };
+  const { lat, lng } = await agency.school(mary);
+  const cases = [
+    [1, { name: 'saint marys' }],
+    [1, { name: "St Mary's Catholic Academy", type: 'primary', address: 'np204ur', lat: 53, lng }],
+    [1, { name: 'St Marys', address: 'NP20 4AA', lat: lat + 0.002, lng }],
+    [0, { ...mary, address: 'NP7 5ND' }],
+    [0, { ...mary, address: 'Abergavenny', lat: 51.82, lng }],
+    [0, { ...mary, name: 'St Mary’s Infant School' }],
+    [0, { ...mary, name: 'St Mary’s High School', type: 'secondary' }],
+  ];
+  for (const [count, form] of cases) {
+    const { items } = await agency.coordinator.get(`/coordinator/schools/similar?${new URLSearchParams(form)}`);
+    assert.equal(items.length, count, JSON.stringify(form));
+  }
+});
+
 test('contacts are stored clean, with their extensions', async (t) => {
   const agency = await startAgency(t);
   const school = await agency.school({

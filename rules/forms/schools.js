@@ -14,7 +14,14 @@ const contact = record({
       return Boolean(phone || parent.email);
     },
   ),
-  email: optional(field.email()),
+  email: optional(field.email()).test(
+    'confirmable',
+    'Give the address to send confirmations to',
+    (email, { parent }) => {
+      return Boolean(email) || parent.confirmations !== true;
+    },
+  ),
+  confirmations: field.flag(),
 });
 
 export const schoolForm = record({

@@ -7,17 +7,22 @@ import { noContent, pageOf } from '../http/replies.js';
 import { listQuery } from '../http/validation.js';
 import { roadTimesForSchool } from '../jobs/road-times.js';
 import { bar, listBarred, unbar } from './barred.js';
+import { schoolsLike } from './likeness.js';
 import { addPhoto, photoRow, removePhoto } from './photos.js';
 import { createSchool, editSchool, listSchools, readSchool, setArchived } from './schools.js';
 import { BARRED_TEACHER, SCHOOL, SCHOOL_SUMMARY } from './shapes.js';
 
 const KEY = field.record({ 'idempotency-key': field.text() });
 const SCHOOL_AND_TEACHER = field.record({ id: field.id(), user_id: field.id() });
+const SO_FAR = schoolForm
+  .pick(['type', 'address', 'lat', 'lng'])
+  .partial()
+  .concat(schoolForm.pick(['name']));
 
 export function schoolRoutes(app, ctx) {
   app.get(
     '/schools',
-    allow(SCHOOL_READERS, 'Schools by name or postcode; with `archived`, the archived ones', {
+    allow(SCHOOL_READERS, 'Schools by name, town or postcode; with `archived`, the archived ones', {
       querystring: listQuery({ search: field.text(), archived: field.flag() }),
       reply: pageOf(SCHOOL_SUMMARY),
     }),
@@ -30,6 +35,15 @@ export function schoolRoutes(app, ctx) {
 
   app.get('/photos/:id', allow(SCHOOL_READERS, 'A school photo'), async ({ params }, reply) =>
     sendUpload(ctx, reply, (await photoRow(ctx, params.id)).file_path),
+  );
+
+  app.get(
+    '/coordinator/schools/similar',
+    allow('coordinator', 'The schools that one which is about to be added may be', {
+      querystring: SO_FAR,
+      reply: pageOf(SCHOOL_SUMMARY),
+    }),
+    async ({ query }) => ({ items: await schoolsLike(ctx, query), next: null }),
   );
 
   app.post(

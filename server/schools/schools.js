@@ -1,25 +1,27 @@
 import { isDeepStrictEqual } from 'node:util';
 import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
-import { findPostcode } from '../../rules/postcodes.js';
 import { digest } from '../accounts/secrets.js';
-import { all, first, page } from '../db/queries.js';
-import { containsWords, searchable } from '../db/search.js';
+import { all, bit, first, page } from '../db/queries.js';
+import { containsWords } from '../db/search.js';
 import { conflict, found, refuseIfStale } from '../errors.js';
 import { changeSchool } from '../jobs/school-changes.js';
 import { currentGraph } from '../travel/graph.js';
+import { spellingsOf } from './likeness.js';
 
-const NAME_AND_POSTCODE = sql`(search_name || ' ' || search_postcode)`;
+const NAME_AND_PLACE = sql`(search_name || ' ' || search_address || ' ' || search_postcode)`;
 
 export const schoolRow = async (ctx, id) =>
   found(await first(ctx, sql`select * from schools where id = ${id}`), 'school');
 
+/** Those found by name come before those found by address, so that "high" is not led by the High Street. */
 export const listSchools = (ctx, { search, archived, ...query }) =>
   page(
     ctx,
-    sql`select id, name, search_name, type, address, lat, lng, revision, archived_at from schools
-      where archived_at is ${archived ? sql`not null` : sql`null`} and ${containsWords(NAME_AND_POSTCODE, search)}`,
-    { ...query, order: { search_name: 'text', id: 'text' } },
+    sql`select id, name, search_name, type, address, lat, lng, revision, archived_at,
+        1 - ${bit(containsWords('search_name', search))} as by_address
+      from schools where archived_at is ${archived ? sql`not null` : sql`null`} and ${containsWords(NAME_AND_PLACE, search)}`,
+    { ...query, order: { by_address: 'integer', search_name: 'text', id: 'text' } },
   );
 
 const rowsOf = (ctx, table, id) => all(ctx, sql`select * from ${sql.table(table)} where school_id = ${id} order by id`);
@@ -48,26 +50,36 @@ export async function reviseSchool(tx, id, columns) {
   tx.publish({ type: 'desk' });
 }
 
+const contactColumns = (contact) => ({ ...contact, confirmations: Number(Boolean(contact.confirmations)) });
+
+const contactRows = (school_id, contacts = []) =>
+  contacts.map((contact) => ({ id: newId(), school_id, ...contactColumns(contact) }));
+
 async function replaceContacts(tx, school_id, contacts) {
   if (!contacts) return;
   await tx.db.deleteFrom('school_contacts').where('school_id', '=', school_id).execute();
-  await tx.insertMany(
-    'school_contacts',
-    contacts.map((contact) => ({ id: newId(), school_id, ...contact })),
-  );
+  await tx.insertMany('school_contacts', contactRows(school_id, contacts));
 }
 
-const columnsOf = ({ contacts: _contacts, revision: _revision, ...form }) => ({
-  ...form,
-  search_name: searchable(form.name),
-  search_postcode: findPostcode(form.address)?.replace(' ', '').toLowerCase() ?? '',
-});
+const columnsOf = ({ contacts: _contacts, revision: _revision, ...form }) => ({ ...form, ...spellingsOf(form) });
 
 /** Whether saving `form` would leave the school as it is, as a repeat after a lost reply does. */
 async function alreadySays(ctx, school, { contacts, revision: _revision, ...form }) {
   const stored = await rowsOf(ctx, 'school_contacts', school.id);
-  const typed = contacts?.map((contact, index) => ({ ...stored[index], ...contact })) ?? stored;
+  const typed = contacts?.map((contact, index) => ({ ...stored[index], ...contactColumns(contact) })) ?? stored;
   return isDeepStrictEqual([{ ...school, ...form }, typed], [school, stored]);
+}
+
+/** Stores new schools, and returns their ids. */
+export async function addSchools(tx, forms) {
+  const schools = forms.map((form) => ({ id: newId(), ...form }));
+  await tx.insertMany('schools', schools.map(columnsOf));
+  await tx.insertMany(
+    'school_contacts',
+    schools.flatMap(({ id, contacts }) => contactRows(id, contacts)),
+  );
+  tx.publish({ type: 'desk' });
+  return schools.map((school) => school.id);
 }
 
 /** Returns the school's id. A repeat with the same `key` returns the first one's, and makes nothing. */
@@ -79,32 +91,33 @@ export async function createSchool(tx, user, form, key) {
   if (earlier)
     throw conflict('already_added', 'This school was already added with other details. Edit it from Schools');
 
-  const id = newId();
-  await tx.insertMany('schools', [{ id, idempotency_key, ...columnsOf(form) }]);
-  await replaceContacts(tx, id, form.contacts);
-  tx.publish({ type: 'desk' });
+  const [id] = await addSchools(tx, [{ ...form, idempotency_key }]);
   return id;
 }
 
 async function lockSchool(tx, id) {
-  await tx.lockMatching();
   await tx.lockRow('schools', id);
   return schoolRow(tx, id);
 }
 
-/** Returns whether the school has moved, which changes who is in range of its open jobs. */
+/** Returns whether the school has moved, which is the only edit that can change a match. */
 export async function editSchool(tx, id, form) {
   const school = await lockSchool(tx, id);
   if (await alreadySays(tx, school, form)) return false;
   refuseIfStale(form.revision, school.revision, 'Someone else has changed this school');
 
-  const moving = school.lat !== form.lat || school.lng !== form.lng;
-  // With roads, alerts wait for the new road times, which may overturn a match on the estimate.
-  await changeSchool(tx, id, moving && !currentGraph(tx.config) ? 'all' : 'none', async () => {
+  const changes = (...columns) => columns.some((column) => school[column] !== form[column]);
+  const moving = changes('lat', 'lng');
+  async function save() {
     await reviseSchool(tx, id, columnsOf(form));
     await replaceContacts(tx, id, form.contacts);
     if (moving) await tx.db.deleteFrom('travel_estimates').where('school_id', '=', id).execute();
-  });
+  }
+
+  // With roads, alerts wait for the new road times, which may overturn a match on the estimate.
+  if (moving) await changeSchool(tx, id, currentGraph(tx.config) ? 'none' : 'all', save);
+  else if (changes('name', 'address')) await changeSchool(tx, id, 'none', save);
+  else await save();
   return moving;
 }
 

@@ -15,7 +15,9 @@ export const SCHOOL_SUMMARY = record({
 export const SCHOOL = record({
   ...SCHOOL_SUMMARY.properties,
   procedures: maybe(text),
-  contacts: listOf(record({ id: text, school_id: text, role: text, phone: maybe(text), email: maybe(text) })),
+  contacts: listOf(
+    record({ id: text, school_id: text, role: text, phone: maybe(text), email: maybe(text), confirmations: flag }),
+  ),
   photos: listOf(text),
   favourite: flag,
 });
