@@ -99,6 +99,12 @@ const RECEIPTS = (keyed) => `
     where not exists (select 1 from deliveries owed where owed.notification_id = n.id and owed.device_id = d.id);
   drop table deliveries`;
 
+// With no statistics, SQLite cannot use the index by user, and would read every notification for each look-up above.
+const SCAFFOLDING = `
+  create index scaffolding_user on notifications (user_id, id);
+  create index scaffolding_job on notifications (user_id, job_id, id)`;
+const NO_SCAFFOLDING = 'drop index scaffolding_user; drop index scaffolding_job';
+
 async function scheduleComingJobs(db) {
   const now = new Date().toISOString();
   const { rows } = await sql`select id, status, starts_at, ends_at from jobs where ends_at > ${now}`.execute(db);
@@ -117,6 +123,6 @@ export async function addBookings(db, { name, keyedTable }) {
   // The statistics that 0001-tables databases hold were not measured.
   if (name === 'sqlite') await runStatements(db, 'drop table if exists sqlite_stat1');
   const groups = [JOBS, NOTIFICATIONS, RECEIPTS(keyedTable), BOOKINGS, BARRED(keyedTable), DUE_WORK(keyedTable)];
-  await runStatements(db, groups.join(';'));
+  await runStatements(db, [SCAFFOLDING, ...groups, NO_SCAFFOLDING].join(';'));
   await scheduleComingJobs(db);
 }
