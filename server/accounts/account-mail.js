@@ -1,5 +1,6 @@
 import { minutesAfter } from '../../rules/time.js';
 import { MAIL } from '../mail/outbox.js';
+import { mailKind } from '../mail/sender.js';
 import { bodyOf } from '../mail/text.js';
 import { makeEmailLink } from './addresses.js';
 import { addPasswordLink } from './password-links.js';
@@ -8,16 +9,12 @@ const RESET_MINUTES = 60;
 const WANTED_MINUTES = 24 * 60;
 
 /** For mail that someone asked for. After a day without a mail server, they are no longer waiting for it. */
-const onRequest = (writeOne) => ({
-  async write(tx, orders) {
-    const messages = [];
-    for (const { user, queued_at } of orders) {
-      const wanted = minutesAfter(queued_at, WANTED_MINUTES) > tx.now();
-      messages.push(wanted && (await writeOne(tx, user, tx.config.agency.name)));
-    }
-    return messages;
-  },
-});
+const onRequest = (write, options) =>
+  mailKind({
+    write: (tx, { user, queued_at }) =>
+      minutesAfter(queued_at, WANTED_MINUTES) > tx.now() && write(tx, user, tx.config.agency.name),
+    ...options,
+  });
 
 export const accountMail = {
   [MAIL.confirm]: onRequest(
@@ -29,6 +26,7 @@ export const accountMail = {
           'If you did not ask for this, ignore it.',
         ),
       },
+    { toUnconfirmed: true },
   ),
   [MAIL.reset]: onRequest(async (tx, user, agency) => ({
     subject: `Set a new password for ${agency}`,

@@ -2,8 +2,8 @@ import * as field from '../../rules/fields.js';
 import { passwordLinkForm } from '../../rules/forms.js';
 import { found } from '../errors.js';
 import { allow, ANYONE, SIGNED_IN } from '../http/access.js';
-import { flag, maybe, noContent, record, text, whole } from '../http/replies.js';
-import { mailTrouble } from '../mail/outbox.js';
+import { flag, listOf, maybe, noContent, record, text, whole } from '../http/replies.js';
+import { mailTrouble } from '../mail/trouble.js';
 import { askToConfirm } from './addresses.js';
 import { describeUser, updateUser } from './me.js';
 import { makePasswordLink } from './password-links.js';
@@ -26,6 +26,16 @@ const ME = record({
   has_profile: flag,
   mail: record({ available: flag, confirmed: flag, enabled: flag }),
   agency: AGENCY,
+});
+
+const MAIL_TROUBLE = record({
+  failing_since: maybe(text),
+  reason: maybe(text),
+  waiting: whole,
+  state: text,
+  retry_at: text,
+  advice: text,
+  to_ring: listOf(record({ user_id: text, name: maybe(text), phone: maybe(text) })),
 });
 
 export function accountRoutes(app, ctx) {
@@ -65,8 +75,8 @@ export function accountRoutes(app, ctx) {
 
   app.get(
     '/coordinator/mail',
-    allow('coordinator', 'Whether email is failing, and why', {
-      reply: record({ failing_since: maybe(text), reason: maybe(text), waiting: whole }),
+    allow('coordinator', 'Whether email is failing, why, and whom to ring meanwhile', {
+      reply: MAIL_TROUBLE,
     }),
     () => mailTrouble(ctx),
   );

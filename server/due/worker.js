@@ -1,10 +1,9 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { all, first } from '../db/queries.js';
-import { runErrands } from './errands.js';
 import { retryAt } from './schedule.js';
 
-const EVERY_MS = 500;
+const EVERY_MS = 250;
 const BATCH = 100;
 const GRACE_MS = 1000;
 
@@ -19,14 +18,17 @@ async function runTask(ctx, task, row) {
   } catch (error) {
     ctx.log.error(error);
     const run_at = retryAt(ctx, row.attempts);
-    await sql`update due_work set attempts = attempts + 1, run_at = ${run_at} where ${itself(row)}`.execute(ctx.db);
+    const postpone = sql`update due_work set attempts = attempts + 1, run_at = ${run_at} where ${itself(row)}`;
+    await ctx.write((tx) => postpone.execute(tx.db));
   }
 }
 
 /**
  * Runs due work. `tasks` maps each kind to `task(tx, key, details)`, which runs in the transaction that removes its
  * row, and so exactly once whichever process claims it. One that throws is tried again after a wait that doubles.
- * A kind may map to an errand instead, for work outside the database: see errands.js. Each errand has its own lane.
+ *
+ * Work outside the database, such as mail, keeps its own queue and has its own lane. Its kinds map to `{errand}`, and
+ * `errand(ctx, thoseTasks)` gives `{step, interrupt, close}`, or nothing if it is switched off.
  */
 export function startWorker(ctx, tasks) {
   let stopping = false;
@@ -45,14 +47,14 @@ export function startWorker(ctx, tasks) {
     return lane;
   }
 
-  const kindsOf = (wanted) => Object.keys(tasks).filter((kind) => wanted(tasks[kind]));
-  const isTask = (task) => typeof task === 'function';
+  const tasksOf = (errand) => Object.fromEntries(Object.entries(tasks).filter(([, task]) => task.errand === errand));
+  const kinds = Object.keys(tasksOf(undefined));
 
   const due = [];
   const inside = laneOf(async () => {
     if (!due.length) {
       const rows = sql`select kind, key, run_at, attempts from due_work
-        where run_at <= ${ctx.now()} and kind ${ctx.anyOf(kindsOf(isTask))} order by run_at limit ${sql.lit(BATCH)}`;
+        where run_at <= ${ctx.now()} and kind ${ctx.anyOf(kinds)} order by run_at limit ${sql.lit(BATCH)}`;
       due.push(...(await all(ctx, rows)));
     }
     const row = due.shift();
@@ -60,11 +62,10 @@ export function startWorker(ctx, tasks) {
     return row;
   });
 
-  const errands = [...new Set(Object.values(tasks))]
-    .filter((task) => !isTask(task))
-    .map((errand) => ({ runner: errand.open(ctx), kinds: kindsOf((task) => task === errand) }))
-    .filter(({ runner }) => runner);
-  const lanes = [inside, ...errands.map(({ runner, kinds }) => laneOf(() => runErrands(ctx, kinds, runner)))];
+  const errands = [...new Set(Object.values(tasks).flatMap((task) => task.errand ?? []))].flatMap(
+    (errand) => errand(ctx, tasksOf(errand)) ?? [],
+  );
+  const lanes = [inside, ...errands.map(({ step }) => laneOf(step))];
 
   // Tasks come first, since they may leave errands.
   const timer = setInterval(() => inside.run().then(() => lanes.slice(1).forEach((lane) => lane.run())), EVERY_MS);
@@ -81,11 +82,12 @@ export function startWorker(ctx, tasks) {
     async stop() {
       stopping = true;
       clearInterval(timer);
-      const close = () => errands.forEach(({ runner }) => runner.close());
-      const grace = setTimeout(close, GRACE_MS);
+      const interrupt = () => errands.forEach((errand) => errand.interrupt());
+      const grace = setTimeout(interrupt, GRACE_MS);
       await Promise.all(lanes.map((lane) => lane.running));
       clearTimeout(grace);
-      close();
+      interrupt();
+      for (const errand of errands) await errand.close();
     },
   };
 }

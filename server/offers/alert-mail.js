@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { takesMail, unsubscribeLink } from '../accounts/addresses.js';
 import { makeOfferLinks } from '../accounts/offer-links.js';
 import { all } from '../db/queries.js';
+import { mailKind } from '../mail/sender.js';
 import { bodyOf, oneLine } from '../mail/text.js';
 import { liveRecords } from '../push/live-records.js';
 import { dayOf } from './offer.js';
@@ -60,8 +61,8 @@ async function markEmailed(tx, alerts, at) {
 const alertsIn = (messages) => messages.flatMap((message) => message.alerts);
 const noticesAmong = (alerts) => alerts.filter((alert) => !isMatch(alert));
 
-export const alertMail = {
-  async write(tx, orders) {
+export const alertMail = mailKind({
+  async writeAll(tx, orders) {
     const alerts = await alertsFor(tx, orders);
     // A holder may read a notice from now on, so a change that is put back while it is on its way must be news too.
     await markEmailed(tx, noticesAmong(alerts), tx.now());
@@ -75,8 +76,8 @@ export const alertMail = {
     await markEmailed(tx, alertsIn(sent), tx.now());
     for (const job_id of new Set(alertsIn(sent).map((alert) => alert.job_id))) tx.publish({ type: 'reach', job_id });
 
-    await markEmailed(tx, noticesAmong(alertsIn(unsent.filter(({ row }) => row.begun === 1))), null);
+    await markEmailed(tx, noticesAmong(alertsIn(unsent.filter(({ order }) => order.row.begun === 1))), null);
     const unused = alertsIn(unsent).flatMap((alert) => alert.link?.secret_hash ?? []);
     if (unused.length) await sql`delete from offer_links where secret_hash ${tx.anyOf(unused)}`.execute(tx.db);
   },
-};
+});

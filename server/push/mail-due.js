@@ -7,7 +7,7 @@ import { MAIL, PRIORITY, queueMail } from '../mail/outbox.js';
 
 export const UNDELIVERED = 'undelivered';
 
-const WAIT_MINUTES = 10 / 60;
+const WAIT_MINUTES = 2 / 60;
 
 /** Notes that these notifications are to be emailed unless a device gets them first. One row, however many they are. */
 export async function mailLater(tx, rows) {
@@ -27,7 +27,7 @@ export async function mailTest(tx, user_id) {
 const takeBackUnsent = (tx, userIds) =>
   all(
     tx,
-    sql`delete from due_work where user_id ${tx.anyOf(userIds)} and kind = ${MAIL.alerts} and begun = 0 returning *`,
+    sql`delete from outbox where user_id ${tx.anyOf(userIds)} and kind = ${MAIL.alerts} and begun = 0 returning *`,
   );
 
 /** Queues one message for each user who has had some of these notifications on no device. */
@@ -49,9 +49,9 @@ export async function mailUndelivered(tx, _key, { ids }) {
     messages.set(user_id, message);
     return message;
   }
-  for (const { id, user_id, urgent } of missed) add(user_id, [id], urgent ? PRIORITY.urgent : PRIORITY.usual);
-  for (const { user_id, details, priority, failing_since, failure } of await takeBackUnsent(tx, [...messages.keys()])) {
-    Object.assign(add(user_id, JSON.parse(details).ids, priority), { failing_since, failure });
+  for (const { id, user_id, urgent } of missed) add(user_id, [id], urgent ? PRIORITY.today : PRIORITY.later);
+  for (const { user_id, details, priority, queued_at } of await takeBackUnsent(tx, [...messages.keys()])) {
+    Object.assign(add(user_id, JSON.parse(details).ids, priority), { queued_at });
   }
   await queueMail(tx, [...messages.values()]);
 }

@@ -54,7 +54,11 @@ export async function mailSoak(t, { seed, teachers, jobs, kills, ...deployment }
     else if (chance(0.3)) await sleep(700);
   }
   mail.onRecipient = undefined;
-  const waiting = ctx.db.selectFrom('due_work').select('key').where('kind', 'in', ['undelivered', 'mail_alerts']);
+  const waiting = ctx.db
+    .selectFrom('due_work')
+    .select('kind')
+    .where('kind', '=', 'undelivered')
+    .union(ctx.db.selectFrom('outbox').select('kind'));
   await until(async () => !(await waiting.executeTakeFirst()), 180_000);
 
   for (const person of people) {
