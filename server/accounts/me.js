@@ -1,5 +1,4 @@
 import { sql } from 'kysely';
-import { v7 as newId } from 'uuid';
 import { first } from '../db/queries.js';
 import { found } from '../errors.js';
 
@@ -9,7 +8,7 @@ async function agencyWithContact(ctx) {
   if (agency.phone || agency.email) return agency;
   return {
     ...agency,
-    ...(await first(ctx, sql`select email from users where role = 'coordinator' order by id limit 1`)),
+    ...(await first(ctx, sql`select email from users where role = 'coordinator' order by created_at, id limit 1`)),
   };
 }
 
@@ -56,6 +55,7 @@ export async function updateUser(tx, user, { push_enabled, mail_enabled, phone }
     .executeTakeFirst();
   // Devices are owed nothing that was written while alerts were off.
   if (switched && push_enabled) {
-    await tx.db.updateTable('devices').set({ owed_after: newId() }).where('user_id', '=', user.id).execute();
+    const owed_after = sql`coalesce((select max(id) from notifications), '')`;
+    await tx.db.updateTable('devices').set({ owed_after }).where('user_id', '=', user.id).execute();
   }
 }

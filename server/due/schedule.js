@@ -11,3 +11,8 @@ export const schedule = (tx, rows) => tx.insertMany('due_work', rows, MOVE);
 /** When to try again after this many earlier failures: in 5 seconds, doubling up to `mostMinutes`. */
 export const retryAt = (ctx, attempts, mostMinutes = 30) =>
   minutesAfter(ctx.now(), Math.min(2 ** attempts / 12, mostMinutes));
+
+export const SOON_MINUTES = 5;
+
+/** Marks a task that is always scheduled within SOON_MINUTES. Found further off, as after a wrong clock, it runs at once. */
+export const soon = (task) => Object.assign(task, { soon: true });

@@ -1,7 +1,8 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql } from 'kysely';
+import { minutesAfter } from '../../rules/time.js';
 import { all, first } from '../db/queries.js';
-import { retryAt } from './schedule.js';
+import { retryAt, SOON_MINUTES } from './schedule.js';
 
 const EVERY_MS = 250;
 const BATCH = 100;
@@ -53,9 +54,11 @@ export function startWorker(ctx, tasks) {
   const due = [];
   const inside = laneOf(async () => {
     if (!due.length) {
-      const rows = sql`select kind, key, run_at, attempts from due_work
-        where run_at <= ${ctx.now()} and kind ${ctx.anyOf(kinds)} order by run_at limit ${sql.lit(BATCH)}`;
-      due.push(...(await all(ctx, rows)));
+      const select = sql`select kind, key, run_at, attempts from due_work`;
+      const rows = sql`${select} where run_at <= ${ctx.now()} and kind ${ctx.anyOf(kinds)} order by run_at limit ${sql.lit(BATCH)}`;
+      const stranded = sql`${select} where kind ${ctx.anyOf(kinds.filter((kind) => tasks[kind].soon))}
+        and run_at > ${minutesAfter(ctx.now(), SOON_MINUTES)}`;
+      due.push(...(await all(ctx, rows)), ...(await all(ctx, stranded)));
     }
     const row = due.shift();
     if (row) await runTask(ctx, tasks[row.kind], row);

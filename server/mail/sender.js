@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
+import { minutesAfter } from '../../rules/time.js';
 import { all, first } from '../db/queries.js';
 import { retryAt } from '../due/schedule.js';
 import { IN_ORDER } from './outbox.js';
@@ -17,8 +18,10 @@ const MOST_ATTEMPTS = 100;
 
 const these = (ctx, rows) => sql`id ${ctx.anyOf(rows.map((row) => row.id))}`;
 
+// A retry that is more than an hour off was set by a clock that has since been put back.
 const isDue = (ctx, writers) =>
-  sql`o.kind ${ctx.anyOf(Object.keys(writers))} and (o.retry_at is null or o.retry_at <= ${ctx.now()})`;
+  sql`o.kind ${ctx.anyOf(Object.keys(writers))}
+    and (o.retry_at is null or o.retry_at <= ${ctx.now()} or o.retry_at > ${minutesAfter(ctx.now(), 60)})`;
 
 /** The messages for rows of one kind. Marking the rows first makes this wait for a change of address under way. */
 async function compose(tx, { writeAll, toUnconfirmed }, chosen) {
