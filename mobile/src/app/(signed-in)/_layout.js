@@ -38,6 +38,9 @@ function Screens({ me: { role, has_profile } }) {
     'hours/index': coordinator,
     'hours/[id]': coordinator,
     holidays: coordinator,
+    import: coordinator,
+    'pay/index': coordinator,
+    'pay/[id]': coordinator,
     'job-form': coordinator,
     'school-form': coordinator,
   };
