@@ -50,7 +50,7 @@ export const nameOnRecord = (legal_name) => ({
 });
 
 /** Every change goes through here, with the owner's row locked, so that each has a version of its own. */
-export async function revise(tx, { id, user_id, version }, columns) {
+export async function revise(tx, { id, user_id, version }, columns = {}) {
   const { status } = await tx.db
     .updateTable('applications')
     .set({ updated_at: tx.now(), version: version + 1, ...columns })
