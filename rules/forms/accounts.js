@@ -8,3 +8,11 @@ export const credentialsForm = record({
 });
 
 export const passwordLinkForm = record({ email: field.email().required('Enter their email address') });
+
+export const ownAddressForm = record({
+  email: field.email().required('Enter your new email address'),
+  password: field.password(),
+});
+
+/** `previous` is the address that the coordinator saw. */
+export const teachersAddressForm = passwordLinkForm.shape({ previous: field.email() });

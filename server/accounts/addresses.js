@@ -1,14 +1,14 @@
 import { sql } from 'kysely';
-import { minutesAfter } from '../../rules/time.js';
+import { formatDate, londonDate, minutesAfter } from '../../rules/time.js';
 import { publicUrlOf } from '../config.js';
 import { first } from '../db/queries.js';
-import { conflict, Refusal } from '../errors.js';
+import { conflict, found, invalid, Refusal, refuseIfStale } from '../errors.js';
 import { MAIL, queueMail } from '../mail/outbox.js';
 import { countAttempt } from './attempts.js';
 import { digest, newSecret } from './secrets.js';
-import { userByEmail } from './users.js';
+import { signIn, userByEmail } from './users.js';
 
-// Nothing but the request to confirm it goes to an address until its owner has confirmed it.
+// Nothing but an invitation, or the request to confirm it, goes to an address until its owner has confirmed it.
 
 const LINK_MINUTES = 24 * 60;
 
@@ -70,4 +70,59 @@ export async function userOfUnsubscribeLink(ctx, token) {
   if (!user)
     throw new Refusal(404, 'not_found', 'This link does not work. Switch job emails off in the app’s Settings');
   return user;
+}
+
+// Waiting mail comes first, since a message that is being written holds its row until its links are stored.
+const FOR_OLD_ADDRESS = ['outbox', 'email_links', 'password_links', 'offer_links', 'invitations'];
+
+const UNIQUE_VIOLATIONS = ['23505', 'SQLITE_CONSTRAINT_UNIQUE'];
+
+async function lockUser(tx, id) {
+  await tx.lockRow('users', id);
+  return first(tx, sql`select id, role, email from users where id = ${id}`);
+}
+
+async function changeAddress(tx, { id }, email) {
+  await sql`update users set email = ${email}, email_confirmed_at = null, unsubscribe_key = null, mail_refusal = null
+    where id = ${id}`
+    .execute(tx.db)
+    .catch((error) => {
+      if (!UNIQUE_VIOLATIONS.includes(error.code)) throw error;
+      throw invalid({ email: 'There is already an account with this email address' });
+    });
+  for (const table of FOR_OLD_ADDRESS) await tx.db.deleteFrom(table).where('user_id', '=', id).execute();
+  tx.publish({ type: 'changed', user_ids: [id] });
+  tx.publish({ type: 'desk' });
+}
+
+/** Refuses a new address that does not come with the user's password. Wrong ones count as they do when signing in. */
+export async function insistOnPassword(ctx, user, { email, password }, ip) {
+  const present = found(await first(ctx, sql`select email from users where id = ${user.id}`), 'account').email;
+  if (email === present) return;
+  if (!password) throw invalid({ password: 'Enter your password to change your email address' });
+  await signIn(ctx, { email: present, password }, ip).catch((error) => {
+    throw error.fields ? invalid({ password: 'That is not your password' }) : error;
+  });
+}
+
+export async function changeOwnAddress(tx, { id }, email) {
+  const user = found(await lockUser(tx, id), 'account');
+  if (user.email === email) return;
+  // The wait after a rejection is kept by address, so a new one would end it.
+  const wait = await first(
+    tx,
+    sql`select reapply_from from rejections where email_hash = ${digest(user.email)} and reapply_from > ${londonDate(tx.now())}`,
+  );
+  if (wait) throw conflict('too_soon', `You can change your email address from ${formatDate(wait.reapply_from)}`);
+  await changeAddress(tx, user, email);
+}
+
+export async function changeTeachersAddress(tx, id, { email, previous }) {
+  const user = await lockUser(tx, id);
+  found(user?.role === 'teacher', 'teacher');
+  if (user.email !== email) {
+    refuseIfStale(previous, user.email, `Their address has just been changed to ${user.email}`);
+    await changeAddress(tx, user, email);
+  }
+  return { user_id: id, email };
 }

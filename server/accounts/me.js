@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { first } from '../db/queries.js';
 import { found } from '../errors.js';
+import { changeOwnAddress } from './addresses.js';
 
 /** Whoever has an account must be able to reach someone, so with no contact set they get a coordinator's address. */
 async function agencyWithContact(ctx) {
@@ -16,7 +17,7 @@ export async function describeUser(ctx, user) {
   const row = await first(
     ctx,
     sql`select u.id, u.auth_id, u.role, u.email, u.phone, u.created_at, u.push_enabled, u.mail_enabled,
-        u.email_confirmed_at, u.name, a.status as application_status, p.user_id as has_profile
+        u.email_confirmed_at, u.mail_refusal, u.name, a.status as application_status, p.user_id as has_profile
       from users u left join applications a on a.user_id = u.id left join teacher_profiles p on p.user_id = u.id
       where u.id = ${user.id}`,
   );
@@ -29,6 +30,7 @@ export async function describeUser(ctx, user) {
       available: Boolean(ctx.config.mail),
       confirmed: Boolean(me.email_confirmed_at),
       enabled: Boolean(me.mail_enabled),
+      refusal: me.mail_refusal ?? undefined,
     },
     agency: me.role === 'coordinator' ? ctx.config.agency : await agencyWithContact(ctx),
   };
@@ -41,8 +43,9 @@ async function changePhone(tx, id, phone) {
     await sql`update applications set version = version + 1 where user_id = ${id}`.execute(tx.db);
 }
 
-export async function updateUser(tx, user, { push_enabled, mail_enabled, phone }) {
+export async function updateUser(tx, user, { push_enabled, mail_enabled, phone, email }) {
   const change = (values) => tx.db.updateTable('users').set(values).where('id', '=', user.id);
+  if (email) await changeOwnAddress(tx, user, email);
   if (phone) await changePhone(tx, user.id, phone);
   if (mail_enabled !== undefined) await change({ mail_enabled: Number(mail_enabled) }).execute();
   tx.publish({ type: 'changed', user_ids: [user.id] });

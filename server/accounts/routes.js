@@ -1,16 +1,21 @@
 import * as field from '../../rules/fields.js';
-import { passwordLinkForm } from '../../rules/forms.js';
+import { passwordLinkForm, teachersAddressForm } from '../../rules/forms.js';
 import { found } from '../errors.js';
 import { allow, ANYONE, SIGNED_IN } from '../http/access.js';
-import { flag, listOf, maybe, noContent, record, text, whole } from '../http/replies.js';
-import { mailTrouble } from '../mail/trouble.js';
-import { askToConfirm } from './addresses.js';
+import { flag, maybe, noContent, record, text } from '../http/replies.js';
+import { askToConfirm, changeTeachersAddress, insistOnPassword } from './addresses.js';
 import { describeUser, updateUser } from './me.js';
 import { makePasswordLink } from './password-links.js';
 import { endSessions } from './sessions.js';
 import { userByEmail } from './users.js';
 
-const settings = field.record({ push_enabled: field.flag(), mail_enabled: field.flag(), phone: field.phone() });
+const settings = field.record({
+  push_enabled: field.flag(),
+  mail_enabled: field.flag(),
+  phone: field.phone(),
+  email: field.email(),
+  password: field.password().min(0).optional(),
+});
 
 const AGENCY = record({ name: text, phone: maybe(text), email: maybe(text) });
 const ME = record({
@@ -24,18 +29,8 @@ const ME = record({
   name: maybe(text),
   application_status: maybe(text),
   has_profile: flag,
-  mail: record({ available: flag, confirmed: flag, enabled: flag }),
+  mail: record({ available: flag, confirmed: flag, enabled: flag, refusal: text }),
   agency: AGENCY,
-});
-
-const MAIL_TROUBLE = record({
-  failing_since: maybe(text),
-  reason: maybe(text),
-  waiting: whole,
-  state: text,
-  retry_at: text,
-  advice: text,
-  to_ring: listOf(record({ user_id: text, name: maybe(text), phone: maybe(text) })),
 });
 
 export function accountRoutes(app, ctx) {
@@ -43,7 +38,12 @@ export function accountRoutes(app, ctx) {
 
   app.get('/me', allow(SIGNED_IN, 'The signed-in user', { reply: ME }), ({ user }) => describeUser(ctx, user));
 
-  app.patch('/me', allow(SIGNED_IN, 'Change settings', { body: settings, reply: ME }), async ({ user, body }) => {
+  const changing = allow(SIGNED_IN, 'Change settings. A new `email` needs the `password`', {
+    body: settings,
+    reply: ME,
+  });
+  app.patch('/me', changing, async ({ user, body, ip }) => {
+    if (body.email) await insistOnPassword(ctx, user, body, ip);
     await ctx.write((tx) => updateUser(tx, user, body));
     return describeUser(ctx, user);
   });
@@ -73,11 +73,12 @@ export function accountRoutes(app, ctx) {
     },
   );
 
-  app.get(
-    '/coordinator/mail',
-    allow('coordinator', 'Whether email is failing, why, and whom to ring meanwhile', {
-      reply: MAIL_TROUBLE,
+  app.put(
+    '/coordinator/teachers/:id/email',
+    allow('coordinator', 'Change a teacher’s email address. It starts unconfirmed, and links sent to the old one die', {
+      body: teachersAddressForm,
+      reply: record({ user_id: text, email: text }),
     }),
-    () => mailTrouble(ctx),
+    ({ params, body }) => ctx.write((tx) => changeTeachersAddress(tx, params.id, body)),
   );
 }

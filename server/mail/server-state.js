@@ -8,13 +8,17 @@ import { first } from '../db/queries.js';
 const TURN_MINUTES = 0.25;
 
 /** In minutes, for each state: the shortest and longest pause, and how long it lasts before coordinators are told. */
-export const STATES = {
+const STATES = {
   throttled: { least: 5 / 60, most: 2, toldAfter: 3 },
   down: { least: 5 / 60, most: 2, toldAfter: 1 },
   allowance_spent: { least: 10, most: 30, toldAfter: 0 },
   // Repeating a refused sign-in can lock the mailbox.
   sign_in_refused: { least: 15, most: 60, toldAfter: 0 },
 };
+
+/** Whether trouble has outlasted a hiccup. */
+export const hasLasted = (ctx, { state, failing_since }) =>
+  minutesAfter(failing_since, STATES[state].toldAfter) <= ctx.now();
 
 /**
  * Whether this sender may take the turn. One that has just `started` skips a pause, since its settings may be new. A
@@ -38,8 +42,14 @@ export const takeTurn = (tx, sender) =>
 export const endTurn = (tx, sender) =>
   sql`update mail_server set sender = null, free_at = ${tx.now()} where sender = ${sender.id}`.execute(tx.db);
 
-export const noteWorking = (tx) =>
-  sql`update mail_server set state = null, failing_since = null, reason = null where state is not null`.execute(tx.db);
+export const endPause = (tx) => sql`update mail_server set free_at = ${tx.now()} where sender is null`.execute(tx.db);
+
+export async function noteWorking(tx) {
+  const server = await first(tx, sql`select * from mail_server where state is not null`);
+  if (!server) return;
+  await sql`update mail_server set state = null, failing_since = null, reason = null`.execute(tx.db);
+  if (hasLasted(tx, server)) tx.publish({ type: 'desk' });
+}
 
 /** Pauses for a tenth of the time already waited, so that little is lost however long the server's limit lasts. */
 export async function pause(tx, { state, reason }) {
@@ -50,4 +60,5 @@ export async function pause(tx, { state, reason }) {
   const minutes = Math.min(Math.max((Date.parse(now) - Date.parse(since)) / 600_000, least), most);
   await sql`update mail_server set sender = null, free_at = ${minutesAfter(now, minutes)}, state = ${state},
     failing_since = ${since}, reason = ${reason}`.execute(tx.db);
+  if (hasLasted(tx, { state, failing_since: since })) tx.publish({ type: 'desk' });
 }

@@ -2,9 +2,12 @@ import * as field from '../../rules/fields.js';
 import { rejectionForm } from '../../rules/forms.js';
 import { usePages } from '../accounts/pages.js';
 import { checked } from '../errors.js';
-import { allow, ANYONE } from '../http/access.js';
-import { record, text } from '../http/replies.js';
+import { allow, ANYONE, WORKERS } from '../http/access.js';
+import { noContent, record, text } from '../http/replies.js';
+import { endPause } from '../mail/server-state.js';
+import { sendCalendar } from './calendar.js';
 import { answerOffer, readOffer, refuseIfHopeless, shareOffer } from './offer.js';
+import { MAIL_TROUBLE, mailTrouble } from './trouble.js';
 import { viewOf } from './view.js';
 
 const AGAIN = 'That answer could not be read. Please try again';
@@ -52,5 +55,24 @@ export async function offerRoutes(app, ctx) {
     }),
     ({ params, body }) => ctx.write((tx) => shareOffer(tx, params.id, body.user_id)),
   );
+
+  app.get(
+    '/coordinator/mail',
+    allow('coordinator', 'Whether email is failing, why, and whom to ring meanwhile', { reply: MAIL_TROUBLE }),
+    () => mailTrouble(ctx),
+  );
+
+  app.post(
+    '/coordinator/mail/retry',
+    allow('coordinator', 'Try the mail server again now'),
+    noContent(() => ctx.write(endPause)),
+  );
+
+  app.get(
+    '/jobs/:id/calendar.ics',
+    allow(WORKERS, 'A calendar file of the caller’s days in this job’s cover. Those that they have lost are cancelled'),
+    ({ user, params }, reply) => sendCalendar(ctx, reply, user, params.id),
+  );
+
   await app.register(async (scope) => offerPage(scope, ctx));
 }

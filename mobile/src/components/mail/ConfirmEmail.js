@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 import { useMeQuery, useChangeMeMutation } from '@/context/account-api';
-import { useConfirmEmailMutation } from '@/context/mail-api';
+import { useConfirmEmail } from '@/context/mail-api';
 import { useMe } from '@/hooks/useMe';
 import Button from '../Button';
 import Notice from '../Notice';
@@ -8,7 +8,7 @@ import Notice from '../Notice';
 /** Asks for the address to be confirmed, for the reason given. `children` are more buttons. */
 export function ConfirmNotice({ title, reason, children }) {
   const { email } = useMe();
-  const [send, { isSuccess: sent }] = useConfirmEmailMutation();
+  const [send, { isSuccess: sent }] = useConfirmEmail();
   // The link is opened somewhere else, perhaps on another device.
   useMeQuery(undefined, { skip: !sent, pollingInterval: 3000 });
   return (

@@ -6,7 +6,7 @@ import { ConfirmNotice } from './ConfirmEmail';
 function whatMailDoes({ mail, email }) {
   if (!mail.enabled) return 'Off: nothing is emailed, not even a cancellation.';
   if (!mail.confirmed) return 'Nothing is emailed until you confirm your address.';
-  return `Jobs and changes that reach none of your devices in 10 seconds go to ${email}.`;
+  return `Jobs that reach none of your devices, and changes that you have not seen, go to ${email}.`;
 }
 
 export default function MailSettings() {

@@ -10,13 +10,15 @@ import { dayOf } from './offer.js';
 const isMatch = (record) => record.kind === 'match';
 const linesOf = (record) => (isMatch(record) ? [record.body] : record.body.split('\n'));
 
+export const missedRecords = async (ctx, ids) =>
+  (await liveRecords(ctx, ids)).filter((record) => !isMatch(record) || !(record.delivered_at || record.job.clash));
+
 /** The alerts among these that are still worth an email, each with its job and link: notices first, then by start. */
 async function alertsFor(tx, orders) {
-  const records = await liveRecords(
+  const missed = await missedRecords(
     tx,
     orders.filter(({ user }) => takesMail(user)).flatMap(({ ids }) => ids),
   );
-  const missed = records.filter((record) => !record.delivered_at && !(isMatch(record) && record.job.clash));
   const held = missed.filter((record) => !record.job).map((record) => record.job_id);
   const jobs = held.length ? await all(tx, sql`select * from jobs where id ${tx.anyOf(held)}`) : [];
   const alerts = missed
