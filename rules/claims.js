@@ -1,12 +1,24 @@
-import { TIMESHEET_STATUSES } from './catalogue.js';
-import { instantOf, londonTime } from './time.js';
+import { formatDate, instantOf, londonDate, londonTime } from './time.js';
 import { countOf } from './wording.js';
 
-// How a timesheet compares with its booking, and how days add up.
+// How a timesheet compares with its booking, how days add up, and how they are paid.
 
 export const APPROVED_TOGETHER = 100;
 export const LOW_RATING = 2;
 export const NAMELESS = 'A deleted account';
+
+export const TIMESHEET_STATUSES = {
+  submitted: 'Submitted',
+  queried: 'Queried',
+  approved: 'Approved',
+  not_worked: 'Not worked',
+};
+
+/** A settled day's hours are final, unless a coordinator takes the decision back. */
+export const isSettled = (status) => status === 'approved' || status === 'not_worked';
+
+/** A day that ends as not worked before anyone claims it gets a timesheet of no length. */
+export const hasClaim = (timesheet) => timesheet?.actual_end > timesheet?.actual_start;
 
 /** Where a booked day stands: its timesheet's status, or why it has none. */
 export const DAY_STATUSES = {
@@ -16,6 +28,22 @@ export const DAY_STATUSES = {
 };
 
 export const hoursOf = (hours) => countOf(hours, 'hour');
+
+export const claimOf = ({ actual_start, actual_end, break_min }) =>
+  `${actual_start}–${actual_end}, ${break_min ? `${break_min} min break` : 'no break'}`;
+
+export const PAY_MARKS = { late: 'Late', correction: 'Correction' };
+export const PAY_FILES = { teacher: 'By teacher', day: 'By day' };
+export const ASK_PAID_UP_TO = 'Say up to which date you have already paid';
+
+export const fileOfPayRun = ({ number, closed_at }, by) => `pay-run-${number}-${londonDate(closed_at)}-by-${by}`;
+
+/** "Sent to payroll Fri 15 Jan: 6.5 hours", or "Correction to pay: 1 hour less". */
+export function paymentOf({ hours, mark, sent_at }) {
+  const when = sent_at ? `payroll ${formatDate(londonDate(sent_at))}` : 'pay';
+  if (mark !== 'correction') return `${sent_at ? 'Sent to' : 'To'} ${when}: ${hoursOf(hours)}`;
+  return `Correction ${sent_at ? 'sent to' : 'to'} ${when}: ${hoursOf(Math.abs(hours))} ${hours < 0 ? 'less' : 'more'}`;
+}
 
 export const FUTURE_END = 'A timesheet cannot end in the future';
 export const endsInFuture = (date, actual_end, now) => instantOf(date, actual_end) > now;

@@ -1,4 +1,4 @@
-import { APPROVED_TOGETHER, endsInFuture, FUTURE_END } from '../claims.js';
+import { APPROVED_TOGETHER, ASK_PAID_UP_TO, endsInFuture, FUTURE_END } from '../claims.js';
 import * as field from '../fields.js';
 import { LIMITS } from '../limits.js';
 import { workedHours } from '../time.js';
@@ -42,7 +42,16 @@ export const approvalsForm = record({
 
 export const rangeForm = record({ from: field.date(), to: field.lastDate() });
 
-export const timesheetDecisionForm = decision(['approved', 'queried'], 'queried', 'Say what needs checking');
+export const timesheetDecisionForm = decision(
+  ['approved', 'queried', 'not_worked'],
+  'queried',
+  'Say what needs checking',
+);
+
+/** Null says that nothing has been paid. Left out, it is no answer. */
+export const paidUpToForm = record({ paid_up_to: field.date().notRequired().min(1, ASK_PAID_UP_TO) });
+
+export const payRunForm = paidUpToForm.shape({ version: version().required('Give the version of what is to pay') });
 
 export const feedbackForm = record({
   rating: whole(1, 5, 'Choose from 1 to 5 stars').required('Choose from 1 to 5 stars'),

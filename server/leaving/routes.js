@@ -1,12 +1,22 @@
 import { allow, SIGNED_IN } from '../http/access.js';
 import { listOf, maybe, noContent, number, record, text, whole } from '../http/replies.js';
+import { PAYMENT } from '../timesheets/shapes.js';
 import { deleteAccount } from './deletion.js';
 import { deletionWarnings } from './unpaid.js';
 
 const WARNINGS = record({
   upcoming_jobs: whole,
   unapproved_timesheets: whole,
-  days: listOf(record({ job_id: text, date: text, school_name: text, status: text, hours: maybe(number) })),
+  days: listOf(
+    record({
+      job_id: text,
+      date: text,
+      school_name: text,
+      status: text,
+      hours: maybe(number),
+      correction: maybe(PAYMENT),
+    }),
+  ),
 });
 
 export function leavingRoutes(app, ctx) {

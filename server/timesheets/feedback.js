@@ -3,17 +3,18 @@ import { v7 as newId } from 'uuid';
 import { LOW_RATING } from '../../rules/claims.js';
 import { bit, first, page } from '../db/queries.js';
 import { conflict, found } from '../errors.js';
-import { announce, holds, lockWorkedJob } from './timesheets.js';
+import { announce } from './news.js';
+import { holds, lockWorkedJob } from './timesheets.js';
 
 export async function leaveFeedback(tx, userId, values) {
   const { school_id } = await lockWorkedJob(tx, userId, values.job_id);
-  const earlier = await first(tx, sql`select * from feedback where job_id = ${values.job_id}`);
+  const earlier = await first(tx, sql`select * from feedback where job_id = ${values.job_id} and user_id = ${userId}`);
   if (earlier && holds(earlier, values)) return earlier;
   if (earlier) throw conflict('exists', 'You have already left feedback for this job');
 
   const feedback = { id: newId(), user_id: userId, school_id, ...values };
   await tx.insertMany('feedback', [feedback]);
-  announce(tx, userId);
+  announce(tx, [userId]);
   return feedback;
 }
 

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { addDay, noHours } from '../../rules/claims.js';
 import { mondayOf } from '../../rules/time.js';
 import { all, page } from '../db/queries.js';
-import { batchesOf, BOOKED, statusAt } from './days.js';
+import { BOOKED, daysBetween, statusAt } from './days.js';
 
 const hoursOfDays = (ctx) => sql`
   select j.id as job_id, j.ends_at, j.date, j.assigned_to as user_id, ${statusAt(ctx.now())} as status, t.hours
@@ -13,7 +13,7 @@ const totalFor = (totals, key) => totals.get(key) ?? totals.set(key, noHours()).
 /** Each teacher's hours in a range, by name, and everyone's as `totals`. Deleted accounts share the last row. */
 export async function hoursByTeacher(ctx, { from, to, ...query }) {
   const [totals, byTeacher] = [noHours(), new Map()];
-  for await (const days of batchesOf(ctx, { from, to }, hoursOfDays(ctx))) {
+  for await (const days of daysBetween(ctx, { from, to }, hoursOfDays(ctx))) {
     for (const day of days) {
       addDay(totals, day);
       addDay(totalFor(byTeacher, day.user_id), day);

@@ -1,5 +1,4 @@
-import { Readable } from 'node:stream';
-import { TIMESHEET_STATUSES } from '../../rules/catalogue.js';
+import { TIMESHEET_STATUSES } from '../../rules/claims.js';
 import * as field from '../../rules/fields.js';
 import {
   approvalsForm,
@@ -12,15 +11,18 @@ import {
 import { allow, WORKERS } from '../http/access.js';
 import { pageOf } from '../http/replies.js';
 import { listQuery } from '../http/validation.js';
-import { csvOf } from './csv.js';
+import { csvOfDates, sendCsv } from './csv.js';
 import { listDaysOf, listTimesheets, readDay } from './days.js';
+import { correctTimesheet, enterTimesheet } from './entering.js';
 import { feedbackOn, leaveFeedback } from './feedback.js';
 import { hoursByTeacher, hoursByWeek } from './hours.js';
-import { approveTogether, decideTimesheet } from './review.js';
+import { payRoutes } from './pay-routes.js';
+import { approveTogether, closeUnclaimed, decideTimesheet } from './review.js';
 import { APPROVALS, DAY, FEEDBACK, SCHOOL_FEEDBACK, TEACHERS_HOURS, TIMESHEET, WEEKS_HOURS } from './shapes.js';
 import { editTimesheet, submitTimesheet } from './timesheets.js';
 
 const forJob = (form) => form.shape({ job_id: field.id().required('Name the job') });
+const editForm = timesheetForm.shape({ version: version() });
 const inRange = listQuery(rangeForm.fields);
 
 function teacherRoutes(app, ctx) {
@@ -32,10 +34,7 @@ function teacherRoutes(app, ctx) {
 
   app.put(
     '/timesheets/:id',
-    allow(WORKERS, 'Edit a timesheet that is not approved', {
-      body: timesheetForm.shape({ version: version() }),
-      reply: TIMESHEET,
-    }),
+    allow(WORKERS, 'Edit a timesheet that is submitted or queried', { body: editForm, reply: TIMESHEET }),
     ({ user, params, body }) => ctx.write((tx) => editTimesheet(tx, user.id, params.id, body)),
   );
 
@@ -47,6 +46,20 @@ function teacherRoutes(app, ctx) {
 
   app.get('/me/hours', allow(WORKERS, 'The hours of each week worked', { reply: WEEKS_HOURS }), ({ user }) =>
     hoursByWeek(ctx, user.id),
+  );
+}
+
+function enteringRoutes(app, ctx) {
+  app.post(
+    '/coordinator/timesheets',
+    allow('coordinator', 'Enter a timesheet for a job’s holder', { body: forJob(timesheetForm), reply: TIMESHEET }),
+    async ({ user, body }, reply) => reply.code(201).send(await ctx.write((tx) => enterTimesheet(tx, user.id, body))),
+  );
+
+  app.put(
+    '/coordinator/timesheets/:id',
+    allow('coordinator', 'Correct a timesheet that is submitted or queried', { body: editForm, reply: TIMESHEET }),
+    ({ user, params, body }) => ctx.write((tx) => correctTimesheet(tx, user.id, params.id, body)),
   );
 }
 
@@ -68,9 +81,22 @@ function reviewRoutes(app, ctx) {
 
   app.post(
     '/coordinator/timesheets/:id/decision',
-    allow('coordinator', 'Approve or query a timesheet', { body: timesheetDecisionForm, reply: DAY }),
+    allow('coordinator', 'Approve or query a timesheet, or end its day as not worked', {
+      body: timesheetDecisionForm,
+      reply: DAY,
+    }),
     ({ user, params, body }) =>
       ctx.write(async (tx) => readDay(tx, await decideTimesheet(tx, user.id, params.id, body))),
+  );
+
+  app.post(
+    '/coordinator/jobs/:id/timesheet/not-worked',
+    allow('coordinator', 'End a finished job that has no timesheet as not worked', {
+      body: timesheetDecisionForm.pick(['note']),
+      reply: DAY,
+    }),
+    ({ user, params, body }) =>
+      ctx.write(async (tx) => readDay(tx, await closeUnclaimed(tx, user.id, params.id, body))),
   );
 
   app.post(
@@ -89,7 +115,7 @@ function reviewRoutes(app, ctx) {
   );
 }
 
-function payrollRoutes(app, ctx) {
+function reportRoutes(app, ctx) {
   app.get(
     '/coordinator/hours',
     allow('coordinator', 'Each teacher’s hours between two dates', { querystring: inRange, reply: TEACHERS_HOURS }),
@@ -111,14 +137,10 @@ function payrollRoutes(app, ctx) {
   app.get(
     '/coordinator/timesheets.csv',
     allow('coordinator', 'Every booked day between two dates, as CSV', { querystring: rangeForm }),
-    ({ query }, reply) =>
-      reply
-        .type('text/csv; charset=utf-8')
-        .header('content-disposition', `attachment; filename="timesheets-${query.from}-to-${query.to}.csv"`)
-        .send(Readable.from(csvOf(ctx, query), { objectMode: false })),
+    ({ query }, reply) => sendCsv(reply, `timesheets-${query.from}-to-${query.to}`, csvOfDates(ctx, query)),
   );
 }
 
 export function timesheetRoutes(app, ctx) {
-  for (const routes of [teacherRoutes, reviewRoutes, payrollRoutes]) routes(app, ctx);
+  for (const routes of [teacherRoutes, enteringRoutes, reviewRoutes, reportRoutes, payRoutes]) routes(app, ctx);
 }

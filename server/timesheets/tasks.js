@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { first } from '../db/queries.js';
-import { notify } from '../push/notify.js';
 import { dayOfJob, describeDay } from './days.js';
+import { tell } from './news.js';
 
 async function remind(tx, job_id) {
   await tx.lockRow('jobs', job_id);
@@ -13,7 +13,7 @@ async function remind(tx, job_id) {
   const { user_id } = day;
   const earlier = sql`select 1 from notifications where user_id = ${user_id} and job_id = ${job_id} and kind = 'timesheet'`;
   if (await first(tx, earlier)) return;
-  await notify(tx, [{ user_id, job_id, kind: 'timesheet', title: 'Send your timesheet', body: describeDay(day) }]);
+  await tell(tx, [[day, 'Send your timesheet', describeDay(day)]]);
 }
 
 export const timesheetTasks = { 'timesheet-reminder': remind };

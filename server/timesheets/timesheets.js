@@ -1,9 +1,17 @@
 import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
-import { endsInFuture, FUTURE_END } from '../../rules/claims.js';
+import { endsInFuture, FUTURE_END, isSettled } from '../../rules/claims.js';
 import { workedHours } from '../../rules/time.js';
 import { first } from '../db/queries.js';
 import { conflict, found, invalid, refuseIfStale } from '../errors.js';
+import { announce, retireNotices } from './news.js';
+
+// `by`, where a function takes it, is the coordinator who is writing for the teacher.
+
+const SETTLED = {
+  approved: 'This timesheet is approved, so it cannot be changed',
+  not_worked: 'A coordinator has marked this day as not worked, so it takes no timesheet',
+};
 
 const timesheetOf = (ctx, jobId) => first(ctx, sql`select * from timesheets where job_id = ${jobId}`);
 
@@ -14,7 +22,7 @@ export async function lockWorkedJob(tx, userId, jobId) {
   await tx.lockRow('users', userId);
   const job = await first(
     tx,
-    sql`select status, date, ends_at, school_id from jobs j where id = ${jobId} and (assigned_to = ${userId}
+    sql`select id, status, date, ends_at, school_id from jobs j where id = ${jobId} and (assigned_to = ${userId}
       or status = 'cancelled' and exists (select 1 from bookings b where b.job_id = j.id and b.user_id = ${userId}))`,
   );
   if (found(job, 'job').status !== 'assigned') throw conflict('cancelled', 'This job was cancelled');
@@ -25,52 +33,66 @@ export async function lockWorkedJob(tx, userId, jobId) {
 /** Whether a stored row already says what was sent, as after a double tap or a lost reply. */
 export const holds = (row, values) => Object.keys(values).every((name) => row[name] === values[name]);
 
-export function announce(tx, userId) {
-  tx.publish({ type: 'desk' });
-  tx.publish({ type: 'changed', user_ids: [userId] });
-}
+/** The teacher's other claim that day, of one of these `statuses`, that has some of the same time. Touching is not that. */
+export const overlapOf = (ctx, { user_id, job_id, date, actual_start, actual_end }, statuses) =>
+  first(
+    ctx,
+    sql`select t.actual_start, t.actual_end, s.name as school_name
+      from jobs j join timesheets t on t.job_id = j.id join schools s on s.id = j.school_id
+      where j.assigned_to = ${user_id} and j.date = ${date} and j.id <> ${job_id} and t.status ${ctx.anyOf(statuses)}
+        and t.hours > 0 and t.actual_start < ${actual_end} and t.actual_end > ${actual_start}
+      order by t.actual_start limit 1`,
+  );
 
-/** A reminder, query or approval is no longer news once its timesheet has moved on. */
-export const retireNotices = (tx, userId, jobId) =>
-  sql`update notifications set live_until = ${tx.now()}
-    where user_id = ${userId} and job_id = ${jobId} and kind = 'timesheet' and live_until is null`.execute(tx.db);
+export const overlapping = ({ actual_start, actual_end, school_name }) =>
+  conflict(
+    'overlap',
+    `These times overlap the timesheet for ${school_name}, ${actual_start}–${actual_end}. Correct one of the two`,
+  );
 
-function submitted(tx, date, form) {
+async function submitted(tx, user_id, { id: job_id, date }, form, by) {
   if (endsInFuture(date, form.actual_end, tx.now())) throw invalid({ actual_end: FUTURE_END });
-  return { ...form, hours: workedHours(form), status: 'submitted', submitted_at: tx.now() };
+  const other = await overlapOf(tx, { ...form, user_id, job_id, date }, ['submitted', 'queried', 'approved']);
+  if (other) throw overlapping(other);
+  await retireNotices(tx, user_id, job_id);
+  announce(tx, [user_id]);
+  const author = { by_coordinator: Number(Boolean(by)), entered_by: by };
+  return { ...form, ...author, hours: workedHours(form), status: 'submitted', submitted_at: tx.now() };
 }
 
-export async function submitTimesheet(tx, userId, { job_id, ...form }) {
+/** Gives a locked job its timesheet. */
+export async function addTimesheet(tx, columns) {
+  await tx.insertMany('timesheets', [{ id: newId(), version: 1, ...columns }]);
+  await sql`update jobs set claimed = 1 where id = ${columns.job_id}`.execute(tx.db);
+  return timesheetOf(tx, columns.job_id);
+}
+
+export async function submitTimesheet(tx, userId, { job_id, ...form }, by = null) {
   const job = await lockWorkedJob(tx, userId, job_id);
   const earlier = await timesheetOf(tx, job_id);
-  if (earlier && holds(earlier, form)) return earlier;
-  if (earlier) throw conflict('exists', 'You have already sent a timesheet for this job');
+  if (!earlier) return addTimesheet(tx, { job_id, user_id: userId, ...(await submitted(tx, userId, job, form, by)) });
 
-  await tx.insertMany('timesheets', [
-    { id: newId(), job_id, user_id: userId, version: 1, ...submitted(tx, job.date, form) },
-  ]);
-  await retireNotices(tx, userId, job_id);
-  announce(tx, userId);
-  return timesheetOf(tx, job_id);
+  if (earlier.status === 'not_worked') throw conflict('not_worked', SETTLED.not_worked);
+  if (holds(earlier, form)) return earlier;
+  const own = !by && !earlier.by_coordinator;
+  throw conflict('exists', own ? 'You have already sent a timesheet for this job' : 'This job already has a timesheet');
 }
 
-export async function editTimesheet(tx, userId, id, { version, ...form }) {
-  await tx.lockRow('timesheets', id);
-  const timesheet = found(
-    await first(
-      tx,
-      sql`select t.*, j.date from timesheets t join jobs j on j.id = t.job_id where t.id = ${id} and t.user_id = ${userId}`,
-    ),
+export async function editTimesheet(tx, userId, id, { version, ...form }, by = null) {
+  const { job_id } = found(
+    await first(tx, sql`select job_id from timesheets where id = ${id} and user_id = ${userId}`),
     'timesheet',
   );
-  const overtaken = version && version < timesheet.version && timesheet.status === 'approved';
-  if (holds(timesheet, form) && (timesheet.status === 'submitted' || overtaken)) return timesheet;
-  if (timesheet.status === 'approved')
-    throw conflict('approved', 'This timesheet is approved, so it cannot be changed');
+  // The teacher is locked too, so that two edits cannot come to overlap.
+  const job = await lockWorkedJob(tx, userId, job_id);
+  await tx.lockRow('timesheets', id);
+  const timesheet = await timesheetOf(tx, job_id);
+  const { status } = timesheet;
+  const overtaken = version && version < timesheet.version && status === 'approved';
+  if (holds(timesheet, form) && (status === 'submitted' || overtaken)) return timesheet;
+  if (isSettled(status)) throw conflict(status, SETTLED[status]);
   refuseIfStale(version, timesheet.version, 'This timesheet has changed since you opened it');
 
-  const columns = { ...submitted(tx, timesheet.date, form), version: timesheet.version + 1 };
-  await retireNotices(tx, userId, timesheet.job_id);
-  announce(tx, userId);
+  const columns = { ...(await submitted(tx, userId, job, form, by)), version: timesheet.version + 1 };
   return tx.db.updateTable('timesheets').set(columns).where('id', '=', id).returningAll().executeTakeFirst();
 }
