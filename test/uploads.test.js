@@ -5,7 +5,9 @@ import sharp from 'sharp';
 import { startAgency } from './support/agency.js';
 import { multipart, refused } from './support/client.js';
 import { APPLICATION, PDF } from './support/people.js';
+import { until } from './support/phone.js';
 import { photographOf } from './support/story.js';
+import { headOf, openWire } from './support/wire.js';
 import { zipOf } from './support/zip.js';
 
 const MB = 1024 * 1024;
@@ -105,27 +107,93 @@ test('a picture that would be held whole in memory is refused by its header, and
   assert.deepEqual([width, height], [1600, 1200]);
 });
 
-test('drafts share a limited space, however many upload at once, and submitting gives it back', async (t) => {
-  const agency = await startAgency(t, { env: { DRAFT_SPACE_MB: '3', LOG_LEVEL: 'silent' } });
-  const large = Buffer.concat([PDF, Buffer.alloc(0.9 * MB)]);
+const LARGE = Buffer.concat([PDF, Buffer.alloc(0.19 * MB)]);
+const documentsOf = async (person) => (await person.get('/applications/me')).documents.length;
+const titlesOf = async (person, kind) =>
+  (await person.list('/notifications')).flatMap((each) => (each.kind === kind ? each.title : []));
+
+async function draftWith(agency, count) {
+  const person = await agency.account();
+  for (let added = 0; added < count; added++) assert.equal((await addDocument(person, LARGE)).status, 201);
+  return person;
+}
+
+test('after twenty sign-ups fill the drafts’ space, an applicant still finishes, and nothing submitted goes', async (t) => {
+  const agency = await startAgency(t, { env: { DRAFT_SPACE_MB: '20' } });
+  const [sent, small] = [await agency.applicant(), await draftWith(agency, 1)];
+  const crowd = await Promise.all(Array.from({ length: 20 }, () => draftWith(agency, 5)));
+
+  const applicant = await draftWith(agency, 5);
+  await draftWith(agency, 5);
+  await applicant.put('/applications/me', APPLICATION);
+  assert.equal((await applicant.post('/applications/me/submit')).documents.length, 5);
+
+  const kept = await Promise.all(crowd.map(documentsOf));
+  assert.deepEqual(kept.toSorted(), [0, 0, ...Array(18).fill(5)]);
+  assert.deepEqual(await titlesOf(crowd[kept.indexOf(0)], 'application'), ['Add your documents again']);
+  assert.deepEqual([await documentsOf(small), await sent.get(sent.application.documents[0].file_path)], [1, PDF]);
+  assert.equal((await readdir(agency.ctx.uploadsDir)).length, 20 * 5 + 2);
+  assert.deepEqual(await titlesOf(agency.coordinator, 'staffing'), ['Applicants’ uploads are running out of room']);
+});
+
+test('a draft left for a day gives way before a larger one in use, and keeps its answers', async (t) => {
+  const agency = await startAgency(t, { env: { DRAFT_SPACE_MB: '1' } });
+  const left = await draftWith(agency, 1);
+  await left.put('/applications/me', APPLICATION);
+  agency.passMinutes(25 * 60);
+  const inUse = await draftWith(agency, 4);
+
+  const newcomer = await agency.account();
+  await refused(addDocument(newcomer, Buffer.alloc(LARGE.length)), 400);
+  assert.equal(await documentsOf(left), 1);
+  await addDocument(newcomer, LARGE);
+  assert.deepEqual(await Promise.all([left, inUse, newcomer].map(documentsOf)), [0, 4, 1]);
+  assert.equal((await left.get('/applications/me')).legal_name, APPLICATION.legal_name);
+  assert.deepEqual(await titlesOf(agency.coordinator, 'staffing'), []);
+});
+
+test('drafts keep within their space, however many upload at once', async (t) => {
+  const agency = await startAgency(t, { env: { DRAFT_SPACE_MB: '1' } });
+  await Promise.all(Array.from({ length: 12 }, () => draftWith(agency, 1)));
+  assert.equal((await readdir(agency.ctx.uploadsDir)).length, 5);
+});
+
+test('the largest draft cannot push out smaller ones in use, and coordinators hear of refusals once a day', async (t) => {
+  const agency = await startAgency(t, { env: { DRAFT_SPACE_MB: '1', LOG_LEVEL: 'silent' } });
   const asked = await agency.applicant();
   const decision = { status: 'info_needed', note: 'Send your DBS certificate' };
   await agency.coordinator.post(`/coordinator/applications/${asked.application.id}/decision`, decision);
+  const [smaller, largest] = [await draftWith(agency, 2), await draftWith(agency, 3)];
 
-  const people = await Promise.all(Array.from({ length: 8 }, () => agency.account()));
-  const replies = await Promise.all(people.map((person) => addDocument(person, large)));
-  const holders = people.filter((_person, index) => replies[index].status === 201);
-  assert.ok(holders.length >= 1 && holders.length <= 3, `${holders.length} were stored`);
-  for (let held = holders.length; held < 3; held++) assert.equal((await addDocument(holders[0], large)).status, 201);
+  for (const days of [1, 2]) {
+    await smaller.put('/applications/me', APPLICATION);
+    for (let tries = 0; tries < 2; tries++)
+      assert.match((await refused(addDocument(largest, LARGE), 507, 'no_room')).message, /tell the agency/);
+    assert.deepEqual(await titlesOf(agency.coordinator, 'staffing'), Array(days).fill('Uploads are being refused'));
+    agency.passMinutes(20 * 60);
+  }
+  assert.equal((await addDocument(asked, LARGE)).status, 201);
+  assert.ok((await addPlan(agency, await agency.job({ date: agency.day(3) }), LARGE)).status < 300);
 
-  const latecomer = await agency.account();
-  assert.match((await refused(addDocument(latecomer, large), 507, 'no_room')).message, /tell the agency/);
-  assert.equal((await addDocument(asked, large)).status, 201);
-  assert.ok((await addPlan(agency, await agency.job(), large)).status < 300);
+  assert.equal((await smaller.post('/applications/me/submit')).documents.length, 2);
+  assert.equal((await addDocument(largest, LARGE)).status, 201);
+});
 
-  await holders[0].put('/applications/me', APPLICATION);
-  await holders[0].post('/applications/me/submit');
-  assert.equal((await addDocument(latecomer, large)).status, 201);
+test('one applicant’s stalled uploads hold back only their own', async (t) => {
+  const agency = await startAgency(t);
+  const person = await agency.account();
+  const headers = { authorization: `Bearer ${person.token}`, 'content-type': 'multipart/form-data; boundary=b' };
+  const wires = await Promise.all(Array.from({ length: 10 }, () => openWire(agency.url)));
+  for (const wire of wires) {
+    wire.write(headOf('POST /documents', { ...headers, 'content-length': MB }));
+    wire.write('--b\r\ncontent-disposition: form-data; name="file"; filename="a.pdf"\r\n\r\n%PDF-1.4 and no more');
+  }
+  await until(async () => (await readdir(agency.ctx.uploadsDir)).length === wires.length);
+
+  await refused(addDocument(person, PDF), 429);
+  await draftWith(agency, 1);
+  agency.app.server.closeAllConnections();
+  await until(async () => (await readdir(agency.ctx.uploadsDir)).length === 1);
 });
 
 test('uploads stop while the disk still has room for accepts', async (t) => {
@@ -136,5 +204,6 @@ test('uploads stop while the disk still has room for accepts', async (t) => {
 
   for (const upload of [addDocument(person, PDF), addPlan(agency, job, PDF)]) await refused(upload, 507, 'disk_full');
   assert.deepEqual(await readdir(agency.ctx.uploadsDir), files);
+  assert.deepEqual(await titlesOf(agency.coordinator, 'staffing'), ['Uploads are being refused']);
   assert.equal((await teacher.accept(job)).status, 200);
 });

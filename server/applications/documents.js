@@ -5,6 +5,7 @@ import * as field from '../../rules/fields.js';
 import { LIMITS } from '../../rules/limits.js';
 import { first } from '../db/queries.js';
 import { checked, conflict, found } from '../errors.js';
+import { lockDraftSpace, makeRoomInDraft } from '../files/drafts.js';
 import { removeUploads } from '../files/uploads.js';
 import { presentDocument, revise } from './applications.js';
 import { editableApplication } from './applying.js';
@@ -19,13 +20,17 @@ export async function addDocument(tx, userId, { file_path, size_bytes, filename,
   const ending = [...(filename || 'Document')].slice(-LIMITS.shortText / 2).join('');
   const { kind, name } = checked(details, { kind: fields.kind, name: ending });
 
+  await lockDraftSpace(tx);
   const application = await editableApplication(tx, userId);
   const application_id = application.id;
-  const { held } = await first(
+  const { held, own } = await first(
     tx,
-    sql`select count(*) as held from documents where application_id = ${application_id}`,
+    sql`select count(*) as held, coalesce(sum(size_bytes), 0) as own from documents
+      where application_id = ${application_id}`,
   );
   if (held >= LIMITS.documents) throw conflict('too_many', `You can add at most ${LIMITS.documents} documents`);
+  // Someone whom a coordinator has asked for more has submitted already, and needs none of the drafts' space.
+  if (application.status === 'draft') await makeRoomInDraft(tx, { id: application_id, own }, size_bytes);
 
   const document = { id: newId(), application_id, kind, name, file_path, size_bytes, uploaded_at: tx.now() };
   await tx.insertMany('documents', [document]);
