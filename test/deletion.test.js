@@ -3,7 +3,17 @@ import { test } from 'node:test';
 import { startAgency } from './support/agency.js';
 import { multipart, refused } from './support/client.js';
 import { contentsOf } from './support/contents.js';
-import { bookDay, claim, decide, download, teacherFor } from './support/pay.js';
+import {
+  approvedDays,
+  bookDay,
+  claim,
+  closeRun,
+  correct,
+  decide,
+  download,
+  fileOf,
+  teacherFor,
+} from './support/pay.js';
 import { PASSWORD, PDF } from './support/people.js';
 import { phoneOf, until } from './support/phone.js';
 import { refresh, signUpAs, visitSignIn } from './support/sign-in.js';
@@ -110,7 +120,7 @@ test('requests under way as an account is deleted are refused cleanly, and leave
   assert.deepEqual((await contentsOf(agency.ctx)).uploads, {});
 });
 
-test('a teacher is told which days may be unpaid, and coordinators which were anonymised', async (t) => {
+test('a teacher is told which days are unpaid, and coordinators which were anonymised', async (t) => {
   const agency = await startAgency(t);
   const dates = [1, 2, 3, 4, 42, 43].map(agency.day);
   const teacher = await teacherFor(agency, dates, 'Sample Leaver');
@@ -119,6 +129,7 @@ test('a teacher is told which days may be unpaid, and coordinators which were an
   const approve = (sheet) => decide(agency.coordinator, sheet, 'approved');
   agency.setClock(dates[3], '16:00');
   await approve(await claim(teacher, jobs[0]));
+  await closeRun(agency.coordinator);
   await claim(teacher, jobs[2]);
   const slow = await claim(teacher, jobs[3]);
   agency.setClock(dates[5], '16:00');
@@ -142,7 +153,7 @@ test('a teacher is told which days may be unpaid, and coordinators which were an
     'Fri 15 Jan at Uskside High School: 6.5 hours, approved',
     'Mon 22 Feb at Uskside High School: 6.5 hours, approved',
     'Tue 23 Feb at Uskside High School: no timesheet',
-    '1 earlier day, under Hours',
+    '1 other day, under Hours',
   ]);
   const rows = await download(agency, `from=${dates[0]}&to=${dates[5]}`);
   assert.deepEqual(
@@ -150,6 +161,36 @@ test('a teacher is told which days may be unpaid, and coordinators which were an
     Array(6).fill(['A deleted account', '', '']),
   );
   assert.deepEqual(await agency.coordinator.list('/coordinator/timesheets?status=missing'), []);
+});
+
+test('only what is really unpaid is listed, and closed pay runs keep their hours and lose the name', async (t) => {
+  const agency = await startAgency(t);
+  const { coordinator } = agency;
+  const { teacher, sheets } = await approvedDays(agency, 2, 'Sample Leaver');
+  const run = await closeRun(coordinator);
+  assert.deepEqual((await teacher.get('/me/deletion')).days, []);
+  await correct(agency, teacher, sheets[0], { break_min: 60 });
+  agency.passMinutes(60 * 24 * 60);
+  const { days } = await teacher.get('/me/deletion');
+  assert.deepEqual(
+    days.map((day) => [day.job_id, day.correction.hours]),
+    [[sheets[0].job_id, -0.5]],
+  );
+
+  await teacher.delete('/me');
+
+  const everything = JSON.stringify(await contentsOf(agency.ctx));
+  assert.deepEqual(
+    [teacher.id, teacher.email, 'Leaver'].filter((trace) => everything.includes(trace)),
+    [],
+  );
+  const cells = async (by) =>
+    (await fileOf(coordinator, run, by)).map((row) => [row.Teacher, row['Teacher id'], row.Email, row.Hours]);
+  assert.deepEqual(await cells('day'), Array(2).fill(['A deleted account', '', '', '6.5']));
+  assert.deepEqual(await cells('teacher'), [['A deleted account', '', '', '13']]);
+  assert.equal((await coordinator.list('/coordinator/teachers/deleted/unpaid')).length, 1);
+  assert.match((await coordinator.list('/notifications'))[0].body, /correction to pay: 0.5 hours less/);
+  assert.equal((await closeRun(coordinator)).hours, -0.5);
 });
 
 test('a teacher who leaves during a job has the part worked recorded, and the rest is offered again', async (t) => {

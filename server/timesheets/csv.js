@@ -1,7 +1,7 @@
 import { Readable } from 'node:stream';
 import { stringify } from 'csv-stringify/sync';
 import { sql } from 'kysely';
-import { NAMELESS, PAY_MARKS } from '../../rules/claims.js';
+import { hasClaim, NAMELESS, PAY_MARKS } from '../../rules/claims.js';
 import { formatInstant } from '../../rules/time.js';
 import { inBatches } from './batches.js';
 import { BOOKED, daysBetween, NAMED, statusAt } from './days.js';
@@ -16,10 +16,11 @@ const WHO = {
   Email: (row) => row.email,
 };
 const WHERE = { School: (day) => day.school_name, Date: (day) => day.date };
+const claimed = (name) => (day) => (hasClaim(day) ? day[name] : null);
 const CLAIM = {
-  'Actual start': (day) => day.actual_start,
-  'Actual end': (day) => day.actual_end,
-  'Break (minutes)': (day) => day.break_min,
+  'Actual start': claimed('actual_start'),
+  'Actual end': claimed('actual_end'),
+  'Break (minutes)': claimed('break_min'),
   Hours: (day) => day.hours,
 };
 

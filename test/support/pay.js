@@ -24,3 +24,36 @@ export const readCsv = (bytes) => parse(bytes, { bom: true, columns: true });
 
 export const download = async (agency, range = WEEK) =>
   readCsv(await agency.coordinator.get(`/coordinator/timesheets.csv?${range}`));
+
+export const RUNS = '/coordinator/pay-runs';
+
+export const toPay = (coordinator, query = '') => coordinator.get(`${RUNS}/next${query}`);
+
+export const closeRun = async (coordinator, answers) =>
+  coordinator.post(RUNS, { version: (await toPay(coordinator)).version, ...answers });
+
+export const fileOf = async (coordinator, { id }, by = 'day') =>
+  readCsv(await coordinator.get(`${RUNS}/${id}.csv?by=${by}`));
+
+/** A teacher who has worked the last `count` days, and their jobs, earliest first. */
+export async function workedDays(agency, count, name) {
+  const teacher = await teacherFor(agency, [], name);
+  const jobs = [];
+  for (let ago = count; ago > 0; ago--)
+    jobs.push(await agency.job({ date: agency.day(-ago), book_user_id: teacher.id }));
+  return { teacher, jobs };
+}
+
+/** The same, with their `sheets` approved at 6.5 hours each. */
+export async function approvedDays(agency, count, name) {
+  const { teacher, jobs } = await workedDays(agency, count, name);
+  const sheets = [];
+  for (const job of jobs) sheets.push((await decide(agency.coordinator, await claim(teacher, job), 'approved')).body);
+  return { teacher, jobs, sheets };
+}
+
+/** Takes a timesheet back, has its teacher change it, and approves it again. */
+export async function correct({ coordinator }, teacher, { id }, changes) {
+  await decide(coordinator, { id }, 'queried', 'Check this');
+  await decide(coordinator, await teacher.put(`/timesheets/${id}`, { ...TIMES, ...changes }), 'approved');
+}
