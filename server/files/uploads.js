@@ -79,6 +79,13 @@ export const receiveUpload = (ctx, request, kind, keep) =>
     }
   });
 
+/** The request's file, in memory, for one that is read and not kept. */
+export const receiveBytes = (request) =>
+  request
+    .file()
+    .then((part) => part.toBuffer())
+    .catch(blameSender);
+
 /** Sends a stored file so that no browser will run it as a page. */
 export async function sendUpload(ctx, reply, name) {
   await redrawIfOld(ctx, name, reply.request.user);
