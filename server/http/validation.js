@@ -5,6 +5,12 @@ import { checked } from '../errors.js';
 export const listQuery = (filters = {}) =>
   field.record({ cursor: field.text(4000), limit: field.whole(1, 100), ...filters });
 
+const KEY = field.record({ 'Idempotency-Key': field.optional(field.text()) });
+
+/** A request's Idempotency-Key header, or null. */
+export const keyOf = ({ headers }) =>
+  checked(KEY, { 'Idempotency-Key': headers['idempotency-key'] })['Idempotency-Key'];
+
 /** Makes routes take the yup schemas that the app's forms use. */
 export function useYupSchemas(app) {
   app.setValidatorCompiler(({ schema }) => (input) => {
