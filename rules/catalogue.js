@@ -68,8 +68,6 @@ export const APPLICATION_STATUSES = {
   rejected: 'Rejected',
 };
 
-export const TIMESHEET_STATUSES = { submitted: 'Submitted', queried: 'Queried', approved: 'Approved' };
-
 /** Whether a job is still on offer to the teacher who sees it, with or without a clash. */
 export const isOnOffer = (job) => job?.state === 'available' || job?.state === 'overlap';
 

@@ -18,7 +18,8 @@ const RULES = {
   'applicant former teacher': 'GET /applications/me',
   'applicant former': 'PUT /applications/me, POST /applications/me/submit, POST /documents, DELETE /documents/:id',
   'former teacher': `
-    GET /jobs/mine, POST /jobs/:id/opened, POST /timesheets, PUT /timesheets/:id, POST /feedback, GET /me/hours`,
+    GET /jobs/mine, POST /jobs/:id/opened, POST /timesheets, PUT /timesheets/:id, POST /feedback, GET /me/hours,
+    GET /me/payments, GET /jobs/:id/calendar.ics`,
   'former teacher coordinator': 'GET /jobs/:id, GET /jobs/:id/lesson-plan',
   teacher: `
     GET /me/profile, PUT /me/profile, GET /me/availability, PUT /me/availability, PUT /me/favourites/:id,
@@ -31,7 +32,7 @@ const RULES = {
 // Of those who may call these, only coordinators may touch another person's record. To the rest it does not exist.
 const PRIVATE = `
   GET /documents/:id, DELETE /documents/:id, POST /notifications/:id/read, GET /jobs/:id, GET /jobs/:id/lesson-plan,
-  POST /jobs/:id/reject, POST /timesheets, PUT /timesheets/:id, POST /feedback`;
+  GET /jobs/:id/calendar.ics, POST /jobs/:id/reject, POST /timesheets, PUT /timesheets/:id, POST /feedback`;
 
 const namesIn = (list) => list.trim().split(/,\s+/);
 const callersOf = new Map(

@@ -6,6 +6,7 @@ import Card from '@/components/Card';
 import { useConfirm } from '@/components/Confirm';
 import Contact from '@/components/Contact';
 import { Credits } from '@/components/form/PlaceSheet';
+import OwnEmail from '@/components/mail/OwnEmail';
 import Notice from '@/components/Notice';
 import Row from '@/components/Row';
 import Screen, { Body } from '@/components/Screen';
@@ -57,6 +58,7 @@ export default function SettingsScreen({ home }) {
         )}
         <Card title="Account">
           <Row icon="person" title={me.name ?? ROLES[me.role]} detail={me.email} />
+          <OwnEmail />
           {me.role === 'teacher' && (
             <Row
               icon="call"
