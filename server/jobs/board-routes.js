@@ -6,7 +6,8 @@ import { listQuery } from '../http/validation.js';
 import { countWaiting, DESK_SEGMENTS, listDeskJobs } from './board.js';
 import { checkEdit } from './edit-check.js';
 import { previewJob } from './fits.js';
-import { markTold, REACH_GROUPS, reachCounts, reachGroup, unopenedNotices } from './reach.js';
+import { markTold, unseenNotices } from '../push/chasing.js';
+import { REACH_GROUPS, reachCounts, reachGroup } from './reach.js';
 import { BOARD, PREVIEW, REACH, REACHED, UNOPENED, WAITING } from './shapes.js';
 
 const boardQuery = listQuery({
@@ -59,7 +60,7 @@ export function boardRoutes(app, ctx) {
   app.get(
     '/coordinator/unopened',
     desk('Notices that their holders have not opened', { querystring: listQuery(), reply: UNOPENED }),
-    ({ query }) => unopenedNotices(ctx, query),
+    ({ query }) => unseenNotices(ctx, query),
   );
 
   app.post(

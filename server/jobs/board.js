@@ -3,7 +3,8 @@ import { addDays, instantOf, londonDate } from '../../rules/time.js';
 import { all, first, page } from '../db/queries.js';
 import { forEveryWord } from '../db/search.js';
 import { atNow, LEADS } from '../matching/columns.js';
-import { deskJobs, someoneIsFree, startsSoon, unseenJobs } from './desk.js';
+import { unseenJobs } from '../push/chasing.js';
+import { deskJobs, someoneIsFree, startsSoon } from './desk.js';
 
 // The coordinators' lists of jobs.
 

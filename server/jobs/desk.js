@@ -5,7 +5,8 @@ import { found } from '../errors.js';
 import { JOB_COLUMNS } from '../matching/columns.js';
 import { presentJob, statusOf } from '../matching/present.js';
 import { suited, suitedOrRejected } from '../matching/rule.js';
-import { TOPIC } from '../push/records.js';
+import { alertedTo } from '../push/alerts.js';
+import { unseenJobs } from '../push/chasing.js';
 import { SOON_MINUTES } from './follow-ups.js';
 
 // Jobs as coordinators see them.
@@ -14,14 +15,12 @@ const anyone = (relation, condition = sql``) =>
   sql`(select 1 from ${relation} as m where m.id = j.id ${condition} limit 1) is not null`;
 
 const FREE = sql`and m.clash_date is null`;
-const FIRST_ALERTED = sql.raw(`and m.user_id = (select min(n.user_id) from notifications n
-  where n.kind = 'match' and ${TOPIC} in (coalesce(j.run_id, j.id)))`);
+const FIRST_ALERTED = sql.raw(`and m.user_id = (select min(user_id) from ${alertedTo('j.offer_id')} as alerted)`);
 
 /** One who was alerted is usually still free, which saves looking through all who teach the subject. */
 export const someoneIsFree = (ctx) =>
   sql`(${anyone(suited(ctx), sql`${FREE} ${FIRST_ALERTED}`)} or ${anyone(suited(ctx), FREE)})`;
 export const startsSoon = (ctx) => sql`j.starts_at <= ${minutesAfter(ctx.now(), SOON_MINUTES)}`;
-export const unseenJobs = (ctx) => sql`(select job_id from notifications where chase_until > ${ctx.now()})`;
 
 /** Why j needs a coordinator, or null. */
 const needs = (ctx) => sql`case
@@ -43,7 +42,7 @@ export async function deskJobs(ctx, ids) {
   const rows = await all(
     ctx,
     sql`select ${sql.raw(JOB_COLUMNS)}, u.name as teacher_name, u.phone as teacher_phone, ${needs(ctx)} as needs,
-        (select 1 from notifications n where n.kind = 'match' and ${sql.raw(TOPIC)} in (j.id, j.series_id) limit 1) as alerted_anyone,
+        (select 1 from ${sql.raw(alertedTo('j.offer_id'))} as alerted limit 1) as alerted_anyone,
         ${daysInRun('')} as run_count, ${daysInRun('and d.starts_at <= j.starts_at')} as run_position
       from jobs j join schools s on s.id = j.school_id
       left join users u on u.id = j.assigned_to

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { first, page } from '../db/queries.js';
 import { suitedOrRejected } from '../matching/rule.js';
-import { ALERT_ID } from '../push/records.js';
+import { ALERT_ID } from '../push/alerts.js';
 import { idsOf, jobInRun } from './rows.js';
 
 // How far the news of a job has got. With no push vendor, a coordinator's phone call is the last resort.
@@ -52,17 +52,3 @@ export const reachGroup = async (ctx, jobId, { group, ...query }) =>
       from ${await audience(ctx, jobId)} as who ${CONTACT} where ${sql.raw(REACH_GROUPS[group])}`,
     { ...query, order: { rank: 'integer', travel_min: 'integer', user_id: 'text' } },
   );
-
-/** The notices that their holders have not opened, about jobs that they might still travel to. */
-export const unopenedNotices = (ctx, query) =>
-  page(
-    ctx,
-    sql`select who.id, who.job_id, who.user_id, who.kind, who.body, who.sent_at, who.chase_until, u.name, u.phone
-      from notifications who ${CONTACT} where who.chase_until > ${ctx.now()}`,
-    { ...query, order: { chase_until: 'text', id: 'text' } },
-  );
-
-export async function markTold(tx, id) {
-  await tx.db.updateTable('notifications').set({ chase_until: null }).where('id', '=', id).execute();
-  tx.publish({ type: 'desk' });
-}

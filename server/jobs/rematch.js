@@ -1,13 +1,12 @@
 import { sql } from 'kysely';
 import { all } from '../db/queries.js';
 import { matches } from '../matching/rule.js';
-import { storeAlerts } from '../push/alerts.js';
-import { ALERT_ID } from '../push/records.js';
+import { ALERT_ID, storeAlerts } from '../push/alerts.js';
 
 const MOST_JOBS_NAMED = 10;
 
 const KEYS = 'm.id, m.user_id';
-const FOR_ALERTS = `${KEYS}, m.run_id, m.offer_id, m.cover_id, m.starts_at, m.revision, m.push_enabled, m.travel_mode, m.travel_min, m.travel_estimated,
+const FOR_ALERTS = `${KEYS}, m.starts_at, m.offer_id, m.cover_id, m.starts_at, m.revision, m.push_enabled, m.travel_mode, m.travel_min, m.travel_estimated,
   m.clash_date, m.short_by_min, m.favourite`;
 
 function pairsIn(tx, { job_ids, ...scope }, columns) {

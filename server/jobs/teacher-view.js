@@ -4,9 +4,8 @@ import { found } from '../errors.js';
 import { presentForTeacher } from '../matching/present.js';
 import { matches } from '../matching/rule.js';
 import { rowsFor } from '../matching/views.js';
-import { topicsOf } from '../push/alerts.js';
+import { alertedTo } from '../push/alerts.js';
 import { markAlertOpened, markOpened, noticeAbout } from '../push/inbox.js';
-import { TOPIC } from '../push/records.js';
 import { idsOf, jobRow } from './rows.js';
 
 /** A teacher may see a job that suits them, or that they were alerted to or answered. A former one, only their bookings. */
@@ -15,7 +14,7 @@ export async function visibleJob(ctx, user, jobId) {
   if (row.role === 'teacher' && (row.suited || row.response)) return row;
   const grounds =
     row.role === 'teacher'
-      ? sql`select 1 from notifications n where n.kind = 'match' and ${sql.raw(TOPIC)} ${ctx.anyOf(topicsOf([row]))} and n.user_id = ${user.id}`
+      ? sql`select 1 from jobs j where j.id = ${jobId} and ${user.id} in ${sql.raw(alertedTo('j.offer_id'))}`
       : sql`select 1 from bookings where job_id = ${jobId} and user_id = ${user.id}`;
   return found((await first(ctx, grounds)) && row, 'job');
 }
