@@ -1,5 +1,8 @@
 import { APPLICATION_STATUSES } from './catalogue.js';
 
+/** Its applicant can change it. */
+export const EDITABLE = ['draft', 'info_needed'];
+
 /** Sent, and not yet decided. */
 export const WAITING = ['submitted', 'in_review'];
 

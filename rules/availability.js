@@ -1,4 +1,5 @@
 import { AVAILABILITY_SLOTS } from './catalogue.js';
+import { holidayOn } from './holidays.js';
 import { LIMITS } from './limits.js';
 import { addDays, formatDate, mondayOf } from './time.js';
 
@@ -30,10 +31,16 @@ export function weekStartOf(date, today) {
   return monday < today ? today : monday;
 }
 
-/** The marks that repeat the seven days from `start` to the end of `calendar`. A day off is never overwritten. */
-export function repeated(slots, calendar, start) {
+/**
+ * The marks that repeat the seven days from `start` to the end of `calendar`. A day off is never overwritten, and a
+ * holiday is neither copied nor marked.
+ */
+export function repeated(slots, calendar, start, holidays = []) {
   const dates = calendar.filter((date) => date >= start);
-  const copies = dates.map((date, index) => [date, slots[dates[index % 7]]]);
+  const copies = dates
+    .map((date, index) => [date, dates[index % 7]])
+    .filter((pair) => !pair.some((date) => holidayOn(date, holidays)))
+    .map(([date, original]) => [date, slots[original]]);
   return Object.fromEntries(copies.filter(([date, slot]) => slot && slot !== slots[date] && slots[date] !== 'none'));
 }
 

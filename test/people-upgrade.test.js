@@ -29,3 +29,25 @@ test('an upgrade respells stored names for search, and remembers stored rejectio
   const { message } = await refused((await signInAgain(user)).send('PUT', '/applications/me', APPLICATION), 409);
   assert.equal(message, 'You can apply again from 11 April 2027');
 });
+
+test('an upgrade keeps a former teacher’s name apart from their unsent draft, and what their application said', async (t) => {
+  const format = '0007-upkeep';
+  const saved = savedRows(format);
+  const [, teacher] = saved.find(([table, row]) => table === 'users' && row.role === 'teacher');
+  const changes = {
+    users: { role: 'applicant' },
+    applications: { status: 'draft', legal_name: 'Old Sample', search_name: 'old sample', draft_name: 'New Sample' },
+  };
+  const isTheirs = (row) => (row.user_id ?? row.id) === teacher.id;
+  const rows = saved
+    .filter(([table, row]) => !(isTheirs(row) && ['teacher_profiles', 'teacher_lessons'].includes(table)))
+    .map(([table, row]) => [table, { ...row, ...(isTheirs(row) && changes[table]) }]);
+  const server = await serveUpgraded(t, { format, rows });
+  const { coordinator, signInAgain } = await populate(server.ctx, server.url);
+
+  const [listed] = await coordinator.list('/coordinator/teachers?show=withdrawn&search=old');
+  assert.deepEqual([listed.name, listed.joined, listed.cleared_until], ['Old Sample', true, null]);
+  assert.equal((await (await signInAgain(teacher)).get('/applications/me')).legal_name, 'New Sample');
+  const { subjects, home_label } = await coordinator.get(`/coordinator/teachers/${teacher.id}`);
+  assert.deepEqual([subjects, home_label], [['Maths'], 'NP20 4UR']);
+});

@@ -24,6 +24,8 @@ test('the list has approved teachers by name, and is searched as typed', async (
       user_id: sian.id,
       name: 'Siân O’Sample-Jones',
       phone: '+447700900123',
+      ...{ joined: true, invited_at: null, mail_refusal: null },
+      ...{ lacks: [], paused_at: null, withdrawn_at: null, cleared_until: null },
       email: sian.email,
       alerts: { push_enabled: true, platforms: [], email: false },
     },

@@ -2,7 +2,7 @@ import { AVAILABILITY_SLOTS, TRANSPORT_MODES, YEAR_GROUPS } from '../catalogue.j
 import { CHECKS } from '../checks.js';
 import * as field from '../fields.js';
 import { LIMITS } from '../limits.js';
-import { atLeastOne, subjects, version, yearGroup } from './shared.js';
+import { atLeastOne, decision, subjects, version, yearGroup } from './shared.js';
 
 const { choice, list, optional, record, text, whole } = field;
 
@@ -50,14 +50,27 @@ export const personForm = record({
 
 export const newTeacherForm = personForm.concat(partialProfileForm.omit(['revision']));
 
+export const teacherDetailsForm = record({
+  name: text().min(1, 'Enter their name'),
+  phone: field.phone().min(1, 'Enter their phone number'),
+  revision: version(),
+});
+
+export const teacherDecisionForm = decision(['approved', 'rejected']).omit(['version']).shape({ revision: version() });
+
+export const coordinatorForm = record({ name: optional(text()), email: personForm.fields.email });
+
+/** Blank is null, which clears it. Left out, it stays as it is. */
+const clearable = (schema) => optional(schema).default(undefined);
+
 export const checksForm = record({
-  cleared_until: field.optionalDate(),
-  dbs_number: optional(
+  cleared_until: clearable(field.optionalDate()),
+  dbs_number: clearable(
     text()
       .transform((typed) => (typeof typed === 'string' ? typed.replace(/[\s-]/g, '') : typed))
       .matches(/^\d{12}$/, 'A DBS certificate number has 12 digits, counting any zeros at its start'),
   ),
-  dates: record(Object.fromEntries(Object.keys(CHECKS).map((name) => [name, field.optionalDate()]))),
+  dates: record(Object.fromEntries(Object.keys(CHECKS).map((name) => [name, clearable(field.optionalDate())]))),
   revision: version(),
 });
 
@@ -67,4 +80,5 @@ export const availabilityForm = record({
     LIMITS.calendarDays + 1,
     `Send at most ${LIMITS.calendarDays} days`,
   ).required('Send a list of days'),
+  revision: version(),
 });

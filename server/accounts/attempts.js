@@ -18,20 +18,22 @@ export const RATES = {
   testAlert: { tries: 20, minutes: 15, message: 'That is enough test alerts for now. Try again in 15 minutes' },
 };
 
-/** Counts a try before it is made, so that tries sent at once all count. Returns a function that takes it back. */
-export async function countAttempt(ctx, rate, ...subject) {
+/** Counts a try before it is made, so that tries sent at once all count. Returns `refund(tx)`, which takes it back. */
+export async function countAttempt(tx, rate, ...subject) {
   const { tries, minutes, message } = RATES[rate];
   const key = digest(JSON.stringify([rate, ...subject]));
-  const now = ctx.now();
+  const now = tx.now();
+  // A count that ends later than a new one could was made while the clock was wrong.
+  const running = sql`(attempts.expires_at > ${now} and attempts.expires_at <= ${minutesAfter(now, minutes + 1)})`;
   const counted = await first(
-    ctx,
+    tx,
     sql`insert into attempts (key_hash, tries, expires_at) values (${key}, 1, ${minutesAfter(now, minutes)})
       on conflict (key_hash) do update set
-        tries = case when attempts.expires_at > ${now} then attempts.tries + 1 else 1 end,
-        expires_at = case when attempts.expires_at > ${now} then attempts.expires_at else excluded.expires_at end
-      where attempts.tries < ${tries} or attempts.expires_at <= ${now}
+        tries = case when ${running} then attempts.tries + 1 else 1 end,
+        expires_at = case when ${running} then attempts.expires_at else excluded.expires_at end
+      where attempts.tries < ${tries} or not ${running}
       returning tries`,
   );
   if (!counted) throw tooOften(message);
-  return () => sql`update attempts set tries = tries - 1 where key_hash = ${key}`.execute(ctx.db);
+  return (later) => sql`update attempts set tries = tries - 1 where key_hash = ${key}`.execute(later.db);
 }

@@ -20,27 +20,27 @@ export function createOAuth(ctx) {
     getClient: async (id) => id === 'app' && client(),
 
     async saveAuthorizationCode(code, _client, user) {
-      await ctx.db
-        .insertInto('sign_in_codes')
-        .values({
-          code_hash: digest(code.authorizationCode),
-          user_id: user.id,
-          redirect_uri: code.redirectUri,
-          challenge: code.codeChallenge,
-          expires_at: minutesAfter(ctx.now(), CODE_MINUTES),
-        })
-        .execute();
+      const row = {
+        code_hash: digest(code.authorizationCode),
+        user_id: user.id,
+        redirect_uri: code.redirectUri,
+        challenge: code.codeChallenge,
+        expires_at: minutesAfter(ctx.now(), CODE_MINUTES),
+      };
+      await ctx.write((tx) => tx.insertMany('sign_in_codes', [row]));
       return code;
     },
 
     // Reading a code spends it, so that two requests cannot both exchange it.
     async getAuthorizationCode(authorizationCode) {
-      const row = await ctx.db
-        .deleteFrom('sign_in_codes')
-        .where('code_hash', '=', digest(authorizationCode))
-        .where('expires_at', '>', ctx.now())
-        .returningAll()
-        .executeTakeFirst();
+      const row = await ctx.write((tx) =>
+        tx.db
+          .deleteFrom('sign_in_codes')
+          .where('code_hash', '=', digest(authorizationCode))
+          .where('expires_at', '>', ctx.now())
+          .returningAll()
+          .executeTakeFirst(),
+      );
       return (
         row && {
           authorizationCode,

@@ -3,7 +3,9 @@ import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { Eta } from 'eta';
 import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
+import * as field from '../../rules/fields.js';
 import { publicUrlOf } from '../config.js';
+import { allow, ANYONE } from '../http/access.js';
 import { refusalFor } from '../http/errors.js';
 
 const templates = new Eta({ views: fileURLToPath(new URL('..', import.meta.url)), cache: true });
@@ -54,3 +56,8 @@ export const orShowAgain = (reply, field, showForm, action) =>
     reply.code(error.statusCode);
     return showForm(error.fields ?? { [field]: error.message });
   });
+
+const linkQuery = field.record({ token: field.text().required('This link is not whole. Copy all of it') });
+
+/** The options of a page that a link with a token leads to. */
+export const linkPage = (summary) => allow(ANYONE, summary, { querystring: linkQuery });

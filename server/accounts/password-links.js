@@ -1,15 +1,15 @@
 import { minutesAfter } from '../../rules/time.js';
 import { publicUrlOf } from '../config.js';
-import { Refusal } from '../errors.js';
+import { conflict, Refusal } from '../errors.js';
 import { endOfferLinks } from './offer-links.js';
 import { digest, newSecret } from './secrets.js';
 import { endSessions } from './sessions.js';
-import { coordinatorIds, createUser } from './users.js';
+import { coordinatorIds, createUser, NO_PASSWORD } from './users.js';
 
 // A one-time link sets a user's password. One with no user makes the first coordinator.
 
 const LINK_MINUTES = 24 * 60;
-const REPEAT_MINUTES = 10;
+export const REPEAT_MINUTES = 10;
 
 export const spentLink = () =>
   new Refusal(404, 'not_found', 'This link has been used or has expired. Ask for a new one');
@@ -24,14 +24,19 @@ export async function addPasswordLink(tx, user_id, minutes = LINK_MINUTES) {
   return { url: `${publicUrlOf(tx.config)}/auth/password?token=${token}`, expires_at };
 }
 
+/** An added teacher's first password is set by an invitation, which checks who has opened it. */
 export async function makePasswordLink(tx, user_id) {
+  const user = await tx.db.selectFrom('users').selectAll().where('id', '=', user_id).executeTakeFirst();
+  if (user?.role !== 'coordinator' && user?.password_hash === NO_PASSWORD) {
+    throw conflict('not_signed_in', 'They have no password yet. Invite them from their page in People');
+  }
   await tx.db.deleteFrom('password_links').where('user_id', '=', user_id).execute();
   return addPasswordLink(tx, user_id);
 }
 
 /** The link for making the first coordinator, or undefined once there is one. */
 export async function firstCoordinatorLink(ctx) {
-  if (!(await coordinatorIds(ctx)).length) return (await addPasswordLink(ctx, null)).url;
+  if (!(await coordinatorIds(ctx)).length) return (await ctx.write((tx) => addPasswordLink(tx, null))).url;
 }
 
 /** A used link is remembered for a few minutes, so that its form sent twice can be recognised. */
@@ -60,6 +65,7 @@ async function setPassword(tx, user_id, password_hash) {
 /** False if the link has just been used, and so did nothing. */
 export async function usePasswordLink(tx, token, { email, password_hash }) {
   const { user_id } = await readPasswordLink(tx, token);
+  if (user_id) await tx.lockRow('users', user_id);
   const token_hash = digest(token);
   const claimed = await tx.db
     .deleteFrom('password_links')

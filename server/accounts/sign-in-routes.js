@@ -4,6 +4,7 @@ import { publicUrlOf } from '../config.js';
 import { checked, Refusal } from '../errors.js';
 import { allow, ANYONE } from '../http/access.js';
 import { record, text, whole } from '../http/replies.js';
+import { invitationPages } from './invitation-routes.js';
 import { linkRoutes } from './link-routes.js';
 import { createOAuth, redirectUris } from './oauth.js';
 import { orShowAgain, usePages } from './pages.js';
@@ -43,6 +44,7 @@ const TOKENS = record({ access_token: text, refresh_token: text, token_type: tex
 function pageRoutes(app, ctx, oauth) {
   const show = usePages(app, ctx);
   linkRoutes(app, ctx, show);
+  invitationPages(app, ctx, show);
 
   function signInPage(query) {
     if (!redirectUris(ctx.config).includes(query.redirect_uri)) {

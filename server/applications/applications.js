@@ -1,10 +1,11 @@
 import { sql } from 'kysely';
+import { EDITABLE } from '../../rules/applications.js';
 import { check } from '../../rules/fields.js';
 import { applicationForm } from '../../rules/forms.js';
 import { LIMITS, NO_DOCUMENTS } from '../../rules/limits.js';
 import { addDays, londonDate } from '../../rules/time.js';
+import { named } from '../accounts/users.js';
 import { bit, first } from '../db/queries.js';
-import { searchable } from '../db/search.js';
 
 // An application's row, as both its owner and its reviewers read and change it.
 
@@ -12,7 +13,8 @@ const WITHDRAWN = sql`a.status = 'rejected' and 'approved' = (
   select status from application_steps where application_id = a.id order by position desc limit 1 offset 1)`;
 
 export const APPLICATIONS = sql`
-  select a.*, u.email, u.phone, ${bit(WITHDRAWN)} as withdrawn from applications a join users u on u.id = a.user_id`;
+  select a.*, u.name, u.email, u.phone, ${bit(WITHDRAWN)} as withdrawn
+  from applications a join users u on u.id = a.user_id`;
 
 export const applicationOf = (ctx, userId) => first(ctx, sql`${APPLICATIONS} where a.user_id = ${userId}`);
 
@@ -21,7 +23,8 @@ export const reapplyAfter = (instant) => addDays(londonDate(instant), LIMITS.rea
 /** Nothing changes a rejected application without changing its status, so updated_at is when it was rejected. */
 export const summarise = (row) => ({
   ...row,
-  legal_name: (row.draft_name ?? row.legal_name) || null,
+  // What is typed in the form becomes the person's name only when it is sent: a former teacher's is on timesheets.
+  legal_name: EDITABLE.includes(row.status) ? row.legal_name : row.name,
   subjects: JSON.parse(row.subjects),
   withdrawn: Boolean(row.withdrawn),
   reapply_from: row.status === 'rejected' ? reapplyAfter(row.updated_at) : null,
@@ -42,12 +45,8 @@ export function gapsIn(application) {
   return application.documents.length ? fields : { ...fields, documents: NO_DOCUMENTS };
 }
 
-/** The columns that make `legal_name` the name shown on jobs and timesheets. */
-export const nameOnRecord = (legal_name) => ({
-  legal_name,
-  search_name: searchable(legal_name ?? ''),
-  draft_name: null,
-});
+export const adoptName = (tx, { user_id, legal_name }) =>
+  tx.db.updateTable('users').set(named(legal_name)).where('id', '=', user_id).execute();
 
 /** Every change goes through here, with the owner's row locked, so that each has a version of its own. */
 export async function revise(tx, { id, user_id, version }, columns = {}) {
@@ -57,10 +56,6 @@ export async function revise(tx, { id, user_id, version }, columns = {}) {
     .where('id', '=', id)
     .returning('status')
     .executeTakeFirst();
-  if ('search_name' in columns) {
-    const name = { name: columns.legal_name, search_name: columns.search_name };
-    await tx.db.updateTable('users').set(name).where('id', '=', user_id).execute();
-  }
   tx.publish({ type: 'changed', user_ids: [user_id] });
   if (status !== 'draft') tx.publish({ type: 'desk' });
 }

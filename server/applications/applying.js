@@ -1,14 +1,12 @@
 import { isDeepStrictEqual } from 'node:util';
-import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
-import { WAITING } from '../../rules/applications.js';
+import { EDITABLE, WAITING } from '../../rules/applications.js';
 import { QUALIFICATIONS } from '../../rules/catalogue.js';
 import { findPostcode, readPostcode } from '../../rules/postcodes.js';
 import { formatDate, londonDate } from '../../rules/time.js';
-import { first } from '../db/queries.js';
 import { conflict, invalid, refuseIfStale } from '../errors.js';
 import { notifyCoordinators } from '../push/notify.js';
-import { applicationOf, gapsIn, moveTo, nameOnRecord, revise, summarise, withDetails } from './applications.js';
+import { adoptName, applicationOf, gapsIn, moveTo, revise, summarise, withDetails } from './applications.js';
 import { waitFor } from './rejections.js';
 
 // What an applicant does with their own application.
@@ -19,9 +17,11 @@ const CHANGED = 'Your application was changed somewhere else. Check it, then try
 export async function readOwnApplication(ctx, user_id) {
   const row = await applicationOf(ctx, user_id);
   if (row) return withDetails(ctx, row);
+  const user = await ctx.db.selectFrom('users').select('withdrawn_at').where('id', '=', user_id).executeTakeFirst();
   return {
     ...UNSTARTED,
     user_id,
+    withdrawn: Boolean(user?.withdrawn_at),
     subjects: [],
     timeline: [],
     documents: [],
@@ -36,7 +36,7 @@ export async function readOwnApplication(ctx, user_id) {
 export async function editableApplication(tx, user_id, version) {
   await tx.lockRow('users', user_id);
   const stored = await applicationOf(tx, user_id);
-  if (['draft', 'info_needed'].includes(stored?.status)) return { ...stored, shownAs: stored.version };
+  if (EDITABLE.includes(stored?.status)) return { ...stored, shownAs: stored.version };
   if (stored && stored.status !== 'rejected') {
     refuseIfStale(version, stored.version, 'Your application has been submitted since you opened this');
     throw conflict('locked', 'Your application has been submitted, so it cannot be changed');
@@ -48,7 +48,7 @@ export async function editableApplication(tx, user_id, version) {
   }
   const application = stored ?? { ...UNSTARTED, id: newId(), user_id, subjects: '[]', updated_at: tx.now() };
   if (!stored) await tx.insertMany('applications', [application]);
-  await moveTo(tx, application, 'draft', { coordinator_note: null });
+  await moveTo(tx, application, 'draft', { coordinator_note: null, legal_name: stored?.name ?? null });
   return { ...(await applicationOf(tx, user_id)), shownAs: application.version };
 }
 
@@ -57,9 +57,6 @@ function homeOf(typed) {
   if (!typed) return { postcode: null, address: null };
   return { postcode: findPostcode(typed) ?? typed, address: readPostcode(typed) ? null : typed };
 }
-
-const wasApproved = (ctx, { id }) =>
-  first(ctx, sql`select 1 from application_steps where application_id = ${id} and status = 'approved'`);
 
 export async function saveDraft(tx, user_id, { version, legal_name, phone, postcode, subjects, qualification }) {
   const application = await editableApplication(tx, user_id, version);
@@ -71,10 +68,8 @@ export async function saveDraft(tx, user_id, { version, legal_name, phone, postc
   }
   refuseIfStale(version, application.shownAs, CHANGED);
 
-  // A former teacher's name is on timesheets, so a new spelling waits in draft_name until it is submitted.
-  const name = (await wasApproved(tx, application)) ? { draft_name: legal_name ?? '' } : nameOnRecord(legal_name);
   await tx.db.updateTable('users').set({ phone }).where('id', '=', user_id).execute();
-  await revise(tx, application, { ...name, ...home, qualification, subjects: JSON.stringify(subjects) });
+  await revise(tx, application, { legal_name, ...home, qualification, subjects: JSON.stringify(subjects) });
 }
 
 export async function submitApplication(tx, user_id, version) {
@@ -87,7 +82,8 @@ export async function submitApplication(tx, user_id, version) {
   refuseIfStale(version, application.shownAs, CHANGED);
   const gaps = gapsIn(application);
   if (gaps) throw invalid(gaps);
-  await moveTo(tx, application, 'submitted', { ...nameOnRecord(application.legal_name), submitted_at: tx.now() });
+  await adoptName(tx, application);
+  await moveTo(tx, application, 'submitted', { submitted_at: tx.now() });
 
   // It has no name in it, since it would outlive the applicant's account.
   await notifyCoordinators(tx, {

@@ -1,20 +1,19 @@
 import { sql } from 'kysely';
 import { statusOf, WAITING } from '../../rules/applications.js';
 import { APPLICATION_STATUSES } from '../../rules/catalogue.js';
-import { endOfferLinks } from '../accounts/offer-links.js';
 import { first, page } from '../db/queries.js';
 import { containsWords } from '../db/search.js';
 import { conflict, found, refuseIfStale } from '../errors.js';
-import { rematch } from '../jobs/rematch.js';
-import { replaceJobsOf } from '../jobs/replacing.js';
 import { notify } from '../push/notify.js';
+import { admitTeacher, changeDetails, lockTeacher, TEACHER_CHANGED, withdrawTeacher } from '../roster/standing.js';
+import { startProfile } from '../teachers/profile.js';
 import {
+  adoptName,
+  applicationOf,
   APPLICATIONS,
   gapsIn,
   moveTo,
-  nameOnRecord,
   reapplyAfter,
-  revise,
   summarise,
   withDetails,
 } from './applications.js';
@@ -43,7 +42,7 @@ const GAPS = {
 
 export function queue(ctx, { status, search, ...query }) {
   const inQueue = status ? sql`in (${sql.join(status === 'waiting' ? WAITING : [status])})` : sql`<> 'draft'`;
-  return page(ctx, sql`${APPLICATIONS} where a.status ${inQueue} and ${containsWords('a.search_name', search)}`, {
+  return page(ctx, sql`${APPLICATIONS} where a.status ${inQueue} and ${containsWords('u.search_name', search)}`, {
     ...query,
     order: { submitted_at: 'text', id: 'text' },
     present: summarise,
@@ -91,9 +90,18 @@ const isRepeat = (application, coordinator, { status, note, version }) =>
   application.status === status &&
   application.coordinator_note === note;
 
-function newsOf(application, status) {
-  if (application.status === 'approved') return NEWS.withdrawn;
-  return application.withdrawn && status === 'approved' ? NEWS.restored : NEWS[status];
+function outcomeOf(application, status) {
+  if (application.status === 'approved') return 'withdrawn';
+  return application.withdrawn && status === 'approved' ? 'restored' : status;
+}
+
+/** What a decision does to the person, whether or not they have an application. */
+async function carryOut(tx, { user_id, email }, outcome, { status, note }, at = tx.now()) {
+  await (status === 'rejected' ? recordRejection(tx, email, reapplyAfter(at)) : reverseRejection(tx, email));
+  if (status === 'approved') await admitTeacher(tx, user_id);
+  if (outcome === 'withdrawn') await withdrawTeacher(tx, user_id);
+  const [title, body] = NEWS[outcome];
+  await notify(tx, [{ user_id, kind: 'application', title, body: note ?? body }]);
 }
 
 /** Rejecting an approved application withdraws it. Any other decision on a rejected one reverses that. */
@@ -104,35 +112,34 @@ export async function decide(tx, coordinator, id, decision) {
   refuseIfUnseen(application, coordinator, decision);
 
   const { status, note } = decision;
-  const { user_id, email } = application;
-  const approving = status === 'approved';
-  if (approving) refuseIfIncomplete(application);
-  const updated_at = tx.now();
-  await moveTo(tx, application, status, {
-    ...(approving && nameOnRecord(application.legal_name)),
-    coordinator_note: note,
-    decided_by: coordinator.id,
-    updated_at,
-  });
-  await (status === 'rejected' ? recordRejection(tx, email, reapplyAfter(updated_at)) : reverseRejection(tx, email));
-
-  const role = approving ? 'teacher' : 'applicant';
-  await rematch(tx, { user_id }, 'none', () =>
-    tx.db.updateTable('users').set({ role }).where('id', '=', user_id).execute(),
-  );
-  if (application.status === 'approved') {
-    await replaceJobsOf(tx, user_id, 'withdrawn');
-    await endOfferLinks(tx, user_id);
+  if (status === 'approved') {
+    refuseIfIncomplete(application);
+    await adoptName(tx, application);
+    await startProfile(tx, application.user_id, application);
   }
+  const updated_at = tx.now();
+  await moveTo(tx, application, status, { coordinator_note: note, decided_by: coordinator.id, updated_at });
+  await carryOut(tx, application, outcomeOf(application, status), decision, updated_at);
+}
 
-  const [title, body] = newsOf(application, status);
-  await notify(tx, [{ user_id, kind: 'application', title, body: note ?? body }]);
+/** Withdraws or restores any teacher. If they have sent an application, it is the decision on that too. */
+export async function decideOnTeacher(tx, coordinator, user_id, decision) {
+  await tx.lockMatching();
+  const { role, email, revision } = await lockTeacher(tx, user_id);
+  const restoring = decision.status === 'approved';
+  if (restoring === (role === 'teacher')) return;
+  refuseIfStale(decision.revision, revision, TEACHER_CHANGED);
+
+  const { id, version, status = 'draft' } = (await applicationOf(tx, user_id)) ?? {};
+  if (status === 'draft') await carryOut(tx, { user_id, email }, restoring ? 'restored' : 'withdrawn', decision);
+  else if (['approved', 'rejected'].includes(status)) await decide(tx, coordinator, id, { ...decision, version });
+  else throw conflict('applied', 'They have applied again. Open their application to decide');
 }
 
 export async function renameTeacher(tx, id, { legal_name, version }) {
   const application = await lockApplication(tx, id);
   if (application.status !== 'approved') throw conflict('not_approved', 'Only an approved teacher can be renamed');
   if (application.legal_name === legal_name) return;
-  refuseIfStale(version, application.version, 'Someone else has changed this teacher’s details');
-  await revise(tx, application, nameOnRecord(legal_name));
+  refuseIfStale(version, application.version, TEACHER_CHANGED);
+  await changeDetails(tx, application.user_id, { name: legal_name });
 }

@@ -1,12 +1,28 @@
 import * as field from '../../rules/fields.js';
-import { applicationDecisionForm, applicationDraftForm, renameForm, version } from '../../rules/forms.js';
+import {
+  applicationDecisionForm,
+  applicationDraftForm,
+  renameForm,
+  teacherDecisionForm,
+  version,
+} from '../../rules/forms.js';
 import { DOCUMENTS, receiveUpload, sendUpload } from '../files/uploads.js';
 import { allow, APPLICANTS, SIGNED_IN } from '../http/access.js';
 import { noContent, pageOf } from '../http/replies.js';
 import { listQuery } from '../http/validation.js';
+import { readTeacher } from '../teachers/directory-page.js';
+import { TEACHER } from '../teachers/directory-routes.js';
 import { readOwnApplication, saveDraft, submitApplication } from './applying.js';
 import { addDocument, documentFor, removeDocument } from './documents.js';
-import { decide, openApplication, queue, QUEUE_FILTERS, renameTeacher, sentApplication } from './review.js';
+import {
+  decide,
+  decideOnTeacher,
+  openApplication,
+  queue,
+  QUEUE_FILTERS,
+  renameTeacher,
+  sentApplication,
+} from './review.js';
 import { APPLICATION, APPLICATION_SUMMARY, DOCUMENT } from './shapes.js';
 
 export function applicationRoutes(app, ctx) {
@@ -82,6 +98,15 @@ export function applicationRoutes(app, ctx) {
       reply: APPLICATION,
     }),
     reviewing((tx, id, { user, body }) => decide(tx, user, id, body)),
+  );
+
+  app.post(
+    '/coordinator/teachers/:id/decision',
+    allow('coordinator', 'Withdraw or restore any teacher’s approval', { body: teacherDecisionForm, reply: TEACHER }),
+    async ({ user, params, body }) => {
+      await ctx.write((tx) => decideOnTeacher(tx, user, params.id, body));
+      return readTeacher(ctx, params.id);
+    },
   );
 
   app.put(

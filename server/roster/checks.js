@@ -1,10 +1,12 @@
+import { isDeepStrictEqual } from 'node:util';
 import { sql } from 'kysely';
-import { CHECKS, longDate, RUNNING_OUT_DAYS } from '../../rules/checks.js';
-import { addDays, instantOf, londonDate } from '../../rules/time.js';
-import { first } from '../db/queries.js';
-import { schedule } from '../due/schedule.js';
-
-const WARN_AT = '09:00';
+import { CHECKS, longDate } from '../../rules/checks.js';
+import { londonDate } from '../../rules/time.js';
+import { all, first } from '../db/queries.js';
+import { invalid, refuseIfStale } from '../errors.js';
+import { rematch } from '../jobs/rematch.js';
+import { ON_THE_BOOKS, teacherRow } from './standing.js';
+import { dropWarnings, planWarnings } from './warnings.js';
 
 export const NO_CHECKS = {
   revision: 1,
@@ -13,7 +15,7 @@ export const NO_CHECKS = {
   dates: Object.fromEntries(Object.keys(CHECKS).map((name) => [name, null])),
 };
 
-export const checksIn = (row) => ({ ...row, dates: { ...NO_CHECKS.dates, ...JSON.parse(row.dates) } });
+const checksIn = (row) => ({ ...row, dates: { ...NO_CHECKS.dates, ...JSON.parse(row.dates) } });
 
 /** `{revision, cleared_until, dbs_number, dates}`, with null for whatever is not recorded. */
 export async function checksOf(ctx, user_id) {
@@ -45,9 +47,37 @@ export async function recordChecks(tx, changed_by, records) {
       return { user_id, revision, cleared_until, dbs_number, dates: JSON.stringify(dates), changed_by, changed_at };
     }),
   );
-  const lastDays = [...new Set(records.flatMap((record) => record.cleared_until ?? []))].sort();
-  await schedule(
-    tx,
-    lastDays.map((key) => ({ kind: 'clearances', key, run_at: instantOf(addDays(key, -RUNNING_OUT_DAYS), WARN_AT) })),
+  await planWarnings(tx, records);
+}
+
+/** The present checks, and every change to them, newest first. Vetting starts before approval, so applicants have them. */
+export async function checksWithHistory(ctx, user_id) {
+  await teacherRow(ctx, user_id, ON_THE_BOOKS);
+  const rows = await all(
+    ctx,
+    sql`select c.*, coalesce(u.name, u.email) as changed_by_name from checks c left join users u on u.id = c.changed_by
+      where c.user_id = ${user_id} order by c.revision desc`,
   );
+  const history = rows.map(checksIn);
+  return { ...(history[0] ?? NO_CHECKS), history };
+}
+
+/** A later date alerts the teacher to the open jobs that it lets them take, and that they have not had. */
+export async function saveChecks(tx, coordinatorId, user_id, { revision, ...form }) {
+  const faults = checksNotYetDone(tx, form.dates);
+  if (faults) throw invalid(faults);
+
+  await rematch(tx, { user_id }, 'new', async () => {
+    await teacherRow(tx, user_id, ON_THE_BOOKS);
+    const old = await checksOf(tx, user_id);
+    const checks = { ...old, ...form, dates: { ...old.dates, ...form.dates } };
+    if (isDeepStrictEqual(checks, old)) return;
+    refuseIfStale(revision, old.revision, 'Someone else has changed these checks');
+
+    await recordChecks(tx, coordinatorId, [{ ...checks, user_id, revision: old.revision + 1 }]);
+    tx.publish({ type: 'desk' });
+    if (checks.cleared_until === old.cleared_until) return;
+    await sql`update users set cleared_until = ${checks.cleared_until} where id = ${user_id}`.execute(tx.db);
+    await dropWarnings(tx, user_id);
+  });
 }

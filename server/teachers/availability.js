@@ -1,17 +1,24 @@
 import { sql } from 'kysely';
+import { AVAILABILITY_SLOTS } from '../../rules/catalogue.js';
 import { LIMITS } from '../../rules/limits.js';
 import { addDays, formatDate, londonDate } from '../../rules/time.js';
-import { all } from '../db/queries.js';
-import { invalid } from '../errors.js';
+import { all, first } from '../db/queries.js';
+import { conflict, invalid } from '../errors.js';
 import { rematch } from '../jobs/rematch.js';
 import { followMarks } from './reminder.js';
 
+// Each mark has the revision of the save that last changed it, and a calendar's revision is the highest of those.
+
 const REMARK =
-  'on conflict (date, user_id) do update set slot = excluded.slot where availability.slot <> excluded.slot';
+  'on conflict (date, user_id) do update set slot = excluded.slot, revision = excluded.revision, overruled = 0';
+
+const revisionOf = async (ctx, user_id) =>
+  (await first(ctx, sql`select max(revision) as last from availability where user_id = ${user_id}`)).last ?? 1;
 
 /** The marks from today on, and the days on which the teacher holds a job. Marking a day never undoes a booking. */
 export async function readAvailability(ctx, userId) {
   const today = londonDate(ctx.now());
+  const revision = await revisionOf(ctx, userId);
   const rows = await all(
     ctx,
     sql`select date, slot from availability where user_id = ${userId} and date >= ${today}
@@ -21,6 +28,7 @@ export async function readAvailability(ctx, userId) {
   );
   return {
     today,
+    revision,
     days: rows.filter((row) => row.slot !== 'booked'),
     booked: rows.filter((row) => row.slot === 'booked').map((row) => row.date),
   };
@@ -38,13 +46,34 @@ export function checkDays(ctx, days) {
   });
 }
 
-/** Takes days that have passed `checkDays`. */
-export async function saveAvailability(tx, user_id, days) {
-  if (!days.length) return;
-  const rows = days.map((day) => ({ user_id, ...day }));
+/**
+ * Takes days that have passed `checkDays`, and returns those that it changed. It is stale only if it would change a day
+ * that has been marked since `revision`, so two people can mark different days at once.
+ */
+export async function saveAvailability(tx, user_id, { days, revision: seen }) {
+  let changed = [];
+  if (!days.length) return changed;
   await rematch(tx, { user_id }, 'new', async () => {
-    await followMarks(tx, user_id, days);
-    await tx.insertMany('availability', rows, REMARK);
+    const stored = await all(
+      tx,
+      sql`select date, slot, revision from availability where user_id = ${user_id} and date >= ${londonDate(tx.now())}`,
+    );
+    const marks = new Map(stored.map((mark) => [mark.date, mark]));
+    changed = days.filter(({ date, slot }) => marks.get(date)?.slot !== slot);
+    const unseen = seen && changed.map(({ date }) => marks.get(date)).find((mark) => mark?.revision > seen);
+    if (unseen) {
+      const mark = AVAILABILITY_SLOTS[unseen.slot];
+      throw conflict('changed', `${formatDate(unseen.date)} has been changed elsewhere, to ${mark}. Nothing was saved`);
+    }
+
+    const revision = (await revisionOf(tx, user_id)) + 1;
+    await followMarks(tx, user_id, stored, changed);
+    await tx.insertMany(
+      'availability',
+      changed.map((day) => ({ user_id, ...day, revision })),
+      REMARK,
+    );
   });
   tx.publish({ type: 'changed', user_ids: [user_id] });
+  return changed;
 }

@@ -1,8 +1,11 @@
 import { sql } from 'kysely';
+import { lacksOf } from '../../rules/profiles.js';
 import { londonDate } from '../../rules/time.js';
 import { all, first } from '../db/queries.js';
 import { found } from '../errors.js';
-import { channelsOf } from '../push/channels.js';
+import { EVER_TAUGHT } from '../roster/standing.js';
+import { storedProfile } from './profile.js';
+import { summarise, SUMMARY } from './summary.js';
 
 const COMING = 100;
 const WORKED = 5;
@@ -20,26 +23,20 @@ function jobsOf(ctx, user_id, { which, order, most }) {
 export async function readTeacher(ctx, user_id) {
   const row = await first(
     ctx,
-    sql`select a.user_id, a.id as application_id, a.version, a.status, a.legal_name as name, a.qualification,
-        a.subjects as applied_subjects, u.email, u.phone, p.home_label, p.transport_mode, p.max_travel_min
-      from applications a join users u on u.id = a.user_id left join teacher_profiles p on p.user_id = a.user_id
-      where a.user_id = ${user_id}
-        and exists (select 1 from application_steps where application_id = a.id and status = 'approved')`,
+    sql`select ${SUMMARY}, u.role, u.revision, a.id as application_id, a.version, a.status as application_status,
+        a.qualification, coalesce(c.name, c.email) as paused_by_name
+      from users u left join applications a on a.user_id = u.id left join users c on c.id = u.paused_by
+      where u.id = ${user_id} and ${EVER_TAUGHT}`,
   );
-  const teacher = found(row, 'teacher');
-  const has_profile = Boolean(teacher.transport_mode);
-  const lessons = await all(
-    ctx,
-    sql`select * from teacher_lessons where user_id = ${user_id} order by subject, year_group`,
-  );
-  const taught = (column) => [...new Set(lessons.map((lesson) => lesson[column]))];
+  const [teacher] = await summarise(ctx, [found(row, 'teacher')]);
+  const profile = await storedProfile(ctx, user_id);
   const now = ctx.now();
 
   return {
+    ...profile,
     ...teacher,
-    has_profile,
-    subjects: has_profile ? taught('subject') : JSON.parse(teacher.applied_subjects),
-    year_groups: taught('year_group'),
+    status: teacher.role === 'teacher' ? 'approved' : (teacher.application_status ?? 'rejected'),
+    has_profile: !lacksOf(profile).length,
     availability: await all(
       ctx,
       sql`select date, slot from availability where user_id = ${user_id} and date >= ${londonDate(now)} order by date`,
@@ -51,6 +48,5 @@ export async function readTeacher(ctx, user_id) {
       sql`select s.id, s.name from barred_teachers b join schools s on s.id = b.school_id
         where b.user_id = ${user_id} order by s.search_name`,
     ),
-    alerts: (await channelsOf(ctx, [user_id])).get(user_id),
   };
 }

@@ -4,9 +4,9 @@ import { all, bit, first, page } from '../db/queries.js';
 import { containsWords } from '../db/search.js';
 import { found } from '../errors.js';
 import { fitsFor, OTHER_SUBJECT } from '../jobs/fits.js';
-import { channelsOf } from '../push/channels.js';
+import { groupNamed, summarise, SUMMARY } from './summary.js';
 
-// The coordinator's list of approved teachers. Throughout, a is a teacher's application and u their account.
+// The coordinator's list of teachers. Throughout, u is a teacher's account.
 
 const BY_NAME = { search_name: 'text', user_id: 'text' };
 const BEST_FIRST = { misfit_rank: 'integer', unfavoured: 'integer', minutes: 'integer', ...BY_NAME };
@@ -21,7 +21,7 @@ const NO_DAY = { columns: sql``, join: sql``, present: () => ({}) };
 /** How each teacher marked `date`, and which part of that no booking has taken. */
 function dayOf(date) {
   const booked = (...slots) => sql`exists (
-    select 1 from jobs held where held.assigned_to = a.user_id and held.status = 'assigned'
+    select 1 from jobs held where held.assigned_to = u.id and held.status = 'assigned'
       and held.ends_at > ${instantOf(date, '00:00')} and held.ends_at < ${instantOf(addDays(date, 1), '00:00')}
       and held.slot in (${sql.join(slots)}))`;
   const freeIn = (half) => sql`marked.slot in ('full', ${half}) and not ${booked('full', half)}`;
@@ -29,7 +29,7 @@ function dayOf(date) {
     columns: sql`, marked.slot, ${bit(booked('full', 'am', 'pm'))} as booked,
       case when ${freeIn('am')} and ${freeIn('pm')} then 'full'
         when ${freeIn('am')} then 'am' when ${freeIn('pm')} then 'pm' end as free`,
-    join: sql`left join availability marked on marked.user_id = a.user_id and marked.date = ${date}`,
+    join: sql`left join availability marked on marked.user_id = u.id and marked.date = ${date}`,
     present: (row) => ({ booked: Boolean(row.booked) }),
     isFree: sql`and (${freeIn('am')} or ${freeIn('pm')})`,
   };
@@ -37,7 +37,12 @@ function dayOf(date) {
 
 const signedOut = (ctx) => sql`and not exists (
   select 1 from devices d join sessions s on s.id = d.session_id
-  where d.user_id = a.user_id and s.in_doubt = 0 and s.expires_at > ${ctx.now()})`;
+  where d.user_id = u.id and s.in_doubt = 0 and s.expires_at > ${ctx.now()})`;
+
+/** A profile with no year groups yet has no lessons. */
+const teaches = (subject) => sql`and (
+  exists (select 1 from teacher_lessons l where l.user_id = u.id and l.subject = ${subject})
+  or exists (select 1 from partial_profiles p where p.user_id = u.id and p.subjects like ${`%"${subject}"%`}))`;
 
 /** A page of `teachers`, the best fit for `job` first, each with their misfits. */
 async function byFit(ctx, teachers, job, paging) {
@@ -71,19 +76,18 @@ async function byFit(ctx, teachers, job, paging) {
   return { items: items.flatMap(withFit), next };
 }
 
-/** `job` is `{job_id}` or a draft of one. `free` keeps those with some of `date` free. */
-export async function listTeachers(ctx, { user_id, search, date, free, signed_out, job, cursor, limit }) {
+/** `job` is `{job_id}` or a draft of one. `free` keeps those with some of `date` free, and `show` names a group. */
+export async function listTeachers(ctx, { job, cursor, limit, ...filters }) {
+  const { user_id, search, date, free, subject, show, signed_out } = filters;
   const day = date ? dayOf(date) : NO_DAY;
   const teachers = sql`
-    select a.user_id, a.legal_name as name, a.search_name, u.phone, u.email ${day.columns}
-    from applications a join users u on u.id = a.user_id ${day.join}
-    where a.status = 'approved' and ${containsWords('a.search_name', search)} ${free ? day.isFree : sql``}
-      ${user_id ? sql`and a.user_id = ${user_id}` : sql``} ${signed_out ? signedOut(ctx) : sql``}`;
+    select ${SUMMARY}, u.search_name ${day.columns} from users u ${day.join}
+    where ${groupNamed(ctx, show)} and ${containsWords('u.search_name', search)} ${free ? day.isFree : sql``}
+      ${user_id ? sql`and u.id = ${user_id}` : sql``} ${signed_out ? signedOut(ctx) : sql``}
+      ${subject && !job ? teaches(subject) : sql``}`;
   const paging = { cursor, limit };
   const { items, next } = await (job
     ? byFit(ctx, teachers, job, paging)
     : page(ctx, teachers, { ...paging, order: BY_NAME }));
-
-  const channels = await channelsOf(ctx, idsOf(items));
-  return { items: items.map((row) => ({ ...row, ...day.present(row), alerts: channels.get(row.user_id) })), next };
+  return { items: (await summarise(ctx, items)).map((row) => ({ ...row, ...day.present(row) })), next };
 }

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { LIMITS } from '../../rules/limits.js';
 import { all } from '../db/queries.js';
-import { conflict, notFound } from '../errors.js';
+import { conflict, invalid, notFound } from '../errors.js';
 
 export const favouritesOf = (ctx, userId) =>
   all(
@@ -10,7 +10,7 @@ export const favouritesOf = (ctx, userId) =>
       where f.user_id = ${userId} order by s.search_name`,
   );
 
-export const areSchools = async (ctx, ids) =>
+const areSchools = async (ctx, ids) =>
   (await all(ctx, sql`select id from schools where id ${ctx.anyOf(ids)}`)).length === ids.length;
 
 export async function setFavourite(tx, user_id, school_id, favourite) {
@@ -28,4 +28,13 @@ export async function setFavourite(tx, user_id, school_id, favourite) {
   }
   await sql`update teacher_profiles set revision = revision + 1 where user_id = ${user_id}`.execute(tx.db);
   tx.publish({ type: 'changed', user_ids: [user_id] });
+}
+
+export async function replaceFavourites(tx, user_id, ids) {
+  if (!(await areSchools(tx, ids))) throw invalid({ favourite_school_ids: 'One of these schools could not be found' });
+  await tx.db.deleteFrom('favourite_schools').where('user_id', '=', user_id).execute();
+  await tx.insertMany(
+    'favourite_schools',
+    ids.map((school_id) => ({ user_id, school_id })),
+  );
 }

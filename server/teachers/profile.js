@@ -1,50 +1,61 @@
 import { sql } from 'kysely';
-import { v7 as newId } from 'uuid';
+import { profileForm } from '../../rules/forms.js';
+import { lacksOf, USUAL_TRAVEL } from '../../rules/profiles.js';
 import { all, first } from '../db/queries.js';
-import { conflict, invalid } from '../errors.js';
+import { checked, conflict } from '../errors.js';
 import { rematch } from '../jobs/rematch.js';
-import { measureCatchments } from '../matching/rule.js';
 import { placeOfPostcode } from '../places/lookup.js';
-import { areSchools, favouritesOf } from './favourites.js';
+import { storeProfiles } from '../roster/profile-rows.js';
+import { favouritesOf, replaceFavourites } from './favourites.js';
 
-const profileRow = (ctx, userId) => first(ctx, sql`select * from teacher_profiles where user_id = ${userId}`);
+const BLANK = { revision: 1, subjects: '[]', year_groups: '[]', preferred_areas: '[]', ...USUAL_TRAVEL };
+const NO_HOME = { home_label: null, home_lat: null, home_lng: null };
 
-/** Before a first save, what the application already says. */
-async function suggestedProfile(ctx, user_id) {
-  const application = await first(ctx, sql`select postcode, subjects from applications where user_id = ${user_id}`);
-  const home = application?.postcode && (await placeOfPostcode(ctx, application.postcode));
-  return {
-    user_id,
-    revision: 1,
-    subjects: JSON.parse(application?.subjects ?? '[]'),
-    max_travel_min: 30,
-    transport_mode: 'car',
-    home_label: home?.label ?? null,
-    home_lat: home?.lat ?? null,
-    home_lng: home?.lng ?? null,
-  };
+/** A home that is only a postcode gets its place, if that postcode has been imported. */
+export async function withHomePlaced(ctx, profile) {
+  const home = !profile.home_lat && profile.home_label && (await placeOfPostcode(ctx, profile.home_label));
+  return home ? { ...profile, home_label: home.label, home_lat: home.lat, home_lng: home.lng } : profile;
 }
 
-export async function readProfile(ctx, userId) {
+/** A whole or partial profile, without favourites. */
+export async function storedProfile(ctx, user_id) {
   const rowsOf = (table, columns, order) =>
     all(
       ctx,
-      sql`select ${sql.raw(columns)} from ${sql.table(table)} where user_id = ${userId} order by ${sql.ref(order)}`,
+      sql`select ${sql.raw(columns)} from ${sql.table(table)} where user_id = ${user_id} order by ${sql.ref(order)}`,
     );
   const taught = async (column) =>
     (await rowsOf('teacher_lessons', `distinct ${column}`, column)).map((row) => row[column]);
 
   // The revision is read first, so that it is never newer than the lists that it is sent with.
-  const profile = (await profileRow(ctx, userId)) ?? (await suggestedProfile(ctx, userId));
-  const favourite_schools = await favouritesOf(ctx, userId);
+  const whole = await first(ctx, sql`select * from teacher_profiles where user_id = ${user_id}`);
+  if (whole) {
+    return {
+      ...whole,
+      subjects: await taught('subject'),
+      year_groups: await taught('year_group'),
+      preferred_areas: await rowsOf('preferred_areas', 'id, label, lat, lng, radius_km', 'id'),
+    };
+  }
+  const partial = (await first(ctx, sql`select * from partial_profiles where user_id = ${user_id}`)) ?? BLANK;
   return {
-    subjects: await taught('subject'),
-    year_groups: await taught('year_group'),
-    preferred_areas: await rowsOf('preferred_areas', 'id, label, lat, lng, radius_km', 'id'),
-    favourite_school_ids: favourite_schools.map((school) => school.id),
-    favourite_schools,
-    ...profile,
+    ...{ user_id, ...NO_HOME, ...partial, saved_revision: partial.revision },
+    subjects: JSON.parse(partial.subjects),
+    year_groups: JSON.parse(partial.year_groups),
+    preferred_areas: JSON.parse(partial.preferred_areas),
   };
+}
+
+export async function readProfile(ctx, userId) {
+  const profile = await withHomePlaced(ctx, await storedProfile(ctx, userId));
+  const favourite_schools = await favouritesOf(ctx, userId);
+  return { ...profile, favourite_schools, favourite_school_ids: favourite_schools.map((school) => school.id) };
+}
+
+/** Gives a newly approved teacher what their application says, unless they have taught here before. */
+export async function startProfile(tx, user_id, { subjects, postcode }) {
+  const old = await storedProfile(tx, user_id);
+  if (!old.subjects.length) await storeProfiles(tx, [{ ...old, subjects, home_label: old.home_label ?? postcode }]);
 }
 
 /**
@@ -52,42 +63,46 @@ export async function readProfile(ctx, userId) {
  * leaves favourites out cannot undo a change to them, so only a later save makes it stale.
  */
 function isStale({ revision, favourite_school_ids }, old) {
-  if (!revision || !old) return false;
+  if (!revision) return false;
   return revision > old.revision || revision < (favourite_school_ids ? old.revision : old.saved_revision);
 }
 
-/** Lists that the form leaves out stay as they are. Changed preferences update the list of jobs without a push. */
-export function saveProfile(tx, user_id, form) {
-  const { subjects, year_groups, preferred_areas, favourite_school_ids, revision: _seen, ...fields } = form;
-  const lists = {
-    teacher_lessons: subjects.flatMap((subject) => year_groups.map((year_group) => ({ user_id, subject, year_group }))),
-    preferred_areas: preferred_areas?.map((area) => ({ user_id, id: newId(), ...area })),
-    favourite_schools: favourite_school_ids?.map((school_id) => ({ user_id, school_id })),
-  };
+/**
+ * What the form leaves out stays as it is, and a whole profile stays whole. Changed preferences update the list of jobs
+ * without a push. Returns the profile as it was.
+ */
+export async function saveProfile(tx, user_id, form) {
+  let old;
+  await rematch(tx, { user_id }, 'none', async () => {
+    old = await storedProfile(tx, user_id);
+    if (isStale(form, old)) throw conflict('changed', 'These preferences have been changed elsewhere');
+    const moved = form.home_lat !== undefined || (form.home_label ?? old.home_label) !== old.home_label;
+    const profile = await withHomePlaced(tx, { ...old, ...(moved && NO_HOME), ...form, revision: old.revision + 1 });
+    if (lacksOf(profile).length && !lacksOf(old).length) checked(profileForm, profile);
 
-  return rematch(tx, { user_id }, 'none', async () => {
-    const old = await profileRow(tx, user_id);
-    if (isStale(form, old)) throw conflict('changed', 'Your preferences were changed on another device');
-    if (favourite_school_ids?.length && !(await areSchools(tx, favourite_school_ids))) {
-      throw invalid({ favourite_school_ids: 'One of these schools could not be found' });
-    }
-
-    if (old?.home_lat !== fields.home_lat || old?.home_lng !== fields.home_lng) {
+    if (old.home_lat !== profile.home_lat || old.home_lng !== profile.home_lng) {
       await tx.db.deleteFrom('travel_estimates').where('user_id', '=', user_id).execute();
     }
-    const revision = (old?.revision ?? 1) + 1;
-    const columns = { ...fields, revision, saved_revision: revision };
-    await tx.db
-      .insertInto('teacher_profiles')
-      .values({ user_id, ...columns })
-      .onConflict((clash) => clash.column('user_id').doUpdateSet(columns))
-      .execute();
-    for (const [table, rows] of Object.entries(lists)) {
-      if (!rows) continue;
-      await tx.db.deleteFrom(table).where('user_id', '=', user_id).execute();
-      await tx.insertMany(table, rows);
-    }
-    await measureCatchments(tx, [user_id]);
+    if (form.favourite_school_ids) await replaceFavourites(tx, user_id, form.favourite_school_ids);
+    await storeProfiles(tx, [profile]);
     tx.publish({ type: 'changed', user_ids: [user_id] });
   });
+  return old;
+}
+
+/** For when postcodes have been imported: places the homes that were waiting for them, and counts those. */
+export async function placeHomes(ctx) {
+  const waiting = sql`select user_id, revision, home_label from partial_profiles where home_lat is null`;
+  let placed = 0;
+  for (const { user_id, ...profile } of await all(ctx, waiting)) {
+    const form = await withHomePlaced(ctx, profile);
+    if (!form.home_lat) continue;
+    await ctx
+      .write((tx) => saveProfile(tx, user_id, form))
+      .then(
+        () => placed++,
+        (error) => error.code === 'changed' || Promise.reject(error),
+      );
+  }
+  return placed;
 }

@@ -13,10 +13,9 @@ const AFTER_SCHOOL = '17:00';
 const marksFrom = (tx, user_id, today) =>
   all(tx, sql`select date, slot from availability where user_id = ${user_id} and date >= ${today}`);
 
-/** Call it before storing `days`. Someone who marks only a few days ahead knows it, and is left until the last of them. */
-export async function followMarks(tx, user_id, days) {
+/** `days` are about to join the `stored` marks. Someone who marks only a few days ahead is left until the last of them. */
+export async function followMarks(tx, user_id, stored, days) {
   const today = londonDate(tx.now());
-  const stored = await marksFrom(tx, user_id, today);
   const [was, last] = [stored, [...stored, ...days]].map((marks) => lastMarked(slotsOf(marks), today));
   if (last === was) return;
 

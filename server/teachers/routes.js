@@ -1,9 +1,11 @@
-import { availabilityForm, profileForm } from '../../rules/forms.js';
+import { availabilityForm, partialProfileForm, profileForm } from '../../rules/forms.js';
 import { allow } from '../http/access.js';
 import { flag, listOf, maybe, number, record, text, whole } from '../http/replies.js';
 import { roadTimesForTeacher } from '../jobs/road-times.js';
+import { refuseIfFormer, teacherRow } from '../roster/standing.js';
 import { checkDays, readAvailability, saveAvailability } from './availability.js';
 import { setFavourite } from './favourites.js';
+import { saveAvailabilityFor, saveProfileFor } from './on-behalf.js';
 import { readProfile, saveProfile } from './profile.js';
 
 const PROFILE = record({
@@ -21,43 +23,71 @@ const PROFILE = record({
   favourite_schools: listOf(record({ id: text, name: text })),
 });
 
-const AVAILABILITY = record({ today: text, days: listOf(record({ date: text, slot: text })), booked: listOf(text) });
+const AVAILABILITY = record({
+  today: text,
+  revision: whole,
+  days: listOf(record({ date: text, slot: text })),
+  booked: listOf(text),
+});
 
-export function teacherRoutes(app, ctx) {
+/** A profile and a calendar are reached in the same way by their teacher and by a coordinator. */
+const EDITORS = [
+  {
+    role: 'teacher',
+    base: '/me',
+    whose: (_ctx, { user }) => user.id,
+    form: profileForm,
+    save: saveProfile,
+    mark: saveAvailability,
+  },
+  {
+    role: 'coordinator',
+    base: '/coordinator/teachers/:id',
+    whose: async (ctx, { params }) => refuseIfFormer(await teacherRow(ctx, params.id)).id,
+    form: partialProfileForm,
+    save: saveProfileFor,
+    mark: saveAvailabilityFor,
+  },
+];
+
+function editingRoutes(app, ctx, { role, base, whose, form, save, mark }) {
   app.get(
-    '/me/profile',
-    allow('teacher', 'Preferences, or suggestions before the first save', { reply: PROFILE }),
-    ({ user }) => readProfile(ctx, user.id),
+    `${base}/profile`,
+    allow(role, 'Preferences, or as much of them as is known', { reply: PROFILE }),
+    async (request) => readProfile(ctx, await whose(ctx, request)),
+  );
+
+  app.put(`${base}/profile`, allow(role, 'Save preferences', { body: form, reply: PROFILE }), async (request) => {
+    const id = await whose(ctx, request);
+    await ctx.writeInTurn((tx) => save(tx, id, request.body));
+    await roadTimesForTeacher(ctx, id, { alert: 'none' });
+    return readProfile(ctx, id);
+  });
+
+  app.get(`${base}/availability`, allow(role, 'Marked and booked days', { reply: AVAILABILITY }), async (request) =>
+    readAvailability(ctx, await whose(ctx, request)),
   );
 
   app.put(
-    '/me/profile',
-    allow('teacher', 'Save preferences', { body: profileForm, reply: PROFILE }),
-    async ({ user, body }) => {
-      await ctx.writeInTurn((tx) => saveProfile(tx, user.id, body));
-      await roadTimesForTeacher(ctx, user.id, { alert: 'none' });
-      return readProfile(ctx, user.id);
-    },
-  );
-
-  app.get('/me/availability', allow('teacher', 'Marked and booked days', { reply: AVAILABILITY }), ({ user }) =>
-    readAvailability(ctx, user.id),
-  );
-
-  app.put(
-    '/me/availability',
-    allow('teacher', 'Mark the days named', { body: availabilityForm, reply: AVAILABILITY }),
-    async ({ user, body: { days } }) => {
+    `${base}/availability`,
+    allow(role, 'Mark the days named', { body: availabilityForm, reply: AVAILABILITY }),
+    async (request) => {
+      const id = await whose(ctx, request);
+      const { days } = request.body;
       checkDays(ctx, days);
       const dates = days.filter((day) => day.slot !== 'none').map((day) => day.date);
-      await roadTimesForTeacher(ctx, user.id, { alert: 'new', dates });
+      await roadTimesForTeacher(ctx, id, { alert: 'new', dates });
       // Read in the same turn, so that a crowd of saves holds no connection outside its share.
       return ctx.writeInTurn(async (tx) => {
-        await saveAvailability(tx, user.id, days);
-        return readAvailability(tx, user.id);
+        await mark(tx, id, request.body);
+        return readAvailability(tx, id);
       });
     },
   );
+}
+
+export function teacherRoutes(app, ctx) {
+  for (const editor of EDITORS) editingRoutes(app, ctx, editor);
 
   const reply = record({ favourite: flag });
   const favour =

@@ -41,11 +41,16 @@ const PARTIAL_PROFILES = (keyed) => `
 
 const INVITATIONS = (keyed) => `
   create table invitations (
-    token_hash text primary key, ${OWNER}, mailed_to text, tries integer not null default 0,
-    used integer not null default 0, expires_at text not null
+    token_hash text primary key, ${OWNER}, mailed_to text, idempotency_key text,
+    tries integer not null default 0, used integer not null default 0, expires_at text not null
   ) ${keyed};
   create index invitations_user on invitations (user_id);
   alter table users add column invited_at text`;
 
+const MARKS = 'alter table availability add column revision integer not null default 1';
+
 export const addTeachersAndChecks = (db, { keyedTable }) =>
-  runStatements(db, [USERS, CHECKS(keyedTable), PARTIAL_PROFILES(keyedTable), INVITATIONS(keyedTable)].join(';'));
+  runStatements(
+    db,
+    [USERS, CHECKS(keyedTable), PARTIAL_PROFILES(keyedTable), INVITATIONS(keyedTable), MARKS].join(';'),
+  );

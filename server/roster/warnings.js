@@ -1,0 +1,57 @@
+import { sql } from 'kysely';
+import { longDate, RUNNING_OUT_DAYS } from '../../rules/checks.js';
+import { addDays, instantOf, londonDate } from '../../rules/time.js';
+import { all } from '../db/queries.js';
+import { schedule } from '../due/schedule.js';
+import { mailLater } from '../push/mail-due.js';
+import { notify, notifyCoordinators } from '../push/notify.js';
+
+// The warning that a clearance is running out. There is one for each date that a teacher is cleared until.
+
+const WARN_AT = '09:00';
+const MOST_NAMED = 5;
+
+/** Takes any number of `{cleared_until}`. Teachers with the same date share one piece of due work. */
+export function planWarnings(tx, teachers) {
+  const dates = [...new Set(teachers.flatMap((teacher) => teacher.cleared_until ?? []))].sort();
+  return schedule(
+    tx,
+    dates.map((key) => ({ kind: 'clearances', key, run_at: instantOf(addDays(key, -RUNNING_OUT_DAYS), WARN_AT) })),
+  );
+}
+
+/** For when a teacher's date has changed, and what was said of the old one is no longer true. */
+export async function dropWarnings(tx, user_id) {
+  await sql`update users set warned_of = null where id = ${user_id}`.execute(tx.db);
+  await sql`update notifications set read = 1
+    where about_user_id = ${user_id} and kind in ('clearance', 'clearances') and read = 0`.execute(tx.db);
+}
+
+/** Warns of all that are due, so that an import gives coordinators one notification and not hundreds. */
+export async function warnOfClearances(tx) {
+  const today = londonDate(tx.now());
+  const teachers = await all(
+    tx,
+    sql`update users set warned_of = cleared_until
+      where role = 'teacher' and cleared_until <= ${addDays(today, RUNNING_OUT_DAYS)}
+        and cleared_until <> coalesce(warned_of, '')
+      returning id, name, cleared_until`,
+  );
+  const ends = ({ cleared_until }) => `${cleared_until < today ? 'ended' : 'ends'} on ${longDate(cleared_until)}`;
+
+  const own = teachers.map((teacher) => ({
+    user_id: teacher.id,
+    about_user_id: teacher.id,
+    kind: 'clearance',
+    title: `Your clearance ${ends(teacher)}`,
+    body: 'You cannot take jobs after that day. Contact your coordinator to renew it.',
+  }));
+  await mailLater(tx, await notify(tx, own));
+
+  const news =
+    teachers.length > MOST_NAMED
+      ? [{ title: `${teachers.length} teachers’ clearances are running out` }]
+      : teachers.map((each) => ({ about_user_id: each.id, title: `${each.name}’s clearance ${ends(each)}` }));
+  const body = 'They cannot be booked for later days until their checks are renewed.';
+  for (const each of news) await notifyCoordinators(tx, { kind: 'clearances', body, ...each });
+}
