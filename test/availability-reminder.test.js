@@ -18,10 +18,10 @@ test('one reminder goes out as marks run out, and another only after they are ex
   assert.deepEqual(await remindersAt(agency, teacher, 5, '16:00'), []);
   assert.deepEqual(await remindersAt(agency, teacher, 5, '17:00'), [[reminder, false]]);
   await teacher.mark({ [agency.day(9)]: 'am', [agency.day(10)]: 'pm' });
-  assert.deepEqual(await remindersAt(agency, teacher, 12, '17:00'), [[reminder, false]]);
+  assert.deepEqual(await remindersAt(agency, teacher, 12, '17:00'), [['You have no days marked', false]]);
 
   await teacher.mark({ [agency.day(14)]: 'full' });
-  assert.deepEqual(await remindersAt(agency, teacher, 14, '16:00'), [[reminder, true]]);
+  assert.deepEqual(await remindersAt(agency, teacher, 14, '16:00'), [['Your marked days end today', true]]);
   assert.deepEqual((await remindersAt(agency, teacher, 14, '17:00'))[0], ['Your marked days end today', false]);
 });
 

@@ -12,6 +12,19 @@ export const first = async (ctx, query) => (await all(ctx, query))[0];
 /** A condition as 1 or 0, which is how both engines give back true and false. */
 export const bit = (condition) => sql`case when ${condition} then 1 else 0 end`;
 
+export const distinct = (rows, column) => [...new Set(rows.map((row) => row[column]))];
+
+/** As `Map.groupBy`, which Node 20 lacks. */
+export function groupBy(items, keyOf) {
+  const groups = new Map();
+  for (const item of items) {
+    const key = keyOf(item);
+    if (groups.has(key)) groups.get(key).push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}
+
 const FITS = {
   text: (value) => typeof value === 'string' && !value.includes('\0'),
   integer: (value) => Number.isInteger(value) && Math.abs(value) < 2 ** 31,

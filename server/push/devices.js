@@ -1,6 +1,6 @@
-import { v7 as newId } from 'uuid';
 import * as field from '../../rules/fields.js';
 import { conflict, tooOften } from '../errors.js';
+import { NEWEST_ID } from './ids.js';
 
 const DEVICES_PER_SIGN_IN = 20;
 
@@ -14,9 +14,10 @@ export async function registerDevice(tx, user, { device_id, platform }) {
 
   const old = await tx.db.deleteFrom('devices').where('id', '=', device_id).returningAll().executeTakeFirst();
   if (old) tx.publish({ type: 'signed_out', user_ids: [old.user_id], session_id: old.session_id, device_id });
-  await tx.insertMany('devices', [
-    { id: device_id, user_id: user.id, session_id: user.session_id, platform, owed_after: newId() },
-  ]);
+  await tx.db
+    .insertInto('devices')
+    .values({ id: device_id, user_id: user.id, session_id: user.session_id, platform, owed_after: NEWEST_ID })
+    .execute();
 }
 
 export async function requireDevice(ctx, user, deviceId) {

@@ -1,91 +1,108 @@
 import { sql } from 'kysely';
-import { isOnOffer } from '../../rules/catalogue.js';
-import { all, bit, first, page } from '../db/queries.js';
+import { lessonOf } from '../../rules/wording.js';
+import { all, bit, distinct, first, page } from '../db/queries.js';
 import { atNow, onOffer } from '../matching/columns.js';
 import { presentForTeacher } from '../matching/present.js';
 import { rowsFor } from '../matching/views.js';
-import { topicsOf } from './alerts.js';
-import { liveMatches, liveNotices, liveRecords, stillTrue, unreadNotices } from './live-records.js';
-import { matchRecord, recordOf, TOPIC } from './records.js';
+import { alertId } from './alerts.js';
+import { markTold } from './chasing.js';
+import { liveAlerts, liveOthers, recordsOf, stillTrue, unreadOthers, worded } from './live-records.js';
+import { isNotice } from './notice-wording.js';
+import { matchRecord, recordOf } from './records.js';
 
 const UNREAD_SHOWN = 100;
 
 // An alert to a run follows it from day to day.
-const offeredJob = atNow(`coalesce((select d.id from jobs d where d.run_id = n.run_id and ${onOffer('d')}
+const shownJob = atNow(`coalesce((select d.id from jobs d where d.offer_id = n.offer_id and ${onOffer('d')}
   order by d.starts_at limit 1), n.job_id)`);
 
-/** Once its days are offered separately, it stands for the first that still matches, as it does on the bell. */
-async function followSplitRuns(ctx, alerts) {
-  const ids = alerts.filter((alert) => alert.run_id && !alert.read).map((alert) => alert.id);
-  for (const { id, job_id } of ids.length ? await liveRecords(ctx, ids) : [])
-    alerts.find((alert) => alert.id === id).offered = job_id;
+// What the list calls those whose own words would now mislead.
+const PAST_TITLES = {
+  booked: 'An earlier booking',
+  changed: 'An earlier change',
+  cancelled: 'An earlier cancellation',
+  released: 'An earlier change',
+  availability: 'An earlier reminder to mark your days',
+  unfilled: 'A job was still open near its start',
+};
+
+/** One that has gone stale is listed as read. `job` is its job as the user reads that now. */
+function pastRecord(row, job) {
+  if (row.kind === 'match') return matchRecord({ ...row, read: true }, job);
+  const body = isNotice(row) ? `${lessonOf(job)} at ${job.school.name}` : row.body;
+  return recordOf({ ...row, title: PAST_TITLES[row.kind] ?? row.title, body, read: true });
 }
 
-/** What has gone stale is listed as read. */
 export async function listNotifications(ctx, user, query) {
-  const { items, next } = await page(
+  const listed = await page(ctx, sql`select id from notifications where user_id = ${user.id} and part_of is null`, {
+    ...query,
+    order: { id: 'text' },
+    newestFirst: true,
+  });
+  const rows = await all(
     ctx,
-    sql`select n.*, ${offeredJob(ctx)} as offered, ${bit(stillTrue(ctx))} as holds from notifications n where n.user_id = ${user.id}`,
-    { ...query, order: { id: 'text' }, newestFirst: true },
+    sql`select n.*, ${shownJob(ctx)} as shown, ${bit(stillTrue(ctx))} as holds from notifications n
+      where n.id ${ctx.anyOf(distinct(listed.items, 'id'))} order by n.id desc`,
   );
-  const alerts = items.filter((item) => item.kind === 'match');
-  await followSplitRuns(ctx, alerts);
-  const ids = alerts.map((item) => item.offered);
-  const now = ctx.now();
-  const jobs = new Map((await rowsFor(ctx, user.id, ids)).map((row) => [row.id, presentForTeacher(row, now)]));
-  function present(item) {
-    if (item.kind !== 'match') return recordOf({ ...item, read: item.read || !item.holds });
-    const job = jobs.get(item.offered);
-    return matchRecord({ ...item, read: item.read || !isOnOffer(job) }, job);
-  }
-  return { items: items.map(present), next };
+  const live = await recordsOf(
+    ctx,
+    rows.filter((row) => row.holds),
+  );
+  const past = rows.filter((row) => !live.has(row.id) && (row.kind === 'match' || isNotice(row)));
+  const jobs = await rowsFor(ctx, user.id, distinct(past, 'shown'));
+  const jobOf = new Map(jobs.map((job) => [job.id, presentForTeacher(job, ctx.now())]));
+  return { items: rows.map((row) => live.get(row.id) ?? pastRecord(row, jobOf.get(row.shown))), next: listed.next };
 }
 
 export const countUnread = (ctx, user) =>
   first(
     ctx,
     sql`select count(*) as unread from (
-      select n.id from notifications n where n.user_id = ${user.id} and ${liveNotices(ctx)}
-      union select n.id from ${liveMatches(ctx)} where m.user_id = ${user.id} and n.read = 0
+      select n.id from notifications n where n.user_id = ${user.id} and ${liveOthers(ctx)}
+      union select n.id from ${liveAlerts(ctx)} where m.user_id = ${user.id} and n.read = 0
       limit ${sql.lit(UNREAD_SHOWN)}) as unread`,
   );
 
-/** The unread notices about jobs that the teacher holds or held. */
-export const holdersNotices = (ctx, user) => unreadNotices(ctx, user, sql`and n.seen is not null`);
+export const unreadNotices = async (ctx, user) => (await unreadOthers(ctx, user)).filter(isNotice);
 
-const aboutJob = (ctx, job) => sql`${sql.raw(TOPIC)} ${ctx.anyOf(topicsOf([job]))}`;
-
-/** The teacher's live notice about this job or its run, or null. */
+/** The teacher's unseen notice about this job's cover, or null. */
 export async function noticeAbout(ctx, user, job) {
-  const notice = await first(
+  const found = await worded(
     ctx,
-    sql`select n.* from notifications n where n.seen is not null and ${aboutJob(ctx, job)} and n.user_id = ${user.id} and ${stillTrue(ctx)}`,
+    sql`select n.* from notifications n where n.opened_at is null and n.id in (
+      select d.notification_id from jobs j join notice_days d on d.job_id = j.id and d.user_id = ${user.id}
+      where j.cover_id = ${job.cover_id}) order by n.id desc`,
   );
-  return notice ? recordOf(notice) : null;
+  // A cover that was migrated can have several.
+  const records = found.map(({ record }) => record);
+  return records.find((record) => record.job_ids.includes(job.id)) ?? records[0] ?? null;
 }
 
-async function open(tx, user, which) {
-  const opened = await all(
+async function open(tx, user, id) {
+  const opened = await first(
     tx,
-    sql`update notifications as n set read = 1, opened_at = ${tx.now()}, chase_until = null, seen = null
-      where ${which} and n.user_id = ${user.id} and n.opened_at is null returning job_id, kind`,
+    sql`update notifications set read = 1, opened_at = ${tx.now()}, owed_until = null
+      where id = ${id} and user_id = ${user.id} and opened_at is null returning id, job_id, kind`,
   );
-  for (const { job_id, kind } of opened) {
-    if (kind === 'match') tx.publish({ type: 'reach', job_id });
-    else tx.publish({ type: 'changed', user_ids: [user.id] });
-    if (kind !== 'match' && job_id) tx.publish({ type: 'desk' });
-  }
+  if (!opened) return;
+  if (opened.kind === 'match') tx.publish({ type: 'reach', job_id: opened.job_id });
+  else tx.publish({ type: 'changed', user_ids: [user.id] });
+  if (isNotice(opened)) await markTold(tx, opened.id);
 }
 
-/** Marks one of the user's notifications as opened, which coordinators see, and which clears it on their other devices. */
-export const markOpened = (tx, user, { id }) => open(tx, user, sql`n.id = ${id}`);
+/** Marks one of the user's notifications as seen, which coordinators are shown, and which clears it on their other devices. */
+export const markOpened = (tx, user, { id }) => open(tx, user, id);
 
-export const markAlertOpened = (tx, user, job) => open(tx, user, sql`n.kind = 'match' and ${aboutJob(tx, job)}`);
-
-/** Clears the bell, as far as `up_to`. It does not count as opening, so a coordinator still rings about a cancellation. */
-export async function markAllRead(tx, user, up_to) {
-  await sql`update notifications set read = 1 where user_id = ${user.id} and read = 0 ${up_to ? sql`and id <= ${up_to}` : sql``}`.execute(
-    tx.db,
+export const markAlertOpened = (tx, user, job) =>
+  open(
+    tx,
+    user,
+    sql`(select ${sql.raw(alertId('j.offer_id', 'u.id'))} from jobs j, users u where j.id = ${job.id} and u.id = ${user.id})`,
   );
+
+/** Clears the bell, as far as `up_to`. It does not count as seeing, so a coordinator still rings about a cancellation. */
+export async function markAllRead(tx, user, up_to) {
+  await sql`update notifications set read = 1, owed_until = null
+    where user_id = ${user.id} and read = 0 ${up_to ? sql`and id <= ${up_to}` : sql``}`.execute(tx.db);
   tx.publish({ type: 'changed', user_ids: [user.id] });
 }

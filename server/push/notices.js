@@ -1,20 +1,19 @@
 import { isDeepStrictEqual } from 'node:util';
 import { sql } from 'kysely';
-import { formatDate } from '../../rules/time.js';
 import { lessonOf, timesOf } from '../../rules/wording.js';
 import { digest } from '../accounts/secrets.js';
-import { all } from '../db/queries.js';
-import { jobRows } from '../matching/views.js';
+import { all, distinct, groupBy } from '../db/queries.js';
 import { mailLater } from './mail-due.js';
-import { kindOf, wordNotice } from './notice-wording.js';
-import { notify } from './notify.js';
-import { TOPIC } from './records.js';
+import { gravestFirst, kindOf, wordNotice } from './notice-wording.js';
+import { FOR_EVER, notify } from './notify.js';
+import { recordOf } from './records.js';
 
-// A teacher has at most one live notice about a job, or about the days of a run. Its column `seen` holds, by job id,
-// how each day was when they last knew it. Every change replaces the notice with one that compares that with the
-// present, so whenever it is delivered it says only what is true.
+// A notice tells a holder what has become of their days in one cover. It stores no words. Its rows in notice_days hold
+// how each day was when they last `knew` it, and reading it compares that with the present. A change replaces the
+// cover's unseen notice, and takes the day out of any that has been seen, so a teacher's day is in one notice at most.
 
-const topicOf = (job) => job.series_id ?? job.id;
+const JOB = sql`j.*, s.name as school_name, s.address as school_address`;
+const JOBS = sql`jobs j join schools s on s.id = j.school_id`;
 
 function snapshot(job, userId) {
   const lost = job.status === 'cancelled' && !job.replaced_by ? 'cancelled' : 'released';
@@ -23,89 +22,136 @@ function snapshot(job, userId) {
     id: job.id,
     state: job.assigned_to === userId ? 'held' : lost,
     terms: [job.school_id, lesson, job.date, times].join(),
-    ...{ lesson, times, date: job.date, day: formatDate(job.date), ends_at: job.ends_at },
+    ...{ lesson, times, date: job.date, starts_at: job.starts_at, ends_at: job.ends_at },
     ...{ school: job.school_name, address: job.school_address },
     ...{ notes: job.notes && digest(job.notes), plan: job.lesson_plan_path },
   };
 }
 
-const isSame = (a, b) => (a.state === 'held' ? isDeepStrictEqual(a, b) : a.state === b.state);
+const dayOf = (row) => ({ was: JSON.parse(row.knew), now: snapshot(row, row.user_id), ...row });
+const isHeld = (day) => day.state === 'held';
+const isSame = (a, b) => (isHeld(a) ? isDeepStrictEqual(a, b) : a.state === b.state);
+const latest = (instants) => instants.toSorted().at(-1);
 
-/** Whether they may have learnt of a notice without opening it. */
-const mayKnow = (notice) => Boolean(notice.delivered_at || notice.emailed_at || notice.read || !notice.chase_until);
-
-/**
- * How each day was when the teacher last knew it, given the days that have just `moved`. It is marked `heard` once they
- * may have learnt of a change to it, and stays so however often the notice is replaced.
- */
-function seenAfter(notice, moved, known) {
-  const seen = JSON.parse(notice?.seen ?? '{}');
-  if (notice && mayKnow(notice)) for (const day of Object.values(seen)) day.heard = true;
-  for (const { was, now } of moved) {
-    const earlier = seen[now.id];
-    // Putting a day back is news to someone who may have heard that it had moved.
-    const undone = earlier?.heard && !kindOf({ was: earlier, now });
-    if (known) delete seen[now.id];
-    else if (!earlier || undone) seen[now.id] = { ...was, heard: undone };
-  }
-  return seen;
+/** The days of these covers' unseen notices. One is `heard` if its holder may have learnt of it without opening it. */
+async function unseenDays(tx, coverIds) {
+  const rows = await all(
+    tx,
+    sql`select ${JOB}, d.*, n.read, coalesce(n.delivered_at, n.emailed_at) as reached_at
+      from ${JOBS} join notice_days d on d.job_id = j.id join notifications n on n.id = d.notification_id
+      where j.cover_id ${tx.anyOf(coverIds)} and n.opened_at is null`,
+  );
+  return rows.map((row) => ({ ...dayOf(row), heard: Boolean(row.heard || row.read || row.reached_at) }));
 }
 
-async function retell(tx, { user_id, topic, notice, moved }, { told, knownTo }) {
-  const seen = seenAfter(notice, moved, knownTo === user_id);
-  if (notice) await tx.db.deleteFrom('notifications').where('id', '=', notice.id).execute();
-  tx.publish({ type: 'changed', user_ids: [user_id] });
-  if (!Object.keys(seen).length) return;
-
-  const present = await jobRows(tx, Object.keys(seen));
-  const endOf = ({ was, now }) => (was.ends_at > now.ends_at ? was : now).ends_at;
-  const news = present
-    .map((job) => ({ was: seen[job.id], now: snapshot(job, user_id), ofRun: Boolean(job.run_id) }))
-    .filter(kindOf);
-  const coming = news.filter((day) => endOf(day) > tx.now());
-  // News of days that are all over is kept for the list, and never sent.
-  const days = coming.length ? coming : news;
-  if (!days.length) return;
-
-  const live_until = days.map(endOf).sort().at(-1);
-  const allTold = told && days.every((day) => moved.some(({ now }) => now.id === day.now.id));
-  const wording = wordNotice(days);
-  const draft = {
-    ...wording,
-    user_id,
-    run_id: topic === wording.job_id ? null : topic,
-    live_until,
-    chase_until: allTold ? null : live_until,
-    seen: JSON.stringify(Object.fromEntries(days.map(({ was }) => [was.id, was]))),
+/** What there is to tell of a day that has just gone from `was` to `now`, given its `earlier` news if that is unseen. */
+function newsOf({ was, now }, earlier, { told, at }) {
+  // Putting a day back is news to someone who may have heard that it had moved.
+  const undone = earlier?.heard && !kindOf({ was: earlier.was, now });
+  const alreadyTold = earlier && !earlier.chase_until;
+  const knew = !earlier || undone || alreadyTold ? was : earlier.was;
+  const end = latest([knew.ends_at, now.ends_at]);
+  // Losing a day that they have worked is losing its pay, so that is never too late to tell.
+  const worked = !isHeld(now) && (isHeld(was) ? was.starts_at <= at : earlier?.live_until === FOR_EVER);
+  const knowsNotToGo = alreadyTold && !isHeld(was) && !isHeld(now);
+  return {
+    was: knew,
+    now,
+    heard: Boolean(earlier?.heard && !alreadyTold),
+    live_until: worked ? FOR_EVER : end,
+    chase_until: told || knowsNotToGo ? null : end,
   };
-  await mailLater(tx, await notify(tx, [draft]));
+}
+
+/** Stores a notice for each of these `{user_id, days}`, in place of those that are `replaced`. */
+async function storeNotices(tx, notices, replaced) {
+  const rows = await notify(
+    tx,
+    notices.map(({ user_id, days }) => ({
+      user_id,
+      kind: kindOf(days[0]),
+      job_id: days[0].now.id,
+      live_until: latest(days.map((day) => day.live_until)),
+    })),
+  );
+  // After the new ones, whose ids must be later.
+  if (replaced.length) await sql`delete from notifications where id ${tx.anyOf(replaced)}`.execute(tx.db);
+
+  const days = notices.flatMap(({ user_id, days }, index) =>
+    days.map(({ was, now, heard, live_until, chase_until }, position) => ({
+      ...{ job_id: now.id, user_id, notification_id: rows[index].id, position },
+      ...{ knew: JSON.stringify(was), heard: Number(heard), live_until, chase_until },
+    })),
+  );
+  const moved = Object.keys(days[0] ?? {}).map((column) => `${column} = excluded.${column}`);
+  await tx.insertMany('notice_days', days, `on conflict (job_id, user_id) do update set ${moved}`);
+  await mailLater(tx, rows);
 }
 
 /**
  * Makes a `change` to these jobs, and tells whoever holds or held them what it means. With `told`, coordinators are not
  * asked to chase them. The teacher `knownTo` made the change, so it is no news to them.
  */
-export async function tellHolders(tx, ids, change, options = {}) {
-  const before = new Map((await jobRows(tx, ids)).map((job) => [job.id, job]));
+export async function tellHolders(tx, ids, change, { told, knownTo } = {}) {
+  const read = () => all(tx, sql`select ${JOB} from ${JOBS} where j.id ${tx.anyOf(ids)}`);
+  const before = new Map((await read()).map((job) => [job.id, job]));
   await change();
-  const after = await jobRows(tx, ids);
-  const notices = await all(
-    tx,
-    sql`select n.*, ${sql.raw(TOPIC)} as topic from notifications n
-      where n.seen is not null and ${sql.raw(TOPIC)} ${tx.anyOf([...new Set(after.map(topicOf))])}`,
-  );
+  const after = await read();
+  const unseen = await unseenDays(tx, distinct(after, 'cover_id'));
 
-  const affected = new Map();
-  for (const job of after) {
-    const [old, topic] = [before.get(job.id), topicOf(job)];
-    const waiting = notices.filter((notice) => notice.job_id === job.id || job.id in JSON.parse(notice.seen));
-    for (const user_id of new Set([old.assigned_to, job.assigned_to, ...waiting.map((notice) => notice.user_id)])) {
-      const day = { was: snapshot(old, user_id), now: snapshot(job, user_id) };
-      if (!user_id || isSame(day.was, day.now)) continue;
-      const notice = notices.find((each) => each.user_id === user_id && each.topic === topic);
-      if (!affected.has(user_id + topic)) affected.set(user_id + topic, { user_id, topic, notice, moved: [] });
-      affected.get(user_id + topic).moved.push(day);
+  const waiting = groupBy(unseen, (day) => day.job_id);
+  const moves = after.flatMap((job) => {
+    const old = before.get(job.id);
+    const teachers = new Set([old.assigned_to, job.assigned_to, ...distinct(waiting.get(job.id) ?? [], 'user_id')]);
+    return [...teachers]
+      .filter(Boolean)
+      .map((user_id) => ({ user_id, cover_id: job.cover_id, was: snapshot(old, user_id), now: snapshot(job, user_id) }))
+      .filter(({ was, now }) => !isSame(was, now));
+  });
+  if (!moves.length) return;
+  tx.publish({ type: 'changed', user_ids: distinct(moves, 'user_id') });
+  if (knownTo) await sql`delete from notice_days where job_id ${tx.anyOf(ids)} and user_id = ${knownTo}`.execute(tx.db);
+
+  const byNotice = (days) => groupBy(days, (day) => day.cover_id + day.user_id);
+  const [unseenIn, notices, replaced] = [byNotice(unseen), [], []];
+  for (const [key, theirs] of byNotice(moves)) {
+    const [{ user_id }] = theirs;
+    const earlier = unseenIn.get(key) ?? [];
+    const news = new Map(earlier.map((day) => [day.job_id, day]));
+    for (const move of theirs) {
+      if (user_id === knownTo) news.delete(move.now.id);
+      else news.set(move.now.id, newsOf(move, news.get(move.now.id), { told, at: tx.now() }));
     }
+    const days = gravestFirst([...news.values()].filter(kindOf));
+    if (days.length) notices.push({ user_id, days });
+    replaced.push(...distinct(earlier, 'notification_id'));
   }
-  for (const each of affected.values()) await retell(tx, each, options);
+  await storeNotices(tx, notices, replaced);
+}
+
+/** The records of those of these notices that have a day left, worded from those days as they are now. */
+export async function wordNotices(ctx, notices) {
+  const rows = await all(
+    ctx,
+    sql`select ${JOB}, d.*, (select 1 from jobs other join bookings b on b.job_id = other.id
+        where other.cover_id = j.cover_id and other.date <> j.date and b.user_id || '' = d.user_id limit 1) as of_several
+      from ${JOBS} join notice_days d on d.job_id = j.id
+      where d.notification_id ${ctx.anyOf(distinct(notices, 'id'))} and d.live_until > ${ctx.now()} order by d.position`,
+  );
+  const daysOf = groupBy(rows.map(dayOf).filter(kindOf), (day) => day.notification_id);
+  return notices
+    .filter((notice) => daysOf.has(notice.id))
+    .map((notice) => {
+      const days = daysOf.get(notice.id);
+      const ends = distinct(days, 'live_until')
+        .sort()
+        .map((end) => (end === FOR_EVER ? null : end));
+      return {
+        ...recordOf({ ...notice, ...wordNotice(days, days[0].of_several) }),
+        job_ids: distinct(days, 'job_id'),
+        reword_at: ends[0],
+        live_until: ends.at(-1),
+        chased: days.some((day) => day.chase_until),
+      };
+    });
 }

@@ -1,22 +1,22 @@
 import { jobRows } from '../matching/views.js';
 import { freshRecords } from './alerts.js';
-import { owedTo } from './live-records.js';
 import { offeredTo } from './offered.js';
+import { owedTo } from './owed.js';
 
 // Turns the events of committed transactions, from this process or another, into socket messages.
 //
-//   notified {user_ids, job_ids?, local?}  They may be owed something. Any match among it is to one of job_ids.
+//   notified {user_ids, local?}            They may be owed something.
 //   changed {user_ids}                     Their lists are out of date.
 //   closed {job_id, reason, user_ids}      An offer has gone for these.
-//   closed {job_id, reason, series_id}     It has gone for all who had it.
+//   closed {job_id, reason}                It has gone for all who had it.
 //   desk, reach {job_id}                   Coordinators' screens are out of date.
 //   signed_out, gap, arrived               Sockets are to be closed, or one has opened.
 //
 // Offers are withdrawn first, and what is owed is read from the database after that. So whatever order events come in,
 // an alert that has gone stale is either not sent or is followed by its withdrawal.
 
-// Looking through all of a teacher's jobs is the slow step, so a crowd that connects together is taken in rounds.
-const FULL_CHECKS_PER_ROUND = 20;
+// A crowd that connects together is caught up in rounds, so that a post or an accept waits for one round at most.
+const ARRIVALS_PER_ROUND = 250;
 
 export function createRelay(ctx, sockets, receipts) {
   /** Sends each socket the records that `recordsFor` gives it, and returns the sockets for which there were none. */
@@ -31,30 +31,19 @@ export function createRelay(ctx, sockets, receipts) {
     return send(sockets.of(user_ids), ({ user }) => recordsFor(user.id));
   }
 
-  async function sendOwed(targets, job_ids) {
+  async function sendOwed(targets) {
     if (!targets.length) return [];
     const devices = new Map(targets.map((socket) => [socket.data.device_id, []]));
     const holders = targets.map((socket) => socket.data);
-    for (const { device_id, record } of await owedTo(ctx, holders, { job_ids })) devices.get(device_id).push(record);
+    for (const { device_id, record } of await owedTo(ctx, holders)) devices.get(device_id).push(record);
     return send(targets, ({ device_id }) => devices.get(device_id));
   }
 
   async function withdraw(closed) {
-    const forAll = closed.filter((event) => !event.user_ids).map(({ job_id: id, series_id }) => ({ id, series_id }));
+    const forAll = closed.filter((event) => !event.user_ids).map((event) => event.job_id);
     const offered = await offeredTo(ctx, forAll, sockets.userIds());
     for (const { job_id, reason, user_ids } of closed)
       sockets.tell(sockets.of(user_ids ?? [...offered.get(job_id)]), 'job:closed', { job_id, reason });
-  }
-
-  /** Groups the sockets to check by the jobs to look at. The key is undefined for all jobs. */
-  function byJobs(events) {
-    const groups = new Map();
-    for (const { user_ids, job_ids } of events) {
-      const key = job_ids?.join();
-      if (!groups.has(key)) groups.set(key, { job_ids, targets: new Set() });
-      for (const socket of sockets.of(user_ids)) groups.get(key).targets.add(socket);
-    }
-    return groups;
   }
 
   return async function relay(events) {
@@ -78,19 +67,16 @@ export function createRelay(ctx, sockets, receipts) {
     }
     await withdraw(closed);
 
-    const [ofSomeJobs, ofAll] = [toRead.filter((event) => event.job_ids), toRead.filter((event) => !event.job_ids)];
-    const [checking, arrivals] = [ofAll.splice(0, FULL_CHECKS_PER_ROUND), of('arrived')];
-    for (const { job_ids, targets } of byJobs([...ofSomeJobs, ...checking]).values()) {
-      noteUnsent(await sendOwed([...targets], job_ids));
-    }
+    noteUnsent(await sendOwed(sockets.of([...new Set(toRead.flatMap((event) => event.user_ids))])));
     sockets.tell([...outOfDate], 'jobs:changed');
 
     if (of('desk').length) sockets.desk().emit('jobs:changed');
     for (const job_id of new Set(of('reach').map((event) => event.job_id)))
       sockets.desk().emit('reach:changed', { job_id });
 
+    const arrivals = of('arrived');
     if (arrivals.length) await receipts.store();
-    await sendOwed(arrivals.splice(0, FULL_CHECKS_PER_ROUND).map((event) => event.socket));
-    return [...ofAll, ...arrivals];
+    await sendOwed(arrivals.splice(0, ARRIVALS_PER_ROUND).map((event) => event.socket));
+    return arrivals;
   };
 }

@@ -7,10 +7,11 @@ import { allow, SIGNED_IN } from '../http/access.js';
 import { flag, listOf, noContent, pageOf, record, text, whole } from '../http/replies.js';
 import { listQuery } from '../http/validation.js';
 import { deviceId, registerDevice, requireDevice } from './devices.js';
-import { countUnread, holdersNotices, listNotifications, markAllRead, markOpened } from './inbox.js';
-import { owedTo, stillOffered, unreadNotices } from './live-records.js';
+import { countUnread, listNotifications, markAllRead, markOpened, unreadNotices } from './inbox.js';
+import { stillOffered, unreadOthers } from './live-records.js';
 import { mailTest } from './mail-due.js';
 import { notify } from './notify.js';
+import { owedTo } from './owed.js';
 import { storeReceipts } from './receipts.js';
 import { NOTIFICATION } from './records.js';
 
@@ -44,19 +45,27 @@ export function pushRoutes(app, ctx) {
 
   app.post(
     '/me/push/poll',
-    signedIn('What this device is owed, and which of the alerts in its tray still hold', {
-      body: field.record({ device_id: deviceId, showing: ids() }),
-      reply: record({ owed: listOf(NOTIFICATION), more: flag, standing: listOf(NOTIFICATION), live: listOf(text) }),
+    signedIn('What this device is owed, and which of the jobs and notices in its tray still hold, worded as of now', {
+      body: field.record({ device_id: deviceId, showing: ids(), notices: ids() }),
+      reply: record({
+        owed: listOf(NOTIFICATION),
+        more: flag,
+        standing: listOf(NOTIFICATION),
+        live: listOf(text),
+        notices: listOf(NOTIFICATION),
+      }),
     }),
     async ({ user, body }) => {
       await requireDevice(ctx, user, body.device_id);
       await ctx.receipts.store();
-      const owed = await owedTo(ctx, [{ user, device_id: body.device_id }], { most: OWED_PER_POLL + 1 });
+      const owed = await owedTo(ctx, [{ user, device_id: body.device_id }]);
+      const others = await unreadOthers(ctx, user);
       return {
         owed: owed.slice(0, OWED_PER_POLL).map((each) => each.record),
         more: owed.length > OWED_PER_POLL,
         standing: await stillOffered(ctx, user, body.showing),
-        live: (await unreadNotices(ctx, user)).map((notice) => notice.id),
+        live: others.map((other) => other.id),
+        notices: others.filter((other) => body.notices.includes(other.id)),
       };
     },
   );
@@ -93,7 +102,7 @@ export function pushRoutes(app, ctx) {
   app.get(
     '/notifications/live',
     signedIn('Unread notices about one’s bookings', { reply: pageOf(NOTIFICATION) }),
-    async ({ user }) => ({ items: await holdersNotices(ctx, user), next: null }),
+    async ({ user }) => ({ items: await unreadNotices(ctx, user), next: null }),
   );
 
   app.get(
@@ -112,7 +121,7 @@ export function pushRoutes(app, ctx) {
 
   app.post(
     '/notifications/:id/read',
-    signedIn('Mark one as opened'),
+    signedIn('Mark one as seen'),
     noContent(async ({ user, params }) => {
       const [notification] = await ownOf(ctx, user, [params.id]);
       await ctx.write((tx) => markOpened(tx, user, found(notification, 'notification')));
