@@ -31,7 +31,7 @@ test('a job accepted while a save that newly matches it is committing is not lef
   const release = await holdOpen(
     t,
     agency,
-    `insert into notifications (id, user_id, job_id, kind, sent_at) values ('blocker', $1, $2, 'match', '')`,
+    `insert into notifications (id, user_id, job_id, offer_id, kind, sent_at) values ('01', $1, $2, $2, 'match', '')`,
     [saver.id, job.id],
   );
   const saving = saver.mark({ [job.date]: 'full' });

@@ -16,9 +16,9 @@ export const keyOf = ({ id, kind, job_id }) => `${kind === 'match' ? 'offer' : '
  * offering: it must not outlast them.
  */
 function alertFor(record) {
-  const { id, user_id, kind, job_id, title, body, job } = record;
+  const { id, user_id, kind, job_id, title, body, job, reword_at } = record;
   const offer = kind === 'match' && { offers: [job_id], version: job.version, acceptable: !job.clash };
-  const data = { ids: [id], user_id, kind, job_id, offers: [], ...offer };
+  const data = { ids: [id], user_id, kind, job_id, offers: [], ...offer, ...(reword_at && { reword_at }) };
   return { key: keyOf(record), title, body, data, silent: Boolean(offer && job.clash) };
 }
 
@@ -49,7 +49,8 @@ const SIGN_IN_AGAIN = {
   data: { ids: [], offers: [], kind: 'sign_in' },
 };
 
-const wordingOf = ({ title, body, data }) => JSON.stringify([title, body, data.version, data.acceptable]);
+const wordingOf = ({ title, body, data }) =>
+  JSON.stringify([title, body, data.version, data.acceptable, data.reword_at]);
 
 /**
  * `tray` has inFront(), list(), dismiss(key) and show(alert, {quietly}), which gives whether the system showed it.
@@ -100,26 +101,33 @@ export function createAlerts({ tray, memory, onNews }) {
     withdraw: inTurn(withdraw),
     dismiss: inTurn((key) => tray.dismiss(key)),
 
-    /** What the tray says, which the server can confirm: the jobs that it offers, and the ids of its notices. */
+    /**
+     * What the tray says, which the server can confirm: the jobs that it offers, and the ids of its notices. It is
+     * `outdated` once a day that one of them speaks of is over.
+     */
     claims: inTurn(async () => {
       const showing = (await tray.list()).map(({ data }) => data);
       return {
         offers: showing.flatMap(({ offers }) => offers),
         notices: showing.flatMap(({ offers, ids }) => (offers.length ? [] : ids)),
+        outdated: showing.some(({ reword_at }) => Date.parse(reword_at) <= Date.now()),
       };
     }),
 
-    /** Of the `claims` asked about, withdraws those that the server no longer makes, and rewords changed offers. */
-    reconcile: inTurn(async (claims, { standing, live }) => {
+    /** Of the `claims` asked about, withdraws those that the server no longer makes, and rewords those that have changed. */
+    reconcile: inTurn(async (claims, { standing, live, notices = [] }) => {
       const onOffer = new Set(standing.map((record) => record.job_id));
       await withdraw(claims.offers.filter((id) => !onOffer.has(id)));
 
       const over = claims.notices.filter((id) => !live.includes(id));
-      const current = new Map(standing.map((record) => [keyOf(record), alertFor(record)]));
+      const offers = new Map(standing.map((record) => [keyOf(record), record]));
       for (const old of await tray.list()) {
-        const alert = current.get(old.key);
-        if (over.includes(old.data.ids[0])) await tray.dismiss(old.key);
-        else if (alert && wordingOf(alert) !== wordingOf(old)) await tray.show(alert, { quietly: true });
+        const [id] = old.data.ids;
+        const record = offers.get(old.key) ?? notices.find((notice) => notice.id === id);
+        const alert = record && alertFor(record);
+        // A notice's key changes when it comes to lead with another day.
+        if (over.includes(id) || (alert && alert.key !== old.key)) await tray.dismiss(old.key);
+        if (alert && wordingOf(alert) !== wordingOf(old)) await tray.show(alert, { quietly: true });
       }
     }),
 

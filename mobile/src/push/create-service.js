@@ -1,8 +1,8 @@
 import { createAlerts, keyOf } from './alerts.js';
 import { openChannel } from './channel.js';
 
-const CHECK_WITHOUT_SOCKET_MS = 20_000;
-const MOST_IDS_IN_A_POLL = 2000;
+const CHECK_EVERY_MS = 20_000;
+const MOST_IDS_IN_A_POLL = 1000;
 
 /** A set of handlers: `add` returns the function that removes one. */
 export function handlerSet() {
@@ -34,7 +34,8 @@ export function createPushService({ url, platform, http, credentials, tray, memo
     // While the answer is on its way, a job can be taken, a notice superseded, or the user sign out.
     const overtaken = new Set();
     const stopNoting = overtakings.add((key) => overtaken.add(key));
-    const { data } = await http.post('/me/push/poll', { device_id, showing: claims.offers }).finally(stopNoting);
+    const asking = { device_id, showing: claims.offers, notices: claims.notices.slice(-MOST_IDS_IN_A_POLL) };
+    const { data } = await http.post('/me/push/poll', asking).finally(stopNoting);
     if (registeredAs !== device_id) return false;
     const owed = data.owed.filter((record) => !overtaken.has(keyOf(record)));
 
@@ -85,10 +86,14 @@ export function createPushService({ url, platform, http, credentials, tray, memo
 
   /** Some networks block WebSockets. There nothing says that a job has gone or changed, so the lists are fetched again. */
   async function standInForSocket() {
-    if (channel.isConnected() && registeredAs) return;
     channel.wake();
     await check();
     if (tray.inFront()) events.call('jobs:changed');
+  }
+
+  async function keepTrue() {
+    if (!channel.isConnected() || !registeredAs) await standInForSocket();
+    else if ((await alerts.claims()).outdated) await check();
   }
 
   return {
@@ -100,7 +105,7 @@ export function createPushService({ url, platform, http, credentials, tray, memo
         onBurst,
         onEvent: (...event) => onEvent(...event).catch(() => {}),
       });
-      timer ??= setInterval(() => standInForSocket().catch(() => {}), CHECK_WITHOUT_SOCKET_MS);
+      timer ??= setInterval(() => keepTrue().catch(() => {}), CHECK_EVERY_MS);
       return tryCheck();
     },
 

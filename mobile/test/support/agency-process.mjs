@@ -1,6 +1,6 @@
 import { v7 as newId } from 'uuid';
 import { endSessions } from '../../../server/accounts/sessions.js';
-import { owedTo } from '../../../server/push/live-records.js';
+import { owedTo } from '../../../server/push/owed.js';
 import { apiClient, multipart } from '../../../test/support/client.js';
 import { startAgency } from '../../../test/support/agency.js';
 

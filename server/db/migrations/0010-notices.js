@@ -51,9 +51,12 @@ const NOTICES = `
   alter table notifications drop column seen;
   alter table notifications drop column chase_until`;
 
-/** A device that registered while the clock was ahead has been owed nothing since. */
-const unsilenceDevices = (db) =>
-  sql`update devices set owed_after = '' where owed_after > ${v7({ msecs: Date.now() + DAY_MS })}`.execute(db);
+/** A device that registered while the clock was ahead has been owed nothing since. The clock may be behind now, too. */
+async function unsilenceDevices(db) {
+  const { rows } = await sql`select min(created_at) as founded from users`.execute(db);
+  const now = Math.max(Date.now(), new Date(rows[0].founded).getTime());
+  await sql`update devices set owed_after = '' where owed_after > ${v7({ msecs: now + DAY_MS })}`.execute(db);
+}
 
 // An alert to a run that was then split has told its teacher of each of the separate days. push/filing.js explains `filed`.
 const ALERTS = (byOwner) => `
