@@ -27,6 +27,7 @@ import { leavingRoutes } from './leaving/routes.js';
 import { offerRoutes } from './offers/routes.js';
 import { openLiveChannel } from './push/live.js';
 import { pushRoutes } from './push/routes.js';
+import { rosterRoutes } from './roster/routes.js';
 import { placeRoutes } from './schools/place-routes.js';
 import { schoolRoutes } from './schools/routes.js';
 import { directoryRoutes } from './teachers/directory-routes.js';
@@ -42,6 +43,7 @@ const FEATURES = [
   applicationRoutes,
   teacherRoutes,
   directoryRoutes,
+  rosterRoutes,
   schoolRoutes,
   holidayRoutes,
   placeRoutes,
