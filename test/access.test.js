@@ -9,7 +9,8 @@ const RULES = {
     GET /, GET /app, GET /app/*, GET /health, GET /openapi.json, GET /auth/authorize, POST /auth/authorize,
     GET /auth/password, POST /auth/password, POST /auth/token, POST /auth/refresh, GET /agency,
     GET /auth/forgot, POST /auth/forgot, GET /auth/email, POST /auth/email, GET /auth/unsubscribe, POST /auth/unsubscribe,
-    GET /offer/:secret, POST /offer/:secret`,
+    GET /offer/:secret, POST /offer/:secret, GET /offer/:secret/calendar.ics, GET /offer/:secret/lesson-plan,
+    GET /auth/invitation, POST /auth/invitation, GET /help/coordinators, GET /help/teachers, GET /help/pictures/:picture`,
   'applicant former teacher coordinator': `
     GET /me, PATCH /me, DELETE /me, GET /me/deletion, POST /auth/sign-out, GET /documents/:id,
     POST /me/push, POST /me/push/poll, POST /me/push/ack, POST /me/push/test, POST /me/email/confirm,

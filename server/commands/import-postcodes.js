@@ -1,6 +1,7 @@
 import { OperatorError } from '../errors.js';
 import { describeSkipped, readPostcodes } from '../places/postcode-reader.js';
 import { replacePostcodes } from '../places/postcode-table.js';
+import { placeHomes } from '../teachers/profile.js';
 import { withData } from './data-folder.js';
 
 const PROGRESS_EVERY = 100_000;
@@ -28,4 +29,6 @@ export const importPostcodesCommand = (config, files) =>
     console.log(`Imported ${spelled(held)} postcode${held === 1 ? '' : 's'}`);
     for (const line of describeSkipped(skipped)) console.log(line);
     if (read > held) console.log(`  ${spelled(read - held)} skipped: the postcode was given before`);
+    const placed = await placeHomes(ctx);
+    if (placed) console.log(`Teachers whose homes could now be placed: ${spelled(placed)}`);
   });

@@ -66,6 +66,7 @@ export async function playStory(agency, details) {
       .replace(':id/timesheet', `${worked.id}/timesheet`)
       .replace(/(\w+)\/:id/, (match, kind) => `${kind}/${ids[kind]}`)
       .replace(':user_id', teacher.id)
+      .replace(':picture', 'taking-a-job.png')
       .replace(':secret', link.url.split('/').pop());
   // The clock has moved, and work that fell due would otherwise change the data under a test.
   await agency.worker.catchUp();

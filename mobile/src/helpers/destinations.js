@@ -3,6 +3,10 @@ import { TABS } from './tabs';
 
 const PLACES = {
   availability: '/availability',
+  marked: '/availability',
+  preferences: '/preferences',
+  clearance: '/settings',
+  clearances: '/queue?list=teachers&show=running_out',
   applied: '/queue?list=applications',
   application: '/',
   test: '/notifications',

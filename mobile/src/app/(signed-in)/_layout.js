@@ -16,25 +16,28 @@ function OfflineCopy() {
 }
 
 // No route's name may start with "app": on the web, expo-router would cut that off as the base address, /app.
-function Screens({ me: { role, has_profile } }) {
+function Screens({ me: { role, has_profile, withdrawn } }) {
   useAlertTaps();
   useRoleChanges(role);
   const wide = useWide();
   const coordinator = role === 'coordinator';
   const teaching = role === 'teacher' && has_profile;
+  const hasTaught = has_profile || Boolean(withdrawn);
   const openTo = {
     index: true,
     join: role === 'applicant',
     setup: role === 'teacher' && !has_profile,
     '(tabs)': coordinator || teaching,
     account: !coordinator && !teaching,
-    worked: role === 'applicant' && has_profile,
-    'job/[id]': coordinator || has_profile,
-    'timesheet/[id]': has_profile,
-    'feedback/[id]': has_profile,
+    worked: role === 'applicant' && hasTaught,
+    'job/[id]': coordinator || hasTaught,
+    'timesheet/[id]': hasTaught,
+    'feedback/[id]': hasTaught,
     'school/[id]': coordinator || teaching,
     'review/[id]': coordinator,
     'teacher/[id]': coordinator,
+    'teacher-profile/[id]': coordinator,
+    'teacher-days/[id]': coordinator,
     'hours/index': coordinator,
     'hours/[id]': coordinator,
     holidays: coordinator,
