@@ -12,6 +12,7 @@ const KEYS_OF_EXPIRING = {
   password_links: 'token_hash',
   email_links: 'token_hash',
   offer_links: 'secret_hash',
+  invitations: 'token_hash',
   attempts: 'key_hash',
 };
 
@@ -32,17 +33,18 @@ async function* prune(ctx, table, key, condition) {
   }
 }
 
-/** A pair that was replaced, or that never reached its phone, which asked again. */
+/** A pair that was replaced, or that never reached its phone, which asked again. One dated far ahead is not the newer. */
 const spentTokens = (now) => sql`
   (expires_at < ${now} and refresh_hash is null)
   or (used = 0 and expires_at < ${minutesAfter(now, -DAY_MINUTES)} and exists (
     select 1 from tokens newer where newer.session_id = tokens.session_id and newer.expires_at > tokens.expires_at
+      and newer.expires_at < ${minutesAfter(now, DAY_MINUTES)}
   ))`;
 
 /** While a job is still to come, its notifications are what stops a teacher being alerted to it twice. */
 async function oldNotifications(ctx, now, yearAgo) {
-  // Ids sort by age, so the search can end at the first that is recent.
-  const recent = await first(ctx, sql`select id from notifications where sent_at >= ${yearAgo} order by id limit 1`);
+  // Their ids rise, so the search can end at the first that is recent. A date to come is a wrong clock's.
+  const recent = await first(ctx, sql`select id from notifications where sent_at between ${yearAgo} and ${now} order by id limit 1`);
   return sql`sent_at < ${yearAgo} ${recent ? sql`and id < ${recent.id}` : sql``}
     and not exists (select 1 from jobs j where j.id = notifications.job_id and j.ends_at > ${now})`;
 }

@@ -84,9 +84,9 @@ export function pushRoutes(app, ctx) {
     '/me/push/test',
     signedIn('Send oneself a test alert'),
     noContent(async ({ user }) => {
-      await countAttempt(ctx, 'testAlert', user.id);
       const alert = { user_id: user.id, kind: 'test', title: 'Test alert', body: 'Alerts reach this device.' };
       await ctx.write(async (tx) => {
+        await countAttempt(tx, 'testAlert', user.id);
         await notify(tx, [alert]);
         await mailTest(tx, user.id);
       });
