@@ -52,8 +52,7 @@ export async function userOfToken(ctx, accessToken) {
   const user = await first(
     ctx,
     sql`select u.id, u.role, t.session_id, t.expires_at, t.access_hash, t.used,
-        case when u.role = 'applicant' and exists (select 1 from teacher_profiles p where p.user_id = u.id)
-          then 'former_teacher' else u.role end as access
+        case when u.role = 'applicant' and u.withdrawn_at is not null then 'former_teacher' else u.role end as access
       from tokens t join sessions s on s.id = t.session_id join users u on u.id = s.user_id
       where t.access_hash = ${digest(accessToken)} and t.expires_at > ${ctx.now()}`,
   );
