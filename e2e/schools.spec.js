@@ -88,7 +88,7 @@ test('a school whose replies are lost is added once; it is found by search, arch
   await dismiss(desk);
   await button(desk, 'Back').click();
   await desk.getByRole('searchbox').fill('saint marys');
-  await expect(text(desk, 'No school has that name or postcode')).toBeVisible();
+  await expect(text(desk, 'No school has that name, town or postcode')).toBeVisible();
   await desk.getByRole('checkbox', { name: 'Archived' }).click();
   await desk.getByRole('link', { name: /St Mary’s Sample/ }).click();
   await button(desk, 'Restore school').click();

@@ -14,6 +14,7 @@ export const schoolApi = api.injectEndpoints({
     addFavourite: change(build, 'PUT /me/favourites/:id', ['Profile', 'Matched']),
     removeFavourite: change(build, 'DELETE /me/favourites/:id', ['Profile', 'Matched']),
 
+    similarSchools: read(build, (params) => ({ url: '/coordinator/schools/similar', params })),
     createSchool: change(build, 'POST /coordinator/schools', ['Schools'], itsProfile),
     editSchool: change(build, 'PUT /coordinator/schools/:id', ['Schools', 'Desk'], rewriting),
     archiveSchool: change(build, 'PUT /coordinator/schools/:id/archived', ['Schools'], rewriting),
@@ -32,6 +33,8 @@ export const schoolApi = api.injectEndpoints({
     bar: change(build, 'PUT /coordinator/schools/:id/barred/:user_id', BARRING, { repeatable: true }),
     unbar: change(build, 'DELETE /coordinator/schools/:id/barred/:user_id', BARRING, { repeatable: true }),
 
+    confirmation: read(build, (id) => withId('/coordinator/jobs/:id/confirmation', id), 'Desk'),
+
     places: read(build, (search) => ({ url: '/places', params: { search } })),
     placeData: read(build, () => '/places/status'),
   }),
@@ -43,6 +46,8 @@ export const {
   useTravelQuery,
   useAddFavouriteMutation,
   useRemoveFavouriteMutation,
+  useSimilarSchoolsQuery,
+  useConfirmationQuery,
   useCreateSchoolMutation,
   useEditSchoolMutation,
   useArchiveSchoolMutation,

@@ -7,7 +7,7 @@ import ListItem, { Cell } from '../ListItem';
 import PagedList from '../PagedList';
 import Text from '../Text';
 
-const NOT_FOUND = { title: 'No school has that name or postcode', detail: 'Try one word of it.' };
+const NOT_FOUND = { title: 'No school has that name, town or postcode', detail: 'Try one word of it.' };
 const NONE = { title: 'No schools yet', detail: 'Coordinators add them in the Schools tab.' };
 const NONE_ARCHIVED = { title: 'No archived schools', detail: 'A school is archived from the foot of its page.' };
 

@@ -10,8 +10,10 @@ import { useFormField } from '@/components/form/Field';
 import Form, { LeaveGuard, Submit } from '@/components/form/Form';
 import TextField from '@/components/form/TextField';
 import Loaded from '@/components/Loaded';
+import SimilarSchool from '@/components/school/SimilarSchool';
 import WhereFields from '@/components/school/WhereFields';
 import Screen, { Body, Footer } from '@/components/Screen';
+import Toggle from '@/components/Toggle';
 import { useCreateSchoolMutation, useEditSchoolMutation, useSchoolQuery } from '@/context/school-api';
 import { showDone } from '@/context/toast';
 import { goBack } from '@/helpers/destinations';
@@ -21,6 +23,7 @@ import { pick } from '@/helpers/merging';
 const BLANK = { name: '', type: null, address: '', lat: '', lng: '', procedures: '', contacts: [] };
 
 const position = ({ lat, lng }) => `${lat}, ${lng}`;
+const inWords = (contact) => ({ ...contact, confirmations: contact.confirmations && '(confirmations)' });
 const LABELS = {
   name: 'Name',
   type: ['Type', ({ type }) => SCHOOL_TYPES[type]],
@@ -28,13 +31,30 @@ const LABELS = {
   lat: ['Position', position],
   lng: ['Position', position],
   procedures: 'Procedures',
-  contacts: 'Contacts',
+  contacts: ['Contacts', ({ contacts }) => contacts.map(inWords)],
 };
 
 const valuesOf = (school) => ({
   ...pick(school, ['revision', ...Object.keys(BLANK)]),
-  contacts: school.contacts.map(({ role, phone, email }) => ({ role, phone: spokenPhone(phone ?? ''), email })),
+  contacts: school.contacts.map(({ role, phone, email, confirmations = false }) => ({
+    role,
+    phone: spokenPhone(phone ?? ''),
+    email,
+    confirmations,
+  })),
 });
+
+function ConfirmationsField({ name }) {
+  const { value, set } = useFormField(name);
+  return (
+    <Toggle
+      title="Send confirmations"
+      detail="Emails them who is coming, and that teacher’s checks"
+      value={value}
+      onChange={set}
+    />
+  );
+}
 
 function ContactCards() {
   const { value: contacts, set } = useFormField('contacts');
@@ -49,6 +69,7 @@ function ContactCards() {
             hint="With any extension, as in 01632 960100 ext 204."
           />
           <TextField name={`contacts[${index}].email`} label="Email" inputMode="email" autoCapitalize="none" />
+          <ConfirmationsField name={`contacts[${index}].confirmations`} />
           <Button
             small
             look="plain"
@@ -63,7 +84,7 @@ function ContactCards() {
         icon="add"
         title="Add a contact"
         disabled={contacts.length >= LIMITS.contacts}
-        onPress={() => set([...contacts, { role: '', phone: '', email: '' }])}
+        onPress={() => set([...contacts, { role: '', phone: '', email: '', confirmations: false }])}
       />
     </>
   );
@@ -99,6 +120,7 @@ function SchoolForm({ school }) {
         <ContactCards />
       </Body>
       <Footer>
+        {!school.id && <SimilarSchool />}
         <Submit title="Save school" />
       </Footer>
     </Form>
