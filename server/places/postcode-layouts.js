@@ -1,6 +1,6 @@
-import OsGridRef from 'geodesy/osgridref.js';
 import * as field from '../../rules/fields.js';
 import { readPostcode } from '../../rules/postcodes.js';
+import { placeOnGrid } from './geometry.js';
 
 // A layout turns a row's cells into `{postcode, lat, lng}`, or into the reason for skipping it.
 
@@ -29,16 +29,13 @@ function placed(text, lat, lng) {
 }
 
 const isWhole = (cell) => Boolean(cell?.trim()) && Number.isInteger(Number(cell)) && Number(cell) >= 0;
-const toMetre = (degrees) => Math.round(degrees * 1e5) / 1e5;
 
 function codePointRow([postcode, _quality, easting, northing]) {
   if (!isWhole(easting) || !isWhole(northing)) return NO_METRES;
   const [east, north] = [Number(easting), Number(northing)];
   if (!east && !north) return NO_POSITION;
-  // The edges of the National Grid, beyond which OsGridRef throws.
-  if (east > 700_000 || north > 1_300_000) return OUTSIDE_UK;
-  const { lat, lon } = new OsGridRef(east, north).toLatLon();
-  return placed(postcode, toMetre(lat), toMetre(lon));
+  const place = placeOnGrid(east, north);
+  return place ? placed(postcode, place.lat, place.lng) : OUTSIDE_UK;
 }
 
 /** Code-Point Open has no heading. Its rows are postcode, quality, easting, northing and area codes. */

@@ -65,3 +65,11 @@ export function findTowns(text) {
   }
   return [];
 }
+
+/** The towns whose whole name comes before any comma in `text`, narrowed by what comes after. */
+export function townsCalled(text) {
+  const [name, ...regions] = text.split(',').map(wordsOf);
+  const spelling = name.join('');
+  const towns = allTowns().filter((town) => town.spelling === spelling);
+  return narrowed(towns, regions.flat()).map((town) => town.place);
+}

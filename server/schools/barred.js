@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { all, first, page } from '../db/queries.js';
-import { found } from '../errors.js';
 import { rematch } from '../jobs/rematch.js';
+import { ON_THE_BOOKS, teacherRow } from '../roster/standing.js';
 import { schoolRow } from './schools.js';
 
 // A school's "Do not send" list. Only coordinators see it.
@@ -32,8 +32,7 @@ export async function listBarred(ctx, school_id, query) {
 export async function bar(tx, school_id, user_id) {
   await schoolRow(tx, school_id);
   await rematch(tx, { school_id, user_id }, 'none', async () => {
-    const sent = sql`select 1 from applications where user_id = ${user_id} and submitted_at is not null`;
-    found(await first(tx, sent), 'teacher');
+    await teacherRow(tx, user_id, ON_THE_BOOKS);
     await tx.insertMany('barred_teachers', [{ school_id, user_id, barred_at: tx.now() }], 'on conflict do nothing');
   });
   tx.publish({ type: 'desk' });

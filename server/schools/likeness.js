@@ -1,8 +1,8 @@
-import LatLon from 'geodesy/latlon-spherical.js';
 import { sql } from 'kysely';
 import { findPostcode } from '../../rules/postcodes.js';
 import { all } from '../db/queries.js';
 import { containsWords, searchable } from '../db/search.js';
+import { metresBetween } from '../places/geometry.js';
 
 // Whether two records are of one school. Many schools share a name, and many share a site, so it takes both.
 
@@ -32,7 +32,6 @@ export const stemOf = (school) => ownWords(school).join('');
 
 const shares = (a, b, column) => Boolean(a[column]) && a[column] === b[column];
 const sharesSite = (a, b) => shares(a, b, 'search_postcode') || shares(a, b, 'search_address');
-const metresBetween = (a, b) => new LatLon(a.lat, a.lng).distanceTo(new LatLon(b.lat, b.lng));
 
 export const isSameSchool = (school, known) => shares(school, known, 'search_name') && sharesSite(school, known);
 

@@ -1,10 +1,9 @@
 import * as field from '../../rules/fields.js';
 import { schoolForm } from '../../rules/forms.js';
-import { checked } from '../errors.js';
 import { sendUpload } from '../files/uploads.js';
 import { allow, SCHOOL_READERS } from '../http/access.js';
 import { noContent, pageOf } from '../http/replies.js';
-import { listQuery } from '../http/validation.js';
+import { keyOf, listQuery } from '../http/validation.js';
 import { roadTimesForSchool } from '../jobs/road-times.js';
 import { bar, listBarred, unbar } from './barred.js';
 import { schoolsLike } from './likeness.js';
@@ -12,7 +11,6 @@ import { addPhoto, photoRow, removePhoto } from './photos.js';
 import { createSchool, editSchool, listSchools, readSchool, setArchived } from './schools.js';
 import { BARRED_TEACHER, SCHOOL, SCHOOL_SUMMARY } from './shapes.js';
 
-const KEY = field.record({ 'idempotency-key': field.text() });
 const SCHOOL_AND_TEACHER = field.record({ id: field.id(), user_id: field.id() });
 const SO_FAR = schoolForm
   .pick(['type', 'address', 'lat', 'lng'])
@@ -49,8 +47,8 @@ export function schoolRoutes(app, ctx) {
   app.post(
     '/coordinator/schools',
     allow('coordinator', 'Add a school. Takes an Idempotency-Key header', { body: schoolForm, reply: SCHOOL }),
-    async ({ user, body, headers }, reply) => {
-      const key = checked(KEY, headers)['idempotency-key'];
+    async (request, reply) => {
+      const [{ user, body }, key] = [request, keyOf(request)];
       const id = await ctx.write((tx) => createSchool(tx, user, body, key));
       return reply.code(201).send(await readSchool(ctx, user, id));
     },

@@ -35,3 +35,13 @@ export async function pickLessonPlan() {
   if (/\.(pdf|docx|pptx|jpe?g|png|webp)$/i.test(file.name)) return file;
   throw new Error('Choose a PDF, a picture, or a Word (.docx) or PowerPoint (.pptx) file');
 }
+
+/**
+ * It has no filter, since systems give a CSV file many types. `advice` says what to do about one that is too large. A
+ * browser will not send a file that has been saved again since it was picked, so its bytes are kept.
+ */
+export async function pickSpreadsheet(advice) {
+  const [asset] = (await getDocumentAsync({ base64: false })).assets ?? [];
+  if (asset?.size > LIMITS.fileBytes) throw new Error(`${FILE_TOO_LARGE}. ${advice}`);
+  return asset?.file ? { ...asset, file: new Blob([await asset.file.arrayBuffer()]) } : asset;
+}

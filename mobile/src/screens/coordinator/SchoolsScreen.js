@@ -21,11 +21,20 @@ export default function SchoolsScreen() {
             {noPostcodes && (
               <Notice
                 title="No postcodes are loaded"
-                detail="Until whoever runs the server uses import-postcodes, schools need their coordinates typed and teachers choose a town."
+                detail="Until whoever runs the server uses import-postcodes, schools need their coordinates, typed or imported, and teachers choose a town."
               />
             )}
             <Wrap spread>
-              <Button small look="accent" icon="add" title="Add a school" onPress={() => router.push('/school-form')} />
+              <Wrap>
+                <Button
+                  small
+                  look="accent"
+                  icon="add"
+                  title="Add a school"
+                  onPress={() => router.push('/school-form')}
+                />
+                <Button small look="plain" title="Import" onPress={() => router.push('/import?kind=schools')} />
+              </Wrap>
               <Filter title="Archived" chosen={archived} onPress={() => setArchived(!archived)} />
             </Wrap>
           </>
