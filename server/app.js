@@ -8,6 +8,7 @@ import { userOfToken } from './accounts/sessions.js';
 import { signInRoutes } from './accounts/sign-in-routes.js';
 import { applicationRoutes } from './applications/routes.js';
 import { confirmFormat } from './db/migrate.js';
+import { confirmationRoutes } from './confirmations/routes.js';
 import { MULTIPART_LIMITS } from './files/uploads.js';
 import { holidayRoutes } from './holidays/routes.js';
 import { allow, ANYONE, enforceAccess } from './http/access.js';
@@ -20,6 +21,7 @@ import { flag, record } from './http/replies.js';
 import { takeTurns } from './http/turns.js';
 import { useYupSchemas } from './http/validation.js';
 import { webAppRoutes } from './http/web-app.js';
+import { importRoutes } from './imports/routes.js';
 import { boardRoutes } from './jobs/board-routes.js';
 import { coordinatorJobRoutes } from './jobs/coordinator-routes.js';
 import { teacherJobRoutes } from './jobs/teacher-routes.js';
@@ -46,6 +48,8 @@ const FEATURES = [
   rosterRoutes,
   schoolRoutes,
   holidayRoutes,
+  importRoutes,
+  confirmationRoutes,
   placeRoutes,
   travelRoutes,
   teacherJobRoutes,
