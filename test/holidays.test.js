@@ -1,14 +1,15 @@
 import assert from 'node:assert/strict';
-import { existsSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { isSchoolDay, nextSchoolDay } from '../rules/holidays.js';
 import { addDays } from '../rules/time.js';
 import { startAgency } from './support/agency.js';
 import { refused } from './support/client.js';
+import { publicData } from './support/geography.js';
 
 const HALF_TERM = { from: '2027-02-15', to: '2027-02-19', label: 'Half-term' };
-const GOV_UK = new URL('../../shared/data/bank-holidays-england-wales.txt', import.meta.url);
+const GOV_UK = publicData('bank-holidays-england-wales.txt');
 
 const ownIn = ({ items }) => items.filter(({ bank }) => !bank).map(({ from, to, label }) => ({ from, to, label }));
 
@@ -19,8 +20,8 @@ test('anyone signed in reads the bank holidays, and the school day after Maundy 
   assert.deepEqual(days, ['01-01', '03-26', '03-29', '05-03', '05-31', '08-30', '12-27', '12-28']);
   assert.equal(nextSchoolDay('2027-03-25', items), '2027-03-30');
 
-  await t.test('as GOV.UK lists them', { skip: !existsSync(GOV_UK) && 'its list is not in ../shared/data' }, () => {
-    const listed = readFileSync(GOV_UK, 'utf8').trim().split(/\s+/);
+  await t.test('as GOV.UK lists them', { skip: GOV_UK.skip }, () => {
+    const listed = readFileSync(GOV_UK.file, 'utf8').trim().split(/\s+/);
     const served = items.map(({ from }) => from).filter((date) => date >= listed[0] && date <= listed.at(-1));
     assert.deepEqual(served, listed);
   });

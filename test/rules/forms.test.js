@@ -4,7 +4,8 @@ import fc from 'fast-check';
 import * as field from '../../rules/fields.js';
 import * as forms from '../../rules/forms.js';
 import { findPostcode } from '../../rules/postcodes.js';
-import { instantOf, londonDate, nextSchoolDay, workedHours } from '../../rules/time.js';
+import { nextSchoolDay } from '../../rules/holidays.js';
+import { instantOf, londonDate, workedHours } from '../../rules/time.js';
 
 const read = (schema, typed) => field.check(schema, typed).value;
 
