@@ -166,6 +166,7 @@ test('a file that is past a limit, or is no list, is refused with the reason', a
     [413, /under 10 MB.*cut it down/, Buffer.alloc(LIMITS.fileBytes + 1, heading)],
     [413, /10,000 rows.*cut it down/, heading + 'A,B\n'.repeat(IMPORT_LIMITS.rows + 1)],
     [413, /50 MB when unpacked/, understated],
+    [413, /too many cells/, workbookOf({ Schools: '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>' })],
     [400, /No column is headed Name or Address/, ''],
     [400, /No column is headed Address/, 'Name,Phone\nSample,01632 960100'],
     [400, /Row 3 has a quotation mark/, `${heading}A,B\n"C,D\nE,F`],

@@ -35,7 +35,7 @@ const subjectCalled = (name) => BY_KEY.get(squashed(name)) ?? BY_KEY.get(squashe
 /** "And" parts two subjects, unless it is inside the name of one. */
 function namesIn(part) {
   const [pieces, names] = [part.split(/&|\band\b/i), []];
-  while (pieces.length) names.push(pieces.splice(0, subjectCalled(pieces.slice(0, 2).join('&')) ? 2 : 1).join('&'));
+  while (pieces.length) names.unshift(pieces.splice(subjectCalled(pieces.slice(-2).join('&')) ? -2 : -1).join('&'));
   return names;
 }
 

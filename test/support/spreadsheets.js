@@ -25,17 +25,20 @@ export function workbookOf(sheets) {
   const listed = each((id, name) => `<sheet name="${name}" sheetId="${id}" r:id="s${id}"/>`);
   const linked = each((id) => `<Relationship Id="s${id}" Type="${type}/worksheet" Target="worksheets/${id}.xml"/>`);
   const styles = `<Relationship Id="styles" Type="${type}/styles" Target="styles.xml"/>`;
-  return zipOf({
-    'xl/workbook.xml': `<workbook xmlns:r="${type}"><sheets>${listed.join('')}</sheets></workbook>`,
-    'xl/_rels/workbook.xml.rels': `<Relationships>${linked.join('')}${styles}</Relationships>`,
-    'xl/styles.xml': '<styleSheet><cellXfs><xf numFmtId="0"/><xf numFmtId="14"/></cellXfs></styleSheet>',
-    ...Object.fromEntries(
-      each((id, _name, rows) => [
-        `xl/worksheets/${id}.xml`,
-        `<worksheet><sheetData>${Array.isArray(rows) ? rows.map(rowOf).join('') : rows}</sheetData></worksheet>`,
-      ]),
-    ),
-  });
+  return zipOf(
+    {
+      'xl/workbook.xml': `<workbook xmlns:r="${type}"><sheets>${listed.join('')}</sheets></workbook>`,
+      'xl/_rels/workbook.xml.rels': `<Relationships>${linked.join('')}${styles}</Relationships>`,
+      'xl/styles.xml': '<styleSheet><cellXfs><xf numFmtId="0"/><xf numFmtId="14"/></cellXfs></styleSheet>',
+      ...Object.fromEntries(
+        each((id, _name, rows) => [
+          `xl/worksheets/${id}.xml`,
+          `<worksheet><sheetData>${Array.isArray(rows) ? rows.map(rowOf).join('') : rows}</sheetData></worksheet>`,
+        ]),
+      ),
+    },
+    { deflated: true },
+  );
 }
 
 export const csvOf = (rows, { encoding = 'utf8', addBOM = false, ...options } = {}) =>

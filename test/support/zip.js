@@ -1,13 +1,15 @@
-import { crc32 } from 'node:zlib';
+import { crc32, deflateRawSync } from 'node:zlib';
 
-/** A zip that stores each file as it is. */
-export function zipOf(files) {
+/** A zip that stores each file as it is, unless `deflated`. */
+export function zipOf(files, { deflated } = {}) {
   const words = (...values) => Buffer.from(Uint32Array.from(values).buffer);
   const [entries, directory] = [[], []];
   for (const [name, text] of Object.entries(files)) {
     const offset = Buffer.concat(entries).length;
-    const about = Buffer.concat([Buffer.alloc(10), words(crc32(text), text.length, text.length, name.length)]);
-    entries.push(words(0x04034b50), about, Buffer.from(name + text));
+    const bytes = deflated ? deflateRawSync(text) : Buffer.from(text);
+    const about = Buffer.concat([Buffer.alloc(10), words(crc32(text), bytes.length, text.length, name.length)]);
+    about.writeUInt16LE(deflated ? 8 : 0, 4);
+    entries.push(words(0x04034b50), about, Buffer.from(name), bytes);
     directory.push(words(0x02014b50), Buffer.alloc(2), about, Buffer.alloc(10), words(offset), Buffer.from(name));
   }
   const [body, listing] = [Buffer.concat(entries), Buffer.concat(directory)];
