@@ -92,7 +92,9 @@ test('one tap takes every day of a run that is still to come, also after the fir
     (await teacher.list('/jobs/mine?segment=upcoming')).map((job) => job.date),
     dates.slice(1),
   );
-  agency.setClock(dates[2], '15:30');
+  agency.setClock(agency.day(17), '15:29');
+  assert.equal((await openPage(link)).title, 'Send your timesheet');
+  agency.setClock(agency.day(17), '15:30');
   assert.equal((await openPage(link)).status, 404);
 });
 

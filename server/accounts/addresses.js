@@ -5,6 +5,7 @@ import { first } from '../db/queries.js';
 import { conflict, found, invalid, Refusal, refuseIfStale } from '../errors.js';
 import { MAIL, queueMail } from '../mail/outbox.js';
 import { countAttempt } from './attempts.js';
+import { endInvitations } from './invitations.js';
 import { digest, newSecret } from './secrets.js';
 import { signIn, userByEmail } from './users.js';
 
@@ -73,7 +74,7 @@ export async function userOfUnsubscribeLink(ctx, token) {
 }
 
 // Waiting mail comes first, since a message that is being written holds its row until its links are stored.
-const FOR_OLD_ADDRESS = ['outbox', 'email_links', 'password_links', 'offer_links', 'invitations'];
+const FOR_OLD_ADDRESS = ['outbox', 'email_links', 'password_links', 'offer_links'];
 
 const UNIQUE_VIOLATIONS = ['23505', 'SQLITE_CONSTRAINT_UNIQUE'];
 
@@ -91,6 +92,7 @@ async function changeAddress(tx, { id }, email) {
       throw invalid({ email: 'There is already an account with this email address' });
     });
   for (const table of FOR_OLD_ADDRESS) await tx.db.deleteFrom(table).where('user_id', '=', id).execute();
+  await endInvitations(tx, id);
   tx.publish({ type: 'changed', user_ids: [id] });
   tx.publish({ type: 'desk' });
 }

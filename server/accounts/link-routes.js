@@ -1,20 +1,16 @@
-import * as field from '../../rules/fields.js';
 import { credentialsForm } from '../../rules/forms.js';
 import { checked } from '../errors.js';
 import { allow, ANYONE } from '../http/access.js';
 import { askToReset, confirmAddress, userOfEmailLink, userOfUnsubscribeLink } from './addresses.js';
 import { updateUser } from './me.js';
-import { orShowAgain } from './pages.js';
+import { linkPage, orShowAgain } from './pages.js';
 import { readPasswordLink, spentLink, usePasswordLink } from './password-links.js';
 import { hashPassword, signIn } from './users.js';
 
 // The pages that links lead to. Mail scanners fetch links, so only a POST changes anything.
 
-const linkQuery = field.record({ token: field.text().required('This link is not whole. Copy all of it') });
-const link = (summary) => allow(ANYONE, summary, { querystring: linkQuery });
-
 function passwordRoutes(app, ctx, show) {
-  const options = link('The page of a one-time link');
+  const options = linkPage('The page of a one-time link');
 
   app.get('/auth/password', options, async ({ query }, reply) => {
     const { email, used } = await readPasswordLink(ctx, query.token);
@@ -62,7 +58,7 @@ function forgotRoutes(app, ctx, show) {
 }
 
 function addressRoutes(app, ctx, show) {
-  const confirming = link('The page that confirms an email address');
+  const confirming = linkPage('The page that confirms an email address');
   const confirmed = (reply, { email }) =>
     show(reply, 'message', { title: 'Address confirmed', message: `We can now email you at ${email}.` });
 
@@ -78,7 +74,7 @@ function addressRoutes(app, ctx, show) {
     return confirmed(reply, user);
   });
 
-  const stopping = link('The page that switches job emails off');
+  const stopping = linkPage('The page that switches job emails off');
   const stopped = (reply) =>
     show(reply, 'message', { title: 'Job emails are off', message: 'You can switch them on in the app’s Settings.' });
 

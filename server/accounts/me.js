@@ -17,7 +17,8 @@ export async function describeUser(ctx, user) {
   const row = await first(
     ctx,
     sql`select u.id, u.auth_id, u.role, u.email, u.phone, u.created_at, u.push_enabled, u.mail_enabled,
-        u.email_confirmed_at, u.mail_refusal, u.name, a.status as application_status, p.user_id as has_profile
+        u.email_confirmed_at, u.mail_refusal, u.cleared_until, u.withdrawn_at,
+        u.name, a.status as application_status, p.user_id as has_profile
       from users u left join applications a on a.user_id = u.id left join teacher_profiles p on p.user_id = u.id
       where u.id = ${user.id}`,
   );
@@ -25,6 +26,7 @@ export async function describeUser(ctx, user) {
   return {
     ...me,
     push_enabled: Boolean(me.push_enabled),
+    withdrawn: Boolean(me.withdrawn_at),
     has_profile: Boolean(me.has_profile),
     mail: {
       available: Boolean(ctx.config.mail),
@@ -37,7 +39,8 @@ export async function describeUser(ctx, user) {
 }
 
 async function changePhone(tx, id, phone) {
-  const changed = sql`update users set phone = ${phone} where id = ${id} and coalesce(phone, '') <> ${phone} returning id`;
+  const changed = sql`update users set phone = ${phone}, revision = revision + 1
+    where id = ${id} and coalesce(phone, '') <> ${phone} returning id`;
   // It is one of the application's answers, so a form opened before this must not put the old number back.
   if (await first(tx, changed))
     await sql`update applications set version = version + 1 where user_id = ${id}`.execute(tx.db);

@@ -13,7 +13,7 @@ const settings = field.record({
   push_enabled: field.flag(),
   mail_enabled: field.flag(),
   phone: field.phone(),
-  email: field.email(),
+  email: field.email().min(1, 'Enter your new email address'),
   password: field.password().min(0).optional(),
 });
 
@@ -29,6 +29,8 @@ const ME = record({
   name: maybe(text),
   application_status: maybe(text),
   has_profile: flag,
+  cleared_until: maybe(text),
+  withdrawn: flag,
   mail: record({ available: flag, confirmed: flag, enabled: flag, refusal: text }),
   agency: AGENCY,
 });

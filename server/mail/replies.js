@@ -8,8 +8,12 @@ const STATES = [
   ['down', /\brelay|\bsender\b|client host/i],
 ];
 
+// An unknown mailbox or domain, or one that is full or disabled.
+const BLAMES_ADDRESS = /^\d+[ -]\d\.(1\.([1-6]|10)|2\.[12])\b/;
+
 function stateOf({ code, command, response = '' }, to) {
   const words = response.replaceAll(to, '').replace(/\s+/g, ' ');
+  if (command === 'RCPT TO' && BLAMES_ADDRESS.test(words)) return undefined;
   const [named] = STATES.find(([, pattern]) => pattern.test(words)) ?? [];
   if (named) return named;
   if (code === 'EAUTH') return response.startsWith('4') ? 'down' : 'sign_in_refused';
@@ -31,8 +35,7 @@ function mayHaveArrived({ responseCode, syscall, code, timeoutType = 'SOCKET_TIM
 export function readFailure(error, to) {
   const { command, responseCode, response } = error;
   const state = stateOf(error, to);
-  const ofAddress =
-    !state && (/^\d+[ -]\d\.(1\.\d|2\.[12])\b/.test(response) || (command === 'RCPT TO' && responseCode >= 500));
+  const ofAddress = !state && (BLAMES_ADDRESS.test(response) || (command === 'RCPT TO' && responseCode >= 500));
   const said = response ?? (error.message || error.code);
   return {
     state,

@@ -72,8 +72,9 @@ async function settle(tx, writers, { rows, messages, failures, outage }) {
   for (const { order, failure } of kept) if (!failure.state) await postpone(tx, order.row);
   await noteAddresses(tx, sent, failures);
 
+  const answered = sent.length || (messages.length && !outage);
   // With nothing left to send, nobody would learn that the server had recovered.
-  if (sent.length || !(await first(tx, sql`select 1 from outbox limit 1`))) await noteWorking(tx);
+  if (answered || !(await first(tx, sql`select 1 from outbox limit 1`))) await noteWorking(tx);
   if (outage) await pause(tx, outage);
 
   for (const kind of new Set(messages.map(({ order }) => order.row.kind))) {

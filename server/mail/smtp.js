@@ -7,7 +7,7 @@ import { readFailure } from './replies.js';
 const CONNECTION = {
   pool: true,
   maxConnections: 1,
-  maxRequeues: 0,
+  maxRequeues: 1,
   idleTimeout: 10_000,
   connectionTimeout: 10_000,
   greetingTimeout: 15_000,

@@ -1,8 +1,7 @@
 import ical from 'ical-generator';
 import { lessonOf } from '../../rules/wording.js';
-import { found } from '../errors.js';
 import { oneLine } from '../mail/text.js';
-import { bookedDays, isHeld } from './days.js';
+import { isHeld } from './days.js';
 
 const FILE = { filename: 'booking.ics', contentType: 'text/calendar; charset=utf-8' };
 
@@ -33,12 +32,8 @@ export const calendarFile = (ctx, days) => ({
   }).toString(),
 });
 
-export async function sendCalendar(ctx, reply, user, jobId) {
-  const days = await bookedDays(ctx, user.id, [jobId]);
-  const theirs = days.find((day) => day.id === jobId);
-  found(theirs, 'booking');
-  return reply
+export const sendCalendar = (ctx, reply, days) =>
+  reply
     .type(FILE.contentType)
     .headers({ 'content-disposition': `attachment; filename="${FILE.filename}"`, 'cache-control': 'no-store' })
     .send(calendarFile(ctx, days).content);
-}

@@ -1,85 +1,51 @@
 import { sql } from 'kysely';
-import { takesMail, unsubscribeLink } from '../accounts/addresses.js';
-import { makeOfferLinks } from '../accounts/offer-links.js';
-import { all } from '../db/queries.js';
-import { mailKind } from '../mail/sender.js';
+import { unsubscribeLink } from '../accounts/addresses.js';
 import { bodyOf, oneLine } from '../mail/text.js';
 import { liveRecords } from '../push/live-records.js';
-import { dayOf } from './offer.js';
+import { isNotice } from '../push/mail-due.js';
+import { calendarFile } from './calendar.js';
 
-const isMatch = (record) => record.kind === 'match';
-const linesOf = (record) => (isMatch(record) ? [record.body] : record.body.split('\n'));
+// What alerts and confirmations of bookings share.
 
+export const isMatch = (record) => record.kind === 'match';
+
+/** Of these notifications, those that are still worth an email, worded as of now. */
 export const missedRecords = async (ctx, ids) =>
-  (await liveRecords(ctx, ids)).filter((record) => !isMatch(record) || !(record.delivered_at || record.job.clash));
+  (await liveRecords(ctx, ids)).filter((record) => isNotice(record) || !(record.delivered_at || record.job?.clash));
 
-/** The alerts among these that are still worth an email, each with its job and link: notices first, then by start. */
-async function alertsFor(tx, orders) {
-  const missed = await missedRecords(
-    tx,
-    orders.filter(({ user }) => takesMail(user)).flatMap(({ ids }) => ids),
-  );
-  const held = missed.filter((record) => !record.job).map((record) => record.job_id);
-  const jobs = held.length ? await all(tx, sql`select * from jobs where id ${tx.anyOf(held)}`) : [];
-  const alerts = missed
-    .map((record) => ({ ...record, job: record.job ?? jobs.find(({ id }) => id === record.job_id) }))
-    .sort((a, b) => isMatch(a) - isMatch(b) || a.job.starts_at.localeCompare(b.job.starts_at));
-
-  // There is no link for someone whose approval was withdrawn, or to a job that has been cut short and so is over.
-  const teachers = orders.filter(({ user }) => user.role === 'teacher').map(({ user }) => user.id);
-  const linked = [];
-  for (const alert of alerts) {
-    if (teachers.includes(alert.user_id) && (await dayOf(tx, { ...alert.job, ...alert }))) linked.push(alert);
-  }
-  for (const [index, link] of (await makeOfferLinks(tx, linked)).entries()) linked[index].link = link;
-  return alerts;
+async function markEmailed(tx, records, at) {
+  const ids = records.map((record) => record.id);
+  if (ids.length) await sql`update notifications set emailed_at = ${at} where id ${tx.anyOf(ids)}`.execute(tx.db);
 }
 
-function messageOf(config, user, alerts) {
-  const [lead, ...more] = alerts;
-  const stop = unsubscribeLink(config, user);
-  const headline = `${lead.title}${isMatch(lead) ? ' ·' : ':'} ${linesOf(lead).join(' · ')}`;
+/** A message that tells of these `records` and holds these offer `links`. Booked `days` go with it as a calendar file. */
+export async function jobMessage(tx, user, { subject, paragraphs, records, links, days }) {
+  // A holder may read a notice from now on, so a change that is put back while it is on its way must be news too.
+  await markEmailed(tx, records.filter(isNotice), tx.now());
+  const stop = unsubscribeLink(tx.config, user);
   return {
-    alerts,
-    subject: oneLine(more.length ? `${headline} (and ${more.length} more)` : headline),
+    records,
+    links,
+    subject: oneLine(subject),
     text: bodyOf(
-      ...alerts.map((alert) => [
-        alert.title,
-        ...linesOf(alert),
-        alert.link && `${isMatch(alert) ? 'Accept or reject' : 'Tell us that you have seen this'}: ${alert.link.url}`,
-      ]),
-      'Do not forward this email: whoever has its links can answer for you.',
-      [config.agency.name, `Stop job emails: ${stop}`],
+      ...paragraphs,
+      days.length > 0 && 'Open the attached file to bring your calendar up to date.',
+      links.length > 0 && 'Do not forward this email: whoever has its links can answer for you.',
+      [tx.config.agency.name, `Stop job emails: ${stop}`],
     ),
+    attachments: days.length ? [calendarFile(tx, days)] : [],
     headers: { 'List-Unsubscribe': `<${stop}>`, 'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click' },
   };
 }
 
-async function markEmailed(tx, alerts, at) {
-  const ids = alerts.map((alert) => alert.id);
-  if (ids.length) await sql`update notifications set emailed_at = ${at} where id ${tx.anyOf(ids)}`.execute(tx.db);
+const recordsIn = (messages) => messages.flatMap((message) => message.records);
+
+export async function recordJobMail(tx, { sent, unsent }) {
+  await markEmailed(tx, recordsIn(sent), tx.now());
+  for (const job_id of new Set(recordsIn(sent).flatMap((record) => record.job_id ?? [])))
+    tx.publish({ type: 'reach', job_id });
+
+  await markEmailed(tx, recordsIn(unsent.filter(({ order }) => order.row.begun === 1)).filter(isNotice), null);
+  const unused = unsent.flatMap((message) => message.links).map((link) => link.secret_hash);
+  if (unused.length) await sql`delete from offer_links where secret_hash ${tx.anyOf(unused)}`.execute(tx.db);
 }
-
-const alertsIn = (messages) => messages.flatMap((message) => message.alerts);
-const noticesAmong = (alerts) => alerts.filter((alert) => !isMatch(alert));
-
-export const alertMail = mailKind({
-  async writeAll(tx, orders) {
-    const alerts = await alertsFor(tx, orders);
-    // A holder may read a notice from now on, so a change that is put back while it is on its way must be news too.
-    await markEmailed(tx, noticesAmong(alerts), tx.now());
-    return orders.map(({ user, ids }) => {
-      const theirs = alerts.filter((alert) => ids.includes(alert.id));
-      return theirs.length && messageOf(tx.config, user, theirs);
-    });
-  },
-
-  async record(tx, { sent, unsent }) {
-    await markEmailed(tx, alertsIn(sent), tx.now());
-    for (const job_id of new Set(alertsIn(sent).map((alert) => alert.job_id))) tx.publish({ type: 'reach', job_id });
-
-    await markEmailed(tx, noticesAmong(alertsIn(unsent.filter(({ order }) => order.row.begun === 1))), null);
-    const unused = alertsIn(unsent).flatMap((alert) => alert.link?.secret_hash ?? []);
-    if (unused.length) await sql`delete from offer_links where secret_hash ${tx.anyOf(unused)}`.execute(tx.db);
-  },
-});

@@ -3,7 +3,8 @@ import { all, first } from '../db/queries.js';
 import { listOf, maybe, record, text, whole } from '../http/replies.js';
 import { IN_ORDER, MAIL } from '../mail/outbox.js';
 import { hasLasted } from '../mail/server-state.js';
-import { missedRecords } from './job-mail.js';
+import { isNotice } from '../push/mail-due.js';
+import { isMatch, missedRecords } from './job-mail.js';
 
 const MOST_TO_RING = 50;
 
@@ -39,9 +40,8 @@ async function whomToRing(ctx) {
     waiting.flatMap(({ details }) => JSON.parse(details).ids),
   );
   return [...new Map(waiting.map((teacher) => [teacher.user_id, teacher])).values()].flatMap((teacher) => {
-    const news = records.find(
-      ({ user_id, job_id, kind }) => user_id === teacher.user_id && job_id && kind !== 'timesheet',
-    );
+    const theirs = records.filter((each) => each.user_id === teacher.user_id);
+    const news = theirs.find(isNotice) ?? theirs.find(isMatch);
     return news ? { ...teacher, job_id: news.job_id, about: news.title } : [];
   });
 }

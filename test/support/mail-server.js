@@ -9,17 +9,18 @@ export const smtpRefusal = (responseCode, message) => Object.assign(new Error(me
 /**
  * A real SMTP server on loopback, which wants a password. It keeps what it accepts in `messages`, as `{to, at, raw}`.
  * A test may set `onRecipient(address)` and `onMessage(message)`, to wait or to throw a refusal. The message is kept
- * before the second is called, and forgotten if that refuses it.
+ * before the second is called, and forgotten if that refuses it. So may `onConnect()` and `onSender()`. It counts
+ * `logins`, and has the sessions that are `open`.
  */
 export async function startMailServer(t, { parse = true } = {}) {
   const port = await freePort();
   const password = 'p@ss word';
   let server;
 
-  async function receive(stream, { envelope }) {
+  async function receive(stream, { envelope, hostNameAppearsAs: greeting }) {
     const raw = await buffer(stream);
     const to = envelope.rcptTo.map(({ address }) => address).join();
-    const message = { ...(parse && (await simpleParser(raw))), to, at: Date.now(), raw };
+    const message = { ...(parse && (await simpleParser(raw))), to, greeting, at: Date.now(), raw };
     message.links = message.text?.match(/http\S+/g);
     mail.messages.push(message);
     try {
@@ -29,7 +30,7 @@ export async function startMailServer(t, { parse = true } = {}) {
       throw refusal;
     }
   }
-  const answer = (promise, done) => promise.then(() => done(), done);
+  const answer = (work, done) => (async () => work())().then(() => done(), done);
 
   const mail = {
     env: {
@@ -38,6 +39,8 @@ export async function startMailServer(t, { parse = true } = {}) {
     },
     password,
     messages: [],
+    logins: 0,
+    open: new Set(),
     to: ({ email }) => mail.messages.filter((message) => message.to === email),
 
     async start() {
@@ -45,10 +48,15 @@ export async function startMailServer(t, { parse = true } = {}) {
         logger: false,
         closeTimeout: 1,
         disableReverseLookup: true,
-        onAuth: (auth, session, done) =>
-          auth.password === mail.password ? done(null, { user: auth.username }) : done(smtpRefusal(535, 'Bad login')),
-        onRcptTo: ({ address }, session, done) => answer((async () => mail.onRecipient?.(address))(), done),
-        onData: (stream, session, done) => answer(receive(stream, session), done),
+        onConnect: ({ id }, done) => answer(() => mail.open.add(id) && mail.onConnect?.(), done),
+        onClose: ({ id }) => mail.open.delete(id),
+        onAuth({ username, password }, session, done) {
+          mail.logins++;
+          return password === mail.password ? done(null, { user: username }) : done(smtpRefusal(535, 'Bad login'));
+        },
+        onMailFrom: (from, session, done) => answer(() => mail.onSender?.(), done),
+        onRcptTo: ({ address }, session, done) => answer(() => mail.onRecipient?.(address), done),
+        onData: (stream, session, done) => answer(() => receive(stream, session), done),
       });
       // A sender that is killed resets its connections.
       server.on('error', () => {});

@@ -1,11 +1,10 @@
 import { Linking, Platform } from 'react-native';
+import { directionsUrl, emailUrl, phoneUrl } from '@rules/contacts';
 
-/** Each comma makes the dialler pause, so that the switchboard has answered before the extension is keyed. */
-export const ring = (phone) => Linking.openURL(`tel:${phone.replace(' ext ', ',,').replace(/\s/g, '')}`);
-export const write = (email) => Linking.openURL(`mailto:${encodeURIComponent(email).replace('%40', '@')}`);
+export { spokenPhone } from '@rules/contacts';
 
-/** +447700900123 as people here write it: 07700 900123. An extension stays after it. */
-export const spokenPhone = (phone) => phone.replace(/^\+44(2\d|\d{4})/, '0$1 ');
+export const ring = (phone) => Linking.openURL(phoneUrl(phone));
+export const write = (email) => Linking.openURL(emailUrl(email));
 
 const APPLE_MODES = { car: 'd', transit: 'r', walk: 'w', bike: 'c' };
 
@@ -16,7 +15,7 @@ export function openInMaps({ lat, lng, name }, mode) {
     Platform.select({
       ios: `maps://?daddr=${lat},${lng}&dirflg=${APPLE_MODES[mode] ?? 'd'}`,
       android: `geo:${lat},${lng}?q=${lat},${lng}(${label})`,
-      default: `https://www.openstreetmap.org/directions?route=;${lat},${lng}`,
+      default: directionsUrl({ lat, lng }),
     }),
   );
 }
