@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { addDays, formatDate, londonDate, londonTime, mondayOf } from '../rules/time.js';
-import { bookDay, claim, decide, readCsv, teacherFor } from '../test/support/pay.js';
+import { approvedDays, bookDay, claim, closeRun, decide, readCsv, RUNS, teacherFor } from '../test/support/pay.js';
 import { doubleTap } from './support/fingers.js';
 import { button, card, dismiss, expect, field, test, text } from './support/fixtures.js';
 import { lookAt } from './support/look.js';
@@ -39,9 +39,9 @@ async function openTimesheets(signIn, coordinator, options) {
   return desk;
 }
 
-async function downloadRows(page) {
+async function downloadRows(page, control = button(page, 'Download CSV')) {
   const saving = page.waitForEvent('download');
-  await button(page, 'Download CSV').click();
+  await control.click();
   const file = await saving;
   return { name: file.suggestedFilename(), rows: readCsv(await readFile(await file.path())) };
 }
@@ -127,6 +127,134 @@ test('a Friday: 40 timesheets from 12 teachers are chased, checked, approved and
   await expect(text(phone, '08:30–15:30, 45 min break')).toBeVisible();
   await expect(text(phone, 'Your note: Long lunch')).toBeVisible();
   await lookAt(phone, 'friday-approved');
+});
+
+test('two Fridays: a late timesheet is in the second pay run, with the difference of a correction', async ({
+  agency,
+  signIn,
+}) => {
+  const { coordinator } = agency;
+  const [sian, twin] = (await lastWeek(agency, [2, 4])).teachers;
+  const [absent, late, lastMinute] = [
+    twin.jobs.pop(),
+    twin.jobs.pop(),
+    await claim(twin, twin.jobs.pop(), { break_min: 60, actual_end: '16:00' }),
+  ];
+  await claimAll([sian, twin]);
+  const totalOf = (page, teacher) => page.getByTestId(`total-${teacher.id}`);
+  const cellsOf = ({ rows }, ...names) => rows.map((row) => names.map((name) => row[name]));
+
+  const desk = await openTimesheets(signIn, coordinator, AT_A_DESK);
+  await button(desk, 'Approve 3 that agree').click();
+  await button(desk, 'Approve them').click();
+  await text(desk, 'To pay: 19.5 hours').click();
+  await expect(totalOf(desk, twin)).toContainText('6.5 hours waiting2 timesheets missing');
+  await button(desk, 'Close pay run').click();
+  await decide(await agency.account('coordinator'), lastMinute, 'approved');
+  await expect(text(desk, 'Sample Twin: now 13 hours, was 6.5')).toBeVisible();
+  await expect(button(desk, 'Close and download')).toBeDisabled();
+  await lookAt(desk, 'pay-overtaken');
+  await button(desk, 'Use the new totals').click();
+  await expect(text(desk, '26 hours for 2 teachers will go to payroll')).toBeVisible();
+  await loseReply(desk, `POST ${RUNS}`);
+  const first = await downloadRows(desk, button(desk, 'Close and download'));
+  expect(cellsOf(first, 'Teacher', 'Hours')).toEqual([
+    ['Sample Twin', '13'],
+    ['Siân Tŷ-Sample', '13'],
+  ]);
+  expect(await coordinator.list(RUNS)).toHaveLength(1);
+
+  await desk.setViewportSize({ width: 390, height: 844 });
+  await desk.goto(`${agency.url}/app/timesheets`);
+  await segment(desk, 'Missing').click();
+  await button(rowOf(desk, absent), 'Not worked').click();
+  await lookAt(desk, 'pay-not-worked');
+  await button(desk, 'Mark as not worked').click();
+  await expect(rowOf(desk, absent)).toHaveCount(0);
+  await button(rowOf(desk, late), 'Enter times').click();
+  await field(desk, 'Break (minutes)').fill('30');
+  await lookAt(desk, 'pay-enter');
+  await button(desk, 'Save timesheet').click();
+  await expect(text(desk, 'No missing timesheets')).toBeVisible();
+  await segment(desk, 'Submitted').click();
+  await expect(rowOf(desk, late)).toContainText('Entered by a coordinator');
+  await button(rowOf(desk, late), 'Approve').click();
+  await expect(text(desk, '1 teacher · 1 late day')).toBeVisible();
+
+  await desk.goto(`${agency.url}/app/job/${sian.jobs[0].id}`);
+  await button(desk, 'Take back').click();
+  await expect(text(desk, 'This day has gone to payroll')).toBeVisible();
+  await field(desk, 'What needs checking?').fill('The school says 14:30');
+  await button(desk, 'Send query').click();
+  await button(desk, 'Correct times').click();
+  await field(desk, 'End').fill('14:30');
+  await button(desk, 'Save timesheet').click();
+  await expect(text(desk, 'Submitted · 5.5 hours')).toBeVisible();
+  await button(desk, 'Approve').click();
+  await expect(text(desk, 'Correction to pay: 1 hour less')).toBeVisible();
+  await lookAt(desk, 'pay-corrected', { axe: false });
+
+  await desk.goto(`${agency.url}/app/pay`);
+  await expect(totalOf(desk, sian)).toContainText('−1 hour1 correction');
+  await lookAt(desk, 'pay-to-pay');
+  await totalOf(desk, twin).getByRole('link').click();
+  await expect(rowOf(desk, late)).toContainText('Late day to pay: 6.5 hours');
+  await button(desk, 'Back').click();
+  await button(desk, 'Close pay run').click();
+  await segment(desk, 'By day').click();
+  expect(
+    cellsOf(await downloadRows(desk, button(desk, 'Close and download')), 'Teacher id', 'Date', 'Hours', 'Note'),
+  ).toEqual([
+    [sian.id, sian.jobs[0].date, '-1', 'Correction'],
+    [twin.id, late.date, '6.5', 'Late'],
+  ]);
+  await expect(desk.getByTestId('pay-run-1')).toContainText(`Closed by ${coordinator.email}`);
+  expect(await downloadRows(desk, button(desk.getByTestId('pay-run-1'), 'By teacher'))).toEqual(first);
+  await lookAt(desk, 'pay-past-runs');
+
+  const phone = await signIn(sian);
+  await phone.goto(`${agency.url}/app/my-jobs?segment=history`);
+  await expect(card(phone, sian.jobs[0])).toContainText(
+    /Sent to payroll .*: 6.5 hours.*Sent to payroll .*: 1 hour less/,
+  );
+  await card(phone, sian.jobs[0]).scrollIntoViewIfNeeded();
+  await lookAt(phone, 'pay-history');
+  await button(desk, 'Undo').click();
+  await button(desk, 'Undo this run').click();
+  await expect(desk.getByTestId('pay-run-2')).toHaveCount(0);
+  await expect(card(phone, sian.jobs[0])).not.toContainText('1 hour less');
+  await phone.goto(`${agency.url}/app/delete-account`);
+  await expect(text(phone, '1 worked day will lose your name')).toBeVisible();
+  await expect(text(phone, 'Correction to pay: 1 hour less')).toBeVisible();
+});
+
+test('an upgraded agency says what it has paid before its first run, and sees a colleague close the next', async ({
+  agency,
+  signIn,
+}) => {
+  const { jobs } = await approvedDays(agency, 3);
+  await agency.ctx.db.updateTable('pay_lines').set({ hours_at_upgrade: 6.5 }).execute();
+  const desk = await openTimesheets(signIn, agency.coordinator, { viewport: { width: 320, height: 640 } });
+  await text(desk, 'To pay: 19.5 hours').click();
+  await expect(text(desk, 'You may have paid some of this already')).toBeVisible();
+  await lookAt(desk, 'pay-upgraded');
+  await button(desk, 'Close pay run').click();
+  await button(desk, 'Close and download').click();
+  await expect(field(desk, 'Already paid up to')).toHaveAttribute('aria-invalid', 'true');
+  await text(desk, 'Nothing has been paid').click();
+  await expect(text(desk, '19.5 hours for 1 teacher will go to payroll')).toBeVisible();
+  await text(desk, 'Nothing has been paid').click();
+  await field(desk, 'Already paid up to').fill(jobs[1].date);
+  await expect(text(desk, '6.5 hours for 1 teacher will go to payroll')).toBeVisible();
+  await lookAt(desk, 'pay-first-run');
+  expect((await downloadRows(desk, button(desk, 'Close and download'))).rows[0].Hours).toBe('6.5');
+
+  await approvedDays(agency, 1);
+  await desk.goto(`${agency.url}/app/pay`);
+  await button(desk, 'Close pay run').click();
+  await closeRun(await agency.account('coordinator'));
+  await button(desk, 'Show past runs').click();
+  await expect(text(desk, 'Pay run 2: 6.5 hours for 1 teacher')).toBeVisible();
 });
 
 test('on a small phone, hours open for any dates, and an approval can be taken back', async ({ agency, signIn }) => {

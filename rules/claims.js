@@ -27,12 +27,11 @@ export const DAY_STATUSES = {
   upcoming: 'Not finished',
 };
 
-export const hoursOf = (hours) => countOf(hours, 'hour');
+export const hoursOf = (hours) => `${hours < 0 ? '−' : ''}${countOf(Math.abs(hours), 'hour')}`;
 
 export const claimOf = ({ actual_start, actual_end, break_min }) =>
   `${actual_start}–${actual_end}, ${break_min ? `${break_min} min break` : 'no break'}`;
 
-export const PAY_MARKS = { late: 'Late', correction: 'Correction' };
 export const PAY_FILES = { teacher: 'By teacher', day: 'By day' };
 export const ASK_PAID_UP_TO = 'Say up to which date you have already paid';
 
@@ -40,9 +39,10 @@ export const fileOfPayRun = ({ number, closed_at }, by) => `pay-run-${number}-${
 
 /** "Sent to payroll Fri 15 Jan: 6.5 hours", or "Correction to pay: 1 hour less". */
 export function paymentOf({ hours, mark, sent_at }) {
-  const when = sent_at ? `payroll ${formatDate(londonDate(sent_at))}` : 'pay';
-  if (mark !== 'correction') return `${sent_at ? 'Sent to' : 'To'} ${when}: ${hoursOf(hours)}`;
-  return `Correction ${sent_at ? 'sent to' : 'to'} ${when}: ${hoursOf(Math.abs(hours))} ${hours < 0 ? 'less' : 'more'}`;
+  const correction = mark === 'correction';
+  const amount = correction ? `${hoursOf(Math.abs(hours))} ${hours < 0 ? 'less' : 'more'}` : hoursOf(hours);
+  if (sent_at) return `Sent to payroll ${formatDate(londonDate(sent_at))}: ${amount}`;
+  return `${{ late: 'Late day to', correction: 'Correction to' }[mark] ?? 'To'} pay: ${amount}`;
 }
 
 export const FUTURE_END = 'A timesheet cannot end in the future';

@@ -1,7 +1,7 @@
 import { Readable } from 'node:stream';
 import { stringify } from 'csv-stringify/sync';
 import { sql } from 'kysely';
-import { hasClaim, NAMELESS, PAY_MARKS } from '../../rules/claims.js';
+import { hasClaim, NAMELESS } from '../../rules/claims.js';
 import { formatInstant } from '../../rules/time.js';
 import { inBatches } from './batches.js';
 import { BOOKED, daysBetween, NAMED, statusAt } from './days.js';
@@ -35,12 +35,14 @@ const REPORT = {
   'Approved at': (day) => day.decided_at && formatInstant(day.decided_at, 'YYYY-MM-DD HH:mm'),
 };
 
+const MARKS = { late: 'Late', correction: 'Correction' };
+
 const PAY_BY_DAY = {
   ...WHO,
   ...WHERE,
   ...CLAIM,
   'Paid before': (line) => line.paid_before,
-  Note: (line) => (line.settled_hours ? PAY_MARKS[line.mark] : 'Not worked'),
+  Note: (line) => (line.settled_hours ? MARKS[line.mark] : 'Not worked'),
 };
 
 const PAY_BY_TEACHER = {

@@ -34,7 +34,7 @@ export const DAY = record({
   teacher_name: maybe(text),
   teacher_email: maybe(text),
   teacher_phone: maybe(text),
-  job: record({ ...JOB_IN_BRIEF, school: record({ name: text }) }),
+  job: record({ ...JOB_IN_BRIEF, slot: text, school: record({ name: text }) }),
   entered_by_name: maybe(text),
   feedback: maybe(record(RATING)),
   earlier_feedback: listOf(record({ id: text, teacher_name: maybe(text), ...RATING })),
@@ -58,12 +58,14 @@ export const APPROVALS = record({ approved: listOf(text), skipped: listOf(text) 
 export const TEACHERS_HOURS = pageOf(record({ ...TEACHER, ...HOURS }), { totals: record(HOURS) });
 
 const RUN = { number: whole, hours: number, days: whole, teachers: whole };
-const LEFT_OUT = { waiting_hours: number, missing: whole };
+const REMARKS = { late: whole, corrections: whole, waiting_hours: number, missing: whole };
 
-export const TO_PAY = pageOf(
-  record({ ...TEACHER, hours: number, days: whole, late: whole, corrections: whole, ...LEFT_OUT }),
-  { ...RUN, ...LEFT_OUT, version: whole, asks_paid_up_to: flag },
-);
+export const TO_PAY = pageOf(record({ ...TEACHER, hours: number, days: whole, ...REMARKS }), {
+  ...RUN,
+  ...REMARKS,
+  version: whole,
+  asks_paid_up_to: flag,
+});
 
 export const PAY_RUN = record({
   id: text,

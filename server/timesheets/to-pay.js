@@ -42,7 +42,8 @@ export async function totalsOf(ctx, run) {
     }
   }
   const items = [...byTeacher.values()].sort((a, b) => (a.order < b.order ? -1 : 1));
-  return { items, hours: sumOf(items, 'hours'), days: sumOf(items, 'days'), teachers: items.length, asks_paid_up_to };
+  const sums = ['hours', 'days', 'late', 'corrections'].map((name) => [name, sumOf(items, name)]);
+  return { items, ...Object.fromEntries(sums), teachers: items.length, asks_paid_up_to };
 }
 
 /** The open run's totals. Its `version` is read first, so it is stale if anything changed while they were read. */

@@ -1,29 +1,35 @@
+import { hasClaim, isSettled } from '@rules/claims';
 import { ring, spokenPhone } from '@/helpers/links';
 import Button, { ButtonRow, WIDE } from '../Button';
 import { useSheet } from '../SheetHost';
-import QuerySheet from './QuerySheet';
+import DecisionSheet from './DecisionSheet';
+import EnterSheet from './EnterSheet';
 import { useDecide } from './useDecide';
 
-/** What a coordinator can do about a day: ring for its timesheet, or decide on it. */
-export default function DayActions({ day, small, onApproved }) {
+/** What a coordinator can do about a finished day. The rarer things are offered only with `all`. */
+export default function DayActions({ day, small, all, onApproved }) {
   const show = useSheet();
   const decide = useDecide(day);
   const { id, version, status, teacher_phone: phone } = day;
+  if (status === 'upcoming') return null;
 
-  if (!id) {
-    if (status !== 'missing' || !phone) return null;
-    return <Button small={small} look="plain" icon="call" title={spokenPhone(phone)} onPress={() => ring(phone)} />;
-  }
+  const open = !isSettled(status);
+  const opening = (title, Opened, props) => (
+    <Button
+      online
+      small={small}
+      look="plain"
+      title={title}
+      onPress={() => show((close) => <Opened day={day} onClose={close} {...props} />)}
+    />
+  );
   return (
     <ButtonRow>
-      <Button
-        online
-        small={small}
-        look="plain"
-        title={status === 'approved' ? 'Take back' : 'Query'}
-        onPress={() => show((close) => <QuerySheet day={day} onClose={close} />)}
-      />
-      {status !== 'approved' && (
+      {Boolean(!id && phone) && (
+        <Button small={small} look="plain" icon="call" title={spokenPhone(phone)} onPress={() => ring(phone)} />
+      )}
+      {id && opening(open ? 'Query' : 'Take back', DecisionSheet, { status: 'queried' })}
+      {open && hasClaim(day) && (
         <Button
           online
           small={small}
@@ -33,6 +39,8 @@ export default function DayActions({ day, small, onApproved }) {
           onPress={() => decide({ status: 'approved', version }).then(onApproved)}
         />
       )}
+      {all && open && day.user_id && opening(hasClaim(day) ? 'Correct times' : 'Enter times', EnterSheet)}
+      {all && open && opening('Not worked', DecisionSheet, { status: 'not_worked' })}
     </ButtonRow>
   );
 }

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { hoursOf, LOW_RATING } from '@rules/claims';
+import { claimOf, hasClaim, hoursOf, isSettled, LOW_RATING } from '@rules/claims';
 import { formatDate } from '@rules/time';
 import { timesOf } from '@rules/wording';
 import { useWide } from '@/hooks/useWide';
@@ -10,13 +10,15 @@ import DayActions from './DayActions';
 import { Differences } from './DayDetails';
 import DaySheet from './DaySheet';
 import DayTag from './DayTag';
+import Payments from './Payments';
 import Rating from './Rating';
-import { claimOf, nameOn } from './wording';
+import { nameOn } from './wording';
 
 const LowRating = ({ day: { feedback } }) => feedback?.rating <= LOW_RATING && <Rating rating={feedback.rating} />;
 
-function Remarks({ day: { differences, note, status, coordinator_note }, wide }) {
-  const notes = [status !== 'approved' && coordinator_note && `Query: ${coordinator_note}`, note].filter(Boolean);
+function Remarks({ day: { differences, note, status, coordinator_note, by_coordinator }, wide }) {
+  const query = !isSettled(status) && coordinator_note && `Query: ${coordinator_note}`;
+  const notes = [by_coordinator && 'Entered by a coordinator', query, note].filter(Boolean);
   return (
     <>
       <Differences differences={wide && differences.length ? [differences.join(' · ')] : differences} />
@@ -46,8 +48,11 @@ const Line = ({ day, ofOneTeacher }) => (
       )}
     </Cell>
     <Cell share={7}>
+      <Payments payments={day.payments.slice(-1)} />
       <LowRating day={day} />
-      {!day.differences.length && <Text kind="small">{day.id ? claimOf(day) : `Booked ${timesOf(day.job)}`}</Text>}
+      {!day.differences.length && (
+        <Text kind="small">{hasClaim(day) ? claimOf(day) : `Booked ${timesOf(day.job)}`}</Text>
+      )}
       <Remarks wide day={day} />
     </Cell>
   </>
@@ -58,8 +63,9 @@ const Lines = ({ day, ofOneTeacher }) => (
     {!ofOneTeacher && <Text kind="strong">{nameOn(day)}</Text>}
     <Text kind={ofOneTeacher ? 'strong' : 'small'}>{placeOf(day)}</Text>
     <Text kind="small" muted>{`Booked ${timesOf(day.job)}`}</Text>
-    {day.id && <Text kind="small">{`Claimed ${claimOf(day)}`}</Text>}
+    {hasClaim(day) && <Text kind="small">{`Claimed ${claimOf(day)}`}</Text>}
     <DayTag status={day.status} hours={day.hours} />
+    <Payments payments={day.payments} />
     <LowRating day={day} />
     <Remarks day={day} />
   </>
@@ -77,7 +83,7 @@ export default function DayItem({ day, ofOneTeacher }) {
       onPress={() => show((close) => <DaySheet day={day} onClose={close} />)}
       actions={
         <View style={wide && styles.actions}>
-          <DayActions small={wide} day={day} />
+          <DayActions small={wide || !day.id} all={!day.id && !ofOneTeacher} day={day} />
         </View>
       }
     >

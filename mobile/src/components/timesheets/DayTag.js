@@ -1,7 +1,7 @@
 import { DAY_STATUSES, hoursOf } from '@rules/claims';
 import Tag from '../Tag';
 
-const TONES = { submitted: 'news', queried: 'warn', approved: 'good', missing: 'bad', upcoming: 'plain' };
+const TONES = { submitted: 'news', queried: 'warn', approved: 'good', missing: 'bad' };
 
 /** Where a day's timesheet stands, with its hours. */
 export default function DayTag({ status, hours, title = DAY_STATUSES[status] }) {

@@ -4,7 +4,12 @@ import FeedbackButton from './FeedbackButton';
 import OwnTags from './OwnTags';
 import { useUnsentTimesheet } from './paperwork';
 
-const ACTIONS = { submitted: 'Edit timesheet', queried: 'Edit timesheet', approved: 'View timesheet' };
+const ACTIONS = {
+  submitted: 'Edit timesheet',
+  queried: 'Edit timesheet',
+  approved: 'View timesheet',
+  not_worked: 'View details',
+};
 
 /** Where a completed job's timesheet stands, and the ways to it and to feedback. */
 export default function TimesheetStatus({ job }) {

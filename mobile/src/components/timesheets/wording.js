@@ -4,8 +4,8 @@ import { countOf } from '@rules/wording';
 
 export const nameOn = (day) => day.teacher_name ?? NAMELESS;
 
-export const claimOf = ({ actual_start, actual_end, break_min }) =>
-  `${actual_start}–${actual_end}, ${break_min ? `${break_min} min break` : 'no break'}`;
+export const whoseOf = (day) =>
+  [nameOn(day), formatDate(day.job.date), day.hours && hoursOf(day.hours)].filter(Boolean).join(' · ');
 
 export const rangeOf = ({ from, to }) => (from === to ? formatDate(from) : `${formatDate(from)} to ${formatDate(to)}`);
 
@@ -19,12 +19,27 @@ export const remaindersOf = ({ waiting_hours, missing, upcoming }) =>
     upcoming && [`${countOf(upcoming, 'day')} not finished`, 'plain'],
   ].filter(Boolean);
 
-export const totalOf = (total) =>
-  [`${hoursOf(total.approved_hours)} approved`, ...remaindersOf(total).map(([words]) => words)].join(' · ');
+/** What stands out in a pay run, or in a teacher's part of it. */
+export const marksOf = ({ late, corrections }) =>
+  [late && [countOf(late, 'late day'), 'warn'], corrections && [countOf(corrections, 'correction'), 'warn']].filter(
+    Boolean,
+  );
+
+export const remarksOf = (total) => [...marksOf(total), ...remaindersOf(total)];
+
+/** Such parts as one line, after any `leading` words. */
+export const lineOf = (parts, ...leading) => [...leading, ...parts.map(([words]) => words)].join(' · ');
+
+export const totalOf = (total) => lineOf(remaindersOf(total), `${hoursOf(total.approved_hours)} approved`);
+
+export const sizeOf = ({ hours, teachers }) => `${hoursOf(hours)} for ${countOf(teachers, 'teacher')}`;
+
+export const byWhom = (name, at) => `by ${name ?? NAMELESS.toLowerCase()}, ${formatInstant(at)}`;
 
 /** Decisions made in the first release have no author or time. */
-export function decisionOf({ status, hours, note, decided_by_email, decided_at }) {
-  const what = [DAY_STATUSES[status], hours && `at ${hoursOf(hours)}`];
-  const who = decided_at && `by ${decided_by_email ?? NAMELESS.toLowerCase()}, ${formatInstant(decided_at)}`;
+export function decisionOf({ status, hours, note, decided_by_name, decided_at }) {
+  const what =
+    status === 'not_worked' ? ['Marked as not worked'] : [DAY_STATUSES[status], hours && `at ${hoursOf(hours)}`];
+  const who = decided_at && byWhom(decided_by_name, decided_at);
   return [[...what, who].filter(Boolean).join(' '), note].filter(Boolean).join('\n');
 }

@@ -9,6 +9,7 @@ import { Fact, Wrap } from '@/components/Row';
 import Screen, { Body } from '@/components/Screen';
 import Text from '@/components/Text';
 import DayTag from '@/components/timesheets/DayTag';
+import Payments from '@/components/timesheets/Payments';
 import { useDeletionWarningsQuery } from '@/context/timesheet-api';
 import { deleteAccount } from '@/context/lifecycle';
 
@@ -16,13 +17,17 @@ const UnpaidDays = ({ days }) => (
   <>
     <Notice
       title={`${countOf(days.length, 'worked day')} will lose your name`}
-      detail="These are unclaimed, waiting, or approved in the last five weeks. Without your name the agency may be unable to pay them, so get them paid first."
+      detail="These have not gone to payroll, or are being corrected. Without your name the agency may be unable to pay them, so get them paid first."
     />
     <Card>
-      {days.map(({ job_id, date, school_name, status, hours }) => (
+      {days.map(({ job_id, date, school_name, status, hours, correction }) => (
         <Wrap spread key={job_id}>
           <Text>{`${formatDate(date)} · ${school_name}`}</Text>
-          <DayTag status={status} hours={hours} title={status === 'missing' ? 'Unclaimed' : undefined} />
+          {correction ? (
+            <Payments payments={[correction]} />
+          ) : (
+            <DayTag status={status} hours={hours} title={status === 'missing' ? 'Unclaimed' : undefined} />
+          )}
         </Wrap>
       ))}
     </Card>

@@ -1,54 +1,39 @@
 import { router } from 'expo-router';
-import { hoursOf, NAMELESS } from '@rules/claims';
+import { hoursOf } from '@rules/claims';
 import Button from '@/components/Button';
 import EmptyState from '@/components/EmptyState';
-import ListItem, { Cell } from '@/components/ListItem';
 import PagedList from '@/components/PagedList';
 import Screen from '@/components/Screen';
-import Tag from '@/components/Tag';
-import Text from '@/components/Text';
 import Period, { NO_DAYS, usePeriod } from '@/components/timesheets/Period';
+import TeacherTotal, { idOfTeacher } from '@/components/timesheets/TeacherTotal';
 import { remaindersOf } from '@/components/timesheets/wording';
+import { useSaveFile } from '@/components/useSaveFile';
 import { useHoursInfiniteQuery } from '@/context/timesheet-api';
-import { saveFile } from '@/net/downloads';
 
-const idOf = (teacher) => teacher.user_id ?? 'deleted';
-
-function TeacherHours({ teacher, range }) {
-  return (
-    <ListItem onPress={() => router.push({ pathname: '/hours/[id]', params: { id: idOf(teacher), ...range } })}>
-      <Cell share={2}>
-        <Text kind="strong">{teacher.name ?? NAMELESS}</Text>
-      </Cell>
-      <Cell share={3}>
-        <Text kind="small" muted>
-          {teacher.email ?? 'Everyone who has deleted their account'}
-        </Text>
-      </Cell>
-      <Cell share={6}>
-        <Tag tone={teacher.approved_hours ? 'good' : 'plain'}>{`${hoursOf(teacher.approved_hours)} approved`}</Tag>
-        {remaindersOf(teacher).map(([words, tone]) => (
-          <Tag key={words} tone={tone}>
-            {words}
-          </Tag>
-        ))}
-      </Cell>
-    </ListItem>
-  );
-}
+const TeacherHours = ({ teacher, range }) => (
+  <TeacherTotal
+    teacher={teacher}
+    tags={[
+      [`${hoursOf(teacher.approved_hours)} approved`, teacher.approved_hours ? 'good' : 'plain'],
+      ...remaindersOf(teacher),
+    ]}
+    onPress={() => router.push({ pathname: '/hours/[id]', params: { id: idOfTeacher(teacher), ...range } })}
+  />
+);
 
 export default function HoursScreen() {
   const range = usePeriod();
   const query = useHoursInfiniteQuery({ ...range, limit: 100 });
+  const save = useSaveFile();
   const { from, to } = range;
   const download = () =>
-    saveFile({ path: `/coordinator/timesheets.csv?from=${from}&to=${to}`, name: `timesheets-${from}-to-${to}` });
+    save({ path: `/coordinator/timesheets.csv?from=${from}&to=${to}`, name: `timesheets-${from}-to-${to}` });
 
   return (
     <Screen roomy title="Hours">
       <PagedList
         query={query}
-        keyExtractor={idOf}
+        keyExtractor={idOfTeacher}
         header={
           <Period range={range} totals={query.currentData?.pages[0].totals}>
             <Button online small icon="download-outline" title="Download CSV" onPress={download} />

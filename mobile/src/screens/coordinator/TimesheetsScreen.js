@@ -8,6 +8,7 @@ import Screen from '@/components/Screen';
 import Segments from '@/components/Segments';
 import ApproveTogether from '@/components/timesheets/ApproveTogether';
 import DayItem, { keyOfDay } from '@/components/timesheets/DayItem';
+import ToPayCard from '@/components/timesheets/ToPayCard';
 import { itemsOf } from '@/context/api';
 import { useTimesheetsInfiniteQuery } from '@/context/timesheet-api';
 
@@ -29,6 +30,7 @@ export default function TimesheetsScreen() {
         query={query}
         header={
           <>
+            <ToPayCard />
             <Segments label="Status" options={SEGMENTS} value={status} onChange={setStatus} />
             <ButtonRow>
               <Button
