@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { createWriteStream } from 'node:fs';
 import { readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { buffer } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
 import { FILE_TOO_LARGE, LIMITS } from '../../rules/limits.js';
 import { invalid, Refusal } from '../errors.js';
@@ -80,11 +81,13 @@ export const receiveUpload = (ctx, request, kind, keep) =>
   });
 
 /** The request's file, in memory, for one that is read and not kept. */
-export const receiveBytes = (request) =>
-  request
-    .file()
-    .then((part) => part.toBuffer())
-    .catch(blameSender);
+export async function receiveBytes(request) {
+  const part = await request.file().catch(blameSender);
+  if (!part) throw invalid({ file: 'Attach one file' });
+  const bytes = await buffer(part.file).catch(blameSender);
+  if (part.file.truncated) throw new Refusal(413, 'too_large', FILE_TOO_LARGE);
+  return bytes;
+}
 
 /** Sends a stored file so that no browser will run it as a page. */
 export async function sendUpload(ctx, reply, name) {
