@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { countOf } from '../../rules/wording.js';
 import { endSessions } from '../accounts/sessions.js';
-import { coordinatorIds } from '../accounts/users.js';
+import { isLastCoordinator } from '../accounts/users.js';
 import { all } from '../db/queries.js';
 import { conflict } from '../errors.js';
 import { removeUploads } from '../files/uploads.js';
@@ -29,7 +29,7 @@ async function clearNotes(tx, userId) {
 export async function deleteAccount(tx, { id, role }) {
   await tx.lockMatching();
   await tx.lockRow('users', id);
-  if (role === 'coordinator' && (await coordinatorIds(tx)).every((each) => each === id)) {
+  if (role === 'coordinator' && (await isLastCoordinator(tx, id))) {
     throw conflict('last_coordinator', 'You are the only coordinator. Add another before you delete this account');
   }
 

@@ -1,18 +1,15 @@
 import { fileOfPayRun, PAY_FILES } from '../../rules/claims.js';
 import * as field from '../../rules/fields.js';
 import { paidUpToForm, payRunForm } from '../../rules/forms.js';
-import { checked } from '../errors.js';
 import { allow, WORKERS } from '../http/access.js';
 import { noContent, pageOf } from '../http/replies.js';
-import { listQuery } from '../http/validation.js';
+import { keyOf, listQuery } from '../http/validation.js';
 import { csvOfPayRun, sendCsv } from './csv.js';
 import { listUnpaidDays } from './days.js';
 import { paymentsTo } from './ledger.js';
 import { closePayRun, listPayRuns, payRun, undoPayRun } from './pay-runs.js';
 import { DAY, PAY_RUN, PAYMENT, TO_PAY } from './shapes.js';
 import { openRun, toPay } from './to-pay.js';
-
-const KEY = field.record({ 'idempotency-key': field.text() });
 
 export function payRoutes(app, ctx) {
   app.get(
@@ -27,10 +24,10 @@ export function payRoutes(app, ctx) {
   app.post(
     '/coordinator/pay-runs',
     allow('coordinator', 'Close a pay run. Takes an Idempotency-Key header', { body: payRunForm, reply: PAY_RUN }),
-    async ({ user, body, headers }, reply) => {
-      const key = checked(KEY, headers)['idempotency-key'] || null;
-      const run = await openRun(ctx, body);
-      return reply.code(201).send(await ctx.write((tx) => closePayRun(tx, user.id, { ...body, key }, run)));
+    async (request, reply) => {
+      const form = { ...request.body, key: keyOf(request) };
+      const run = await openRun(ctx, form);
+      return reply.code(201).send(await ctx.write((tx) => closePayRun(tx, request.user.id, form, run)));
     },
   );
 

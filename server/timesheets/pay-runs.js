@@ -23,7 +23,7 @@ async function announceRun(tx, number) {
 }
 
 /** `run` is what openRun() gave just before, since reading a large one would keep the transaction open too long. */
-export async function closePayRun(tx, closed_by, { version, paid_up_to, key = null }, run) {
+export async function closePayRun(tx, closed_by, { version, paid_up_to, key }, run) {
   const ledger = await lockLedger(tx);
   const earlier = await first(tx, sql`${RUNS} where r.closed_by = ${closed_by} and r.idempotency_key = ${key}`);
   if (earlier) return earlier;
