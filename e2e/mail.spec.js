@@ -1,3 +1,4 @@
+import { smtpRefusal } from '../test/support/mail-server.js';
 import { agencyWithMail } from '../test/support/mail.js';
 import { PASSWORD } from '../test/support/people.js';
 import { until } from '../test/support/phone.js';
@@ -30,9 +31,14 @@ async function doubleTap(page, name) {
   await page.unrouteAll({ behavior: 'ignoreErrors' });
 }
 
-test('from an email to “Job is yours”, with no app open', async ({ agency, open }) => {
+test('from an email to “Job is yours” and a timesheet, with no app open', async ({ agency, open }) => {
   const teacher = await agency.reader();
-  const job = await agency.job({ notes: 'Room M4.\nThe work is on the desk.' });
+  const school = await agency.school({
+    name: 'Gatehouse School',
+    procedures: 'Ring at the blue gate, and sign in at reception.\nBring photo ID.',
+    contacts: [{ role: 'Cover manager', phone: '01632 960000 ext 204', email: 'cover@school.example' }],
+  });
+  const job = await agency.job({ school_id: school.id, notes: 'Room M4.\nThe work is on the desk.' });
   const [{ links }] = await agency.mailAfter(10);
 
   const page = await open(links[0]);
@@ -41,6 +47,10 @@ test('from an email to “Job is yours”, with no app open', async ({ agency, o
   await doubleTap(page, 'Accept');
   await expect(heading(page, 'Job is yours')).toBeVisible();
   await lookAt(page, 'offer-yours');
+  const saving = page.waitForEvent('download');
+  await page.getByRole('link', { name: 'Add to calendar' }).click();
+  expect((await saving).suggestedFilename()).toBe('booking.ics');
+  expect((await agency.mailAfter(0))[0].subject).toMatch(/^You are booked/);
   expect((await teacher.get(`/jobs/${job.id}`)).state).toBe('yours');
 
   await agency.edit(job, { end_time: '15:00' });
@@ -51,6 +61,47 @@ test('from an email to “Job is yours”, with no app open', async ({ agency, o
   await button(page, 'I have seen this').click();
   await expect(heading(page, 'Job is yours')).toBeVisible();
   expect(await agency.coordinator.list('/coordinator/unopened')).toEqual([]);
+
+  agency.setClock(job.date, '16:00');
+  await page.reload();
+  await page.getByLabel('Break (minutes)').fill('300');
+  await button(page, 'Submit timesheet').click();
+  await expect(page.getByLabel('Break (minutes)')).toHaveAccessibleDescription(/0 to 120/);
+  await lookAt(page, 'offer-timesheet-320');
+  await page.getByLabel('Break (minutes)').fill('30');
+  await doubleTap(page, 'Submit timesheet');
+  await expect(page.getByRole('status')).toContainText('Submitted, 6 hours');
+});
+
+test('an address is mended by its owner, or by a coordinator who sees that it was refused', async ({
+  agency,
+  signIn,
+}) => {
+  const teacher = await agency.reader();
+  const page = await signIn(teacher);
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await button(page, 'Change your email address').click();
+  await page.getByLabel('New email address').fill('mistyped@sample.example');
+  await page.getByLabel('Your password').fill('not my password');
+  await button(page, 'Save address').click();
+  await expect(text(page, 'That is not your password')).toBeVisible();
+  await lookAt(page, 'change-email');
+  agency.mail.onRecipient = () => Promise.reject(smtpRefusal(550, '5.1.1 No such user'));
+  await page.getByLabel('Your password').fill(PASSWORD);
+  await button(page, 'Save address').click();
+  await expect(text(page, 'Email is not reaching you')).toBeVisible();
+  await lookAt(page, 'email-refused');
+
+  const desk = await signIn(agency.coordinator);
+  await expect(desk.getByRole('tab', { name: 'Jobs' })).toBeVisible();
+  await desk.goto(`${agency.url}/app/teacher/${teacher.id}`);
+  await expect(text(desk, 'Ring them to check the address')).toBeVisible();
+  await lookAt(desk, 'teacher-email-refused');
+  await button(desk, 'Change their email address').click();
+  await desk.getByLabel('New email address').fill('right@sample.example');
+  await button(desk, 'Save address').click();
+  await expect(text(desk, 'Ring them to check the address')).toBeHidden();
+  await expect(text(page, 'Once right@sample.example is confirmed')).toBeVisible();
 });
 
 test('a teacher in a browser is asked to confirm their address, and Settings says what mail does', async ({
@@ -91,6 +142,9 @@ test('with the mail server down, a coordinator is told, and texts or copies a te
   const page = await signIn(agency.coordinator, { permissions: ['clipboard-read', 'clipboard-write'] });
   await expect(text(page, '1 email could not be sent')).toBeVisible();
   await lookAt(page, 'mail-trouble');
+  await button(page, 'Whom to ring').click();
+  await expect(page.getByRole('link', { name: /Sample Teacher.*07700 900123/ })).toBeVisible();
+  await lookAt(page, 'whom-to-ring');
   await page.goto(`${agency.url}/app/job/${job.id}`);
   await page.evaluate(() => (window.open = (address) => (window.opened = address)));
   await button(page, 'Text Sample Teacher').click();

@@ -2,7 +2,11 @@ import { api, change, read } from './api';
 
 const mailApi = api.injectEndpoints({
   endpoints: (build) => ({
-    confirmEmail: change(build, 'POST /me/email/confirm', ['Me']),
+    confirmEmail: build.mutation({
+      query: () => ({ method: 'POST', url: '/me/email/confirm', data: {} }),
+      transformResponse: (_reply, _meta, email) => email,
+      invalidatesTags: (email) => (email ? ['Me'] : []),
+    }),
     changeTeachersAddress: change(build, 'PUT /coordinator/teachers/:id/email', ['People'], { repeatable: true }),
     mailTrouble: read(build, () => '/coordinator/mail', 'Desk'),
     retryMail: change(build, 'POST /coordinator/mail/retry', ['Desk']),
@@ -13,5 +17,8 @@ const mailApi = api.injectEndpoints({
 export const { useChangeTeachersAddressMutation, useMailTroubleQuery, useRetryMailMutation, useMakeOfferLinkMutation } =
   mailApi;
 
-/** Its callers share one result, so that every screen knows that the link is on its way. */
-export const useConfirmEmail = () => mailApi.useConfirmEmailMutation({ fixedCacheKey: 'confirm-email' });
+/** Its callers share one result, so that every screen knows which address a link was last `sentTo`. */
+export function useConfirmEmail() {
+  const [send, { data }] = mailApi.useConfirmEmailMutation({ fixedCacheKey: 'confirm-email' });
+  return { send, sentTo: data };
+}

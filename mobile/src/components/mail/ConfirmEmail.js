@@ -8,7 +8,8 @@ import Notice from '../Notice';
 /** Asks for the address to be confirmed, for the reason given. `children` are more buttons. */
 export function ConfirmNotice({ title, reason, children }) {
   const { email } = useMe();
-  const [send, { isSuccess: sent }] = useConfirmEmail();
+  const { send, sentTo } = useConfirmEmail();
+  const sent = sentTo === email;
   // The link is opened somewhere else, perhaps on another device.
   useMeQuery(undefined, { skip: !sent, pollingInterval: 3000 });
   return (
@@ -23,7 +24,7 @@ export function ConfirmNotice({ title, reason, children }) {
         online
         look={sent ? 'plain' : 'accent'}
         title={sent ? 'Send it again' : 'Confirm my email'}
-        onPress={() => send().unwrap()}
+        onPress={() => send(email).unwrap()}
       />
       {!sent && children}
     </Notice>

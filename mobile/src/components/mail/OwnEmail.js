@@ -11,12 +11,12 @@ import AddressSheet from './AddressSheet';
 function OwnAddressSheet({ onClose }) {
   const me = useMe();
   const [changeMe] = useChangeMeMutation();
-  const [askToConfirm] = useConfirmEmail();
+  const { send } = useConfirmEmail();
 
   async function save(values) {
-    const { mail } = await changeMe(values).unwrap();
+    const { email, mail } = await changeMe(values).unwrap();
     // If this fails, Settings still offers "Confirm my email".
-    if (mail.available && !mail.confirmed) askToConfirm();
+    if (mail.available && !mail.confirmed) send(email);
   }
 
   return (
