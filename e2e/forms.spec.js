@@ -1,7 +1,8 @@
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import sharp from 'sharp';
-import { formatDate, instantOf, londonDate, londonTime, nextSchoolDay } from '../rules/time.js';
+import { nextSchoolDay } from '../rules/holidays.js';
+import { formatDate, instantOf, londonDate, londonTime } from '../rules/time.js';
 import { multipart } from '../test/support/client.js';
 import { runCommand } from '../test/support/processes.js';
 import { attach, button, card, expect, field, pick, tab, test, text } from './support/fixtures.js';
@@ -27,7 +28,8 @@ test('a job form keeps what was typed when the server refuses it, and a double t
   expect(await agency.coordinator.list('/coordinator/jobs')).toMatchObject([{ slot: 'pm', date: agency.day(1) }]);
 
   await button(desk, 'Duplicate').click();
-  await expect(field(desk, 'Date')).toHaveValue(formatDate(nextSchoolDay(agency.day(1)), 'DD/MM/YYYY'));
+  const holidays = (await agency.coordinator.get('/holidays')).items;
+  await expect(field(desk, 'Date')).toHaveValue(formatDate(nextSchoolDay(agency.day(1), holidays), 'DD/MM/YYYY'));
 });
 
 test('a teacher is shown the new details when a job changed after they saw it', async ({ agency, signIn }) => {

@@ -51,7 +51,7 @@ test('a save from a stale screen shows the other device’s change, and then kee
   await button(phone, 'Save preferences').click();
   await teacher.put('/me/profile', { ...PROFILE, transport_mode: 'bike' });
   letSave();
-  await expect(text(phone, 'How you travel: Cycling')).toBeVisible();
+  await expect(text(phone, 'Travel: Cycling')).toBeVisible();
   await lookAt(phone, 'preferences-changed-elsewhere');
   await button(phone, 'Save preferences').click();
   await expect(text(phone, 'Preferences saved')).toBeVisible();

@@ -36,9 +36,9 @@ test('a coordinator finds who is free on a day, reads their page and changes the
   await expect(row(desk, 'Uskside High School')).toBeVisible();
   await expect(text(desk, `${formatDate(date, 'ddd')} (booked)`)).toBeVisible();
   await lookAt(desk, 'teacher-320');
-  await button(desk, 'Change their name').click();
+  await button(desk, 'Change their name or phone').click();
   await field(desk, 'Legal name').fill('Sample Married');
-  await button(desk, 'Save name').click();
+  await button(desk, 'Save details').click();
   await expect(desk.getByRole('heading', { name: 'Sample Married' })).toBeVisible();
   await lookAt(desk, 'teacher-320-foot');
 });

@@ -27,6 +27,7 @@ export async function readAvailability(ctx, userId) {
       order by date`,
   );
   return {
+    user_id: userId,
     today,
     revision,
     days: rows.filter((row) => row.slot !== 'booked'),

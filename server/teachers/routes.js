@@ -24,6 +24,7 @@ const PROFILE = record({
 });
 
 const AVAILABILITY = record({
+  user_id: text,
   today: text,
   revision: whole,
   days: listOf(record({ date: text, slot: text })),

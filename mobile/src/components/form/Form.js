@@ -118,13 +118,19 @@ export function Submit({ guard, ...props }) {
   );
 }
 
-/** Asks before a way back throws away what was typed. */
-export function LeaveGuard() {
-  const { dirty, isSubmitting } = useFormikContext();
+/** While there is `unsaved` work, asks before a way back throws it away. */
+export function useLeaveGuard(unsaved, onDiscard) {
   const navigation = useNavigation();
   const confirm = useConfirm();
-  usePreventRemove(dirty && !isSubmitting, async ({ data }) => {
-    if (await confirm(DISCARD)) navigation.dispatch(data.action);
+  usePreventRemove(unsaved, async ({ data }) => {
+    if (!(await confirm(DISCARD))) return;
+    onDiscard?.();
+    navigation.dispatch(data.action);
   });
+}
+
+export function LeaveGuard() {
+  const { dirty, isSubmitting } = useFormikContext();
+  useLeaveGuard(dirty && !isSubmitting);
   return null;
 }

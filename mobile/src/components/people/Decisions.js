@@ -28,13 +28,13 @@ const REJECT = {
   look: 'danger',
   message: WAIT,
 };
-const WITHDRAW = {
+export const WITHDRAW = {
   ...REJECT,
   title: 'Withdraw approval',
   action: 'End their access',
   message: `They stop being a teacher at once, and their coming jobs are offered to others. ${WAIT}`,
 };
-const REINSTATE = {
+export const REINSTATE = {
   ...APPROVE,
   title: 'Restore approval',
   action: 'Make them a teacher again',

@@ -1,11 +1,13 @@
+import { router } from 'expo-router';
 import { JOB_SLOTS } from '@rules/catalogue';
 import { formatDate, mondayOf } from '@rules/time';
+import Button from '../Button';
 import Card from '../Card';
 import Row from '../Row';
 import Text from '../Text';
 
 /** The days that a teacher has marked as available, a line for each week. */
-export default function FreeDays({ teacher: { availability, bookings } }) {
+export default function FreeDays({ teacher: { user_id, availability, bookings } }) {
   const days = availability.filter((day) => day.slot !== 'none');
   const weeks = [...new Set(days.map((day) => mondayOf(day.date)))];
   const describe = ({ date, slot }) =>
@@ -30,6 +32,13 @@ export default function FreeDays({ teacher: { availability, bookings } }) {
             .join(', ')}
         />
       ))}
+      <Button
+        small
+        online
+        look="plain"
+        title="Mark their days"
+        onPress={() => router.push(`/teacher-days/${user_id}`)}
+      />
     </Card>
   );
 }

@@ -1,26 +1,34 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SUBJECTS } from '@rules/catalogue';
 import { LIMITS } from '@rules/limits';
+import { TEACHER_GROUPS } from '@rules/profiles';
 import { addDays, formatDate, londonDate } from '@rules/time';
 import { useTeachersInfiniteQuery } from '@/context/people-api';
 import { spokenPhone } from '@/helpers/links';
 import { useNow } from '@/hooks/useNow';
 import { useSearch } from '@/hooks/useSettled';
+import Button from '../Button';
 import { Filter } from '../Chip';
 import DateSheet from '../desk/DateSheet';
 import EmptyState from '../EmptyState';
+import { optionsOf } from '../form/ChipsField';
 import { SearchBox } from '../form/TextField';
 import ListItem, { Cell } from '../ListItem';
 import PagedList from '../PagedList';
 import { Wrap } from '../Row';
 import Tag from '../Tag';
 import Text from '../Text';
-import { reachOf } from './alerts';
+import AddTeacherSheet from './AddTeacherSheet';
+import ChoiceFilter from './ChoiceFilter';
+import { InviteAll } from './Invitations';
+import { tagsOf } from './standing';
 
 const FREE = { full: 'Free all day', am: 'Free AM', pm: 'Free PM' };
 
-function renderTeacher({ item: { user_id, name, phone, email, alerts, free } }) {
-  const { tone, title } = reachOf(alerts);
+function TeacherItem({ teacher, now }) {
+  const { user_id, name, phone, email, free } = teacher;
   return (
     <ListItem onPress={() => router.push(`/teacher/${user_id}`)}>
       <Cell>
@@ -31,13 +39,31 @@ function renderTeacher({ item: { user_id, name, phone, email, alerts, free } }) 
           {[phone && spokenPhone(phone), email].filter(Boolean).join(' · ')}
         </Text>
       </Cell>
-      <Cell>
-        {Boolean(free) && <Tag tone="news">{FREE[free]}</Tag>}
-        <Tag tone={tone} icon="notifications-outline">
-          {title}
-        </Tag>
+      <Cell share={2}>
+        <View style={styles.tags}>
+          {Boolean(free) && <Tag tone="news">{FREE[free]}</Tag>}
+          {tagsOf(teacher, now).map(({ tone, icon, title }) => (
+            <Tag key={title} tone={tone} icon={icon}>
+              {title}
+            </Tag>
+          ))}
+        </View>
       </Cell>
     </ListItem>
+  );
+}
+
+const setShow = (show) => router.setParams({ show });
+
+function Actions() {
+  const [adding, setAdding] = useState(false);
+  return (
+    <View style={styles.controls}>
+      <Button small online look="accent" icon="add" title="Add a teacher" onPress={() => setAdding(true)} />
+      <Button small online look="plain" title="Import" onPress={() => router.push('/import?kind=teachers')} />
+      <InviteAll onList={() => setShow('not_signed_in')} />
+      {adding && <AddTeacherSheet onClose={() => setAdding(false)} />}
+    </View>
   );
 }
 
@@ -46,24 +72,34 @@ export default function TeacherList({ header }) {
   const [date, setDate] = useState();
   const [signedOut, setSignedOut] = useState(false);
   const [choosing, setChoosing] = useState(false);
-  const today = londonDate(useNow());
-  const filtered = search || date || signedOut;
+  const [subject, setSubject] = useState();
+  // The group is in the address, so that a notification can name it.
+  const asked = useLocalSearchParams().show;
+  const show = Object.keys(TEACHER_GROUPS).find((name) => name === asked);
+  const now = useNow();
+  const today = londonDate(now);
+  const filtered = search || date || subject || show || signedOut;
 
   return (
     <>
       <PagedList
-        query={useTeachersInfiniteQuery({ search, date, free: Boolean(date), signed_out: signedOut })}
+        query={useTeachersInfiniteQuery({ search, date, subject, show, free: Boolean(date), signed_out: signedOut })}
         header={
           <>
             {header}
             <SearchBox label="Search teachers" {...typing} />
-            <Wrap>
-              <Filter
-                title={`Free on ${date ? formatDate(date) : 'a date'}`}
-                chosen={Boolean(date)}
-                onPress={() => (date ? setDate(undefined) : setChoosing(true))}
-              />
-              <Filter title="Signed out" chosen={signedOut} onPress={() => setSignedOut(!signedOut)} />
+            <Wrap spread>
+              <View style={styles.controls}>
+                <Filter
+                  title={`Free on ${date ? formatDate(date) : 'a date'}`}
+                  chosen={Boolean(date)}
+                  onPress={() => (date ? setDate(undefined) : setChoosing(true))}
+                />
+                <ChoiceFilter label="Subject" options={optionsOf(SUBJECTS)} value={subject} onChange={setSubject} />
+                <ChoiceFilter label="Status" options={optionsOf(TEACHER_GROUPS)} value={show} onChange={setShow} />
+                <Filter title="Signed out" chosen={signedOut} onPress={() => setSignedOut(!signedOut)} />
+              </View>
+              <Actions />
             </Wrap>
           </>
         }
@@ -71,10 +107,14 @@ export default function TeacherList({ header }) {
           <EmptyState
             icon="people-outline"
             title={filtered ? 'No teachers match' : 'No teachers yet'}
-            detail={filtered ? 'Try another spelling, or clear a filter.' : 'Approve an application to add one.'}
+            detail={
+              filtered
+                ? 'Try another spelling, or clear a filter.'
+                : 'Add one, import a spreadsheet, or approve an application.'
+            }
           />
         }
-        renderItem={renderTeacher}
+        renderItem={({ item }) => <TeacherItem teacher={item} now={now} />}
       />
       {choosing && (
         <DateSheet
@@ -88,3 +128,9 @@ export default function TeacherList({ header }) {
     </>
   );
 }
+
+const wrapping = { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1 };
+const styles = StyleSheet.create({
+  controls: { ...wrapping, gap: 8 },
+  tags: { ...wrapping, gap: 4, paddingVertical: 3 },
+});

@@ -7,6 +7,7 @@ import Contact from '@/components/Contact';
 import { DocumentRow } from '@/components/Documents';
 import Loaded from '@/components/Loaded';
 import AnswerRows from '@/components/people/AnswerRows';
+import ChecksCard from '@/components/people/ChecksCard';
 import Decisions from '@/components/people/Decisions';
 import Screen, { Body } from '@/components/Screen';
 import Tag from '@/components/Tag';
@@ -32,6 +33,7 @@ function Review({ application }) {
           <DocumentRow key={document.id} document={document} />
         ))}
       </Card>
+      <ChecksCard id={user_id} />
       <Decisions application={application} />
       <Timeline application={application} />
       {timeline.some((step) => step.status === 'approved') && (

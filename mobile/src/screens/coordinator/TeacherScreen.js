@@ -1,49 +1,62 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { QUALIFICATIONS, TRANSPORT_MODES, YEAR_GROUPS } from '@rules/catalogue';
+import { QUALIFICATIONS } from '@rules/catalogue';
+import { lackInWords, profileInWords } from '@rules/profiles';
+import Button from '@/components/Button';
 import Card from '@/components/Card';
 import Contact from '@/components/Contact';
 import Loaded from '@/components/Loaded';
+import TeacherEmail from '@/components/mail/TeacherEmail';
 import Notice from '@/components/Notice';
 import { reachOf } from '@/components/people/alerts';
+import { ApprovalRow, Paused, PauseRow } from '@/components/people/Approval';
 import BookingRow from '@/components/people/BookingRow';
+import ChecksCard from '@/components/people/ChecksCard';
+import DetailsSheet from '@/components/people/DetailsSheet';
 import FreeDays from '@/components/people/FreeDays';
+import { Invite } from '@/components/people/Invitations';
 import Row from '@/components/Row';
 import Screen, { Body } from '@/components/Screen';
 import Text from '@/components/Text';
 import { useTeacherQuery } from '@/context/people-api';
 import PasswordLinkSheet from './PasswordLinkSheet';
-import RenameSheet from './RenameSheet';
 
-/** "Reception to Year 2, Year 7". */
-function spansOf(years) {
-  const sorted = [...years].sort((a, b) => a - b);
-  const lasts = sorted.filter((year) => !years.includes(year + 1));
-  return sorted
-    .filter((year) => !years.includes(year - 1))
-    .map((first, index) => [...new Set([first, lasts[index]])].map((year) => YEAR_GROUPS[year]).join(' to '))
-    .join(', ');
-}
+const ICONS = { Subjects: 'book', 'Year groups': 'people', Home: 'home', Travel: 'navigate' };
 
 function Teaching({ teacher }) {
-  const { has_profile, subjects, year_groups, qualification, home_label, transport_mode, max_travel_min } = teacher;
+  const { user_id, status, qualification, home_label, lacks = [] } = teacher;
+  const words = profileInWords(teacher);
+  if (home_label && lacks.includes('home')) words.Home = `${home_label}, which could not be placed`;
+  const areas = words['Preferred areas'];
   return (
     <Card title="What they teach">
-      <Row icon="book" title="Subjects" detail={subjects.join(', ')} />
-      <Row icon="ribbon" title="Qualification" detail={QUALIFICATIONS[qualification]} />
-      {has_profile ? (
-        <>
-          <Row icon="people" title="Year groups" detail={spansOf(year_groups)} />
-          <Row
-            icon="navigate"
-            title="Travel"
-            detail={`${TRANSPORT_MODES[transport_mode]}, up to ${max_travel_min} min from ${home_label ?? 'home'}`}
-          />
-        </>
-      ) : (
-        <Notice title="No profile yet" detail="No job is offered to them until they finish Profile setup." />
+      {Object.entries(ICONS).map(([title, icon]) => (
+        <Row key={title} icon={icon} title={title} detail={words[title] || 'Not given'} />
+      ))}
+      {Boolean(areas) && <Row icon="location" title="Preferred areas" detail={areas} />}
+      {qualification && <Row icon="ribbon" title="Qualification" detail={QUALIFICATIONS[qualification]} />}
+      {status === 'approved' && (
+        <Button
+          small
+          online
+          look="plain"
+          title="Edit their profile"
+          onPress={() => router.push(`/teacher-profile/${user_id}`)}
+        />
       )}
     </Card>
+  );
+}
+
+/** How alerts reach a teacher, and what keeps jobs from them. */
+function Standing({ teacher }) {
+  const { joined = true, lacks = [], paused_at, alerts } = teacher;
+  return (
+    <>
+      {paused_at && <Paused teacher={teacher} />}
+      {joined ? <Notice icon="notifications" {...reachOf(alerts)} /> : <Invite teacher={teacher} />}
+      {lacks.length > 0 && <Notice title="No job can match yet" detail={`They have ${lackInWords(lacks)}.`} />}
+    </>
   );
 }
 
@@ -59,11 +72,11 @@ const Jobs = ({ title, jobs, none }) => (
 function Records({ teacher }) {
   const [sheet, setSheet] = useState(null);
   const close = () => setSheet(null);
-  const { user_id, application_id, status, email } = teacher;
+  const { user_id, application_id, application_status, status, email, paused_at, joined = true } = teacher;
   return (
     <Card>
       <Row role="link" icon="time" title="Hours" onPress={() => router.push(`/hours/${user_id}`)} />
-      {status !== 'draft' && (
+      {application_id && application_status !== 'draft' && (
         <Row
           role="link"
           icon="document-text"
@@ -72,25 +85,26 @@ function Records({ teacher }) {
           onPress={() => router.push(`/review/${application_id}`)}
         />
       )}
-      {status === 'approved' && <Row icon="create" title="Change their name" onPress={() => setSheet('name')} />}
-      <Row icon="key" title="Reset their password" onPress={() => setSheet('password')} />
-      {sheet === 'name' && <RenameSheet teacher={teacher} onClose={close} />}
+      <Row icon="create" title="Change their name or phone" onPress={() => setSheet('details')} />
+      {joined && <Row icon="key" title="Reset their password" onPress={() => setSheet('password')} />}
+      {status === 'approved' && !paused_at && <PauseRow teacher={teacher} />}
+      <ApprovalRow teacher={teacher} />
+      {sheet === 'details' && <DetailsSheet teacher={teacher} onClose={close} />}
       {sheet === 'password' && <PasswordLinkSheet email={email} onClose={close} />}
     </Card>
   );
 }
 
 function Teacher({ teacher }) {
-  const { name, phone, email, status, alerts, bookings, worked, barred_from } = teacher;
+  const { user_id, name, phone, email, status, bookings, worked, barred_from } = teacher;
   const approved = status === 'approved';
-  const { tone, title, detail } = reachOf(alerts);
   return (
     <>
       <Card title={name ?? email}>
         <Contact name="Phone" phone={phone} />
-        <Contact name="Email" email={email} />
+        <TeacherEmail teacher={teacher} />
         {approved ? (
-          <Notice tone={tone} icon="notifications" title={title} detail={detail} />
+          <Standing teacher={teacher} />
         ) : (
           <Notice title="No longer a teacher" detail="Their approval was withdrawn." />
         )}
@@ -98,6 +112,7 @@ function Teacher({ teacher }) {
       <Teaching teacher={teacher} />
       <Jobs title="Bookings" jobs={bookings} none="Nothing is booked." />
       {approved && <FreeDays teacher={teacher} />}
+      <ChecksCard id={user_id} />
       {worked.length > 0 && <Jobs title="Last worked" jobs={worked} />}
       {barred_from.length > 0 && (
         <Card title="Do not send to">

@@ -1,31 +1,32 @@
 import { useFormikContext } from 'formik';
 import { useState } from 'react';
 import { LIMITS } from '@rules/limits';
-import Button, { IconButton } from '@/components/Button';
-import Card from '@/components/Card';
-import { useFormField } from '@/components/form/Field';
-import { SheetField } from '@/components/form/PickerField';
-import PlaceSheet from '@/components/form/PlaceSheet';
-import TextField from '@/components/form/TextField';
-import Row from '@/components/Row';
-import Text from '@/components/Text';
+import Button, { IconButton } from '../Button';
+import Card from '../Card';
+import { useFormField } from '../form/Field';
+import { SheetField } from '../form/PickerField';
+import PlaceSheet from '../form/PlaceSheet';
+import TextField from '../form/TextField';
+import Row from '../Row';
+import Text from '../Text';
 import { palette } from '@/helpers/theme';
 
 // The parts of Preferences that are about places.
 
 const USUAL_RADIUS_KM = 10;
 
-export function HomeField({ hint }) {
+export function HomeField({ question }) {
   const { values, setValues } = useFormikContext();
   const errors = [useFormField('home_lat').error, useFormField('home_lng').error];
   const pick = ({ label, lat, lng }) => setValues({ ...values, home_label: label, home_lat: lat, home_lng: lng });
+  const hint = values.home_label ? `We could not place ${values.home_label}. Choose the nearest town.` : undefined;
   return (
     <SheetField
       label="Home"
       hint={values.home_lat ? 'Travel times are from here.' : hint}
       error={errors.find(Boolean)}
       chosen={values.home_lat ? (values.home_label ?? `${values.home_lat}, ${values.home_lng}`) : undefined}
-      sheet={(close) => <PlaceSheet title="Where do you live?" onPick={pick} onClose={close} />}
+      sheet={(close) => <PlaceSheet title={question} onPick={pick} onClose={close} />}
     />
   );
 }

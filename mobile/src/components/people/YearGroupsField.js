@@ -1,9 +1,9 @@
 import { YEAR_GROUPS } from '@rules/catalogue';
 import { KEY_STAGES } from '@rules/key-stages';
-import Chip from '@/components/Chip';
-import Field, { useFormField } from '@/components/form/Field';
-import PickerField from '@/components/form/PickerField';
-import { Wrap } from '@/components/Row';
+import Chip from '../Chip';
+import Field, { useFormField } from '../form/Field';
+import PickerField from '../form/PickerField';
+import { Wrap } from '../Row';
 
 /** Year groups, a key stage at a time or one by one. */
 export default function YearGroupsField() {
