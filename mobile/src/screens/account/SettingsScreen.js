@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { Linking } from 'react-native';
 import { useSelector } from 'react-redux';
 import AlertSettings from '@/components/AlertSettings';
 import Card from '@/components/Card';
@@ -8,16 +9,22 @@ import Contact from '@/components/Contact';
 import { Credits } from '@/components/form/PlaceSheet';
 import OwnEmail from '@/components/mail/OwnEmail';
 import Notice from '@/components/Notice';
+import Coordinators from '@/components/people/Coordinators';
+import OwnClearance from '@/components/people/OwnClearance';
 import Row from '@/components/Row';
 import Screen, { Body } from '@/components/Screen';
 import { signOut } from '@/context/lifecycle';
 import { spokenPhone } from '@/helpers/links';
+import { SERVER_URL } from '@/helpers/server-address';
 import { palette } from '@/helpers/theme';
 import { useMe } from '@/hooks/useMe';
 import PasswordLinkSheet from '../coordinator/PasswordLinkSheet';
 import PhoneSheet from './PhoneSheet';
 
 const ROLES = { applicant: 'Applicant', teacher: 'Teacher', coordinator: 'Coordinator' };
+
+const openManual = (role) =>
+  Linking.openURL(`${SERVER_URL}/help/${role === 'coordinator' ? 'coordinators' : 'teachers'}`);
 
 export default function SettingsScreen({ home }) {
   const me = useMe();
@@ -56,6 +63,7 @@ export default function SettingsScreen({ home }) {
             {resetting && <PasswordLinkSheet onClose={() => setResetting(false)} />}
           </Card>
         )}
+        {me.role === 'coordinator' && <Coordinators />}
         <Card title="Account">
           <Row icon="person" title={me.name ?? ROLES[me.role]} detail={me.email} />
           <OwnEmail />
@@ -68,6 +76,7 @@ export default function SettingsScreen({ home }) {
             />
           )}
           {renumbering && <PhoneSheet onClose={() => setRenumbering(false)} />}
+          <OwnClearance />
           <Row guard icon="log-out" title="Sign out" onPress={leave} />
           <Row
             icon="trash"
@@ -77,6 +86,7 @@ export default function SettingsScreen({ home }) {
           />
         </Card>
         <Card title="About">
+          <Row icon="help-circle" title="How to use this app" onPress={() => openManual(me.role)} />
           <Row icon="business" title={me.agency.name} detail="Your agency" />
           <Contact {...me.agency} name="Coordinator" />
           {me.role === 'coordinator' && !me.agency.phone && !me.agency.email && (
