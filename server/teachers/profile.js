@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { profileForm } from '../../rules/forms.js';
+import { findPostcode } from '../../rules/postcodes.js';
 import { lacksOf, USUAL_TRAVEL } from '../../rules/profiles.js';
 import { all, first } from '../db/queries.js';
 import { checked, conflict } from '../errors.js';
@@ -90,12 +91,14 @@ export async function saveProfile(tx, user_id, form) {
   return old;
 }
 
-/** For when postcodes have been imported: places the homes that were waiting for them, and counts those. */
+/** For when postcodes have been imported: places the homes that had no place or a rough one, and counts those. */
 export async function placeHomes(ctx) {
-  const waiting = sql`select user_id, revision, home_label from partial_profiles where home_lat is null`;
+  const waiting = sql`select user_id, revision, home_label from partial_profiles
+      where home_lat is null or home_label like 'Near %'
+    union all select user_id, revision, home_label from teacher_profiles where home_label like 'Near %'`;
   let placed = 0;
-  for (const { user_id, ...profile } of await all(ctx, waiting)) {
-    const form = await withHomePlaced(ctx, profile);
+  for (const { user_id, revision, home_label } of await all(ctx, waiting)) {
+    const form = await withHomePlaced(ctx, { revision, home_label: findPostcode(home_label ?? '') });
     if (!form.home_lat) continue;
     await ctx
       .write((tx) => saveProfile(tx, user_id, form))
