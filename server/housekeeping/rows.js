@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { londonDate, minutesAfter } from '../../rules/time.js';
+import { spentOfferLinks } from '../accounts/offer-links.js';
 import { all, first } from '../db/queries.js';
 import { DAY_MINUTES } from './clock.js';
 
@@ -11,7 +12,6 @@ const KEYS_OF_EXPIRING = {
   sign_in_codes: 'code_hash',
   password_links: 'token_hash',
   email_links: 'token_hash',
-  offer_links: 'secret_hash',
   invitations: 'token_hash',
   attempts: 'key_hash',
 };
@@ -44,7 +44,10 @@ const spentTokens = (now) => sql`
 /** While a job is still to come, its notifications are what stops a teacher being alerted to it twice. */
 async function oldNotifications(ctx, now, yearAgo) {
   // Their ids rise, so the search can end at the first that is recent. A date to come is a wrong clock's.
-  const recent = await first(ctx, sql`select id from notifications where sent_at between ${yearAgo} and ${now} order by id limit 1`);
+  const recent = await first(
+    ctx,
+    sql`select id from notifications where sent_at between ${yearAgo} and ${now} order by id limit 1`,
+  );
   return sql`sent_at < ${yearAgo} ${recent ? sql`and id < ${recent.id}` : sql``}
     and not exists (select 1 from jobs j where j.id = notifications.job_id and j.ends_at > ${now})`;
 }
@@ -53,6 +56,7 @@ export async function* pruneRows(ctx, now) {
   const yearAgo = minutesAfter(now, -HISTORY_DAYS * DAY_MINUTES);
   for (const [table, key] of Object.entries(KEYS_OF_EXPIRING))
     yield* prune(ctx, table, [key], sql`expires_at < ${now}`);
+  yield* prune(ctx, 'offer_links', ['secret_hash'], spentOfferLinks(now));
   yield* prune(ctx, 'tokens', ['access_hash'], spentTokens(now));
   yield* prune(ctx, 'rejections', ['email_hash'], sql`reapply_from <= ${londonDate(now)}`);
   yield* prune(ctx, 'availability', ['date', 'user_id'], sql`date < ${londonDate(yearAgo)}`);
