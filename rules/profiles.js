@@ -1,6 +1,7 @@
 import { TRANSPORT_MODES, YEAR_GROUPS } from './catalogue.js';
 
 export const INVITATION_DAYS = 14;
+export const INVITATION_MINUTES = INVITATION_DAYS * 24 * 60;
 
 export const USUAL_TRAVEL = { max_travel_min: 30, transport_mode: 'car' };
 

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { INVITATION_DAYS } from '../../rules/profiles.js';
+import { INVITATION_MINUTES } from '../../rules/profiles.js';
 import { minutesAfter } from '../../rules/time.js';
 import { publicUrlOf } from '../config.js';
 import { first } from '../db/queries.js';
@@ -9,7 +9,6 @@ import { digest, newSecret } from './secrets.js';
 // An invitation lets an added teacher choose their first password. A spreadsheet's address may be a stranger's, so it
 // also asks for the end of their phone number.
 
-export const INVITATION_MINUTES = INVITATION_DAYS * 24 * 60;
 export const MOST_TRIES = 5;
 
 export const spentInvitation = () =>

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
-import { INVITATION_DAYS } from '../../rules/profiles.js';
+import { INVITATION_DAYS, INVITATION_MINUTES } from '../../rules/profiles.js';
 import { minutesAfter } from '../../rules/time.js';
-import { addInvitation, INVITATION_MINUTES } from '../accounts/invitations.js';
+import { addInvitation } from '../accounts/invitations.js';
 import { NO_PASSWORD } from '../accounts/users.js';
 import { all, bit, first } from '../db/queries.js';
 import { conflict } from '../errors.js';

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { AVAILABILITY_SLOTS } from '../../rules/catalogue.js';
 import { profileInWords } from '../../rules/profiles.js';
-import { formatDate } from '../../rules/time.js';
+import { formatDate, minutesAfter } from '../../rules/time.js';
 import { countOf } from '../../rules/wording.js';
 import { ADDRESS_TAKEN, freeAddress } from '../accounts/users.js';
 import { first } from '../db/queries.js';
@@ -16,6 +16,8 @@ import { saveProfile, storedProfile, withHomePlaced } from './profile.js';
 // What a coordinator does for a teacher, who is told.
 
 const MOST_DAYS_NAMED = 10;
+// Someone who has only ever rung in is not sent months of these when they first sign in.
+const NEWS_MINUTES = 7 * 24 * 60;
 
 /** Returns the teacher's id. A repeat with the same `key` returns the first one's, and makes nothing. */
 export async function addTeacher(tx, coordinatorId, form, key) {
@@ -33,7 +35,8 @@ export async function addTeacher(tx, coordinatorId, form, key) {
 
 async function tell(tx, user_id, kind, title, lines) {
   if (!lines.length) return;
-  await mailLater(tx, await notify(tx, [{ user_id, kind, title, body: lines.join('\n') }]));
+  const live_until = minutesAfter(tx.now(), NEWS_MINUTES);
+  await mailLater(tx, await notify(tx, [{ user_id, kind, title, body: lines.join('\n'), live_until }]));
   tx.publish({ type: 'desk' });
 }
 

@@ -1,6 +1,6 @@
 import { clearanceOf } from '@rules/checks';
-import { lackInWords } from '@rules/profiles';
-import { londonDate } from '@rules/time';
+import { INVITATION_MINUTES, lackInWords } from '@rules/profiles';
+import { londonDate, minutesAfter } from '@rules/time';
 import { reachOf } from './alerts';
 
 const CLEARANCE_TONES = { none: 'plain', lapsed: 'bad', running_out: 'warn', cleared: 'good' };
@@ -8,6 +8,12 @@ const CLEARANCE_TONES = { none: 'plain', lapsed: 'bad', running_out: 'warn', cle
 export function clearanceTag(cleared_until, now) {
   const { state, words } = clearanceOf(cleared_until, londonDate(now));
   return { tone: CLEARANCE_TONES[state], title: words };
+}
+
+function invitationOf(invited_at, now) {
+  if (!invited_at) return 'Not invited';
+  const expired = new Date(minutesAfter(invited_at, INVITATION_MINUTES)) <= new Date(now);
+  return expired ? 'Invitation expired' : 'Invited, not signed in';
 }
 
 /** A teacher's tags in the list, as `{tone, title, icon?}`: how alerts reach them, and whatever needs seeing to. */
@@ -18,7 +24,7 @@ export function tagsOf(teacher, now) {
   return [
     joined
       ? { ...reachOf(alerts), icon: 'notifications-outline' }
-      : { tone: 'news', title: invited_at ? 'Invited, not signed in' : 'Not invited' },
+      : { tone: 'news', title: invitationOf(invited_at, now) },
     mail_refusal && { tone: 'warn', title: 'Email refused' },
     paused_at && { tone: 'warn', title: 'Paused' },
     lacks.length && { tone: 'warn', title: `Cannot match: ${lackInWords(lacks)}` },
