@@ -97,12 +97,16 @@ test('coordinators and the teacher are told once for each date, 30 days ahead', 
 });
 
 test('many clearances that run out together are one notification for a coordinator', async (t) => {
-  const { ctx, coordinator, day, worker } = await startAgency(t);
+  const { ctx, coordinator, day, worker, passMinutes } = await startAgency(t);
   const teachers = Array.from({ length: 8 }, (_, index) => ({
     ...{ name: `Sample ${index}`, email: `${index}@sample.example`, phone: '+447700900456' },
     checks: { cleared_until: day(index) },
   }));
-  await ctx.write((tx) => addTeachers(tx, coordinator.id, teachers));
+  for (const batch of [teachers.slice(0, 4), teachers.slice(4)]) {
+    await ctx.write((tx) => addTeachers(tx, coordinator.id, batch));
+    await worker.catchUp();
+  }
+  passMinutes(1);
   await worker.catchUp();
   assert.deepEqual(await titlesFor(coordinator, 'clearances'), ['8 teachers’ clearances are running out']);
 });

@@ -1,9 +1,11 @@
 import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
+import { minutesAfter } from '../../rules/time.js';
 import { named, NO_PASSWORD } from '../accounts/users.js';
 import { all } from '../db/queries.js';
 import { NO_CHECKS, recordChecks } from './checks.js';
 import { storeProfiles } from './profile-rows.js';
+import { planWarnings } from './warnings.js';
 
 const hasChecks = ({ checks }) =>
   Boolean(checks?.cleared_until || checks?.dbs_number || Object.values(checks?.dates ?? {}).some(Boolean));
@@ -29,11 +31,12 @@ export async function addTeachers(tx, coordinatorId, teachers) {
     tx,
     added.map((teacher) => ({ ...teacher, revision: 1 })),
   );
-  await recordChecks(
-    tx,
-    coordinatorId,
-    added.filter(hasChecks).map(({ user_id, checks }) => ({ ...checks, user_id, revision: NO_CHECKS.revision + 1 })),
-  );
+  const records = added
+    .filter(hasChecks)
+    .map(({ user_id, checks }) => ({ ...checks, user_id, revision: NO_CHECKS.revision + 1 }));
+  await recordChecks(tx, coordinatorId, records);
+  // An import comes in batches, which are warned of together once it is over.
+  await planWarnings(tx, records, minutesAfter(created_at, 1));
   if (added.length) tx.publish({ type: 'desk' });
   return added;
 }

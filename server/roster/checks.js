@@ -36,8 +36,8 @@ export function checksNotYetDone(ctx, dates = {}) {
 }
 
 /**
- * Stores any number of `{user_id, revision, cleared_until, dbs_number, dates}`, and plans their warnings. The caller
- * puts `cleared_until` on the user too, where matching reads it.
+ * Stores any number of `{user_id, revision, cleared_until, dbs_number, dates}`. The caller puts `cleared_until` on the
+ * user too, where matching reads it, and plans its warning.
  */
 export async function recordChecks(tx, changed_by, records) {
   const changed_at = tx.now();
@@ -47,7 +47,6 @@ export async function recordChecks(tx, changed_by, records) {
       return { user_id, revision, cleared_until, dbs_number, dates: JSON.stringify(dates), changed_by, changed_at };
     }),
   );
-  await planWarnings(tx, records);
 }
 
 /** The present checks, and every change to them, newest first. Vetting starts before approval, so applicants have them. */
@@ -79,5 +78,6 @@ export async function saveChecks(tx, coordinatorId, user_id, { revision, ...form
     if (checks.cleared_until === old.cleared_until) return;
     await sql`update users set cleared_until = ${checks.cleared_until} where id = ${user_id}`.execute(tx.db);
     await dropWarnings(tx, user_id);
+    await planWarnings(tx, [checks]);
   });
 }

@@ -12,12 +12,13 @@ const WARN_AT = '09:00';
 const MOST_NAMED = 5;
 
 /** Takes any number of `{cleared_until}`. Teachers with the same date share one piece of due work. */
-export function planWarnings(tx, teachers) {
+export function planWarnings(tx, teachers, earliest = tx.now()) {
   const dates = [...new Set(teachers.flatMap((teacher) => teacher.cleared_until ?? []))].sort();
-  return schedule(
-    tx,
-    dates.map((key) => ({ kind: 'clearances', key, run_at: instantOf(addDays(key, -RUNNING_OUT_DAYS), WARN_AT) })),
-  );
+  const rows = dates.map((key) => {
+    const due = instantOf(addDays(key, -RUNNING_OUT_DAYS), WARN_AT);
+    return { kind: 'clearances', key, run_at: due > earliest ? due : earliest };
+  });
+  return schedule(tx, rows);
 }
 
 /** For when a teacher's date has changed, and what was said of the old one is no longer true. */
