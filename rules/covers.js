@@ -1,3 +1,5 @@
+export const FIRST_REFUSAL = { teachers: 5, leastMinutes: 5, usualMinutes: 30, mostMinutes: 24 * 60 };
+
 const isOn = (day) => day.status !== 'cancelled';
 
 /** Which days each action has anything to do with. Reopening a cancelled day takes no booking from anyone. */

@@ -67,11 +67,11 @@ test('a clash names its day and takes nothing, and a rejection covers every day'
   assert.deepEqual([await agency.holders(run), run.needs], [Array(4).fill(null), 'nobody_free']);
 
   await teacher.post(`/jobs/${run.days[1].id}/reject`);
-  await agency.act(run, 'split');
+  await agency.act(run, 'cancel');
   assert.deepEqual(await teacher.matched(), []);
 });
 
-test('offering the days separately alerts only those who newly match', async (t) => {
+test('offering the days separately alerts each teacher once, however many of them match', async (t) => {
   const agency = await startWeek(t);
   const [always, midweek] = [await agency.free(), await agency.free(agency.dates.slice(1, 3))];
   const asleep = await phoneOf(t, always, { on: false });
@@ -80,8 +80,8 @@ test('offering the days separately alerts only those who newly match', async (t)
   assert.equal((await agency.act(run, 'split')).run_id, null);
   await agency.edit({ ...run, ...run.days[3], version: null }, { start_time: '09:00' });
 
-  assert.deepEqual([await always.matched(), (await always.alerts()).length], [ids, 1]);
-  assert.deepEqual((await midweek.alerts()).map((alert) => alert.job_id).sort(), ids.slice(1, 3));
+  assert.deepEqual([await always.matched(), (await always.alerts()).length], [ids, 2]);
+  assert.deepEqual((await midweek.alerts()).map((alert) => alert.job_id), [ids[1]]);
   assert.equal((await always.post('/me/push/poll', { device_id: asleep.device_id })).owed.length, 1);
   await refused(always.accept(run, { version: run.version }), 409, 'changed');
   await always.accept(run);

@@ -1,10 +1,11 @@
 import * as yup from 'yup';
 import { JOB_SLOTS } from '../catalogue.js';
+import { FIRST_REFUSAL } from '../covers.js';
 import * as field from '../fields.js';
 import { LIMITS } from '../limits.js';
 import { timeFaults } from '../slots.js';
 import { formatDate, readDate } from '../time.js';
-import { endAfter, isTime, subject, yearGroup } from './shared.js';
+import { endAfter, isTime, subject, version, yearGroup } from './shared.js';
 
 const { choice, optional, record, text } = field;
 
@@ -67,6 +68,13 @@ const fitting = (name) =>
     return message ? createError({ message }) : true;
   });
 
+/** An uploaded lesson plan. In an edit, null removes the job's. */
+export const planId = () => text().nullable();
+
+const bookUserId = () => optional(field.id('Choose a teacher'));
+
+const { teachers, leastMinutes, usualMinutes, mostMinutes } = FIRST_REFUSAL;
+
 /** For posting. With `dates` in place of `date` it is a run. */
 export const newJobForm = jobForm.shape({
   last_year_group: lastYearGroup().default(null),
@@ -75,8 +83,30 @@ export const newJobForm = jobForm.shape({
   slot: fitting('slot'),
   start_time: fitting('start_time'),
   end_time: fitting('end_time'),
-  book_user_id: optional(field.id('Choose a teacher')),
+  book_user_id: bookUserId(),
+  told: field.flag(),
+  first_user_ids: field
+    .list(field.id('Choose a teacher'), teachers, `Ask at most ${teachers} teachers first`)
+    .nullable()
+    .test(
+      'unbooked',
+      'A job that is booked cannot be offered first',
+      (ids, { parent }) => !ids?.length || !parent.book_user_id,
+    ),
+  first_minutes: field
+    .whole(leastMinutes, mostMinutes, `Hold it for between ${leastMinutes} minutes and ${mostMinutes / 60} hours`)
+    .transform((minutes) => minutes ?? undefined)
+    .default(usualMinutes),
+  plan_id: planId(),
   plan_from: optional(field.id()),
+});
+
+export const extendForm = record({
+  dates: runDates().required('Choose at least one day'),
+  book_user_id: bookUserId(),
+  told: field.flag(),
+  revision: version(),
+  cover_revision: version(),
 });
 
 export const rejectionForm = record({ reason: optional(text(1000)) });

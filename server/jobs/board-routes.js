@@ -1,14 +1,14 @@
 import * as field from '../../rules/fields.js';
 import { jobForm, newJobForm } from '../../rules/forms.js';
 import { allow } from '../http/access.js';
-import { listOf, noContent, record, text } from '../http/replies.js';
+import { noContent } from '../http/replies.js';
 import { listQuery } from '../http/validation.js';
+import { markTold, unseenNotices } from '../push/chasing.js';
 import { countWaiting, DESK_SEGMENTS, listDeskJobs } from './board.js';
 import { checkEdit } from './edit-check.js';
-import { previewJob } from './fits.js';
-import { markTold, unseenNotices } from '../push/chasing.js';
+import { previewJob, usualTeachers } from './fits.js';
 import { REACH_GROUPS, reachCounts, reachGroup } from './reach.js';
-import { BOARD, PREVIEW, REACH, REACHED, UNOPENED, WAITING } from './shapes.js';
+import { BOARD, EDIT_CHECK, PREVIEW, REACH, REACHED, UNOPENED, USUAL_TEACHERS, WAITING } from './shapes.js';
 
 const boardQuery = listQuery({
   segment: field.choice(DESK_SEGMENTS),
@@ -36,10 +36,19 @@ export function boardRoutes(app, ctx) {
   );
 
   app.post(
+    '/coordinator/jobs/usual-teachers',
+    desk('Who has worked at a job’s school, and how they would fit it. Changes nothing', {
+      body: newJobForm,
+      reply: USUAL_TEACHERS,
+    }),
+    ({ body }) => usualTeachers(ctx, body),
+  );
+
+  app.post(
     '/coordinator/jobs/:id/check',
-    desk('How an edit would not suit the job’s holder, and which later days’ own details it would replace', {
+    desk('How an edit would not suit the holders that it reaches, and which later days’ own details it would replace', {
       body: jobForm.shape({ following: field.flag(), new_plan: field.flag() }),
-      reply: record({ misfits: listOf(text), replaces: listOf(text) }),
+      reply: EDIT_CHECK,
     }),
     ({ params, body }) => checkEdit(ctx, params.id, body),
   );

@@ -5,6 +5,7 @@ import { forEveryWord } from '../db/search.js';
 import { atNow, LEADS } from '../matching/columns.js';
 import { unseenJobs } from '../push/chasing.js';
 import { deskJobs, someoneIsFree, startsSoon } from './desk.js';
+import { unsoundBookings } from './unsound.js';
 
 // The coordinators' lists of jobs.
 
@@ -19,7 +20,8 @@ const needingAttention = (ctx) => sql`(
   select j.id from jobs j where j.status = 'open' and j.ends_at > ${ctx.now()}
     and j.ends_at < ${dayStart(today(ctx), ATTENTION_DAYS + 1)} and ${leads(ctx)}
     and (${startsSoon(ctx)} or not (${someoneIsFree(ctx)}))
-  union all select job_id from ${unseenJobs(ctx)} as unseen)`;
+  union all select job_id from ${unseenJobs(ctx)} as unseen
+  union all select job_id from ${unsoundBookings(ctx)} as unsound)`;
 
 /** Each segment's condition, and the column and direction that it is listed by. */
 export const DESK_SEGMENTS = {

@@ -1,35 +1,39 @@
-import { sql } from 'kysely';
+import { TERMS } from '../../rules/terms.js';
+import { distinct } from '../db/queries.js';
+import { jobRows } from '../matching/views.js';
+import { forgetReach } from '../push/alerts.js';
 import { tellHolders } from '../push/notices.js';
-import { rematch } from './rematch.js';
-import { idsOf, onOfferNow, sameIn, SHARED } from './rows.js';
-
-/** Makes a `change` to some days of a locked job's run, and tells everyone whom it concerns. */
-export const changeDays = (tx, job, days, change, { alert = 'all', reason, told } = {}) =>
-  rematch(tx, { job_ids: idsOf(job.run) }, alert, () => tellHolders(tx, idsOf(days), change, { told }), reason);
-
-export const updateJobs = (tx, jobs, columns) =>
-  tx.db
-    .updateTable('jobs')
-    .set({ ...columns, revision: sql`revision + 1` })
-    .where(sql`id ${tx.anyOf(idsOf(jobs))}`)
-    .execute();
+import { followCover } from './follow-ups.js';
+import { settleOffers } from './offers.js';
+import { refreshOffers, rematch } from './rematch.js';
+import { idsOf, sameIn, stillOffered } from './rows.js';
 
 /**
- * Gives the open days of a run one new version, when their terms or their number have changed. An accept names one day
- * and takes them all, so it must be refused if any is not as it was seen. For the same reason, one of the days that are
- * `joining` the offer leaves the run if it differs from the others or repeats a date.
+ * Makes a `change` to who holds some days of one cover, or to what they hold, and sees that they and the school are
+ * told. Every such change goes through here. The `options` are those of tellHolders.
  */
-export async function renewOffer(tx, { run, run_id }, joining = []) {
-  if (!run_id) return;
-  const version = Math.max(...run.map((day) => day.version)) + 1;
-  await sql`update jobs set version = ${version}, revision = revision + 1 where run_id = ${run_id} and status = 'open'`.execute(
-    tx.db,
-  );
+export async function changeBookings(tx, days, change, options) {
+  await tellHolders(tx, idsOf(days), change, options);
+  await followCover(tx, days[0].cover_id);
+}
 
-  const [offer, apart] = [run.filter((day) => onOfferNow(tx, day)), []];
-  for (const day of joining.filter(({ ends_at }) => ends_at > tx.now())) {
-    const belongs = offer.every((other) => sameIn(SHARED, day, other) && other.date !== day.date);
-    (belongs ? offer : apart).push(day);
+/**
+ * The same for days of a locked job's cover that may be on offer, before or after. `reason` is given to those who lose
+ * an offer. With `sameMatches`, the change cannot alter whom they suit.
+ */
+export async function changeDays(tx, job, days, change, { reason, told, sameMatches } = {}) {
+  const offers = distinct(days, 'offer_id');
+  const offered = stillOffered(tx, job.history).filter((day) => offers.includes(day.offer_id));
+  const job_ids = distinct([...days, ...offered], 'id');
+  async function changeAndSettle() {
+    await changeBookings(tx, days, change, { told });
+    await settleOffers(tx, job);
+    const asBefore = (day) => offered.some((old) => sameIn(['id', ...TERMS], old, day));
+    const renewed = stillOffered(tx, await jobRows(tx, idsOf(days))).filter((day) => !asBefore(day));
+    if (renewed.length) await forgetReach(tx, renewed);
   }
-  if (apart.length) await updateJobs(tx, apart, { run_id: null, offer_id: sql`id` });
+  // Any change to only a part of an offer makes a new one.
+  if (!sameMatches || job_ids.length > days.length) return rematch(tx, { job_ids }, 'all', changeAndSettle, reason);
+  await changeAndSettle();
+  return refreshOffers(tx, offered);
 }

@@ -1,13 +1,15 @@
 import { sql } from 'kysely';
 import { minutesAfter } from '../../rules/time.js';
-import { all, first } from '../db/queries.js';
-import { found } from '../errors.js';
+import { all, distinct, first } from '../db/queries.js';
 import { JOB_COLUMNS } from '../matching/columns.js';
 import { presentJob, statusOf } from '../matching/present.js';
 import { suited, suitedOrRejected } from '../matching/rule.js';
-import { alertedTo } from '../push/alerts.js';
+import { ALERTS } from '../push/alerts.js';
 import { unseenJobs } from '../push/chasing.js';
+import { askedFirst } from './first-refusal.js';
 import { SOON_MINUTES } from './follow-ups.js';
+import { jobInCover } from './rows.js';
+import { withUnsound } from './unsound.js';
 
 // Jobs as coordinators see them.
 
@@ -15,14 +17,15 @@ const anyone = (relation, condition = sql``) =>
   sql`(select 1 from ${relation} as m where m.id = j.id ${condition} limit 1) is not null`;
 
 const FREE = sql`and m.clash_date is null`;
-const FIRST_ALERTED = sql.raw(`and m.user_id = (select min(user_id) from ${alertedTo('j.offer_id')} as alerted)`);
+const ITS_ALERTS = sql.raw(`${ALERTS} as a where a.offer_id = j.offer_id`);
+const FIRST_ALERTED = sql`and m.user_id = (select min(a.user_id) from ${ITS_ALERTS})`;
 
 /** One who was alerted is usually still free, which saves looking through all who teach the subject. */
 export const someoneIsFree = (ctx) =>
   sql`(${anyone(suited(ctx), sql`${FREE} ${FIRST_ALERTED}`)} or ${anyone(suited(ctx), FREE)})`;
 export const startsSoon = (ctx) => sql`j.starts_at <= ${minutesAfter(ctx.now(), SOON_MINUTES)}`;
 
-/** Why j needs a coordinator, or null. */
+/** Why j needs a coordinator, other than for being unsound, or null. */
 const needs = (ctx) => sql`case
   when j.status <> 'open' or j.ends_at <= ${ctx.now()} then case when j.id in ${unseenJobs(ctx)} then 'unseen' end
   when j.starts_at <= ${ctx.now()} then 'started'
@@ -35,31 +38,39 @@ const needs = (ctx) => sql`case
   )} then 'all_said_no'
   else 'matches_nobody' end`;
 
-const daysInRun = (condition) => sql.raw(`(select count(*) from jobs d where d.run_id = j.run_id ${condition})`);
+const datesInCover = (condition) =>
+  sql.raw(`(select count(distinct d.date) from jobs d where d.cover_id = j.cover_id and d.school_id = j.school_id
+    and d.replaced_by is null ${condition})`);
+
+const placeInCover = ({ dates_before, dates_after }) =>
+  dates_before || dates_after ? { position: dates_before + 1, count: dates_before + 1 + dates_after } : null;
+
+const isUnfilled = (row, now) => row.status === 'open' && row.ends_at <= now;
 
 /** These jobs, in the order given. */
 export async function deskJobs(ctx, ids) {
   const rows = await all(
     ctx,
     sql`select ${sql.raw(JOB_COLUMNS)}, u.name as teacher_name, u.phone as teacher_phone, ${needs(ctx)} as needs,
-        (select 1 from ${sql.raw(alertedTo('j.offer_id'))} as alerted limit 1) as alerted_anyone,
-        ${daysInRun('')} as run_count, ${daysInRun('and d.starts_at <= j.starts_at')} as run_position
+        (select 1 from ${ITS_ALERTS} limit 1) as alerted_anyone,
+        ${datesInCover('and d.date < j.date')} as dates_before, ${datesInCover('and d.date > j.date')} as dates_after
       from jobs j join schools s on s.id = j.school_id
       left join users u on u.id = j.assigned_to
       where j.id ${ctx.anyOf(ids)}`,
   );
   const now = ctx.now();
-  return rows
+  return (await withUnsound(ctx, rows))
     .sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id))
     .map((row) => ({
       ...presentJob(row, now),
       created_by: row.created_by,
       teacher: row.assigned_to && { user_id: row.assigned_to, name: row.teacher_name, phone: row.teacher_phone },
-      unfilled: row.status === 'open' && row.ends_at <= now,
+      unfilled: isUnfilled(row, now),
       alerted_anyone: Boolean(row.alerted_anyone),
-      needs: row.needs,
+      needs: row.unsound ? 'unsound' : row.needs,
+      unsound: row.unsound,
       replaced_by: row.replaced_by,
-      run: row.run_id && { position: row.run_position, count: row.run_count },
+      run: placeInCover(row),
     }));
 }
 
@@ -71,22 +82,27 @@ const bookingsOf = (ctx, id) =>
       where b.job_id = ${id} order by b.booked_at, b.id`,
   );
 
-async function daysOfRun(ctx, run_id) {
-  const days = await all(
-    ctx,
-    sql`select j.id, j.date, j.status, j.ends_at, u.name as teacher_name from jobs j
-      left join users u on u.id = j.assigned_to where j.run_id = ${run_id} order by j.starts_at`,
-  );
-  return days.map((day) => ({ ...day, status: statusOf(day, ctx.now()) }));
+async function presentDays(ctx, days) {
+  const holders = await all(ctx, sql`select id, name from users where id ${ctx.anyOf(distinct(days, 'assigned_to'))}`);
+  const now = ctx.now();
+  return (await withUnsound(ctx, days)).map((day) => ({
+    ...day,
+    status: statusOf(day, now),
+    unfilled: isUnfilled(day, now),
+    teacher_name: holders.find((holder) => holder.id === day.assigned_to)?.name ?? null,
+  }));
 }
 
-/** One job, with who has held it, the days of its run and its timesheet. */
+/** One job, with who has held it, the days of its cover and its timesheet. */
 export async function deskJob(ctx, id) {
-  const job = found((await deskJobs(ctx, [id]))[0], 'job');
+  const { cover, history, cover_revision } = await jobInCover(ctx, id);
+  const [job] = await deskJobs(ctx, [id]);
   return {
     ...job,
     bookings: await bookingsOf(ctx, id),
-    run_days: job.run_id ? await daysOfRun(ctx, job.run_id) : [],
+    run_days: history.length > 1 ? await presentDays(ctx, cover) : [],
+    cover_revision,
+    asked_first: job.first_until ? await askedFirst(ctx, id) : [],
     timesheet: (await first(ctx, sql`select id, status, hours from timesheets where job_id = ${id}`)) ?? null,
   };
 }

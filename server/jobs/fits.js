@@ -1,14 +1,16 @@
 import { sql } from 'kysely';
 import { all } from '../db/queries.js';
 import { atNow, clashDate } from '../matching/columns.js';
-import { candidates, fits, MISFITS } from '../matching/rule.js';
+import { MISFITS, misfitsOf, reasonsOf, weightOf } from '../matching/conditions.js';
+import { candidates, fits } from '../matching/rule.js';
 import { draftDays } from './posting.js';
 
 // How teachers fit a job that is stored, or one that is still a form.
 
 const TEXTS = [
   'id',
-  'run_id',
+  'offer_id',
+  'assigned_to',
   'status',
   'school_id',
   'subject',
@@ -25,22 +27,22 @@ const NUMBERS = ['year_group', 'last_year_group'];
 export function withDraft(days) {
   const rowOf = (day) =>
     sql`(${sql.join([
-      ...TEXTS.map((name) => sql`cast(${day[name]} as text)`),
+      ...TEXTS.map((name) => sql`cast(${day[name] ?? null} as text)`),
       ...NUMBERS.map((name) => sql`cast(${day[name] ?? null} as integer)`),
     ])})`;
   return sql`with draft (${sql.raw([...TEXTS, ...NUMBERS].join())}) as (values ${sql.join(days.map(rowOf))})`;
 }
 
 const jobFits = fits('jobs');
-export const draftFits = fits('draft');
-export const misfitsOf = (row) => MISFITS.filter((name) => row[`misfit_${name}`]);
+const draftFits = fits('draft');
+
+/** The same days, each as an offer of its own. */
+export const singly = (days) => days.map((day) => ({ ...day, offer_id: day.id }));
 
 /** The lowest rank of anyone who does not teach the subject. It is above that of all the lesser misfits together. */
-export const OTHER_SUBJECT = 5;
+export const OTHER_SUBJECT = weightOf('subject');
 
-// Those who cannot be booked come last, after those who have said no.
-const WEIGHTS = { barred: 100, clash: 50, rejected: 10, subject: OTHER_SUBJECT };
-const RANK = sql.raw(MISFITS.map((name) => `misfit_${name} * ${WEIGHTS[name] ?? 1}`).join(' + '));
+const RANK = sql.raw(MISFITS.map((name) => `misfit_${name} * ${weightOf(name)}`).join(' + '));
 
 /**
  * `relation` has a row for each teacher, with `user_id`, `favourite`, `travel_min` and `misfit_rank`, which is lowest for
@@ -56,6 +58,27 @@ export function fitsFor(ctx, job) {
   };
 }
 
+const MOST_USUAL = 20;
+
+/** Those who have worked at a form's school, the latest first, with how they fit it. */
+export async function usualTeachers(ctx, form) {
+  const worked = await all(
+    ctx,
+    sql`select u.id as user_id, count(distinct j.date) as days_worked, max(j.date) as last_worked
+      from jobs j join users u on u.id = j.assigned_to
+      where j.school_id = ${form.school_id} and j.assigned_to is not null and j.ends_at <= ${ctx.now()} and u.role = 'teacher'
+        and not exists (select 1 from timesheets t where t.job_id = j.id and t.status = 'not_worked')
+      group by u.id order by last_worked desc, days_worked desc, u.id limit ${sql.lit(MOST_USUAL)}`,
+  );
+  const theirs = ctx.anyOf(worked.map((teacher) => teacher.user_id));
+  const rows = await all(ctx, sql`select * from ${fitsFor(ctx, form).relation} as fit where user_id ${theirs}`);
+  const items = worked.flatMap((teacher) => {
+    const fit = rows.find((row) => row.user_id === teacher.user_id);
+    return fit ? { ...teacher, name: fit.name, misfits: misfitsOf(fit), reasons: reasonsOf(misfitsOf(fit)) } : [];
+  });
+  return { items, next: null };
+}
+
 const draftTeachers = atNow(`select j.date, count(*) as matched, count(*) - count(${clashDate('draft')}) as free
   from ${candidates('draft')}`);
 
@@ -66,7 +89,7 @@ export async function previewJob(ctx, form) {
     const rows = await all(ctx, sql`${withDraft(days)} ${draftTeachers(ctx)} ${only} group by j.date`);
     return days.map(({ date }) => rows.find((row) => row.date === date) ?? { date, matched: 0, free: 0 });
   }
-  const days = await count(run.map((day) => ({ ...day, run_id: null })));
+  const days = await count(singly(run));
   const [{ matched, free }] = run.length > 1 ? await count(run, sql`and j.id = ${run[0].id}`) : days;
   return { matched, free, days };
 }

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { minutesAfter } from '../../rules/time.js';
 import { coordinatorIds } from '../accounts/users.js';
 import { schedule } from '../due/schedule.js';
+import { retire } from '../push/notify.js';
 import { idsOf } from './rows.js';
 
 /** A job that is still open this long before its start needs a coordinator. */
@@ -9,6 +10,9 @@ export const SOON_MINUTES = 45;
 
 // Whoever posts a job later than that knows it already, so its alert is given a moment to work.
 const GRACE_MINUTES = 1;
+
+// A slip and its correction make one true message to the school.
+const CONFIRM_AFTER_MINUTES = 2;
 
 /** For jobs that have just come on offer. */
 export function followOffers(tx, jobs) {
@@ -25,8 +29,7 @@ export function followOffers(tx, jobs) {
 /** For jobs that are reopened, or have moved while on offer. An earlier warning about one no longer holds. */
 export async function followOffersAgain(tx, jobs) {
   if (!jobs.length) return;
-  await sql`update notifications set live_until = ${tx.now()} where user_id ${tx.anyOf(await coordinatorIds(tx))}
-    and kind <> 'match' and read = 0 and kind = 'unfilled' and job_id ${tx.anyOf(idsOf(jobs))}`.execute(tx.db);
+  await retire(tx, { user_ids: await coordinatorIds(tx), kind: 'unfilled', job_ids: idsOf(jobs) });
   await followOffers(tx, jobs);
 }
 
@@ -36,6 +39,10 @@ export const followBookings = (tx, jobs) =>
     tx,
     jobs.map(({ id: key, ends_at }) => ({ kind: 'timesheet-reminder', key, run_at: ends_at })),
   );
+
+/** For a cover whose holders, days or times may have changed. */
+export const followCover = (tx, key) =>
+  schedule(tx, [{ kind: 'school-confirmation', key, run_at: minutesAfter(tx.now(), CONFIRM_AFTER_MINUTES) }]);
 
 /** For jobs with no timesheet that their holder turns out not to have worked, or not yet. */
 export async function dropReminders(tx, jobs) {

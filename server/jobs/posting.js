@@ -1,81 +1,85 @@
 import { sql } from 'kysely';
-import { v7 as newId } from 'uuid';
+import { formatDate } from '../../rules/time.js';
 import { first } from '../db/queries.js';
 import { conflict, invalid } from '../errors.js';
-import { checkDate, checkSchool, lastYearOf, withInstants } from './checks.js';
+import { checkDate, checkSchool, lastYearOf } from './checks.js';
 import { bookDays } from './filling.js';
+import { askFirst } from './first-refusal.js';
 import { followOffers } from './follow-ups.js';
-import { matchNew } from './rematch.js';
-import { idsOf, jobInRun, pick, sameIn, SHARED } from './rows.js';
+import { alertToNew } from './match-changes.js';
+import { newOffer } from './offers.js';
+import { planIn } from './plans.js';
+import { idsOf, isStanding, jobInCover, lockJob, pick, sameIn, SHARED } from './rows.js';
 
 const FROM_FORM = SHARED.filter((name) => name !== 'lesson_plan_path');
 
-/** The open rows, not yet stored, of a job with these details on each of `dates`. Several make a run. */
-export function newDays(details, dates) {
-  const run_id = dates.length > 1 ? newId() : null;
-  const shared = { lesson_plan_path: null, ...details, status: 'open', version: 1, run_id, series_id: run_id };
-  const ids = dates.map(() => newId());
-  return ids.map((id, index) =>
-    withInstants({
-      cover_id: ids[0],
-      ...shared,
-      id,
-      offer_id: run_id ?? id,
-      date: dates[index],
-      idempotency_key: null,
-    }),
-  );
-}
-
-export const datesOf = (form) => form.dates ?? [form.date];
+const datesOf = (form) => form.dates ?? [form.date];
 
 /** The days that a form describes, unchecked. */
 export const draftDays = (form, more) =>
-  newDays({ ...pick(form, FROM_FORM), last_year_group: lastYearOf(form), ...more }, datesOf(form));
+  newOffer({ ...pick(form, FROM_FORM), last_year_group: lastYearOf(form), ...more }, datesOf(form));
 
-/** Stores new days and alerts their teachers. `also` makes any other change that decides who matches them. */
-export async function offerDays(tx, days, also) {
-  await matchNew(tx, idsOf(days), async () => {
-    await tx.insertMany('jobs', days);
-    await also?.();
-  });
+/** Alerts the teachers of days that have just been stored, with the matching lock held. */
+export async function offerDays(tx, days, options) {
+  await alertToNew(tx, idsOf(days), options);
   await followOffers(tx, days);
   tx.publish({ type: 'desk' });
 }
 
-async function postedBefore(tx, user, form, key) {
-  const earlier = await first(tx, sql`select id from jobs where created_by = ${user.id} and idempotency_key = ${key}`);
+/** The ids of the days that an earlier request with this key made, if it was the same request. */
+async function madeBefore(tx, user, form, key, isSame) {
+  const earlier =
+    key && (await first(tx, sql`select id from jobs where created_by = ${user.id} and idempotency_key = ${key}`));
   if (!earlier) return undefined;
-  const job = await jobInRun(tx, earlier.id);
-  const same =
-    sameIn(FROM_FORM, job, draftDays(form)[0]) && job.run.map((day) => day.date).join() === datesOf(form).join();
-  if (same && (!form.book_user_id || form.book_user_id === job.assigned_to)) return job.id;
+  const job = await jobInCover(tx, earlier.id);
+  const days = job.history.filter((day) => day.offer_id === job.offer_id);
+  const same = isSame(job) && days.map((day) => day.date).join() === datesOf(form).join();
+  if (same && (!form.book_user_id || form.book_user_id === job.assigned_to)) return idsOf(days);
   throw conflict('already_posted', 'This job was already posted with other details. Edit it from Jobs');
 }
 
-async function planOf(tx, id) {
-  const source = await first(tx, sql`select lesson_plan_path from jobs where id = ${id}`);
-  if (!source) throw invalid({ plan_from: 'The job with that lesson plan could not be found' });
-  return source.lesson_plan_path;
+/** Checks and stores a form's days, books or offers them, and returns their ids. */
+async function post(tx, user, days, form, key = null) {
+  for (const day of days) checkDate(tx, day, { mayBeOver: Boolean(form.book_user_id), ofRun: Boolean(form.dates) });
+  await checkSchool(tx, days[0].school_id);
+  days[0].idempotency_key = key;
+  await tx.insertMany('jobs', days);
+
+  if (form.book_user_id)
+    await bookDays(tx, user, days, { user_id: form.book_user_id, told: form.told }, 'book_user_id');
+  else {
+    if (form.first_user_ids?.length) await askFirst(tx, days, form);
+    await offerDays(tx, days);
+  }
+  return idsOf(days);
 }
 
-/** Returns the id of the job, or of the run's first day. A repeat with the same `key` makes nothing. */
-export async function createJob(tx, user, form, key = null) {
+/** Begins a cover, and returns the ids of its days. A repeat with the same `key` makes nothing. */
+export async function createJob(tx, user, form, key) {
   await tx.lockMatching();
-  const earlier = key && (await postedBefore(tx, user, form, key));
+  const earlier = await madeBefore(tx, user, form, key, (job) => sameIn(FROM_FORM, job, draftDays(form)[0]));
+  if (earlier) return earlier;
+  return post(tx, user, draftDays(form, { created_by: user.id, lesson_plan_path: await planIn(tx, form) }), form, key);
+}
+
+/** The last day of a cover. If that is only the rest of a day which was cut short, it has the start of the whole. */
+function lastDayOf({ cover, history }) {
+  const last = cover.findLast((day) => day.status !== 'cancelled') ?? cover.at(-1) ?? history.at(-1);
+  const originalOf = (copy) => history.find((day) => day.replaced_by === copy.id);
+  let whole = last;
+  for (let day = last; day; day = originalOf(day)) if (day.ends_at === whole.starts_at) whole = day;
+  return { ...last, ...pick(whole, ['slot', 'start_time']) };
+}
+
+/** Adds days to a job's cover, with the details of its last, and returns their ids. */
+export async function extendCover(tx, user, id, form, key) {
+  await tx.lockMatching();
+  const earlier = await madeBefore(tx, user, form, key, ({ history }) => idsOf(history).includes(id));
   if (earlier) return earlier;
 
-  const days = draftDays(form, {
-    created_by: user.id,
-    lesson_plan_path: form.plan_from && (await planOf(tx, form.plan_from)),
-  });
-  for (const day of days) checkDate(tx, day, { mayBeOver: Boolean(form.book_user_id), ofRun: Boolean(form.dates) });
-  await checkSchool(tx, form.school_id);
-  days[0].idempotency_key = key;
-
-  if (form.book_user_id) {
-    await tx.insertMany('jobs', days);
-    await bookDays(tx, user, days, form.book_user_id, 'book_user_id');
-  } else await offerDays(tx, days);
-  return days[0].id;
+  const job = await lockJob(tx, id, form);
+  const covered = job.cover.find((day) => isStanding(day) && form.dates.includes(day.date));
+  if (covered) throw invalid({ dates: `${formatDate(covered.date)} is already one of these days` });
+  const details = { ...pick(lastDayOf(job), [...SHARED, 'cover_id']), created_by: user.id };
+  return post(tx, user, newOffer(details, form.dates), form, key);
 }

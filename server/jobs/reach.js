@@ -1,12 +1,10 @@
 import { sql } from 'kysely';
 import { first, page } from '../db/queries.js';
 import { suitedOrRejected } from '../matching/rule.js';
-import { ALERT_ID } from '../push/alerts.js';
-import { idsOf, jobInRun } from './rows.js';
+import { alertId } from '../push/alerts.js';
+import { jobInCover } from './rows.js';
 
 // How far the news of a job has got. With no push vendor, a coordinator's phone call is the last resort.
-
-const CONTACT = sql.raw(`join users u on u.id = who.user_id`);
 
 const FREE = `response is null and clash_date is null`;
 
@@ -22,17 +20,16 @@ export const REACH_GROUPS = {
   booked: `response is null and clash_date is not null`,
 };
 
-/** Everyone whom the job or its run suits as it is now, but for those who were taken off it. */
+/** Everyone whom the job's offer suits as it is now, but for those who were taken off it. */
 async function audience(ctx, jobId) {
-  const ids = idsOf((await jobInRun(ctx, jobId)).offer);
+  const [lead] = (await jobInCover(ctx, jobId)).offer;
   return sql`(select m.user_id, m.favourite, m.travel_min, m.clash_date, n.delivered_at, n.opened_at, n.emailed_at, r.reason,
       case when r.response = 'rejected' then 'rejected' when m.assigned_to = m.user_id then 'accepted' end as response,
       case when n.opened_at is not null then 'opened' when n.delivered_at is not null then 'delivered'
         when n.emailed_at is not null then 'emailed' else 'not_reached' end as news
-    from ${suitedOrRejected(ctx)} as m left join notifications n on n.id = ${sql.raw(ALERT_ID)}
-    left join job_responses r on r.user_id = m.user_id and r.job_id = (select min(job_id) from job_responses
-      where job_id ${ctx.anyOf(ids)} and user_id = m.user_id and response <> 'accepted')
-    where m.id = ${ids[0]} and coalesce(r.response, '') <> 'released')`;
+    from ${suitedOrRejected(ctx)} as m left join notifications n on n.id = ${sql.raw(alertId('m.offer_id', 'm.user_id'))}
+    left join job_responses r on r.user_id = m.user_id and r.job_id = m.id
+    where m.id = ${lead.id} and coalesce(r.response, '') <> 'released')`;
 }
 
 const COUNTS = sql.raw(
@@ -49,6 +46,6 @@ export const reachGroup = async (ctx, jobId, { group, ...query }) =>
   page(
     ctx,
     sql`select who.*, 1 - who.favourite as rank, u.name, u.phone
-      from ${await audience(ctx, jobId)} as who ${CONTACT} where ${sql.raw(REACH_GROUPS[group])}`,
+      from ${await audience(ctx, jobId)} as who join users u on u.id = who.user_id where ${sql.raw(REACH_GROUPS[group])}`,
     { ...query, order: { rank: 'integer', travel_min: 'integer', user_id: 'text' } },
   );

@@ -1,88 +1,105 @@
 import { sql } from 'kysely';
 import { REFUSALS } from '../../rules/catalogue.js';
 import { slotFor } from '../../rules/slots.js';
-import { all } from '../db/queries.js';
+import { londonDate } from '../../rules/time.js';
+import { all, distinct } from '../db/queries.js';
 import { conflict } from '../errors.js';
-import { recordResponse, setHolder } from './bookings.js';
-import { changeDays, updateJobs } from './changes.js';
+import { carryAnswers, recordAnswer, softenAnswers } from './answers.js';
+import { releaseDays } from './bookings.js';
+import { changeBookings } from './changes.js';
 import { applyChanges, minuteWithin } from './editing.js';
-import { newDays, offerDays } from './posting.js';
+import { reviewFirstRefusals } from './first-refusal.js';
+import { likeDays, newOffer } from './offers.js';
+import { offerDays } from './posting.js';
 import { rematch } from './rematch.js';
-import { daysFrom, describe, lockJob, pick, refuseIfTimesheet, SHARED } from './rows.js';
+import {
+  daysReached,
+  describe,
+  groupsOf,
+  idsOf,
+  lockJob,
+  pick,
+  refuseIfTimesheet,
+  SHARED,
+  updateJobs,
+} from './rows.js';
 
-// There is one push for a teacher and a job, so a job that loses its holder is posted afresh, which alerts everyone.
+// There is one push for a teacher and an offer, so a job that loses its holder is posted afresh, which alerts everyone.
 
-const markOff = (tx, user_id, days) =>
-  rematch(tx, { user_id }, 'none', async () => {
-    const marks = [...new Set(days.map((day) => day.date))].map((date) => ({ date, user_id, slot: 'none' }));
-    await tx.insertMany('availability', marks, 'on conflict (date, user_id) do update set slot = excluded.slot');
-  });
+const REMARK = 'on conflict (date, user_id) do update set slot = excluded.slot, overruled = 0';
 
-/** Posts a copy of each of `days`, as one run where they are alike. Whoever turned one down or left it is not offered it. */
-async function postCopies(tx, days, created_by) {
-  const alike = new Map();
-  for (const day of days) {
-    const key = JSON.stringify(pick(day, SHARED));
-    alike.set(key, [...(alike.get(key) ?? []), day]);
-  }
-  const ids = [];
-  for (const originals of alike.values()) {
-    const copies = newDays(
-      { ...pick(originals[0], SHARED), cover_id: originals[0].cover_id, created_by },
-      originals.map((day) => day.date),
-    );
-    await offerDays(tx, copies, async () => {
-      for (const [index, original] of originals.entries()) {
-        const copy = copies[index];
-        await sql`insert into job_responses (job_id, user_id, response, reason, at)
-          select ${copy.id}, user_id, response, reason, at from job_responses
-          where job_id = ${original.id} and response <> 'accepted'`.execute(tx.db);
-        if (original.assigned_to) await recordResponse(tx, [copy], original.assigned_to, 'released');
-      }
-    });
-    ids.push(...copies.map((copy, index) => [originals[index].id, copy.id]));
-  }
-  return new Map(ids);
+async function markOff(tx, user_id, days) {
+  const own = days.filter((day) => day.assigned_to === user_id);
+  const marks = distinct(own, 'date').map((date) => ({ date, user_id, slot: 'none' }));
+  await rematch(tx, { user_id }, 'none', () => tx.insertMany('availability', marks, REMARK));
+  tx.publish({ type: 'changed', user_ids: [user_id] });
 }
 
-/** Takes these days of a locked job's run from their holder, who keeps any part that they have worked. */
-async function replaceDays(tx, job, days, { reason, told, created_by = null }) {
-  await refuseIfTimesheet(tx, days);
-  const cut = minuteWithin(job, tx.now());
-  const whole = cut ? days.filter((day) => day.id !== job.id) : days;
-  const rest = cut ? [{ ...job, start_time: cut, slot: restSlot(job, cut) }] : [];
+/**
+ * Posts a copy of each of `days` in their cover, as one offer where they are alike, and maps the id of each to its copy.
+ * Their holders are not offered them, nor is anyone who has said no to the same days.
+ */
+async function postCopies(tx, days, created_by) {
+  const copyOf = new Map();
+  for (const originals of likeDays(days)) {
+    const details = { ...pick(originals[0], [...SHARED, 'cover_id']), created_by };
+    const copies = newOffer(details, distinct(originals, 'date'));
+    await tx.insertMany('jobs', copies);
+    await carryAnswers(tx, originals, copies);
+    await softenAnswers(tx, copies, copies.length);
+    for (const holder of distinct(originals, 'assigned_to')) await recordAnswer(tx, copies, holder, 'released');
+    originals.forEach((day, index) => copyOf.set(day.id, copies[index]));
+  }
+  await offerDays(tx, [...copyOf.values()], { answered: true });
+  return copyOf;
+}
 
-  const copies = await postCopies(tx, [...rest, ...whole], created_by);
-  const link = (day) => updateJobs(tx, [day], { replaced_by: copies.get(day.id) });
+/** The rest of a full day that is all in the afternoon suits teachers who are free only then. */
+const restOf = (job, start_time) => ({
+  ...job,
+  start_time,
+  slot: slotFor({ ...job, start_time, slot: job.slot === 'full' ? 'pm' : job.slot }),
+});
+
+/**
+ * Takes a locked job and some `later` days of its cover from their holders, and returns the ids of the copies. The job's
+ * holder keeps any part that they have worked, unless they are a `no_show`, and may have been `told` already.
+ */
+async function replaceDays(tx, [job, ...later], { reason, told, no_show, created_by = null }) {
+  await refuseIfTimesheet(tx, [job, ...later]);
+  const cut = !no_show && minuteWithin(job, tx.now());
+  const copyOf = await postCopies(tx, [cut ? restOf(job, cut) : job, ...later], created_by);
+  const link = (day) => updateJobs(tx, [day], { replaced_by: copyOf.get(day.id).id });
   if (cut) {
     await link(job);
     await applyChanges(tx, job, [job], { end_time: cut }, { told });
   }
-  async function release() {
-    await setHolder(tx, whole, { status: 'cancelled', reason });
-    for (const day of whole) await link(day);
+
+  for (const held of groupsOf(cut ? later : [job, ...later], 'assigned_to')) {
+    const missed = no_show && held[0] === job;
+    async function release() {
+      if (missed) await releaseDays(tx, [job], { status: 'cancelled', reason: 'no_show' });
+      await releaseDays(tx, held.slice(missed ? 1 : 0), { status: 'cancelled', reason });
+      for (const day of held) await link(day);
+    }
+    await changeBookings(tx, held, release, { told: told && held[0].assigned_to === job.assigned_to });
   }
-  if (whole.length) await changeDays(tx, job, whole, release, { told });
-  return copies.get(job.id);
+  return [job, ...later].map((day) => copyOf.get(day.id).id);
 }
 
-/** The rest of a full day that is all in the afternoon suits teachers who are free only then. */
-const restSlot = (job, start_time) => slotFor({ ...job, start_time, slot: job.slot === 'full' ? 'pm' : job.slot });
-
-/** Ends a booked job for its holder and posts a fresh one, whose id it returns. */
-export async function replaceJob(tx, coordinator, id, { revision, following, unavailable, told }) {
-  const job = await lockJob(tx, id, revision);
+/** Ends a booked job for its holder and posts a fresh one. Returns the ids of the jobs made, that one first. */
+export async function replaceJob(tx, coordinator, id, { following, unavailable, told, no_show, ...seen }) {
+  const job = await lockJob(tx, id, seen);
   if (job.replaced_by) throw conflict('replaced', 'This job has already been replaced');
   if (job.status === 'cancelled') throw conflict('cancelled', REFUSALS.cancelled);
-  if (job.status === 'open') throw conflict('not_booked', 'Nobody holds this job, so there is nobody to replace');
-  if (job.ends_at <= tx.now()) throw conflict('expired', REFUSALS.expired);
+  if (!job.assigned_to) throw conflict('not_booked', 'Nobody holds this job, so there is nobody to replace');
+  if (job.ends_at <= tx.now() && !no_show) throw conflict('expired', REFUSALS.expired);
 
-  const days = daysFrom(job, following);
-  if (unavailable) {
-    await markOff(tx, job.assigned_to, days);
-    tx.publish({ type: 'changed', user_ids: [job.assigned_to] });
-  }
-  return replaceDays(tx, job, days, { reason: 'replaced', told, created_by: coordinator.id });
+  const days = daysReached(tx, 'replace', job, following);
+  if (unavailable) await markOff(tx, job.assigned_to, days);
+  // Nobody goes on record as having missed a day that has not come.
+  const missed = no_show && job.date <= londonDate(tx.now());
+  return replaceDays(tx, days, { reason: 'replaced', told, no_show: missed, created_by: coordinator.id });
 }
 
 /**
@@ -97,12 +114,11 @@ export async function replaceJobsOf(tx, userId, reason) {
   );
   const replaced = [];
   for (const { id } of held) {
-    const job = await lockJob(tx, id);
-    // It went with an earlier day of its run.
-    if (job.replaced_by) continue;
-    const days = daysFrom(job, true);
-    await replaceDays(tx, job, days, { reason });
-    replaced.push(...days.map(describe));
+    if (idsOf(replaced).includes(id)) continue;
+    const days = daysReached(tx, 'replace', await lockJob(tx, id), true).filter((day) => day.assigned_to === userId);
+    await replaceDays(tx, days, { reason });
+    replaced.push(...days);
   }
-  return replaced;
+  await reviewFirstRefusals(tx, { user_ids: [userId] });
+  return replaced.map(describe);
 }

@@ -1,16 +1,16 @@
 import { isDeepStrictEqual } from 'node:util';
 import { sql } from 'kysely';
-import { all } from '../db/queries.js';
-import { atNow, onOffer, ROAD_TIME } from '../matching/columns.js';
+import { all, distinct } from '../db/queries.js';
+import { atNow, LEADS, onOffer, ROAD_TIME } from '../matching/columns.js';
 import { candidates } from '../matching/rule.js';
 import { withRoads } from '../travel/background.js';
 import { distanceKm, estimatedMinutes } from '../travel/estimate.js';
 import { currentGraph } from '../travel/graph.js';
 import { ROAD_MODES, roadRoute } from '../travel/router.js';
-import { withDraft } from './fits.js';
+import { singly, withDraft } from './fits.js';
 import { draftDays } from './posting.js';
 import { rematch } from './rematch.js';
-import { jobInRun } from './rows.js';
+import { jobInCover } from './rows.js';
 
 const TRIPS_PER_ROUND = 100;
 const ROUND_MS = 250;
@@ -32,7 +32,7 @@ async function holdersAmong(ctx, times) {
  */
 export const storeRoadTimes = (ctx, graph, { scope, alert }, times) =>
   ctx.writeInTurn((tx) =>
-    rematch(tx, scope, alert, async () => {
+    rematch(tx, { ...scope, user_ids: distinct(times, 'user_id') }, alert, async () => {
       if (currentGraph(tx.config) !== graph) return;
       for (const { user_id, school_id, mode, from, to, minutes } of times) {
         await sql`
@@ -49,9 +49,11 @@ export const storeRoadTimes = (ctx, graph, { scope, alert }, times) =>
 
 const TRIP = 'p.user_id, p.transport_mode, p.max_travel_min, p.home_lat, p.home_lng, j.school_id, s.lat, s.lng';
 
-const unsavedTrips = atNow(`select ${TRIP} from ${candidates('draft', 'distance')}`);
-const offeredTrips = (...waived) =>
-  atNow(`select ${TRIP} from ${candidates('jobs', 'distance', ...waived)} and ${onOffer('j')}`);
+const unsavedTrips = atNow(`select ${TRIP} from ${candidates('draft', { waived: ['distance'] })}`);
+const tripsTo = (wanted, ...waived) =>
+  atNow(`select ${TRIP} from ${candidates('jobs', { wanted, waived: ['distance', ...waived] })}`);
+const offeredTrips = tripsTo(`${onOffer('j')} and ${LEADS}`);
+const tripsIfFree = tripsTo(onOffer('j'), 'availability');
 const bookedTrips = atNow(`select ${TRIP} from jobs j join schools s on s.id = j.school_id
   join teacher_profiles p on p.user_id = j.assigned_to ${ROAD_TIME} where j.ends_at > :now`);
 
@@ -98,32 +100,30 @@ const fillBriefly = (ctx, describe) => withRoads(ctx, async (_graph, signal) => 
 const comingAt = (ctx, school_id, alert) => ({
   scope: { school_id },
   alert,
-  sources: [offeredTrips(), bookedTrips].map((trips) => sql`${trips(ctx)} and j.school_id = ${school_id}`),
+  sources: [offeredTrips, bookedTrips].map((trips) => sql`${trips(ctx)} and j.school_id = ${school_id}`),
 });
 
 /** For days that are about to be offered, each taken alone, and for those who hold jobs at their school. */
 const aboutToOffer = (ctx, days) => ({
   scope: { school_id: days[0].school_id },
   alert: 'new',
-  prelude: withDraft(days.map((day) => ({ ...day, run_id: null }))),
+  prelude: withDraft(singly(days)),
   sources: [unsavedTrips(ctx), sql`${bookedTrips(ctx)} and j.school_id = ${days[0].school_id}`],
 });
 
 export const roadTimesForForm = (ctx, form) => fillBriefly(ctx, () => aboutToOffer(ctx, draftDays(form)));
 
-/** For a stored job and the other days of its run. */
+/** For a stored job and the days of its cover that are still to come. */
 export const roadTimesForJob = (ctx, id) =>
   fillBriefly(ctx, async () => {
-    const job = await jobInRun(ctx, id).catch(() => undefined);
-    return job && aboutToOffer(ctx, job.run);
+    const job = await jobInCover(ctx, id).catch(() => undefined);
+    return job && aboutToOffer(ctx, [job, ...job.cover.filter((day) => day.id !== id && day.ends_at > ctx.now())]);
   });
 
 /** For a teacher's bookings, and the open jobs on the days that they have marked or, given `dates`, are about to mark. */
 export const roadTimesForTeacher = (ctx, user_id, { alert, dates }) =>
   fillBriefly(ctx, () => {
-    const offered = dates
-      ? sql`${offeredTrips('availability')(ctx)} and j.date ${ctx.anyOf(dates)}`
-      : offeredTrips()(ctx);
+    const offered = dates ? sql`${tripsIfFree(ctx)} and j.date ${ctx.anyOf(dates)}` : offeredTrips(ctx);
     return {
       scope: { user_id },
       alert,

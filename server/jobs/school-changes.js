@@ -1,15 +1,20 @@
 import { sql } from 'kysely';
-import { all } from '../db/queries.js';
+import { all, distinct } from '../db/queries.js';
 import { tellHolders } from '../push/notices.js';
-import { rematch } from './rematch.js';
-import { idsOf } from './rows.js';
+import { refreshOffers, rematch } from './rematch.js';
+import { idsOf, stillOffered } from './rows.js';
 
-/** Makes a `change` to a school, and tells those who are offered or hold its coming jobs. See rematch for `alert`. */
-export async function changeSchool(tx, school_id, alert, change) {
-  await tx.lockMatching();
+/** Makes a `change` to a school that can alter no match, and tells those who hold or were alerted to its coming jobs. */
+export async function describeSchool(tx, school_id, change) {
   const coming = sql`school_id = ${school_id} and ends_at > ${tx.now()}`;
   await tx.lockRows('jobs', coming);
-  const booked = await all(tx, sql`select id, assigned_to from jobs where ${coming} and assigned_to is not null`);
-  await rematch(tx, { school_id }, alert, () => tellHolders(tx, idsOf(booked), change));
-  if (booked.length) tx.publish({ type: 'changed', user_ids: [...new Set(booked.map((job) => job.assigned_to))] });
+  const days = await all(tx, sql`select id, offer_id, status, ends_at, assigned_to from jobs where ${coming}`);
+  const booked = days.filter((day) => day.assigned_to);
+  await tellHolders(tx, idsOf(booked), change);
+  if (booked.length) tx.publish({ type: 'changed', user_ids: distinct(booked, 'assigned_to') });
+  await refreshOffers(tx, stillOffered(tx, days));
 }
+
+/** The same for one that moves it. See rematch for `alert`. */
+export const changeSchool = (tx, school_id, alert, change) =>
+  rematch(tx, { school_id }, alert, () => describeSchool(tx, school_id, change));

@@ -4,17 +4,23 @@ import { found } from '../errors.js';
 import { presentForTeacher } from '../matching/present.js';
 import { matches } from '../matching/rule.js';
 import { rowsFor } from '../matching/views.js';
-import { alertedTo } from '../push/alerts.js';
+import { ALERTS } from '../push/alerts.js';
 import { markAlertOpened, markOpened, noticeAbout } from '../push/inbox.js';
 import { idsOf, jobRow } from './rows.js';
 
+/** A job as it lies for a teacher. One that is held for others does not exist, unless they have been booked for it. */
+async function existingJob(ctx, user, jobId) {
+  const [row] = await rowsFor(ctx, user.id, [jobId]);
+  return found(row && (!row.hidden || ['accepted', 'released'].includes(row.response)) && row, 'job');
+}
+
 /** A teacher may see a job that suits them, or that they were alerted to or answered. A former one, only their bookings. */
 export async function visibleJob(ctx, user, jobId) {
-  const row = found((await rowsFor(ctx, user.id, [jobId]))[0], 'job');
+  const row = await existingJob(ctx, user, jobId);
   if (row.role === 'teacher' && (row.suited || row.response)) return row;
   const grounds =
     row.role === 'teacher'
-      ? sql`select 1 from jobs j where j.id = ${jobId} and ${user.id} in ${sql.raw(alertedTo('j.offer_id'))}`
+      ? sql`select 1 from ${sql.raw(ALERTS)} as a where offer_id = ${row.offer_id} and user_id = ${user.id}`
       : sql`select 1 from bookings where job_id = ${jobId} and user_id = ${user.id}`;
   return found((await first(ctx, grounds)) && row, 'job');
 }
@@ -28,7 +34,7 @@ async function withTimesheets(ctx, jobs) {
   return jobs.map((job) => ({
     ...job,
     timesheet: timesheets.find((row) => row.job_id === job.id) ?? null,
-    has_feedback: feedback.some((row) => row.job_id === job.id),
+    has_feedback: feedback.some((row) => row.job_id === job.id && row.user_id === job.assigned_to),
   }));
 }
 
@@ -41,7 +47,7 @@ export async function readJob(ctx, user, jobId) {
 
 /** Marks the job's alert as opened, and its notice if that is the one on the screen. With no `notice_id`, any is. */
 export async function openJob(tx, user, jobId, notice_id) {
-  const job = await jobRow(tx, jobId);
+  const job = await existingJob(tx, user, jobId);
   await markAlertOpened(tx, user, job);
   const id = notice_id === undefined ? (await noticeAbout(tx, user, job))?.id : notice_id;
   if (id) await markOpened(tx, user, { id });

@@ -17,8 +17,10 @@ export const JOB = {
   end_time: text,
   starts_at: text,
   ends_at: text,
+  cover_id: text,
   run_id: maybe(text),
   days: maybe(listOf(record({ id: text, date: text }))),
+  first_until: maybe(text),
   status: text,
   assigned_to: maybe(text),
   notes: maybe(text),
@@ -29,6 +31,9 @@ const { id, subject, year_group, last_year_group, date, start_time, end_time } =
 
 /** The fields of a job that word a line about it. */
 export const JOB_IN_BRIEF = { id, subject, year_group, last_year_group, date, start_time, end_time };
+
+/** A condition that does not hold. See conditions.js. */
+export const REASON = record({ code: text, words: text, blocks: flag });
 
 export const TEACHER_JOB = {
   ...JOB,

@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
 import { all, bit } from '../db/queries.js';
-import { atNow, JOB_COLUMNS, ROAD_TIME, TEACHER_COLUMNS } from './columns.js';
+import { ANY_PROFILE, atNow, HIDDEN, JOB_COLUMNS, TEACHER_COLUMNS } from './columns.js';
 import { suited } from './rule.js';
 
-const teacherColumns = atNow(TEACHER_COLUMNS);
+const teacherColumns = atNow(`${TEACHER_COLUMNS}, case when ${HIDDEN} then 1 else 0 end as hidden`);
 
 /** These jobs' rows with their schools, earliest first. */
 export const jobRows = (ctx, ids) =>
@@ -21,7 +21,7 @@ export const rowsFor = async (ctx, userId, ids) =>
         sql`select ${sql.raw(JOB_COLUMNS)}, ${teacherColumns(ctx)}, u.role, r.response,
             ${bit(sql`exists (select 1 from ${suited(ctx)} as m where m.id = j.id and m.user_id = u.id)`)} as suited
           from jobs j join schools s on s.id = j.school_id join users u on u.id = ${userId}
-          left join teacher_profiles p on p.user_id = u.id ${sql.raw(ROAD_TIME)}
+          ${sql.raw(ANY_PROFILE)}
           left join job_responses r on r.job_id = j.id and r.user_id = u.id
           where j.id ${ctx.anyOf(ids)}`,
       )

@@ -19,14 +19,23 @@ const COVERS = `
   ) update jobs set cover_id = chain.cover_id from chain where jobs.cover_id = chain.posting;
   drop table replacements;
 
-  create index jobs_offer on jobs (offer_id, starts_at)`;
+  create index jobs_offer on jobs (offer_id, date, status, ends_at, slot, id);
+  create index jobs_worked on jobs (school_id, ends_at) where assigned_to is not null`;
 
-// `days` is how many days a teacher said no to at once.
+// A no to any day of a run on offer counted for all of it, and is now stored for each. `days` is how many it was to.
 const RESPONSES = `
+  insert into job_responses (job_id, user_id, response, reason, at)
+  select d.id, said.user_id, said.response, said.reason, said.at from (
+    select j.offer_id, r.user_id, max(r.response) as response, max(r.reason) as reason, min(r.at) as at
+    from jobs j join job_responses r on r.job_id = j.id
+    where j.status = 'open' and j.offer_id <> j.id and r.response <> 'accepted' group by j.offer_id, r.user_id
+  ) as said join jobs d on d.offer_id = said.offer_id where d.status = 'open'
+  on conflict (job_id, user_id) do update set response = excluded.response where job_responses.response = 'accepted';
+
   alter table job_responses add column days integer not null default 1;
   update job_responses set days = run.days from (
-    select r.job_id, r.user_id, count(*) over (partition by j.run_id, r.user_id) as days
-    from job_responses r join jobs j on j.id = r.job_id where r.response = 'rejected' and j.run_id is not null
+    select r.job_id, r.user_id, count(*) over (partition by j.offer_id, r.user_id) as days
+    from job_responses r join jobs j on j.id = r.job_id where r.response = 'rejected' and j.offer_id <> j.id
   ) as run where run.job_id = job_responses.job_id and run.user_id = job_responses.user_id`;
 
 // A mark is overruled when a coordinator books the teacher in spite of it.

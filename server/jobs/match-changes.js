@@ -1,0 +1,147 @@
+import { sql } from 'kysely';
+import { v7 as newId } from 'uuid';
+import { all, distinct, first } from '../db/queries.js';
+import { schedule } from '../due/schedule.js';
+import { atNow, LEADS, onOffer } from '../matching/columns.js';
+import { matches } from '../matching/rule.js';
+import { alertId, ALERTS, storeAlerts } from '../push/alerts.js';
+
+// Finds how a change has altered who matches what, and tells those teachers. A pair is a row of `matches`. A scope names
+// all that the change can touch, by any of job_ids, school_id and user_ids.
+
+// Posts wait while the matching lock is held, so a change to many days is worked out for so many teachers at a time.
+const DAYS_BY_TEACHERS_PER_STEP = 5000;
+const FEWEST_TEACHERS_PER_STEP = 25;
+
+const KEYS = 'm.id, m.user_id';
+const FOR_ALERTS = `${KEYS}, m.offer_id, m.cover_id, m.starts_at, m.revision, m.push_enabled, m.travel_mode, m.travel_min,
+  m.travel_estimated, m.clash_date, m.short_by_min, m.favourite`;
+const ALERTED = `${alertId('m.offer_id', 'm.user_id')} as alerted`;
+const QUIET = `(select 1 from job_responses r
+  where r.job_id = m.id and r.user_id = m.user_id and r.response = 'rejected_run') as quiet`;
+
+const leadsAnOffer = atNow(`${onOffer('j')} and ${LEADS}`);
+
+/** A scope as a condition on a table of jobs or pairs. A step narrows it to teachers' ids `after` one and `upTo` another. */
+export function inScope(ctx, table, { job_ids, school_id, user_ids, after, upTo }) {
+  const column = (name) => sql.raw(`${table}.${name}`);
+  const conditions = [
+    job_ids && sql`${column('id')} ${ctx.anyOf(job_ids)}`,
+    school_id && sql`${column('school_id')} = ${school_id}`,
+    user_ids && sql`${column('user_id')} ${ctx.anyOf(user_ids)}`,
+    after && sql`${column('user_id')} > ${after}`,
+    upTo && sql`${column('user_id')} <= ${upTo}`,
+  ];
+  return sql.join(conditions.filter(Boolean), sql` and `);
+}
+
+const pairsIn = (tx, scope, columns) =>
+  all(tx, sql`select ${sql.raw(columns)} from ${matches(tx)} as m where ${inScope(tx, 'm', scope)}`);
+
+const keyOf = (pair) => pair.id + pair.user_id;
+
+const notified = (pairs) => ({ type: 'notified', user_ids: distinct(pairs, 'user_id') });
+
+async function alertTo(tx, due, scope) {
+  if (!due.length) return;
+  const stored = await storeAlerts(tx, due);
+  const oneJob = scope.job_ids && due.every((pair) => pair.id === due[0].id);
+  tx.publish({ ...notified(due), ...(oneJob && { local: { job: due[0], stored } }) });
+}
+
+function withdraw(tx, lost, reason) {
+  const losers = new Map(distinct(lost, 'id').map((id) => [id, []]));
+  for (const pair of lost) losers.get(pair.id).push(pair.user_id);
+  for (const [job_id, user_ids] of losers) tx.publish({ type: 'closed', job_id, reason, user_ids });
+}
+
+async function tellDifferences(tx, scope, before, { alert, reason = 'not_matched' }) {
+  const after = await pairsIn(tx, scope, [FOR_ALERTS, ALERTED, QUIET].join());
+  const kept = new Set(before.length ? after.map(keyOf) : []);
+  withdraw(
+    tx,
+    before.filter((pair) => !kept.has(keyOf(pair))),
+    reason,
+  );
+
+  const old = new Set(before.map(keyOf));
+  const isNew = (pair) => !old.has(keyOf(pair));
+  const isDue = (pair) => !pair.alerted && !pair.quiet && (alert === 'all' || (alert === 'new' && isNew(pair)));
+  const [due, others] = [after.filter(isDue), after.filter((pair) => !isDue(pair))];
+  await alertTo(tx, due, scope);
+
+  // An alert that was kept back while its match did not hold can now go out.
+  const revived = others.filter((pair) => pair.alerted && isNew(pair));
+  if (revived.length) tx.publish(notified(revived));
+  if (others.length) tx.publish({ type: 'changed', user_ids: distinct(others, 'user_id') });
+}
+
+/** Those who teach any of the scope's lessons, in order of id. */
+const nextTeachers = async (tx, scope, after, most) =>
+  distinct(
+    await all(
+      tx,
+      sql`select distinct user_id from teacher_lessons where user_id > ${after}
+        and (subject, year_group) in (select j.subject, j.year_group from jobs j where ${comingDays(tx, scope)})
+        order by user_id limit ${most}`,
+    ),
+    'user_id',
+  );
+
+const comingDays = (tx, scope) =>
+  sql`${inScope(tx, 'j', scope)} and j.ends_at > ${tx.now()} ${scope.job_ids ? sql`` : sql`and j.status = 'open'`}`;
+
+const leaveForLater = (tx, step) =>
+  schedule(tx, [{ kind: 'rematch', key: newId(), run_at: tx.now(), details: JSON.stringify(step) }]);
+
+/** The part of a scope that is worked out with the change itself. Any more is left to `takeStep`. */
+async function firstStep(tx, scope, options) {
+  if (scope.user_ids || scope.job_ids?.length === 1) return scope;
+  const { days } = await first(tx, sql`select count(*) as days from jobs j where ${comingDays(tx, scope)}`);
+  const most = Math.max(FEWEST_TEACHERS_PER_STEP, Math.ceil(DAYS_BY_TEACHERS_PER_STEP / (days || 1)));
+  const [upTo, more] = (await nextTeachers(tx, scope, '', most + 1)).slice(most - 1);
+  if (!more) return scope;
+  const offers = await all(
+    tx,
+    sql`select j.id, j.offer_id from jobs j where ${inScope(tx, 'j', scope)} and ${leadsAnOffer(tx)}`,
+  );
+  await leaveForLater(tx, { scope, options, offers, most, after: upTo });
+  return { ...scope, upTo };
+}
+
+/** Who matched before the change can no longer be asked, so the alerts to the `offers` of that time stand for it. */
+export async function takeStep(tx, _key, step) {
+  const { scope, options, offers, most, after } = step;
+  await tx.lockMatching();
+  const user_ids = await nextTeachers(tx, scope, after, most);
+  const upTo = user_ids[most - 1];
+  const leads = new Map(offers.map(({ id, offer_id }) => [offer_id, id]));
+  const alerts = await all(
+    tx,
+    sql`select a.offer_id, a.user_id from ${sql.raw(ALERTS)} as a
+      where a.offer_id ${tx.anyOf([...leads.keys()])} and ${inScope(tx, 'a', { after, upTo })}`,
+  );
+  const before = alerts.map(({ offer_id, user_id }) => ({ id: leads.get(offer_id), user_id }));
+  await tellDifferences(tx, { ...scope, after, upTo }, before, options);
+  tx.publish({ type: 'changed', user_ids });
+  if (upTo) await leaveForLater(tx, { ...step, after: upTo });
+  else tx.publish({ type: 'desk' });
+}
+
+/** Makes a `change`, with the matching lock held. The `options`, `alert` and `reason`, are those of rematch. */
+export async function compareMatches(tx, scope, change, options) {
+  const step = await firstStep(tx, scope, options);
+  const before = await pairsIn(tx, step, KEYS);
+  await change();
+  await tellDifferences(tx, step, before, options);
+}
+
+/** For jobs that have just been stored, so that nobody has been alerted. Unless `answered`, nobody has said no either. */
+export async function alertToNew(tx, job_ids, { answered } = {}) {
+  const pairs = await pairsIn(tx, { job_ids }, answered ? `${FOR_ALERTS}, ${QUIET}` : FOR_ALERTS);
+  await alertTo(
+    tx,
+    pairs.filter((pair) => !pair.quiet),
+    { job_ids },
+  );
+}
