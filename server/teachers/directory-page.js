@@ -3,6 +3,7 @@ import { lacksOf } from '../../rules/profiles.js';
 import { londonDate } from '../../rules/time.js';
 import { all, first } from '../db/queries.js';
 import { found } from '../errors.js';
+import { withUnsound } from '../jobs/unsound.js';
 import { EVER_TAUGHT } from '../roster/standing.js';
 import { storedProfile } from './profile.js';
 import { summarise, SUMMARY } from './summary.js';
@@ -31,6 +32,7 @@ export async function readTeacher(ctx, user_id) {
   const [teacher] = await summarise(ctx, [found(row, 'teacher')]);
   const profile = await storedProfile(ctx, user_id);
   const now = ctx.now();
+  const coming = await jobsOf(ctx, user_id, { which: sql`j.ends_at > ${now}`, order: sql`asc`, most: COMING });
 
   return {
     ...profile,
@@ -41,7 +43,7 @@ export async function readTeacher(ctx, user_id) {
       ctx,
       sql`select date, slot from availability where user_id = ${user_id} and date >= ${londonDate(now)} order by date`,
     ),
-    bookings: await jobsOf(ctx, user_id, { which: sql`j.ends_at > ${now}`, order: sql`asc`, most: COMING }),
+    bookings: await withUnsound(ctx, coming),
     worked: await jobsOf(ctx, user_id, { which: sql`j.ends_at <= ${now}`, order: sql`desc`, most: WORKED }),
     barred_from: await all(
       ctx,

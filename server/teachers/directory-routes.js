@@ -8,7 +8,7 @@ import { checked, invalid } from '../errors.js';
 import { allow } from '../http/access.js';
 import { flag, listOf, maybe, number, pageOf, record, text, whole } from '../http/replies.js';
 import { keyOf, listQuery } from '../http/validation.js';
-import { JOB_IN_BRIEF } from '../matching/shapes.js';
+import { JOB_IN_BRIEF, REASON } from '../matching/shapes.js';
 import { changeDetails } from '../roster/standing.js';
 import { listTeachers } from './directory.js';
 import { readTeacher } from './directory-page.js';
@@ -64,9 +64,10 @@ const LISTED = record({
   free: maybe(text),
   travel_min: maybe(whole),
   misfits: listOf(text),
+  reasons: listOf(REASON),
 });
 
-const BOOKING = record({ ...JOB_IN_BRIEF, school_name: text });
+const BOOKING = record({ ...JOB_IN_BRIEF, school_name: text, unsound: maybe(REASON) });
 
 export const TEACHER = record({
   ...CONTACT,

@@ -4,6 +4,7 @@ import { all, bit, first, page } from '../db/queries.js';
 import { containsWords } from '../db/search.js';
 import { found } from '../errors.js';
 import { fitsFor, OTHER_SUBJECT } from '../jobs/fits.js';
+import { misfitsOf, reasonsOf } from '../matching/conditions.js';
 import { groupNamed, summarise, SUMMARY } from './summary.js';
 
 // The coordinator's list of teachers. Throughout, u is a teacher's account.
@@ -50,7 +51,7 @@ async function byFit(ctx, teachers, job, paging) {
   const { subject } = job.job_id
     ? found(await first(ctx, sql`select subject from jobs where id = ${job.job_id}`), 'job')
     : job;
-  const { relation, misfitsOf } = fitsFor(ctx, job);
+  const { relation } = fitsFor(ctx, job);
   // A list of ids is the one filter that PostgreSQL applies before it works out how a draft fits.
   const fitsOf = (some) => sql`select * from ${relation} as fit where user_id ${ctx.anyOf(idsOf(some))}`;
   async function ranked(only) {
@@ -71,7 +72,9 @@ async function byFit(ctx, teachers, job, paging) {
   const fits = await all(ctx, fitsOf(items));
   const withFit = (teacher) => {
     const fit = fits.find((row) => row.user_id === teacher.user_id);
-    return fit ? { ...teacher, travel_min: fit.travel_min, misfits: misfitsOf(fit) } : [];
+    if (!fit) return [];
+    const misfits = misfitsOf(fit);
+    return { ...teacher, travel_min: fit.travel_min, misfits, reasons: reasonsOf(misfits) };
   };
   return { items: items.flatMap(withFit), next };
 }
