@@ -70,13 +70,17 @@ test('every route has a stated rule, and keeps it for every kind of caller', asy
   };
   const lateness = (route) => (route.method === 'DELETE') + (nameOf(route) === 'DELETE /me');
   const ordered = routes.toSorted((a, b) => lateness(a) - lateness(b));
-  const form = { ...TIMES, job_id: story.worked.id, rating: 1 };
+  const formFor = ({ url }) => ({
+    ...TIMES,
+    job_id: story[url.startsWith('/offer') ? 'offered' : 'worked'].id,
+    rating: 1,
+  });
 
   const wrong = [];
   for (const [caller, person] of Object.entries(people)) {
     for (const route of ordered) {
       const client = person ? await agency.signInAgain(person) : agency.stranger;
-      const body = ['POST', 'PUT', 'PATCH'].includes(route.method) ? form : undefined;
+      const body = ['POST', 'PUT', 'PATCH'].includes(route.method) ? formFor(route) : undefined;
       const { status, headers } = await client.send(route.method, story.pathOf(route.url), body);
       const isData = status < 300 && headers.get('content-type')?.includes('json') && route.url !== '/openapi.json';
       if (isData && !route.schema.response) wrong.push(`${route.method} ${route.url} has no schema for its reply`);

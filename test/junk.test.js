@@ -37,6 +37,8 @@ const goodValues = (agency, story) => ({
   user_id: story.teacher.id,
   from: agency.day(0),
   to: agency.day(3),
+  cleared_until: agency.day(30),
+  phone_digits: '0123',
   rating: 3,
   device_id: 'story-phone',
   email: story.teacher.email,

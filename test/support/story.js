@@ -36,6 +36,9 @@ export async function playStory(agency, details) {
   for (const offset of [1, 2, 3, 3]) jobs.push(await agency.job({ date: day(offset), school_id: id }));
   const [worked, held, rejected, offered] = jobs;
   await coordinator.post(`/coordinator/jobs/${held.id}/lesson-plan`, multipart(PDF));
+  const linkTo = async (job) =>
+    (await coordinator.post(`/coordinator/jobs/${job.id}/offer-link`, { user_id: teacher.id })).url.split('/').pop();
+  const secrets = { held: await linkTo(held), offered: await linkTo(offered) };
   for (const job of [worked, held]) await teacher.post(`/jobs/${job.id}/accept`);
   const words = `From ${teacher.application.legal_name}`;
   await teacher.post(`/jobs/${rejected.id}/reject`, { reason: words });
@@ -60,14 +63,14 @@ export async function playStory(agency, details) {
     unopened: notification.id,
   };
   /** A route's address, with the id of this story's record of the kind that it names. */
-  const link = await coordinator.post(`/coordinator/jobs/${offered.id}/offer-link`, { user_id: teacher.id });
   const pathOf = (url) =>
     url
       .replace(':id/timesheet', `${worked.id}/timesheet`)
       .replace(/(\w+)\/:id/, (match, kind) => `${kind}/${ids[kind]}`)
       .replace(':user_id', teacher.id)
       .replace(':picture', 'taking-a-job.png')
-      .replace(':secret', link.url.split('/').pop());
+      .replace(':secret/', `${secrets.held}/`)
+      .replace(':secret', secrets.offered);
   // The clock has moved, and work that fell due would otherwise change the data under a test.
   await agency.worker.catchUp();
   return { teacher, school, worked, held, offered, timesheet, pathOf };
