@@ -101,7 +101,7 @@ test('whatever is done, and however much at once, each settled day is paid exact
   const rounds = fc.array(fc.array(anyStep, { minLength: 1, maxLength: 2 }), { minLength: 60, maxLength: 70 });
   await fc.assert(fc.asyncProperty(rounds, play), {
     seed: 645,
-    numRuns: Number(process.env.RUNS ?? 8),
+    numRuns: 8,
     endOnFailure: true,
   });
   assert.deepEqual([...done].sort(), Object.keys(STEPS).sort());

@@ -54,18 +54,26 @@ async function prepare(file, kind) {
   return 'jpg';
 }
 
+async function partOf(request) {
+  const part = await request.file().catch(blameSender);
+  if (!part) throw invalid({ file: 'Attach one file' });
+  return part;
+}
+
+function refuseIfCutShort(part) {
+  if (part.file.truncated) throw new Refusal(413, 'too_large', FILE_TOO_LARGE);
+}
+
 /** Streams the request's file to disk, and calls `keep` to record it. Unless `keep` succeeds, nothing of it stays. */
 export const receiveUpload = (ctx, request, kind, keep) =>
   withRoomFor(ctx, request, async () => {
-    const part = await request.file().catch(blameSender);
-    if (!part) throw invalid({ file: 'Attach one file' });
-
+    const part = await partOf(request);
     const stem = randomUUID();
     let stored = `${stem}.part`;
     try {
       const arrived = uploadPath(ctx, stored);
       await pipeline(part.file, createWriteStream(arrived, PRIVATE)).catch(blameSender);
-      if (part.file.truncated) throw new Refusal(413, 'too_large', FILE_TOO_LARGE);
+      refuseIfCutShort(part);
 
       const file_path = `${stem}.${await prepare(arrived, kind)}`;
       const { size } = await stat(arrived);
@@ -82,10 +90,9 @@ export const receiveUpload = (ctx, request, kind, keep) =>
 
 /** The request's file, in memory, for one that is read and not kept. */
 export async function receiveBytes(request) {
-  const part = await request.file().catch(blameSender);
-  if (!part) throw invalid({ file: 'Attach one file' });
+  const part = await partOf(request);
   const bytes = await buffer(part.file).catch(blameSender);
-  if (part.file.truncated) throw new Refusal(413, 'too_large', FILE_TOO_LARGE);
+  refuseIfCutShort(part);
   return bytes;
 }
 

@@ -25,7 +25,12 @@ async function announceRun(tx, number) {
 /** `run` is what openRun() gave just before, since reading a large one would keep the transaction open too long. */
 export async function closePayRun(tx, closed_by, { version, paid_up_to, key }, run) {
   const ledger = await lockLedger(tx);
-  const earlier = await first(tx, sql`${RUNS} where r.closed_by = ${closed_by} and r.idempotency_key = ${key}`);
+  // A key that is used again next week must not bring back this week's run.
+  const idempotency_key = key && `${version} ${key}`;
+  const earlier = await first(
+    tx,
+    sql`${RUNS} where r.closed_by = ${closed_by} and r.idempotency_key = ${idempotency_key}`,
+  );
   if (earlier) return earlier;
 
   const { number, hours, days, teachers, asks_paid_up_to } = run;
@@ -34,7 +39,7 @@ export async function closePayRun(tx, closed_by, { version, paid_up_to, key }, r
     refuseIfStale(seen, ledger.version, 'What is to pay has changed since you opened this. Check it again');
   if (!days && !asks_paid_up_to) throw conflict('nothing_to_pay', 'There is nothing to pay');
 
-  const closing = { id: newId(), closed_by, closed_at: tx.now(), idempotency_key: key };
+  const closing = { id: newId(), closed_by, closed_at: tx.now(), idempotency_key };
   await tx.insertMany('pay_runs', [
     { ...closing, number, hours, days, teachers, paid_up_to: asks_paid_up_to ? paid_up_to : null },
   ]);

@@ -92,7 +92,10 @@ export default function CloseRunSheet({ run, onClose, onClosed }) {
   }
 
   async function submit(answers, { headers }) {
-    const closed = await close({ ...answers, version: seen.version, headers }).unwrap();
+    const { data: closed, error } = await close({ ...answers, version: seen.version, headers });
+    // The refusal fetches To pay again, and the sheet then shows what has changed.
+    if (error?.code === 'changed') return false;
+    if (error) throw error;
     const title = `Pay run ${closed.number} closed`;
     leave();
     save(closed, by).then(

@@ -40,7 +40,7 @@ export default function DayActions({ day, small, all, onApproved }) {
         />
       )}
       {all && open && day.user_id && opening(hasClaim(day) ? 'Correct times' : 'Enter times', EnterSheet)}
-      {all && open && opening('Not worked', DecisionSheet, { status: 'not_worked' })}
+      {all && status !== 'not_worked' && opening('Not worked', DecisionSheet, { status: 'not_worked' })}
     </ButtonRow>
   );
 }

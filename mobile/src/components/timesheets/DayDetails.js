@@ -21,9 +21,18 @@ export const Differences = ({ differences }) =>
     </Tag>
   ));
 
+/** Each decision and, in its place among them, a coordinator's entering of the times. */
+function historyOf({ decisions, by_coordinator, entered_by_name, submitted_at }) {
+  const lines = decisions.map((decision) => [ICONS[decision.status], decisionOf(decision)]);
+  const since = decisions.filter((decision) => decision.decided_at >= submitted_at).length;
+  if (by_coordinator)
+    lines.splice(lines.length - since, 0, ['call-outline', `Entered ${byWhom(entered_by_name, submitted_at)}`]);
+  return lines;
+}
+
 /** All that is known of a day's timesheet, with every decision on it. */
 export default function DayDetails({ day, onApproved }) {
-  const { job, note, feedback, decisions } = day;
+  const { job, note, feedback } = day;
   return (
     <>
       <Wrap>
@@ -34,9 +43,6 @@ export default function DayDetails({ day, onApproved }) {
       </Wrap>
       <Fact icon="calendar-outline">{`Booked ${timesOf(job)}`}</Fact>
       {hasClaim(day) && <Fact icon="time-outline">{`Claimed ${claimOf(day)}`}</Fact>}
-      {day.by_coordinator && (
-        <Fact icon="call-outline">{`Entered ${byWhom(day.entered_by_name, day.submitted_at)}`}</Fact>
-      )}
       {Boolean(note) && <Fact icon="chatbox-outline">{note}</Fact>}
       {Boolean(feedback?.comment) && <Fact icon="star-outline">{feedback.comment}</Fact>}
       {day.earlier_feedback.map((left) => (
@@ -44,9 +50,9 @@ export default function DayDetails({ day, onApproved }) {
           {`${nameOn(left)}, who had this job before, rated it ${left.rating} of 5. ${left.comment ?? ''}`}
         </Fact>
       ))}
-      {decisions.map((decision) => (
-        <Fact key={decision.version} icon={ICONS[decision.status]}>
-          {decisionOf(decision)}
+      {historyOf(day).map(([icon, words], index) => (
+        <Fact key={index} icon={icon}>
+          {words}
         </Fact>
       ))}
       <DayActions all day={day} onApproved={onApproved} />
