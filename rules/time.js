@@ -7,8 +7,9 @@ moment.tz.add(LONDON);
 
 const ZONE = 'Europe/London';
 const DATE = 'YYYY-MM-DD';
-const DAY_FIRST = ['D/M/', 'D-M-', 'D.M.', 'D MMM ', 'D MMMM '];
+const DAY_FIRST = ['D/M/', 'D-M-', 'D.M.', 'D-MMM-', 'D MMM ', 'D MMMM '];
 const TYPED_DATES = ['YYYY-M-D', 'YYYY/M/D', ...DAY_FIRST.flatMap((start) => [`${start}YYYY`, `${start}YY`])];
+const WITH_WEEKDAY = TYPED_DATES.flatMap((rest) => [`ddd ${rest}`, `dddd ${rest}`]);
 
 export const londonDate = (instant) => moment.tz(instant, ZONE).format(DATE);
 export const londonTime = (instant) => moment.tz(instant, ZONE).format('HH:mm');
@@ -35,9 +36,16 @@ export const formatInstant = (instant, pattern = 'D MMM YYYY, HH:mm') => moment.
 export function readDate(text) {
   // A calendar is saved as 90 dates that are already spelled this way, and trying every format on each is slow.
   if (/^20\d\d-\d\d-\d\d$/.test(text) && new Date(text).toJSON()?.startsWith(text)) return text;
-  const unpadded = text.trim().replace(/\b0(\d)\b/g, '$1');
-  const date = moment.utc(unpadded, TYPED_DATES, true);
-  return date.isValid() && date.year() >= 2000 ? date.format(DATE) : undefined;
+  const plain = text
+    .trim()
+    .toLowerCase()
+    .replace(/[\s,]+/g, ' ')
+    .replace(/ 0?0:00(:00)?$/, '') // As a spreadsheet writes a date.
+    .replace(/(\d)(st|nd|rd|th)\b/, '$1')
+    .replace(/\bsept\b/, 'sep')
+    .replace(/\b0(\d)\b/g, '$1');
+  const date = moment.utc(plain, /^\d/.test(plain) ? TYPED_DATES : WITH_WEEKDAY, true);
+  return date.isValid() && date.year() >= 1950 ? date.format(DATE) : undefined;
 }
 
 const TYPED_TIME = /^(\d{1,2})(?:[:.,]?([0-5]\d))?(?:([ap])\.?m\.?)?$/;
