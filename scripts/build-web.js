@@ -1,6 +1,8 @@
-import { cpSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { hash } from 'node:crypto';
+import { cpSync, existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
+import { promisify } from 'node:util';
+import { brotliCompress, constants, gzip } from 'node:zlib';
 import { expo, installed, ROOT, whenStale } from './steps.js';
 
 const filesIn = (folder) =>
@@ -15,6 +17,7 @@ const sources = [
   'mobile/index.js',
   'mobile/app.json',
   'mobile/app.config.js',
+  'mobile/metro.config.js',
   ...['mobile/src', 'mobile/assets', 'mobile/public', 'rules'].flatMap(filesIn),
 ];
 
@@ -28,13 +31,17 @@ function copyPdfReader() {
   for (const name of ['LICENSE', 'standard_fonts', 'wasm']) copy(name);
 }
 
-/** The service worker holds the app's own files. It answers no API call, and none of the server's own pages. */
+/**
+ * The service worker holds the app's own files: at once those that every visit needs, and the coordinator's script
+ * when it is asked for. It answers no API call, and none of the server's own pages.
+ */
 async function writeServiceWorker() {
   const { generateSW } = await import('workbox-build');
+  const scripts = readFileSync(path.join(WEB, 'index.html'), 'utf8').match(/_expo\/[^"]+/g);
   const { warnings } = await generateSW({
     swDest: path.join(WEB, 'sw.js'),
     globDirectory: WEB,
-    globPatterns: ['index.html', 'favicon.ico', 'manifest.webmanifest', 'icons/192.png', '{_expo,assets}/**'],
+    globPatterns: ['index.html', 'favicon.ico', 'manifest.webmanifest', 'icons/192.png', 'assets/**', ...scripts],
     // The default leaves out node_modules, which is in the fonts' paths.
     globIgnores: [],
     modifyURLPrefix: { '': '/app/' },
@@ -47,6 +54,11 @@ async function writeServiceWorker() {
         urlPattern: ({ url, request }) => request.mode === 'navigate' && url.pathname === '/',
         handler: ({ request }) => fetch(request).catch(() => Response.redirect('/app')),
       },
+      {
+        urlPattern: /\/app\/_expo\//,
+        handler: 'CacheFirst',
+        options: { cacheName: 'on-demand', expiration: { maxEntries: 2 } },
+      },
     ],
     importScripts: ['/app/taps.js'],
     skipWaiting: true,
@@ -57,16 +69,35 @@ async function writeServiceWorker() {
   if (warnings.length) throw new Error(warnings.join('\n'));
 }
 
+// Brotli's highest quality, 11, takes over twice as long to save another 2%.
+const COMPRESSORS = {
+  gz: (bytes) => promisify(gzip)(bytes, { level: 9 }),
+  br: (bytes) => promisify(brotliCompress)(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 10 } }),
+};
+
+/** The compressed copies that the built files should have. Two with the same `key` are the same. */
+const copiesWanted = () =>
+  filesIn('web')
+    .filter((file) => /\.(js|css|ttf)$/.test(file))
+    .flatMap((file) => {
+      const bytes = readFileSync(path.join(ROOT, file));
+      return Object.entries(COMPRESSORS).map(([ending, compress]) => ({
+        target: path.join(ROOT, `${file}.${ending}`),
+        key: `${hash('sha256', bytes)}.${ending}`,
+        make: () => compress(bytes),
+      }));
+    });
+
 await whenStale('web/.built', sources, async () => {
+  // The export empties the folder. Only a build that finished is sure to have left whole copies.
+  const kept = existsSync(path.join(WEB, '.built')) ? copiesWanted().filter(({ target }) => existsSync(target)) : [];
+  const earlier = new Map(kept.map(({ key, target }) => [key, readFileSync(target)]));
   const args = ['export', '--platform', 'web', '--output-dir', '../web'];
   if (!expo('Building the web app. The first time takes about a minute', args, { WEB_BASE_URL: '/app' })) return false;
   copyPdfReader();
   await writeServiceWorker();
-  for (const file of filesIn('web').filter((name) => /\.(js|css|ttf)$/.test(name))) {
-    const target = path.join(ROOT, file);
-    const bytes = readFileSync(target);
-    writeFileSync(`${target}.gz`, gzipSync(bytes, { level: 9 }));
-    writeFileSync(`${target}.br`, brotliCompressSync(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }));
-  }
+  await Promise.all(
+    copiesWanted().map(async ({ target, key, make }) => writeFileSync(target, earlier.get(key) ?? (await make()))),
+  );
   return true;
 });

@@ -24,6 +24,8 @@ export function webAppRoutes(app) {
     // It looks after /app and /, which are above its own folder.
     if (file === 'sw.js') reply.header('service-worker-allowed', '/');
     const hashed = /^(_expo|assets)\//.test(file);
-    return reply.sendFile(file, WEB_DIR, { preCompressed: true, immutable: hashed, maxAge: hashed ? '1y' : 0 });
+    // The build leaves compressed copies beside them, which are sent to whoever accepts them.
+    reply.header('vary', 'accept-encoding');
+    return reply.sendFile(file, WEB_DIR, { immutable: hashed, maxAge: hashed ? '1y' : 0 });
   });
 }

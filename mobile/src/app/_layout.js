@@ -14,9 +14,11 @@ import EmptyState from '@/components/EmptyState';
 import Interlude from '@/components/Interlude';
 import { EchoCatcher } from '@/components/Nudge';
 import Toast from '@/components/Toast';
+import { selectMe } from '@/context/account-api';
 import { resumeSession, signOut, startApp } from '@/context/lifecycle';
 import { store } from '@/context/store';
 import { useSceneChanges } from '@/hooks/useSceneChanges';
+import { useCoordinatorScreens } from '@/screens/on-demand';
 
 export { default as ErrorBoundary } from '@/screens/account/CrashScreen';
 
@@ -31,6 +33,8 @@ function Screens() {
   useEffect(() => {
     if (ready) SplashScreen.hide();
   }, [ready]);
+  // At once, whichever screen is open: after the next release the server will no longer have them.
+  useCoordinatorScreens(useSelector((state) => selectMe(state)?.role === 'coordinator'));
 
   if (!ready) return null;
   if (status === 'locked') {

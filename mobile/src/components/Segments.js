@@ -1,6 +1,6 @@
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
-import { palette, TOUCH } from '@/helpers/theme';
+import { MovingView, useReducedMotion } from '@/helpers/motion';
+import { easing, palette, TOUCH } from '@/helpers/theme';
 import Text from './Text';
 
 /** A grey track with a sliding thumb. `options` maps each value to its title. */
@@ -11,10 +11,10 @@ export default function Segments({ label, options, value, onChange }) {
   const tight = room < 96;
   // Text grows only as far as the longest title still fits its segment.
   const most = tight ? 1 : Math.min(room / 88, 1.3);
-  const slide = useReducedMotion() ? null : { transitionProperty: 'left', transitionDuration: 200 };
+  const slide = useReducedMotion() ? null : easing('left', 200);
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
-      <Animated.View style={[styles.thumb, slide, { width: `${share}%`, left: `${values.indexOf(value) * share}%` }]} />
+      <MovingView style={[styles.thumb, slide, { width: `${share}%`, left: `${values.indexOf(value) * share}%` }]} />
       {values.map((each) => (
         <Pressable
           key={each}

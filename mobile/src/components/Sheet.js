@@ -1,7 +1,7 @@
 import { createContext, use, useEffect, useLayoutEffect, useState } from 'react';
 import { Keyboard, KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useReducedMotion } from '@/helpers/motion';
 import { sceneChanged } from '@/helpers/scene';
 import { COLUMN, GUTTER, palette } from '@/helpers/theme';
 import Button, { IconButton } from './Button';

@@ -1,14 +1,15 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { useEffect, useLayoutEffect, useRef } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
 import { hideToast } from '@/context/toast';
 import { goTo } from '@/helpers/destinations';
+import { MovingView, useReducedMotion } from '@/helpers/motion';
 import { sceneChanged } from '@/helpers/scene';
-import { COLUMN, GUTTER, palette, tones } from '@/helpers/theme';
+import { COLUMN, easing, GUTTER, palette, tones } from '@/helpers/theme';
 import { useOnTop } from '@/hooks/useOnTop';
+import { useSettled } from '@/hooks/useSettled';
 import { IconButton } from './Button';
 import Icon from './Icon';
 import Text from './Text';
@@ -20,9 +21,8 @@ const USUAL_HEIGHT = 160;
 
 // It starts partly in sight, so that a result can be read from its first frame.
 function Drop({ children }) {
-  const lift = useSharedValue(-10);
-  useEffect(() => lift.set(withTiming(0, { duration: 160 })), [lift]);
-  const dropping = useAnimatedStyle(() => ({ transform: [{ translateY: lift.get() }] }));
+  const lift = useSettled(0, 20, useReducedMotion() ? 0 : -10);
+  const dropping = { ...easing('transform', 160), transform: [{ translateY: lift }] };
 
   // Only what the banner covers is disturbed by it, so that an Accept further down still answers at once.
   const height = useRef(USUAL_HEIGHT);
@@ -30,9 +30,9 @@ function Drop({ children }) {
   useLayoutEffect(() => () => sceneChanged(height.current), []);
 
   return (
-    <Animated.View role="alert" onLayout={measure} style={[styles.toast, dropping]}>
+    <MovingView role="alert" onLayout={measure} style={[styles.toast, dropping]}>
       {children}
-    </Animated.View>
+    </MovingView>
   );
 }
 

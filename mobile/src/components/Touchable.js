@@ -1,15 +1,14 @@
 import { useEffect, useRef, useState } from 'react';
-import { AccessibilityInfo, Platform, Pressable } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
+import { AccessibilityInfo } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { showProblem } from '@/context/toast';
+import { MovingPressable, useReducedMotion } from '@/helpers/motion';
 import { isEcho } from '@/helpers/scene';
+import { easing } from '@/helpers/theme';
 import { usePressGuard } from '@/hooks/usePressGuard';
 import { Nudge, NUDGE, useNudge } from './Nudge';
 
-// A browser runs the transition by itself, which makes a long list of cards much cheaper to draw.
-const Springy = Platform.OS === 'web' ? Pressable : Animated.createAnimatedComponent(Pressable);
-const SPRING = { transitionProperty: 'transform', transitionDuration: '120ms' };
+const SPRING = easing('transform', 120);
 
 /**
  * Anything that can be pressed. While a promise from `onPress` is pending, further presses are ignored and a function
@@ -54,7 +53,7 @@ export default function Touchable({ onPress, guard, disabled, role = 'button', l
 
   const look = still ? { opacity: pressed ? 0.6 : 1 } : { ...SPRING, transform: [{ scale: pressed ? 0.96 : 1 }] };
   return (
-    <Springy
+    <MovingPressable
       ref={ref}
       role={role}
       aria-label={label}
@@ -69,6 +68,6 @@ export default function Touchable({ onPress, guard, disabled, role = 'button', l
     >
       {typeof children === 'function' ? children(busy) : children}
       {nudged && <Nudge />}
-    </Springy>
+    </MovingPressable>
   );
 }

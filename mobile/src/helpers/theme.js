@@ -63,6 +63,9 @@ export const growingTo = (most, kind) =>
     ? { style: { fontSize: `min(${type[kind].fontSize}, ${parseFloat(type[kind].fontSize) * 16 * most}px)` } }
     : { maxFontSizeMultiplier: most };
 
+/** The style with which a MovingView eases to each new value of `property`. */
+export const easing = (property, ms) => ({ transitionProperty: property, transitionDuration: `${ms}ms` });
+
 export const TOUCH = 44;
 export const GUTTER = 16;
 export const COLUMN = { width: '100%', maxWidth: 620, alignSelf: 'center' };

@@ -9,6 +9,8 @@ jest.mock('react-native-reanimated', () => ({
   ...require('react-native-reanimated/mock'),
   useReducedMotion: () => false,
 }));
+// require.context is Metro's.
+jest.mock('@/screens/coordinator', () => (file) => require(`../../src/screens/coordinator/${file}`));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 jest.mock('react-native-maps', () => ({
   __esModule: true,

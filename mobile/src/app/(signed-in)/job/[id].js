@@ -1,7 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useMe } from '@/hooks/useMe';
-import DeskJobScreen from '@/screens/coordinator/DeskJobScreen';
+import { coordinatorScreen } from '@/screens/on-demand';
 import JobScreen from '@/screens/teacher/JobScreen';
+
+const DeskJobScreen = coordinatorScreen('DeskJobScreen');
 
 export default function Job() {
   const { id } = useLocalSearchParams();
