@@ -65,6 +65,12 @@ export default defineConfig([
     rules: { ...rules, ...noImportsOf('**/server/**'), ...oneWay('mobile/src', APP_FLOORS) },
   },
   {
+    // Either would add to the script that a teacher waits for.
+    files: ['mobile/src/**'],
+    ignores: ['mobile/src/helpers/motion.js'],
+    rules: noImportsOf('**/server/**', '**/coordinator/*Screen', 'react-native-reanimated'),
+  },
+  {
     files: ['mobile/test/**', 'mobile/*.config.js'],
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
   },

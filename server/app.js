@@ -93,7 +93,7 @@ export async function buildApp(ctx, { onRoute } = {}) {
   await app.register(helmet, SECURITY_HEADERS);
   await app.register(formbody);
   await app.register(multipart, { limits: MULTIPART_LIMITS });
-  await app.register(staticFiles, { root: ctx.uploadsDir, serve: false });
+  await app.register(staticFiles, { root: ctx.uploadsDir, serve: false, preCompressed: true });
   useYupSchemas(app);
   takeTurns(app);
   enforceAccess(app, (token, { routeOptions }) => userOfToken(routeOptions.config.urgent ? ctx.urgent : ctx, token));

@@ -12,10 +12,11 @@ const PLACES = {
   test: '/notifications',
 };
 
-/** The screen that a notification is about. */
-export function destinationOf({ kind, job_id }) {
+/** The screen that a notification is about. A job's is told which notice was opened, since that counts as seeing it. */
+export function destinationOf({ id, kind, job_id, job_ids }) {
   if (PLACES[kind]) return PLACES[kind];
   if (!job_id) return kind === 'staffing' ? '/jobs' : '/';
+  if (job_ids) return `/job/${job_id}?notice=${id}`;
   return kind === 'timesheet' ? `/timesheet/${job_id}` : `/job/${job_id}`;
 }
 
