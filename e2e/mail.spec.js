@@ -84,7 +84,7 @@ test('an address is mended by its owner, or by a coordinator who sees that it wa
   await page.getByLabel('New email address').fill('mistyped@sample.example');
   await page.getByLabel('Your password').fill('not my password');
   await button(page, 'Save address').click();
-  await expect(text(page, 'That is not your password')).toBeVisible();
+  await expect(text(page, 'That is not your password').first()).toBeVisible();
   await lookAt(page, 'change-email');
   agency.mail.onRecipient = () => Promise.reject(smtpRefusal(550, '5.1.1 No such user'));
   await page.getByLabel('Your password').fill(PASSWORD);

@@ -95,6 +95,24 @@ test('a run is one alert in one message, whose link takes every day', async (t) 
   assert.equal((await teacher.list('/jobs/mine?segment=upcoming')).length, 2);
 });
 
+test('only the chosen are emailed a held job, and its message and page say until when', async (t) => {
+  const agency = await agencyWithMail(t);
+  t.mock.timers.enable({ apis: ['Date'], now: Date.now() });
+  const [chosen, other] = [await agency.reader(), await agency.reader()];
+  agency.setClock(agency.day(0), '07:00');
+  await agency.job({ first_user_ids: [chosen.id], first_minutes: 15 });
+  const [{ to, text, links }, ...others] = await agency.mailAfter(2);
+  assert.deepEqual([to, others], [chosen.email, []]);
+  for (const words of [text, (await openPage(links[0])).html]) assert.match(words, /Held for you until 07:15/);
+
+  const later = [...(await agency.mailAfter(900)), ...(await agency.mailAfter(2))];
+  assert.deepEqual(
+    later.map((message) => message.to),
+    [other.email],
+  );
+  assert.doesNotMatch(later[0].text + (await openPage(links[0])).html, /Held for you/);
+});
+
 test('a teacher whose approval is withdrawn hears that their job is off, with no link to it', async (t) => {
   const agency = await agencyWithMail(t);
   const teacher = await agency.reader();

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { pruneRows } from '../server/housekeeping/rows.js';
 import { startAgency } from './support/agency.js';
 import { refused } from './support/client.js';
 import { deploy } from './support/deployment.js';
@@ -74,6 +75,31 @@ test('a clash is shown in place of Accept, and Reject takes a reason', async (t)
   }
   const [row] = await agency.coordinator.list(`/coordinator/jobs/${job.id}/reach/teachers?group=rejected`);
   assert.equal(row.reason, 'Booked');
+});
+
+test('a pause or a lapsed clearance refuses a link’s Accept, and the page says which', async (t) => {
+  const { agency, teacher, link } = await offered(t);
+  const { coordinator } = agency;
+  const [page, path] = [await openPage(link), `/coordinator/teachers/${teacher.id}`];
+  await coordinator.put(`${path}/paused`, {});
+  assert.deepEqual(outcome(await page.submit()), [409, 'You cannot take new jobs at the moment']);
+  await coordinator.delete(`${path}/paused`);
+  await coordinator.put(`${path}/checks`, { cleared_until: agency.day(0) });
+  assert.deepEqual(outcome(await page.submit()), [409, 'You are not cleared to work then']);
+  await coordinator.put(`${path}/checks`, { cleared_until: agency.day(1) });
+  assert.equal((await page.submit()).title, 'Job is yours');
+});
+
+test('a holder’s link outlasts the sweep while their cover is extended', async (t) => {
+  const { agency, teacher, job, link } = await offered(t);
+  const { ctx } = agency;
+  await linkFor(agency, job, await agency.teacher());
+  await teacher.accept(job);
+  await agency.act(job, 'extend', { dates: [agency.day(80)], book_user_id: teacher.id });
+  agency.setClock(agency.day(79), '12:00');
+  for await (const _step of pruneRows(ctx, ctx.now()));
+  assert.deepEqual(await ctx.db.selectFrom('offer_links').select('user_id').execute(), [{ user_id: teacher.id }]);
+  assert.match((await openPage(link)).html, /Thursday 1 April/);
 });
 
 test('one tap takes every day of a run that is still to come, also after the first is over', async (t) => {

@@ -1,7 +1,7 @@
 import { isOnOffer } from '../../rules/catalogue.js';
 import { readSchool } from '../schools/schools.js';
 import { dayOfJob } from '../timesheets/days.js';
-import { bookedDays, isHeld, offeredDays } from './days.js';
+import { blockOn, bookedDays, isHeld, offeredDays } from './days.js';
 import { comingDay, deadLink, jobFor } from './links.js';
 
 /** Which of a teacher's booked days leads their page: the link's own or the next that they hold, or else the last. */
@@ -38,5 +38,6 @@ export async function readOffer(ctx, link) {
     schools.push(await readSchool(ctx, link.user, id));
   const offered = await offeredDays(ctx, link.user.id, job.id);
   const isShown = ({ id }) => id === job.id || job.days?.some((day) => day.id === id);
-  return { job, coming, timesheets, schools, offered: offered.filter((day) => !isShown(day)) };
+  const block = job.state === 'not_matched' && (await blockOn(ctx, link.user.id, job.id));
+  return { job, block, coming, timesheets, schools, offered: offered.filter((day) => !isShown(day)) };
 }

@@ -9,6 +9,8 @@ import { isHeld } from './days.js';
 
 const TITLES = {
   ...REFUSALS,
+  paused: 'You cannot take new jobs at the moment',
+  not_cleared: 'You are not cleared to work then',
   available: 'A job for you',
   yours: 'Job is yours',
   rejected: 'You rejected this job',
@@ -68,14 +70,15 @@ const lineOf = (day, job) =>
 
 const linksTo = (days, job) => days.map((day) => ({ id: day.id, when: whenOf(day), where: lineOf(day, job) }));
 
-export function viewOf({ job, coming, timesheets, schools, offered }, now, refused) {
+export function viewOf({ job, block, coming, timesheets, schools, offered }, now, refused) {
   const sheets = timesheets.map((each) => sheetOf(each, refused));
   const held = coming.filter(isHeld);
   const days = isRun(job) ? job.days.map((day) => day.date) : [];
   return {
     job,
-    title: titleOf(job, sheets),
-    refusal: refused?.message,
+    block,
+    title: TITLES[block] ?? titleOf(job, sheets),
+    refusal: !block && refused?.message,
     reason: refused?.typed.reason,
     lesson: lessonOf(job),
     when: isRun(job) ? spanOf(days) : formatDate(job.date, 'dddd D MMMM'),
