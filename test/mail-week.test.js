@@ -106,6 +106,8 @@ test('a coordinator’s booking is confirmed whatever devices have it, and one m
     [message.subject, attached(message).length, others],
     ['You are booked: Maths, Year 9 · Wed 13 Jan 08:30–15:00 at Uskside High School', 1, []],
   );
+  await agency.edit(job, { version: undefined, end_time: '14:00' });
+  assert.match((await agency.mailAfter(2))[0].subject, /^Your booking has changed: .*08:30–14:00/);
   await (await openPage(message.links[0])).submit();
   assert.deepEqual(await agency.coordinator.list('/coordinator/unopened'), []);
 });

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
 import { minutesAfter } from '../../rules/time.js';
-import { all, first } from '../db/queries.js';
+import { all, first, groupBy } from '../db/queries.js';
 import { retryAt } from '../due/schedule.js';
 import { IN_ORDER } from './outbox.js';
 import { endTurn, mustWait, noteWorking, pause, takeTurn } from './server-state.js';
@@ -98,8 +98,7 @@ function sendMail(ctx, writers) {
       sql`select o.id, o.kind, o.attempts from outbox o where ${isDue(ctx, writers)} ${IN_ORDER} limit ${sql.lit(BATCH)}`,
     );
     const [rows, messages] = [[], []];
-    for (const kind of new Set(chosen.map((row) => row.kind))) {
-      const mine = chosen.filter((row) => row.kind === kind);
+    for (const [kind, mine] of groupBy(chosen, (row) => row.kind)) {
       try {
         messages.push(...(await ctx.write((tx) => compose(tx, writers[kind], mine))));
         rows.push(...mine);

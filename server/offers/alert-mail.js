@@ -4,7 +4,7 @@ import { takesMail } from '../accounts/addresses.js';
 import { makeOfferLinks } from '../accounts/offer-links.js';
 import { all } from '../db/queries.js';
 import { mailKind } from '../mail/sender.js';
-import { isNotice } from '../push/mail-due.js';
+import { isNotice } from '../push/notice-wording.js';
 import { bookedDays } from './days.js';
 import { isMatch, jobMessage, missedRecords, recordJobMail } from './job-mail.js';
 import { isAlive } from './links.js';

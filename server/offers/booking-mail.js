@@ -2,18 +2,24 @@ import { sql } from 'kysely';
 import { lessonOf, spanOf, whenOf } from '../../rules/wording.js';
 import { takesMail } from '../accounts/addresses.js';
 import { makeOfferLinks } from '../accounts/offer-links.js';
-import { first } from '../db/queries.js';
+import { distinct, first, groupBy } from '../db/queries.js';
 import { mailKind } from '../mail/sender.js';
 import { bookedDays, isHeld } from './days.js';
 import { jobMessage, missedRecords, recordJobMail } from './job-mail.js';
 
 /** A paragraph for each school: its address, and the days there. */
 const bySchool = (days) =>
-  [...new Map(days.map(({ school }) => [school.id, school])).values()].map(({ id, name, address }) => [
-    name,
-    address,
-    ...days.filter((day) => day.school_id === id).map((day) => `${whenOf(day)} · ${lessonOf(day)}`),
+  [...groupBy(days, (day) => day.school_id).values()].map((there) => [
+    there[0].school.name,
+    there[0].school.address,
+    ...there.map((day) => `${whenOf(day)} · ${lessonOf(day)}`),
   ]);
+
+const bookingsOf = (tx, user, jobIds) => sql`job_id ${tx.anyOf(jobIds)} and user_id = ${user.id} and ended_at is null`;
+
+/** An edit to a booking that is still unseen is told as a booking again. Its email must not look like a repeat. */
+const isCorrection = (tx, user, { job_ids }) =>
+  first(tx, sql`select 1 from bookings where ${bookingsOf(tx, user, job_ids)} and emailed_at is not null limit 1`);
 
 /** The confirmation of a booking that was not made in the app. It lists all the teacher's coming days in that cover. */
 export const bookingMail = mailKind({
@@ -27,18 +33,28 @@ export const bookingMail = mailKind({
     if (!job) return undefined;
 
     const records = notice_id ? await missedRecords(tx, [notice_id]) : [];
-    const links = await makeOfferLinks(tx, [{ user_id: user.id, job }]);
+    const [notice] = records;
+    const title = notice && (await isCorrection(tx, user, notice)) ? 'Your booking has changed' : 'You are booked';
     const when = held.length > 1 ? spanOf(held.map((day) => day.date)) : whenOf(job);
-    const action = records.length ? 'Tell us that you have seen this, and read how to arrive' : 'How to arrive';
-    return jobMessage(tx, user, {
-      subject: `You are booked: ${lessonOf(job)} · ${when} at ${job.school.name}`,
+    const action = notice ? 'Tell us that you have seen this, and read how to arrive' : 'How to arrive';
+    const links = await makeOfferLinks(tx, [{ user_id: user.id, job }]);
+    const message = await jobMessage(tx, user, {
+      subject: `${title}: ${lessonOf(job)} · ${when} at ${job.school.name}`,
       paragraphs: [
-        records.length ? [records[0].title, ...records[0].body.split('\n')] : 'You are booked',
+        [title, ...(notice?.body.split('\n') ?? [])],
         ...bySchool(held),
         [`${action}: ${links[0].url}`, 'After the day, the same link takes your timesheet.'],
       ],
       ...{ records, links, days },
     });
+    return { ...message, jobIds: distinct(held, 'id') };
   },
-  record: recordJobMail,
+
+  async record(tx, outcome) {
+    await recordJobMail(tx, outcome);
+    for (const { order, jobIds } of outcome.sent)
+      await sql`update bookings set emailed_at = ${tx.now()} where ${bookingsOf(tx, order.user, jobIds)}`.execute(
+        tx.db,
+      );
+  },
 });

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { unsubscribeLink } from '../accounts/addresses.js';
 import { bodyOf, oneLine } from '../mail/text.js';
 import { liveRecords } from '../push/live-records.js';
-import { isNotice } from '../push/mail-due.js';
+import { isNotice } from '../push/notice-wording.js';
 import { calendarFile } from './calendar.js';
 
 // What alerts and confirmations of bookings share.

@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
-import { all, first } from '../db/queries.js';
+import { all, first, groupBy } from '../db/queries.js';
 import { listOf, maybe, record, text, whole } from '../http/replies.js';
 import { IN_ORDER, MAIL } from '../mail/outbox.js';
 import { hasLasted } from '../mail/server-state.js';
-import { isNotice } from '../push/mail-due.js';
+import { isNotice } from '../push/notice-wording.js';
 import { isMatch, missedRecords } from './job-mail.js';
 
 const MOST_TO_RING = 50;
@@ -39,7 +39,7 @@ async function whomToRing(ctx) {
     ctx,
     waiting.flatMap(({ details }) => JSON.parse(details).ids),
   );
-  return [...new Map(waiting.map((teacher) => [teacher.user_id, teacher])).values()].flatMap((teacher) => {
+  return [...groupBy(waiting, (row) => row.user_id).values()].flatMap(([teacher]) => {
     const theirs = records.filter((each) => each.user_id === teacher.user_id);
     const news = theirs.find(isNotice) ?? theirs.find(isMatch);
     return news ? { ...teacher, job_id: news.job_id, about: news.title } : [];

@@ -1,11 +1,12 @@
 import { sql } from 'kysely';
 import { londonDate, minutesAfter } from '../../rules/time.js';
 import { TAKES_MAIL } from '../accounts/addresses.js';
-import { all, first } from '../db/queries.js';
+import { all, distinct, first } from '../db/queries.js';
 import { schedule } from '../due/schedule.js';
 import { MAIL, PRIORITY, queueMail } from '../mail/outbox.js';
 import { FAVOURITE, ROAD_TIME, TRAVEL_MIN } from '../matching/columns.js';
 import { channelsOf } from './channels.js';
+import { isNotice } from './notice-wording.js';
 
 // Which notifications are emailed, and when.
 
@@ -13,8 +14,6 @@ export const UNDELIVERED = 'undelivered';
 
 const UNDELIVERED_MINUTES = 2 / 60;
 const UNSEEN_MINUTES = 2;
-
-export const isNotice = ({ kind }) => ['booked', 'changed', 'cancelled', 'released'].includes(kind);
 
 async function lookAt(tx, rows, run_at) {
   const ids = rows.map((row) => row.id);
@@ -49,10 +48,7 @@ const unopened = (tx, ids) =>
 async function whatCannotWait(tx, rows) {
   const canWait = ({ kind }) => kind === 'timesheet';
   if (!rows.some(canWait)) return rows;
-  const channels = await channelsOf(
-    tx,
-    rows.map((row) => row.user_id),
-  );
+  const channels = await channelsOf(tx, distinct(rows, 'user_id'));
   return rows.filter((row) => !canWait(row) || channels.get(row.user_id).platforms.every((name) => name === 'web'));
 }
 
@@ -65,7 +61,7 @@ function priorityOf(row, today) {
 async function queueAlerts(tx, rows) {
   const waiting = await all(
     tx,
-    sql`delete from outbox where user_id ${tx.anyOf(rows.map((row) => row.user_id))} and kind = ${MAIL.alerts}
+    sql`delete from outbox where user_id ${tx.anyOf(distinct(rows, 'user_id'))} and kind = ${MAIL.alerts}
       and begun = 0 returning *`,
   );
   const today = londonDate(tx.now());

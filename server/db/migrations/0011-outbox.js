@@ -13,7 +13,8 @@ const TABLES = `
     id integer primary key, sender text, free_at text not null, state text, failing_since text, reason text
   );
 
-  alter table users add column mail_refusal text`;
+  alter table users add column mail_refusal text;
+  alter table bookings add column emailed_at text`;
 
 const IS_MAIL = `kind in ('mail_alerts', 'mail_test', 'mail_confirm', 'mail_reset')`;
 
