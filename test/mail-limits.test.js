@@ -77,6 +77,13 @@ test('a limited server gets every offer once, in call-list order, nearly as soon
     await agency.reader({ days: { [date]: 'full' }, max_travel_min: 120, home_lat, favourite_school_ids });
   }
 
+  /** Either worker may have the turn. */
+  async function mailAfter(seconds) {
+    agency.passMinutes(seconds / 60);
+    await Promise.all([second.catchUp(), agency.worker.catchUp()]);
+    return mail.messages.splice(0);
+  }
+
   for (const [name, server] of Object.entries(SERVERS)) {
     await t.test(name, async (t) => {
       await mail.stop().then(mail.start);
@@ -88,16 +95,12 @@ test('a limited server gets every offer once, in call-list order, nearly as soon
       const order = callList.map(({ user_id }) => users.find(({ id }) => id === user_id).email);
 
       const least = (Math.ceil(TEACHERS / server.most) - 1) * server.seconds;
-      const [messages, step] = [await agency.mailAfter(2), server.seconds === DAY ? 7000 : 1];
+      const [messages, step] = [await mailAfter(2), server.seconds === DAY ? 7000 : 1];
       let [waited, trouble] = [0];
       for (; messages.length < TEACHERS && waited + step <= least * 1.2; waited += step) {
         trouble = await coordinator.get('/coordinator/mail');
-        agency.passMinutes(step / 60);
-        await Promise.all([second.catchUp(), agency.worker.catchUp()]);
-        messages.push(...mail.messages.splice(0));
+        messages.push(...(await mailAfter(step)));
       }
-      await second.catchUp();
-      messages.push(...(await agency.mailAfter(0)));
       t.diagnostic(`${waited} s where ${least} s is the least, with ${refusals.length} refusals`);
 
       const got = messages.map((message) => message.to);
