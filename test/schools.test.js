@@ -2,8 +2,14 @@ import assert from 'node:assert/strict';
 import { readdir } from 'node:fs/promises';
 import { test } from 'node:test';
 import sharp from 'sharp';
+import { schoolForm } from '../rules/forms.js';
+import { checked } from '../server/errors.js';
+import { editSchool, setArchived } from '../server/schools/schools.js';
 import { startAgency } from './support/agency.js';
 import { multipart, refused } from './support/client.js';
+import { savedRows, serveUpgraded } from './support/formats.js';
+import { populate } from './support/people.js';
+import { addedTeacher } from './support/roster.js';
 
 const found = async (person, query) => (await person.list(`/schools?${query}`)).map((school) => school.name);
 
@@ -90,6 +96,53 @@ test('of two coordinators who edit one copy of a school, the second is refused',
   assert.equal(replies[winner].body.revision, usualSchool.revision + 1);
   assert.deepEqual((await save(coordinator, changes[winner])).body, replies[winner].body);
   assert.equal((await save(coordinator, { name: 'Renamed', revision: undefined })).body.name, 'Renamed');
+});
+
+test('of all edits to a school, only a move waits for the matching lock', async (t) => {
+  const agency = await startAgency(t);
+  const { id, revision: _revision, ...form } = agency.usualSchool;
+  const teacher = await agency.teacher();
+  await teacher.accept(await agency.job());
+  await agency.job();
+  async function locks(work) {
+    const lockMatching = t.mock.fn();
+    await agency.ctx.write((tx) => work({ ...tx, lockMatching }));
+    return lockMatching.mock.callCount() > 0;
+  }
+  const editing = (change) => (tx) => editSchool(tx, id, checked(schoolForm, Object.assign(form, change)));
+
+  const contacts = [{ role: 'Office', email: 'office@school.example', confirmations: true }];
+  for (const change of [
+    { procedures: 'Side gate' },
+    { contacts },
+    { type: 'special' },
+    { name: 'New' },
+    { address: 'New' },
+  ]) {
+    assert.equal(await locks(editing(change)), false, JSON.stringify(change));
+  }
+  assert.equal((await teacher.alerts('changed')).length, 1);
+  assert.equal(await locks((tx) => setArchived(tx, id, true)), false);
+  assert.equal(await locks(editing({ lat: 52 })), true);
+});
+
+test('a teacher who never applied can be put on Do not send', async (t) => {
+  const agency = await startAgency(t);
+  const { id, name } = await addedTeacher(agency);
+  assert.equal((await agency.coordinator.put(`/coordinator/schools/${agency.usualSchool.id}/barred/${id}`)).name, name);
+});
+
+test('after an upgrade schools are found by town, and no contact is sent confirmations', async (t) => {
+  const format = '0007-upkeep';
+  const [, school] = savedRows(format).find(([table]) => table === 'schools');
+  const more = Array.from({ length: 600 }, (_, n) => ['schools', { ...school, id: `s${n}`, address: `Cwmbrân ${n}x` }]);
+  const contact = ['school_contacts', { id: 'c', school_id: school.id, role: 'Office', email: 'a@school.example' }];
+  const { ctx, url } = await serveUpgraded(t, { format, rows: [...savedRows(format), ...more, contact] });
+  const { coordinator } = await populate(ctx, url);
+  assert.equal((await found(coordinator, 'search=cwmbran&limit=100')).length, 600);
+  assert.deepEqual(await found(coordinator, 'search=599x'), [school.name]);
+  const { contacts } = await coordinator.get(`/schools/${school.id}`);
+  assert.equal(contacts[0].confirmations, false);
 });
 
 test('a school sent again with its key is added once', async (t) => {

@@ -5,7 +5,8 @@ import { digest } from '../accounts/secrets.js';
 import { all, bit, first, page } from '../db/queries.js';
 import { containsWords } from '../db/search.js';
 import { conflict, found, refuseIfStale } from '../errors.js';
-import { changeSchool } from '../jobs/school-changes.js';
+import { followCover } from '../jobs/follow-ups.js';
+import { changeSchool, describeSchool } from '../jobs/school-changes.js';
 import { currentGraph } from '../travel/graph.js';
 import { spellingsOf } from './likeness.js';
 
@@ -100,6 +101,13 @@ async function lockSchool(tx, id) {
   return schoolRow(tx, id);
 }
 
+/** A contact who is newly marked, or whose address is mended, hears of the bookings to come. The rest know already. */
+async function confirmBookings(tx, school_id) {
+  const booked = sql`select distinct cover_id from jobs
+    where school_id = ${school_id} and ends_at > ${tx.now()} and status = 'assigned' order by cover_id`;
+  for (const { cover_id } of await all(tx, booked)) await followCover(tx, cover_id);
+}
+
 /** Returns whether the school has moved, which is the only edit that can change a match. */
 export async function editSchool(tx, id, form) {
   const school = await lockSchool(tx, id);
@@ -116,8 +124,9 @@ export async function editSchool(tx, id, form) {
 
   // With roads, alerts wait for the new road times, which may overturn a match on the estimate.
   if (moving) await changeSchool(tx, id, currentGraph(tx.config) ? 'none' : 'all', save);
-  else if (changes('name', 'address')) await changeSchool(tx, id, 'none', save);
+  else if (changes('name', 'address')) await describeSchool(tx, id, save);
   else await save();
+  if (form.contacts?.some((contact) => contact.confirmations)) await confirmBookings(tx, id);
   return moving;
 }
 
