@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import { palette } from '@/helpers/theme';
+import { MovingView, useReducedMotion } from '@/helpers/motion';
+import { easing, palette } from '@/helpers/theme';
 import { IconButton } from '../Button';
 import ServerImage from '../ServerImage';
 import Text from '../Text';
@@ -13,30 +13,30 @@ const SWIPE = 40;
 export default function Carousel({ photos, name }) {
   const [width, setWidth] = useState(0);
   const [index, setIndex] = useState(0);
-  const shift = useSharedValue(0);
-  const sliding = useAnimatedStyle(() => ({ transform: [{ translateX: shift.get() }] }));
+  const [dragged, setDragged] = useState(0);
+  const ms = useReducedMotion() || dragged ? 0 : 300;
+  const sliding = { ...easing('transform', ms), transform: [{ translateX: dragged - index * width }] };
 
   function go(steps) {
-    const next = Math.min(Math.max(index + steps, 0), photos.length - 1);
-    setIndex(next);
-    shift.set(withTiming(-next * width));
+    setIndex(Math.min(Math.max(index + steps, 0), photos.length - 1));
+    setDragged(0);
   }
   const pan = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-10, 10])
-    .onUpdate(({ translationX }) => shift.set(translationX - index * width))
+    .onUpdate(({ translationX }) => setDragged(translationX))
     .onEnd(({ translationX }) => go(Math.abs(translationX) > SWIPE ? -Math.sign(translationX) : 0));
 
   return (
     <View style={styles.frame} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       <GestureDetector gesture={pan} touchAction="pan-y">
-        <Animated.View style={[styles.strip, { width: `${100 * photos.length}%` }, sliding]}>
+        <MovingView style={[styles.strip, { width: `${100 * photos.length}%` }, sliding]}>
           {photos.map((path, place) => (
             <View key={path} style={styles.slide}>
               <ServerImage path={path} alt={`${name}, photo ${place + 1}`} style={styles.photo} />
             </View>
           ))}
-        </Animated.View>
+        </MovingView>
       </GestureDetector>
       {photos.length > 1 && (
         <View style={styles.controls}>
