@@ -36,7 +36,7 @@ export async function addTeachers(tx, coordinatorId, teachers) {
     .map(({ user_id, checks }) => ({ ...checks, user_id, revision: NO_CHECKS.revision + 1 }));
   await recordChecks(tx, coordinatorId, records);
   // An import comes in batches, which are warned of together once it is over.
-  await planWarnings(tx, records, minutesAfter(created_at, 1));
+  if (records.length) await planWarnings(tx, minutesAfter(created_at, 1));
   if (added.length) tx.publish({ type: 'desk' });
   return added;
 }

@@ -78,6 +78,6 @@ export async function saveChecks(tx, coordinatorId, user_id, { revision, ...form
     if (checks.cleared_until === old.cleared_until) return;
     await sql`update users set cleared_until = ${checks.cleared_until} where id = ${user_id}`.execute(tx.db);
     await dropWarnings(tx, user_id);
-    await planWarnings(tx, [checks]);
+    await planWarnings(tx);
   });
 }

@@ -45,9 +45,10 @@ async function reviseUser(tx, id, columns) {
 }
 
 export const admitTeacher = (tx, user_id) =>
-  rematch(tx, { user_id }, 'none', async () =>
-    planWarnings(tx, [await reviseUser(tx, user_id, { role: 'teacher', withdrawn_at: null })]),
-  );
+  rematch(tx, { user_id }, 'none', async () => {
+    const { cleared_until } = await reviseUser(tx, user_id, { role: 'teacher', withdrawn_at: null });
+    if (cleared_until) await planWarnings(tx);
+  });
 
 /** A pause ends too, since what was being looked into has been settled. */
 export async function withdrawTeacher(tx, user_id) {

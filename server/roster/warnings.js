@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { longDate, RUNNING_OUT_DAYS } from '../../rules/checks.js';
 import { addDays, instantOf, londonDate } from '../../rules/time.js';
-import { all } from '../db/queries.js';
+import { all, first } from '../db/queries.js';
 import { schedule } from '../due/schedule.js';
 import { mailLater } from '../push/mail-due.js';
 import { notify, notifyCoordinators } from '../push/notify.js';
@@ -11,14 +11,16 @@ import { notify, notifyCoordinators } from '../push/notify.js';
 const WARN_AT = '09:00';
 const MOST_NAMED = 5;
 
-/** Takes any number of `{cleared_until}`. Teachers with the same date share one piece of due work. */
-export function planWarnings(tx, teachers, earliest = tx.now()) {
-  const dates = [...new Set(teachers.flatMap((teacher) => teacher.cleared_until ?? []))].sort();
-  const rows = dates.map((key) => {
-    const due = instantOf(addDays(key, -RUNNING_OUT_DAYS), WARN_AT);
-    return { kind: 'clearances', key, run_at: due > earliest ? due : earliest };
-  });
-  return schedule(tx, rows);
+/** Call it when any teacher's date is set. A run looks at everyone, and plans the next. */
+export const planWarnings = (tx, run_at = tx.now()) => schedule(tx, [{ kind: 'clearances', key: 'changed', run_at }]);
+
+async function planNext(tx, horizon) {
+  const { next } = await first(
+    tx,
+    sql`select min(cleared_until) as next from users where role = 'teacher' and cleared_until > ${horizon}`,
+  );
+  const run_at = next && instantOf(addDays(next, -RUNNING_OUT_DAYS), WARN_AT);
+  if (next) await schedule(tx, [{ kind: 'clearances', key: next, run_at }]);
 }
 
 /** For when a teacher's date has changed, and what was said of the old one is no longer true. */
@@ -31,10 +33,12 @@ export async function dropWarnings(tx, user_id) {
 /** Warns of all that are due, so that an import gives coordinators one notification and not hundreds. */
 export async function warnOfClearances(tx) {
   const today = londonDate(tx.now());
+  const horizon = addDays(today, RUNNING_OUT_DAYS);
+  await planNext(tx, horizon);
   const teachers = await all(
     tx,
     sql`update users set warned_of = cleared_until
-      where role = 'teacher' and cleared_until <= ${addDays(today, RUNNING_OUT_DAYS)}
+      where role = 'teacher' and cleared_until <= ${horizon}
         and cleared_until <> coalesce(warned_of, '')
       returning id, name, cleared_until`,
   );
