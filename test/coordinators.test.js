@@ -59,9 +59,11 @@ test('removal ends a coordinator’s sign-ins and sockets, and keeps their name 
   await refused(coordinator.send('POST', '/coordinator/password-links', COLLEAGUE), 404);
   for (const { id } of [colleague, teacher]) await refused(coordinator.send('DELETE', `${OFFICE}/${id}`), 404);
 
+  assert.equal((await download(agency))[0]['Approved by'], COLLEAGUE.email);
+
   const me = await (await signUpAs(url, COLLEAGUE)).get('/me');
   assert.deepEqual([me.id === colleague.id, me.role, me.name], [false, 'applicant', null], 'the address is free again');
-  assert.equal((await download(agency))[0]['Approved by'], 'Col Sample');
+  assert.match((await download(agency))[0]['Approved by'], /^col@sample.example \(removed /);
   assert.equal((await coordinator.get(pathOf(teacher, '/checks'))).history[0].changed_by_name, 'Col Sample');
 });
 
