@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
 import { minutesAfter } from '../../rules/time.js';
-import { first } from '../db/queries.js';
+import { all, first } from '../db/queries.js';
 import { digest, newSecret } from './secrets.js';
 
 export const ACCESS_MINUTES = 15;
@@ -47,18 +47,22 @@ async function noteUse(ctx, { used, access_hash, session_id }) {
   });
 }
 
-/** The caller as the user record has them now. `access` is the role, with former teachers told apart. */
-export async function userOfToken(ctx, accessToken) {
-  const user = await first(
+/** Each token's user as their record has them now, or undefined. `access` is the role, with former teachers told apart. */
+export async function usersOfTokens(ctx, accessTokens) {
+  const hashes = accessTokens.map((token) => digest(token));
+  const users = await all(
     ctx,
     sql`select u.id, u.role, t.session_id, t.expires_at, t.access_hash, t.used,
         case when u.role = 'applicant' and u.withdrawn_at is not null then 'former_teacher' else u.role end as access
       from tokens t join sessions s on s.id = t.session_id join users u on u.id = s.user_id
-      where t.access_hash = ${digest(accessToken)} and t.expires_at > ${ctx.now()}`,
+      where t.access_hash ${ctx.anyOf(hashes)} and t.expires_at > ${ctx.now()}`,
   );
-  if (user) await noteUse(ctx, user);
-  return user;
+  for (const user of users) await noteUse(ctx, user);
+  const byHash = new Map(users.map((user) => [user.access_hash, user]));
+  return hashes.map((hash) => byHash.get(hash));
 }
+
+export const userOfToken = async (ctx, accessToken) => (await usersOfTokens(ctx, [accessToken]))[0];
 
 export async function sessionOfRefreshToken(ctx, refreshToken) {
   const session = await first(

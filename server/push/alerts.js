@@ -1,40 +1,47 @@
 import { sql } from 'kysely';
+import { isOnOffer } from '../../rules/catalogue.js';
 import { headlineOf } from '../../rules/wording.js';
 import { all, distinct, groupBy } from '../db/queries.js';
-import { asSeenBy, presentForTeacher, presentJob } from '../matching/present.js';
+import { asSeenBy, presentJob } from '../matching/present.js';
 import { matches } from '../matching/rule.js';
+import { jobRows } from '../matching/views.js';
 import { risingIds } from './ids.js';
 import { mailLater } from './mail-due.js';
 import { matchRecord } from './records.js';
 
 // An alert is a notification of a match. A teacher has at most one row for an offer. When several offers of one cover
 // come to match at once, as when a run is split, one alert tells of them all, and the others' rows are `part_of` it.
-// A pair is a row of `matches`.
+
+/** A pair is these columns of a row m of `matches`. What is the same for every teacher is read once, from the job. */
+export const PAIR = `m.id, m.user_id, m.push_enabled, m.travel_mode, m.travel_min, m.travel_estimated, m.clash_date,
+  m.short_by_min, m.favourite`;
 
 /** SQL for who has been alerted to which offer, and by which alert. This is the one way to find that out. */
 export const ALERTS = '(select offer_id, user_id, coalesce(part_of, id) as alert_id from notifications)';
 
-/** Those who were alerted to an offer, and the id of one teacher's alert to it or null. Both take SQL and give SQL. */
-export const alertedTo = (offer) => `(select sent.user_id from ${ALERTS} as sent where sent.offer_id = ${offer})`;
+/** The id of one teacher's alert to an offer, or null. It takes SQL and gives SQL. */
 export const alertId = (offer, user) =>
   `(select sent.alert_id from ${ALERTS} as sent where sent.offer_id = ${offer} and sent.user_id = ${user})`;
-export const ALERT_ID = alertId('m.offer_id', 'm.user_id');
 
 /** An alert may be worth sending for as long as the cover of job j has a day to come. */
 const END_OF_COVER = sql`(select max(d.ends_at) from jobs d where d.cover_id = j.cover_id)`;
 
 /** Of the pairs that one alert tells of, the one that it shows: the earliest that they could accept, or else the earliest. */
-const rankOf = (pair) => (pair.clash_date ? 'clash' : '') + pair.starts_at;
-const leadOf = (pairs) => pairs.reduce((lead, pair) => (rankOf(pair) < rankOf(lead) ? pair : lead));
+function leadOf(pairs, jobOf) {
+  const rankOf = (pair) => (pair.clash_date ? 'clash' : '') + jobOf.get(pair.id).starts_at;
+  return pairs.reduce((lead, pair) => (rankOf(pair) < rankOf(lead) ? pair : lead));
+}
+
+const byId = (rows) => new Map(rows.map((row) => [row.id, row]));
 
 /** Stores the alerts to these pairs. Returns each one's row as `alert`, with the `pair` that it shows. */
 export async function storeAlerts(tx, pairs) {
   const jobs = await all(
     tx,
-    sql`select j.id, j.offer_id, j.cover_id, ${END_OF_COVER} as owed_until from jobs j
+    sql`select j.id, j.offer_id, j.cover_id, j.starts_at, ${END_OF_COVER} as owed_until from jobs j
       where j.id ${tx.anyOf(distinct(pairs, 'id'))}`,
   );
-  const [jobOf, nextId, sent_at] = [new Map(jobs.map((job) => [job.id, job])), await risingIds(tx), tx.now()];
+  const [jobOf, nextId, sent_at] = [byId(jobs), await risingIds(tx), tx.now()];
   function rowOf({ id: job_id, user_id }) {
     const { offer_id, owed_until } = jobOf.get(job_id);
     return { id: nextId(), user_id, job_id, offer_id, kind: 'match', sent_at, owed_until };
@@ -42,7 +49,7 @@ export async function storeAlerts(tx, pairs) {
 
   const [stored, parts] = [[], []];
   for (const together of groupBy(pairs, (pair) => jobOf.get(pair.id).cover_id + pair.user_id).values()) {
-    const pair = leadOf(together);
+    const pair = leadOf(together, jobOf);
     const alert = rowOf(pair);
     stored.push({ pair, alert });
     for (const other of together)
@@ -62,17 +69,20 @@ export async function storeAlerts(tx, pairs) {
   return stored;
 }
 
-/**
- * For one job's stored alerts, a function that gives a user's records: one, or none if they have alerts off. What they
- * share is made once, and the rest only for those who are connected.
- */
-export function freshRecords(row, stored, now) {
+/** Gives the function that words an alert to this job for the teacher of a pair. */
+function worderOf(row, now) {
   const job = presentJob(row, now);
   const title = headlineOf(job);
+  return (alert, pair) => matchRecord(alert, asSeenBy(job, pair, now), title);
+}
+
+/** For one job's alerts as they were just stored, a function that gives a user's records: none if they have alerts off. */
+export function freshRecords(row, stored, now) {
+  const word = worderOf(row, now);
   const byUser = new Map(stored.map((each) => [each.pair.user_id, each]));
   return (userId) => {
     const { pair, alert } = byUser.get(userId);
-    return pair.push_enabled ? [matchRecord(alert, asSeenBy(job, pair, now), title)] : [];
+    return pair.push_enabled ? [word(alert, pair)] : [];
   };
 }
 
@@ -82,7 +92,7 @@ async function pairsAmong(ctx, wanted) {
   const pairs = [];
   for (const rows of (byOffer.size < byTeacher.size ? byOffer : byTeacher).values()) {
     const among = (column) => ctx.anyOf(distinct(rows, column));
-    const holding = sql`select m.* from ${matches(ctx)} as m
+    const holding = sql`select ${sql.raw(PAIR)} from ${matches(ctx)} as m
       where m.offer_id ${among('offer_id')} and m.user_id ${among('user_id')}`;
     pairs.push(...(await all(ctx, holding)));
   }
@@ -99,17 +109,19 @@ export async function wordAlerts(ctx, alerts) {
         union all select part_of, offer_id, user_id from notifications where part_of ${ids}
       ) as n where (select 1 from jobs j where j.offer_id = n.offer_id and j.status = 'open' limit 1) = 1`,
   );
-  const keyOf = (row) => row.offer_id + row.user_id;
-  const alertOf = new Map(open.map((row) => [keyOf(row), row.alert_id]));
-  const holding = groupBy(await pairsAmong(ctx, open), (pair) => alertOf.get(keyOf(pair)));
+  const pairs = await pairsAmong(ctx, open);
+  if (!pairs.length) return [];
 
-  const [now, titles] = [ctx.now(), {}];
-  return alerts
-    .filter((alert) => holding.has(alert.id))
-    .map((alert) => {
-      const job = presentForTeacher(leadOf(holding.get(alert.id)), now);
-      return matchRecord(alert, job, (titles[job.id] ??= headlineOf(job)));
-    });
+  const [jobOf, now, worders] = [byId(await jobRows(ctx, distinct(pairs, 'id'))), ctx.now(), {}];
+  const alertOf = new Map(open.map((row) => [row.offer_id + row.user_id, row.alert_id]));
+  const holding = groupBy(pairs, (pair) => alertOf.get(jobOf.get(pair.id).offer_id + pair.user_id));
+  return alerts.flatMap((alert) => {
+    if (!holding.has(alert.id)) return [];
+    const pair = leadOf(holding.get(alert.id), jobOf);
+    const record = (worders[pair.id] ??= worderOf(jobOf.get(pair.id), now))(alert, pair);
+    // It may have been taken between the two reads.
+    return isOnOffer(record.job) ? record : [];
+  });
 }
 
 /** When a job is reopened or its terms change, nobody has yet had the news of it as it now is. Call it after the change. */
@@ -124,9 +136,3 @@ export async function forgetReach(tx, jobs) {
       where id in (select alert_id from ${sql.raw(ALERTS)} as sent where offer_id = ${offer_id})`.execute(tx.db);
   }
 }
-
-/** SQL that is true if the notification n is the alert to an offer: anyone's, or one teacher's. */
-export const isAlertTo = (offer, user) =>
-  user
-    ? `n.id = ${alertId(offer, user)}`
-    : `n.id in (select alert_id from ${ALERTS} as sent where sent.offer_id = ${offer})`;

@@ -5,7 +5,7 @@ import { all, distinct, groupBy } from '../db/queries.js';
 import { atNow } from '../matching/columns.js';
 import { presentForTeacher } from '../matching/present.js';
 import { matches } from '../matching/rule.js';
-import { ALERT_ID, wordAlerts } from './alerts.js';
+import { alertId, wordAlerts } from './alerts.js';
 import { isNotice } from './notice-wording.js';
 import { wordNotices } from './notices.js';
 import { matchRecord, recordOf } from './records.js';
@@ -19,7 +19,9 @@ export const stillTrue = atNow(`(n.live_until is null or n.live_until > :now)
   and (n.kind <> 'unfilled' or (select status from jobs where id = n.job_id) = 'open')`);
 
 // The condition always holds. It needs all of m's tables, so that SQLite looks for no alert until it has a match.
-const ALERT_OF_MATCH = sql.raw(`case when m.travel_estimated is not null then ${ALERT_ID} end`);
+const ALERT_OF_MATCH = sql.raw(
+  `case when m.travel_estimated is not null then ${alertId('m.offer_id', 'm.user_id')} end`,
+);
 
 /** Joins each match m to its alert n. */
 export const liveAlerts = (ctx) => sql`${matches(ctx)} as m join notifications n on n.id = ${ALERT_OF_MATCH}`;

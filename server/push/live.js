@@ -7,7 +7,7 @@ import { openSockets } from './sockets.js';
 export async function openLiveChannel(app, ctx) {
   const report = (error) => ctx.log.error(error);
   const receipts = batchReceipts(ctx);
-  const sockets = openSockets(app.server, ctx, (socket) => backlog.add({ type: 'arrived', socket }));
+  const sockets = openSockets(app, ctx, (socket) => backlog.add({ type: 'arrived', socket }));
   const backlog = createBacklog(createRelay(ctx.urgent, sockets, receipts), report, app.quietTurn);
 
   ctx.events.on('event', backlog.add);
@@ -15,7 +15,7 @@ export async function openLiveChannel(app, ctx) {
 
   app.addHook('preClose', async () => {
     await backlog.close();
-    sockets.close();
+    await sockets.close();
   });
   app.addHook('onClose', async () => {
     await receipts.store();

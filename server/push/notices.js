@@ -148,6 +148,7 @@ export async function wordNotices(ctx, notices) {
         .map((end) => (end === FOR_EVER ? null : end));
       return {
         ...recordOf({ ...notice, ...wordNotice(days, days[0].of_several) }),
+        date: days[0].date,
         job_ids: distinct(days, 'job_id'),
         reword_at: ends[0],
         live_until: ends.at(-1),

@@ -1,5 +1,6 @@
 import { Server } from 'socket.io';
-import { userOfToken } from '../accounts/sessions.js';
+import { usersOfTokens } from '../accounts/sessions.js';
+import { createBacklog } from './backlog.js';
 import { deviceId } from './devices.js';
 
 const SOCKETS_PER_USER = 20;
@@ -7,31 +8,43 @@ const EXPIRY_CHECK_MS = 1000;
 const NONE = new Set();
 
 /** Who is connected. A socket is let in with a valid access token, and closed when that token expires. */
-export function openSockets(httpServer, ctx, onConnect) {
-  const io = new Server(httpServer, { transports: ['websocket'], serveClient: false, maxHttpBufferSize: 4096 });
+export function openSockets(app, ctx, onConnect) {
+  const io = new Server(app.server, { transports: ['websocket'], serveClient: false, maxHttpBufferSize: 4096 });
   const byUser = new Map();
   const of = (userId) => byUser.get(userId) ?? NONE;
 
-  async function refusal(socket) {
-    const { token, device_id } = socket.handshake.auth;
-    if (typeof device_id !== 'string' || !deviceId.isValidSync(device_id)) return 'invalid';
-    const user = typeof token === 'string' && (await userOfToken(ctx, token));
-    if (!user) return 'unauthorized';
-    socket.data = { user, device_id, sent: new Set() };
+  function admit({ socket, next }, user, admitted) {
+    if (!user) return next(new Error('unauthorized'));
+    // Those of one batch are connected only after all have been let in.
+    admitted[user.id] = (admitted[user.id] ?? of(user.id).size) + 1;
+    if (admitted[user.id] > SOCKETS_PER_USER) return next(new Error('too_often'));
+    socket.data = { user, device_id: socket.handshake.auth.device_id, sent: new Set() };
+    return next();
   }
+
+  /** A crowd that connects together has its tokens checked with one query. */
+  async function signIn(waiting) {
+    const [tokens, admitted] = [waiting.map(({ socket }) => socket.handshake.auth.token), {}];
+    const users = await usersOfTokens(ctx, tokens).catch(report);
+    waiting.forEach((each, index) =>
+      users ? admit(each, users[index], admitted) : each.next(new Error('server_error')),
+    );
+    return [];
+  }
+
+  const report = (error) => void ctx.log.error(error);
+  const signIns = createBacklog(signIn, report, app.quietTurn);
 
   // Socket.IO would look up every sign-in that one connection sends. The app sends one, and reconnects for another.
   const asked = new WeakSet();
 
-  io.use(async (socket, next) => {
+  io.use((socket, next) => {
     if (asked.has(socket.conn)) return socket.conn.close();
     asked.add(socket.conn);
-    const code = await refusal(socket).catch((error) => {
-      ctx.log.error(error);
-      return 'server_error';
-    });
-    if (code) return next(new Error(code));
-    next(of(socket.data.user.id).size >= SOCKETS_PER_USER ? new Error('too_often') : undefined);
+    const { token, device_id } = socket.handshake.auth;
+    if (typeof device_id !== 'string' || !deviceId.isValidSync(device_id)) return next(new Error('invalid'));
+    if (typeof token !== 'string') return next(new Error('unauthorized'));
+    signIns.add({ socket, next });
   });
 
   io.on('connection', (socket) => {
@@ -89,10 +102,11 @@ export function openSockets(httpServer, ctx, onConnect) {
     desk: () => io.to('desk'),
     /** Encodes the message once, however many sockets get it. */
     tell: (sockets, ...message) => sockets.length && io.to(sockets.map((socket) => socket.id)).emit(...message),
-    close() {
+    async close() {
       clearInterval(expiry);
       // Closing the transports, unlike disconnecting, makes clients reconnect by themselves.
       io.engine.close();
+      await signIns.close();
     },
   };
 }

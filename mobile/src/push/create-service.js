@@ -76,7 +76,8 @@ export function createPushService({ url, platform, http, credentials, tray, memo
       overtakings.call(keyOf({ kind: 'match', job_id: payload.job_id }));
       await alerts.withdraw([payload.job_id]);
     }
-    if (name === 'connect' || (name === 'jobs:changed' && (await trayHasClaims()))) await tryCheck();
+    // The socket brings what is owed by itself, so a check is needed only to register, or to put the tray right.
+    if (['connect', 'jobs:changed'].includes(name) && (!registeredAs || (await trayHasClaims()))) await tryCheck();
   }
 
   function wake() {

@@ -79,10 +79,18 @@ const ALERTS = (byOwner) => `
   create index notifications_user on notifications (${byOwner}, owed_until);
   delete from receipts where (select owed_until from notifications where id = receipts.notification_id) is null`;
 
+// Covers and offers have taken their place.
+const RUNS = `
+  drop index jobs_run;
+  drop index jobs_series;
+  alter table jobs drop column run_id;
+  alter table jobs drop column series_id`;
+
 export async function wordNoticesWhenRead(db, { name, keyedTable }) {
   await runStatements(db, TABLES(keyedTable));
   await listNoticeDays(db);
   await runStatements(db, NOTICES);
   await unsilenceDevices(db);
   await runStatements(db, ALERTS(name === 'sqlite' ? 'filed, user_id' : 'user_id'));
+  await runStatements(db, RUNS);
 }
