@@ -5,24 +5,7 @@ import { startAgency } from './support/agency.js';
 import { multipart, refused } from './support/client.js';
 import { PDF } from './support/people.js';
 import { phoneOf, until } from './support/phone.js';
-
-const marks = (dates) => Object.fromEntries(dates.map((date) => [date, 'full']));
-
-/** An agency with Tuesday to Friday in mind. `free` makes a teacher who has marked all of them, or these. */
-async function startWeek(t) {
-  const agency = await startAgency(t);
-  const dates = [1, 2, 3, 4].map(agency.day);
-  return {
-    ...agency,
-    dates,
-    free: (days = dates, profile) => agency.teacher({ days: marks(days), ...profile }),
-    run: (details) => agency.job({ date: undefined, dates, ...details }),
-    holders: async (run) =>
-      (await Promise.all(run.days.map(({ id }) => agency.coordinator.get(`/jobs/${id}`)))).map(
-        (day) => day.assigned_to,
-      ),
-  };
-}
+import { startWeek } from './support/week.js';
 
 test('a run is one card and one alert for those free throughout, and one tap takes it all', async (t) => {
   const agency = await startWeek(t);
@@ -81,7 +64,10 @@ test('offering the days separately alerts each teacher once, however many of the
   await agency.edit({ ...run, ...run.days[3], version: null }, { start_time: '09:00' });
 
   assert.deepEqual([await always.matched(), (await always.alerts()).length], [ids, 2]);
-  assert.deepEqual((await midweek.alerts()).map((alert) => alert.job_id), [ids[1]]);
+  assert.deepEqual(
+    (await midweek.alerts()).map((alert) => alert.job_id),
+    [ids[1]],
+  );
   assert.equal((await always.post('/me/push/poll', { device_id: asleep.device_id })).owed.length, 1);
   await refused(always.accept(run, { version: run.version }), 409, 'changed');
   await always.accept(run);

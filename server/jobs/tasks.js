@@ -1,3 +1,4 @@
+import { soon } from '../due/schedule.js';
 import { notifyCoordinators } from '../push/notify.js';
 import { reviewFirstRefusal } from './first-refusal.js';
 import { takeStep } from './match-changes.js';
@@ -27,5 +28,5 @@ export const jobTasks = {
   'job-ends': withdrawEnded,
   'first-refusal': reviewFirstRefusal,
   'unused-plan': removePlanIfUnused,
-  rematch: takeStep,
+  rematch: soon(takeStep),
 };
