@@ -17,9 +17,14 @@ const commands = {
   attachPlan: (job, base64) =>
     agency.coordinator.post(`/coordinator/jobs/${job.id}/lesson-plan`, multipart(Buffer.from(base64, 'base64'))),
   endSignIns: (person) => agency.ctx.write((tx) => endSessions(tx, person.id)),
-  async copyJob({ id }, times) {
-    const row = await agency.ctx.db.selectFrom('jobs').selectAll().where('id', '=', id).executeTakeFirst();
-    const copies = Array.from({ length: times }, () => ({ ...row, id: newId() }));
+  async copyJob(job, times) {
+    const row = await agency.ctx.db.selectFrom('jobs').selectAll().where('id', '=', job.id).executeTakeFirst();
+    const copies = Array.from({ length: times }, () => newId()).map((id) => ({
+      ...row,
+      id,
+      cover_id: id,
+      offer_id: id,
+    }));
     await agency.ctx.write((tx) => tx.insertMany('jobs', copies));
   },
   async countOwed() {
