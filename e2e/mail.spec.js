@@ -90,6 +90,7 @@ test('an address is mended by its owner, or by a coordinator who sees that it wa
   await page.getByLabel('Your password').fill(PASSWORD);
   await button(page, 'Save address').click();
   await expect(text(page, 'Email is not reaching you')).toBeVisible();
+  await expect(text(page, 'Check your email')).toBeHidden();
   await lookAt(page, 'email-refused');
 
   const desk = await signIn(agency.coordinator);

@@ -7,18 +7,16 @@ import Notice from '../Notice';
 
 /** Asks for the address to be confirmed, for the reason given. `children` are more buttons. */
 export function ConfirmNotice({ title, reason, children }) {
-  const { email } = useMe();
+  const { email, mail } = useMe();
   const { send, sentTo } = useConfirmEmail();
   const sent = sentTo === email;
   // The link is opened somewhere else, perhaps on another device.
   useMeQuery(undefined, { skip: !sent, pollingInterval: 3000 });
+  const progress = mail.refusal
+    ? { title: 'The link could not be sent', detail: `If ${email} is wrong, change it in Settings.` }
+    : { title: 'Check your email', detail: `Open the link that we are sending to ${email}. It may land in spam.` };
   return (
-    <Notice
-      tone="news"
-      icon="mail"
-      title={sent ? 'Check your email' : title}
-      detail={sent ? `Open the link that we are sending to ${email}. It may land in spam.` : reason}
-    >
+    <Notice tone="news" icon="mail" {...(sent ? progress : { title, detail: reason })}>
       <Button
         small
         online
