@@ -42,7 +42,9 @@ function Page({ pdf, number, width }) {
 
   useEffect(() => {
     if (!near) return undefined;
-    const canvas = Object.assign(document.createElement('canvas'), { style: 'position:absolute;inset:0;width:100%' });
+    const canvas = Object.assign(document.createElement('canvas'), {
+      style: 'position:absolute;width:100%;height:100%',
+    });
     box.current.append(canvas);
     async function draw() {
       const page = await pdf.getPage(number);

@@ -1,9 +1,8 @@
 import { fileNameFor } from '@/device/file-types';
-import { dropDownload, handOver, keepDownload } from '@/device/files';
+import { keepDownload } from '@/device/files';
 import { http } from './http';
 
 const TIMEOUT_MS = 120_000;
-const KEPT_FOR_OTHER_APPS_MS = 10 * 60_000;
 
 /** A refusal arrives as bytes too. */
 function withReadableReply(error) {
@@ -21,11 +20,4 @@ export async function download({ path, name: title = 'File' }) {
   const [type] = headers['content-type'].split(';');
   const name = fileNameFor(title, type);
   return { uri: keepDownload({ bytes: new Uint8Array(data), type, name }), type, name };
-}
-
-/** Downloads an API path. A browser saves it, and a phone offers it to other apps. */
-export async function saveFile(wanted) {
-  const file = await download(wanted);
-  await handOver(file);
-  setTimeout(() => dropDownload(file.uri), KEPT_FOR_OTHER_APPS_MS);
 }
