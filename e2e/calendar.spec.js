@@ -1,5 +1,6 @@
 import { calendarFrom } from '../rules/availability.js';
 import { formatDate, weekdayOf } from '../rules/time.js';
+import { BANK_HOLIDAYS } from '../server/holidays/holidays.js';
 import { remindToMark } from '../server/teachers/reminder.js';
 import { button, card, expect, tab, test, text } from './support/fixtures.js';
 import { lookAt } from './support/look.js';
@@ -63,7 +64,7 @@ test('days that could not be saved are kept through a restart, and Jobs says so'
 
 test('three headings and Repeat this week mark Tuesdays to Thursdays for a term', async ({ agency, signIn }) => {
   const calendar = calendarFrom(agency.day(0));
-  const wanted = calendar.filter((date) => [1, 2, 3].includes(weekdayOf(date)));
+  const wanted = calendar.filter((date) => [1, 2, 3].includes(weekdayOf(date)) && !BANK_HOLIDAYS[date]);
   const dayOff = wanted.at(-2);
   const teacher = await agency.teacher({ days: { [dayOff]: 'none' } });
   const phone = await signIn(teacher, { viewport: { width: 320, height: 640 } });

@@ -42,14 +42,23 @@ test('the slot follows typed times and never overwrites them, and a lost reply p
   expect(await jobsOf(agency)).toMatchObject([{ slot: 'pm', start_time: '13:15', end_time: '15:30' }]);
 });
 
-test('a Word plan is taken, and another type is refused before anything is posted', async ({ agency, atDesk }) => {
+test('a Word plan is taken, and another type or a damaged one is refused before anything is posted', async ({
+  agency,
+  atDesk,
+}) => {
   const desk = await atDesk();
   await startPosting(desk);
   await attach(desk, 'Attach a lesson plan', { name: 'marks.csv', mimeType: 'text/csv', buffer: Buffer.from('a,b') });
   await expect(text(desk, 'Choose a PDF, a picture, or a Word')).toBeVisible();
   await lookAt(desk, 'desk/form-plan');
+
+  await attach(desk, 'Attach a lesson plan', { ...PDF_FILE, buffer: Buffer.from('Not a PDF at all') });
+  await button(desk, 'Create job').click();
+  await expect(text(desk, `${PDF_FILE.name} cannot be used. Choose a PDF`).first()).toBeVisible();
+  await lookAt(desk, 'desk/form-bad-plan', { axe: false });
   expect(await jobsOf(agency)).toEqual([]);
 
+  await button(desk, 'Remove the lesson plan').click();
   await attach(desk, 'Attach a lesson plan', {
     name: 'Fractions.docx',
     mimeType: 'application/octet-stream',

@@ -1,4 +1,5 @@
 import { addDays, formatDate, weekdayOf } from '../../rules/time.js';
+import { BANK_HOLIDAYS } from '../../server/holidays/holidays.js';
 import { button, expect, pick, test as base } from './fixtures.js';
 import { addLatency } from './signal.js';
 
@@ -21,15 +22,19 @@ export const marked = (dates) => Object.fromEntries(dates.map((date) => [date, '
 export const sheet = (page) => page.getByRole('dialog');
 export const stored = (agency, job) => agency.coordinator.get(`/jobs/${job.id}`);
 
-/** Monday to Friday of next week. */
+/** Monday to Friday of next week or, since bank holidays are left out of runs, of the next fortnight with none. */
 export function nextWeek(agency) {
-  const monday = agency.day(7 - weekdayOf(agency.day(0)));
+  let monday = agency.day(7 - weekdayOf(agency.day(0)));
+  while (Object.keys(BANK_HOLIDAYS).some((date) => date >= monday && date < addDays(monday, 14)))
+    monday = addDays(monday, 7);
   return [0, 1, 2, 3, 4].map((offset) => addDays(monday, offset));
 }
 
 /** In an open calendar that shows the month of `from`. */
 export async function pickDate(page, date, from) {
-  if (date.slice(0, 7) !== from.slice(0, 7)) await button(page, date > from ? 'Month after' : 'Month before').click();
+  const monthOf = (day) => day.slice(0, 4) * 12 + Number(day.slice(5, 7));
+  for (let turns = Math.abs(monthOf(date) - monthOf(from)); turns > 0; turns--)
+    await button(page, date > from ? 'Month after' : 'Month before').click();
   await sheet(page)
     .getByRole('button', { name: new RegExp(`^${formatDate(date, 'dddd D MMMM')}`) })
     .click();

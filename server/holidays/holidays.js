@@ -5,7 +5,7 @@ import { first } from '../db/queries.js';
 import { refuseIfStale } from '../errors.js';
 
 /** Each date's name. scripts/list-bank-holidays.js writes the file. */
-const BANK_HOLIDAYS = JSON.parse(readFileSync(new URL('bank-holidays.json', import.meta.url)));
+export const BANK_HOLIDAYS = JSON.parse(readFileSync(new URL('bank-holidays.json', import.meta.url)));
 const YEARS_EITHER_SIDE = 2;
 
 const yearOf = (date) => Number(date.slice(0, 4));

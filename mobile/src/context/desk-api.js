@@ -6,7 +6,7 @@ import { api, change, paged, read, replacing, withId } from './api';
 /** A job starts and ends with no event to say so. */
 export const BY_THE_CLOCK = { pollingInterval: 60_000 };
 
-const JOBS = ['Desk', 'Job', 'Reach', 'People'];
+const JOBS = ['Desk', 'Job', 'Reach', 'People', 'Schools', 'Timesheets'];
 const itsPage = replacing((job) => ['job', job.id]);
 
 /** For a lost reply: the job, if it has changed since the write's author saw it and `isDone(job, argument)`. */
@@ -17,7 +17,7 @@ const landedIf = (isDone) => async (argument, get) => {
 
 const wasReplaced = landedIf((job) => job.replaced_by);
 const hasAllOf = (job, edit) =>
-  Object.keys(edit).every((name) => name === 'revision' || !(name in job) || isSame(job[name], edit[name]));
+  Object.keys(edit).every((name) => name.endsWith('revision') || !(name in job) || isSame(job[name], edit[name]));
 
 const changeJob = (build, route, what, isDone) =>
   change(build, route, JOBS, { what, landed: landedIf(isDone), ...itsPage });
@@ -25,7 +25,10 @@ const changeJob = (build, route, what, isDone) =>
 export const {
   useDeskJobsInfiniteQuery,
   usePreviewQuery,
+  useMisfitsQuery,
   useLazyMisfitsQuery,
+  useUsualTeachersQuery,
+  useUploadPlanMutation,
   useCreateJobMutation,
   useCheckEditMutation,
   useEditJobMutation,
@@ -35,8 +38,8 @@ export const {
   useSplitRunMutation,
   useBookTeacherMutation,
   useReplaceHolderMutation,
-  useAttachPlanMutation,
-  useRemovePlanMutation,
+  useOpenToAllMutation,
+  useExtendCoverMutation,
   useReachQuery,
   useReachGroupInfiniteQuery,
   useSaidNoMutation,
@@ -48,8 +51,10 @@ export const {
     preview: read(build, (data) => ({ method: 'POST', url: '/coordinator/jobs/preview', data }), 'Desk'),
     misfits: build.query({
       query: (params) => ({ url: '/coordinator/teachers', params }),
-      transformResponse: ({ items }, _meta, { user_id }) => items.find((row) => row.user_id === user_id)?.misfits ?? [],
+      transformResponse: ({ items }, _meta, { user_id }) => items.find((row) => row.user_id === user_id)?.reasons ?? [],
     }),
+    usualTeachers: read(build, (data) => ({ method: 'POST', url: '/coordinator/jobs/usual-teachers', data })),
+    uploadPlan: change(build, 'POST /coordinator/lesson-plans', [], { repeatable: true }),
     createJob: change(build, 'POST /coordinator/jobs', ['Desk', 'People']),
     checkEdit: change(build, 'POST /coordinator/jobs/:id/check', [], { repeatable: true }),
 
@@ -74,18 +79,13 @@ export const {
       'The booking',
       (job, { user_id }) => job.teacher?.user_id === user_id,
     ),
-    attachPlan: changeJob(
+    openToAll: changeJob(
       build,
-      'POST /coordinator/jobs/:id/lesson-plan',
-      'The lesson plan',
-      (job) => job.lesson_plan_path,
+      'POST /coordinator/jobs/:id/open-to-all',
+      'The offer to everyone',
+      (job) => !job.first_until,
     ),
-    removePlan: changeJob(
-      build,
-      'DELETE /coordinator/jobs/:id/lesson-plan',
-      'The plan’s removal',
-      (job) => !job.lesson_plan_path,
-    ),
+    extendCover: change(build, 'POST /coordinator/jobs/:id/extend', JOBS),
     replaceHolder: change(build, 'POST /coordinator/jobs/:id/replace', JOBS, {
       what: 'The replacement',
       async landed(argument, get) {

@@ -11,7 +11,7 @@ import Text from '../Text';
  * A sheet of choices about `job` over `actions`, each `{title, look?, run}`. It closes on success, or to show a job
  * that has moved on. After any other failure it stays, choices kept, for another try.
  */
-export default function ActionSheet({ title, job, actions, onClose, children }) {
+export default function ActionSheet({ title, job, about = headlineOf(job), actions, onClose, children }) {
   const dispatch = useDispatch();
   const [problem, setProblem] = useState();
   function fail(error) {
@@ -21,7 +21,7 @@ export default function ActionSheet({ title, job, actions, onClose, children }) 
   }
   return (
     <Sheet title={title} onClose={onClose}>
-      <Text kind="strong">{`${headlineOf(job)}, at ${job.school.name}`}</Text>
+      <Text kind="strong">{`${about}, at ${job.school.name}`}</Text>
       {children}
       {problem && <Notice tone="bad" title={problem} />}
       {actions.map(({ run, ...button }) => (

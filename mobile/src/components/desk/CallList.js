@@ -16,7 +16,7 @@ import { Wrap } from '../Row';
 import { useSheet } from '../SheetHost';
 import Tag from '../Tag';
 import Text from '../Text';
-import { useBook } from './booking';
+import { BookSheet } from './booking';
 
 const NEWS = {
   not_reached: ['Not reached', 'warn'],
@@ -51,8 +51,8 @@ function SaidNoSheet({ job, teacher: { user_id, name }, onClose }) {
 function Candidate({ job, teacher }) {
   const { user_id, name, phone, news, favourite, travel_min } = teacher;
   const [heard, tone] = NEWS[news];
-  const book = useBook();
   const show = useSheet();
+  const book = () => show((close) => <BookSheet job={job} teacher={teacher} onClose={close} />);
   const detail = [
     phone && spokenPhone(phone),
     travel_min && `${travel_min} min away`,
@@ -74,7 +74,7 @@ function Candidate({ job, teacher }) {
           {Boolean(phone) && (
             <Button small role="link" icon="call" title="Call" label={`Call ${name}`} onPress={() => ring(phone)} />
           )}
-          <Button small online look="accent" title="Book" label={`Book ${name}`} onPress={() => book(job, teacher)} />
+          <Button small online look="accent" title="Book" label={`Book ${name}`} onPress={book} />
           <Button
             small
             online

@@ -7,15 +7,19 @@ import { useNow } from '@/hooks/useNow';
 import Text from '../Text';
 import ActionSheet from './ActionSheet';
 import { holderOf } from './status';
-import WhichDays from './WhichDays';
+import WhichDays, { scopeOf, useLaterDays } from './WhichDays';
 
-function consequenceOf(job, holder, { started, following }) {
-  const staying = isRun(job) && job.days.filter(({ date }) => (following ? date < job.date : date !== job.date)).length;
-  if (staying) return `${countOf(staying, 'other day')} will stay on offer.`;
-  if (!holder) return 'It will leave every teacher’s list.';
-  return started
-    ? `This job has started. If you go on, ${holder} cannot send a timesheet for it.`
-    : `${holder} will be told.`;
+function consequenceOf(job, later, started) {
+  const days = [job, ...later];
+  const holder = holderOf(job);
+  const holders = [...new Set(days.map(holderOf).filter(Boolean))];
+  const staying = isRun(job) && job.days.filter(({ id }) => !days.some((day) => day.id === id)).length;
+  const sentences = [
+    started && holder && `This job has started. If you go on, ${holder} cannot send a timesheet for it.`,
+    holders.length && `${holders.join(' and ')} will be told.`,
+    staying && `${countOf(staying, 'other day')} will stay on offer.`,
+  ];
+  return sentences.filter(Boolean).join(' ') || 'It will leave every teacher’s list.';
 }
 
 export default function CancelSheet({ job, onClose }) {
@@ -23,12 +27,13 @@ export default function CancelSheet({ job, onClose }) {
   const now = useNow();
   const [cancel] = useCancelJobMutation();
   const [end] = useEndJobMutation();
-  const [following, setFollowing] = useState(isRun(job) && job.days[0].id === job.id);
+  const later = useLaterDays('cancel', job);
+  const [following, setFollowing] = useState(isRun(job) && job.days[0].id === job.id && !later.some(holderOf));
   const holder = holderOf(job);
   const started = job.starts_at <= now;
 
   const running = (write, done) => async () => {
-    await write({ id: job.id, revision: job.revision, following }).unwrap();
+    await write(scopeOf(job, following)).unwrap();
     dispatch(showDone(done));
   };
   const actions = [
@@ -43,8 +48,8 @@ export default function CancelSheet({ job, onClose }) {
 
   return (
     <ActionSheet title="Cancel this job?" job={job} actions={actions.filter(Boolean)} onClose={onClose}>
-      <Text>{consequenceOf(job, holder, { started, following })}</Text>
-      <WhichDays job={job} value={following} onChange={setFollowing} />
+      <Text>{consequenceOf(job, following ? later : [], started)}</Text>
+      <WhichDays job={job} later={later} value={following} onChange={setFollowing} />
     </ActionSheet>
   );
 }

@@ -12,16 +12,15 @@ import Card from '../Card';
 import { useConfirm } from '../Confirm';
 import { useFormField } from '../form/Field';
 import Form, { LeaveGuard, Submit } from '../form/Form';
-import { rulesOut } from '../people/misfits';
 import { Body, Footer } from '../Screen';
 import Text from '../Text';
-import { listMisfits } from './booking';
+import { listReasons } from './booking';
 import { valuesToEdit } from './job-draft';
 import { LessonFields, NoteFields } from './JobFields';
-import { holderOf } from './status';
-import { useSavePlan } from './useSavePlan';
+import { holderOf, outcomeOf } from './status';
+import { useSendPlan } from './useSendPlan';
 import { DayFields, TimeFields } from './WhenFields';
-import WhichDays from './WhichDays';
+import WhichDays, { scopeOf, useLaterDays } from './WhichDays';
 
 const LESSON = ['Lesson', lessonOf];
 const TIMES = ['Times', (job) => `${job.start_time}–${job.end_time}, ${JOB_SLOTS[job.slot]}`];
@@ -41,16 +40,18 @@ const LABELS = {
 
 const NOTHING_TO_COPY = 'Only what you change here is copied to the later days, and nothing has changed yet';
 
-function editQuestion(holder, { misfits, replaces }) {
-  const others = misfits.filter((misfit) => misfit !== 'past');
+function editQuestion(holder, { misfits, reasons, replaces }) {
+  const names = [...new Set(reasons.flatMap((reason) => reason.name ?? []))];
   const message = [
     misfits.includes('past') && `This puts the job in the past, so it counts as worked and ${holder} can claim for it.`,
-    others.length && `It would no longer suit ${holder}:\n${listMisfits(others)}`,
+    ...names.map(
+      (name) => `It would no longer suit ${name}:\n${listReasons(reasons.filter((reason) => reason.name === name))}`,
+    ),
     replaces.length &&
       `It replaces what was set separately for ${replaces.map((date) => formatDate(date)).join(', ')}.`,
   ];
   return {
-    title: `${holder} holds this job`,
+    title: holder ? `${holder} holds this job` : 'Change the later days too?',
     message: message.filter(Boolean).join('\n\n'),
     yes: 'Save anyway',
     no: 'Keep editing',
@@ -60,13 +61,14 @@ function editQuestion(holder, { misfits, replaces }) {
 /** Whom and which days an edit touches. */
 function Scope({ job }) {
   const { value, set } = useFormField('following');
+  const later = useLaterDays('edit', job);
   const holder = holderOf(job);
   if (isRun(job)) return <Text>{`Changes apply to all ${job.days.length} days. A new date moves only this one.`}</Text>;
-  if (!holder) return null;
+  if (!holder && !later.length) return null;
   return (
     <Card>
-      <Text>{`${holder} holds this job, and will be told of any change.`}</Text>
-      <WhichDays job={job} value={value} onChange={set} />
+      {holder && <Text>{`${holder} holds this job, and will be told of any change.`}</Text>}
+      <WhichDays job={job} later={later} value={value} onChange={set} />
     </Card>
   );
 }
@@ -77,25 +79,26 @@ export default function EditForm({ job }) {
   const confirm = useConfirm();
   const [checkEdit] = useCheckEditMutation();
   const [edit] = useEditJobMutation();
-  const savePlan = useSavePlan();
+  const sendPlan = useSendPlan();
 
   // The server words the refusal of a clash itself.
   async function maySave(holder, change) {
-    const { misfits, replaces } = await checkEdit(change).unwrap();
-    const doubtful = misfits.length + replaces.length > 0 && !misfits.some(rulesOut);
-    return !doubtful || confirm(editQuestion(holder, { misfits, replaces }));
+    const found = await checkEdit(change).unwrap();
+    const question = editQuestion(holder, found);
+    return !question.message || found.reasons.some((reason) => reason.blocks) || confirm(question);
   }
 
   async function submit(clean, { typed, base }) {
     const { following } = typed;
-    const change = { ...clean, id: job.id, following };
+    const change = { ...scopeOf(job, following), ...clean };
     const changed = differences(typed, base).filter((name) => name !== 'following');
     if (following && !changed.length) throw { fields: { following: NOTHING_TO_COPY } };
-    const needsCheck = base.holder && (following || changed.some((name) => TERMS.includes(name)));
+    const needsCheck = following || (base.holder && changed.some((name) => TERMS.includes(name)));
     if (needsCheck && !(await maySave(base.holder, { ...change, new_plan: changed.includes('plan') }))) return false;
 
-    const saved = await edit(change).unwrap();
-    dispatch(showToast(await savePlan(saved, typed, 'Job saved')));
+    const plan_id = changed.includes('plan') ? ((await sendPlan(typed.plan)) ?? null) : undefined;
+    const saved = await edit({ ...change, plan_id }).unwrap();
+    dispatch(showToast(outcomeOf(saved, 'Job saved')));
     return goBack();
   }
 

@@ -8,6 +8,7 @@ const ENDINGS = {
   cancelled: 'Job cancelled',
   released: 'Released',
   replaced: 'Replaced',
+  no_show: 'Did not turn up',
   withdrawn: 'Approval withdrawn',
   left: 'Account deleted',
 };

@@ -11,9 +11,7 @@ import Field, { useFormField } from '../form/Field';
 import PickerField, { SheetField } from '../form/PickerField';
 import SchoolSheet from '../form/SchoolSheet';
 import TextField from '../form/TextField';
-import TeacherSheet from '../people/TeacherSheet';
 import Row from '../Row';
-import { filtersOf, useTerms } from './job-draft';
 
 function SchoolField() {
   const { values, setValues } = useFormikContext();
@@ -50,7 +48,7 @@ export function LessonFields() {
 }
 
 function PlanField() {
-  const { value: plan, set } = useFormField('plan');
+  const { value: plan, error, set } = useFormField('plan');
   const [refusal, setRefusal] = useState();
   async function choose() {
     setRefusal(undefined);
@@ -67,14 +65,16 @@ function PlanField() {
     );
   }
   return (
-    <Row icon="document-text" title="Lesson plan" detail={plan.name}>
-      <IconButton
-        icon="trash-outline"
-        color={palette.redDeep}
-        label="Remove the lesson plan"
-        onPress={() => set(null)}
-      />
-    </Row>
+    <Field label="Lesson plan" error={error}>
+      <Row icon="document-text" title={plan.name}>
+        <IconButton
+          icon="trash-outline"
+          color={palette.redDeep}
+          label="Remove the lesson plan"
+          onPress={() => set(null)}
+        />
+      </Row>
+    </Field>
   );
 }
 
@@ -84,39 +84,6 @@ export const NoteFields = () => (
     <PlanField />
   </Card>
 );
-
-/** For when a school asks for someone by name. */
-export function TeacherField() {
-  const terms = useTerms().value;
-  const { value: teacher, set } = useFormField('teacher');
-  const { error } = useFormField('book_user_id');
-  const sheet = (close) => (
-    <TeacherSheet
-      title="Book a teacher"
-      filters={filtersOf(terms)}
-      onClose={close}
-      onPick={({ user_id, name }) => {
-        set({ user_id, name });
-        close();
-      }}
-    />
-  );
-  return (
-    <Card>
-      <SheetField
-        label="Book a teacher"
-        prompt="No, alert everyone who matches"
-        hint={
-          teacher ? 'Nobody else is alerted. The date may be past.' : 'If the school has asked for someone by name.'
-        }
-        error={error}
-        chosen={teacher?.name}
-        sheet={sheet}
-      />
-      {teacher && <Button small look="plain" title="Alert everyone instead" onPress={() => set(null)} />}
-    </Card>
-  );
-}
 
 const styles = StyleSheet.create({
   years: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },

@@ -3,7 +3,7 @@ import { itemsOf } from '@/context/api';
 import { useUnopenedInfiniteQuery } from '@/context/desk-api';
 import Notice from '../Notice';
 import { SplitButton } from './DeskActions';
-import { isStuck } from './status';
+import { holderOf, isStuck, useUrgency } from './status';
 import Unopened from './Unopened';
 
 const ADVICE = {
@@ -18,6 +18,11 @@ const ADVICE = {
 };
 
 function Advice({ job }) {
+  const look = { tone: useUrgency()(job), icon: 'alert-circle' };
+  if (job.unsound) {
+    const detail = `${job.unsound.words}. They stay booked until you replace them.`;
+    return <Notice {...look} title={`${holderOf(job)} needs replacing`} detail={detail} />;
+  }
   if (job.unfilled) {
     return (
       <Notice title="Nobody was booked for this job" detail="If someone worked it, book them so they can be paid." />
@@ -25,18 +30,24 @@ function Advice({ job }) {
   }
   if (isRun(job) && isStuck(job)) {
     return (
-      <Notice title={`Nobody is free for all ${job.days.length} days`} detail="Teachers may be free for some of them.">
+      <Notice
+        {...look}
+        title={`Nobody is free for all ${job.days.length} days`}
+        detail="Teachers may be free for some of them."
+      >
         <SplitButton small job={job} />
       </Notice>
     );
   }
   const [title, detail] = ADVICE[job.needs] ?? [];
-  return title && <Notice title={title} detail={detail} />;
+  return title && <Notice {...look} title={title} detail={detail} />;
 }
 
 /** What one job needs from a coordinator, and what can be done about it. */
 export default function JobNeeds({ job }) {
-  const notices = itemsOf(useUnopenedInfiniteQuery().data).filter((notice) => notice.job_id === job.id);
+  const notices = itemsOf(useUnopenedInfiniteQuery().data).filter((notice) =>
+    [job, ...job.run_days].some((day) => day.id === notice.job_id),
+  );
   return (
     <>
       <Advice job={job} />

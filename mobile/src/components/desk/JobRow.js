@@ -1,15 +1,13 @@
 import { router } from 'expo-router';
+import { View } from 'react-native';
 import { lessonOf, timesOf, whenOf } from '@rules/wording';
 import { useWide } from '@/hooks/useWide';
 import ListItem, { Cell } from '../ListItem';
 import Tag from '../Tag';
 import Text from '../Text';
-import { holderOf, placeInRun, statusOf } from './status';
-
-const Status = ({ job }) => {
-  const [status, tone] = statusOf(job);
-  return <Tag tone={tone}>{status}</Tag>;
-};
+import StatusTag from './StatusTag';
+import { holderOf, placeInRun } from './status';
+import Unsound from './Unsound';
 
 const Line = ({ job, holder, about, dated }) => (
   <>
@@ -21,7 +19,7 @@ const Line = ({ job, holder, about, dated }) => (
       {job.run && <Tag icon="repeat">{`${job.run.position}/${job.run.count}`}</Tag>}
     </Cell>
     <Cell width={140}>
-      <Status job={job} />
+      <StatusTag job={job} />
     </Cell>
   </>
 );
@@ -30,7 +28,7 @@ const Lines = ({ job, holder, about }) => (
   <>
     <Text kind="small">{about}</Text>
     <Cell>
-      <Status job={job} />
+      <StatusTag job={job} />
       {Boolean(holder) && <Text>{holder}</Text>}
       {job.run && <Tag icon="repeat">{placeInRun(job)}</Tag>}
     </Cell>
@@ -39,14 +37,19 @@ const Lines = ({ job, holder, about }) => (
 
 /** A job on the board. It is `dated` when it has no day's heading over it. */
 export default function JobRow({ job, dated }) {
-  const Facts = useWide() ? Line : Lines;
+  const wide = useWide();
+  const Facts = wide ? Line : Lines;
+  const unsound = job.unsound && <Unsound job={job} />;
   const about = `${dated ? whenOf(job) : timesOf(job)} · ${lessonOf(job)}`;
   return (
-    <ListItem testID={`job-${job.id}`} onPress={() => router.push(`/job/${job.id}`)}>
-      <Cell share={4}>
-        <Text kind="strong">{job.school.name}</Text>
-      </Cell>
-      <Facts job={job} holder={holderOf(job)} about={about} dated={dated} />
-    </ListItem>
+    <View testID={`job-${job.id}`}>
+      <ListItem actions={!wide && unsound} onPress={() => router.push(`/job/${job.id}`)}>
+        <Cell share={4}>
+          <Text kind="strong">{job.school.name}</Text>
+        </Cell>
+        <Facts job={job} holder={holderOf(job)} about={about} dated={dated} />
+      </ListItem>
+      {wide && unsound}
+    </View>
   );
 }

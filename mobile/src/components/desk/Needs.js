@@ -8,7 +8,7 @@ import PagedList from '../PagedList';
 import Text from '../Text';
 import Touchable from '../Touchable';
 import JobRow from './JobRow';
-import { NEEDS } from './status';
+import { NEEDS, useUrgency } from './status';
 import Unopened, { unopenedTitle } from './Unopened';
 
 /** What is waiting for a coordinator: holders to ring, and jobs that are not filling by themselves. */
@@ -31,8 +31,9 @@ function reasonsOf({ notices, jobs }) {
 
 /** All of them in one line, however many there are. It opens their list. */
 export function NeedsLine({ needs, open, onPress, style }) {
-  const { count, notices, noticeQuery, jobQuery } = needs;
-  const { tint, text } = tones[notices.length ? 'bad' : 'warn'];
+  const { count, notices, jobs, noticeQuery, jobQuery } = needs;
+  const urgencies = [...notices, ...jobs].map(useUrgency());
+  const { tint, text } = tones[urgencies.includes('bad') ? 'bad' : 'warn'];
   const more = noticeQuery.hasNextPage || jobQuery.hasNextPage ? '+' : '';
   return (
     <Touchable aria-expanded={open} style={[styles.line, { backgroundColor: tint }, style]} onPress={onPress}>

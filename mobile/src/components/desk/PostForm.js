@@ -8,15 +8,18 @@ import { useHolidays } from '@/hooks/useHolidays';
 import Card from '../Card';
 import { useConfirm } from '../Confirm';
 import Form, { LeaveGuard, Submit } from '../form/Form';
-import { rulesOut } from '../people/misfits';
 import { Body, Footer } from '../Screen';
-import { bookingQuestion } from './booking';
+import { listReasons } from './booking';
 import { filtersOf, termsOf, valuesToPost } from './job-draft';
-import { LessonFields, NoteFields, TeacherField } from './JobFields';
+import { LessonFields, NoteFields } from './JobFields';
 import Preview from './Preview';
 import RunFields from './RunFields';
-import { useSavePlan } from './useSavePlan';
+import { outcomeOf } from './status';
+import { useSendPlan } from './useSendPlan';
 import { DayFields, TimeFields } from './WhenFields';
+import WhoFields from './WhoFields';
+
+const NOT_HELD = { tone: 'warn', body: 'It starts soon, so it has gone to everyone at once.' };
 
 /** A new job or run: blank, or a copy of `original`. */
 export default function PostForm({ original }) {
@@ -26,24 +29,34 @@ export default function PostForm({ original }) {
   const [initialValues] = useState(() => valuesToPost(original, holidays));
   const [create] = useCreateJobMutation();
   const [findMisfits] = useLazyMisfitsQuery();
-  const savePlan = useSavePlan();
+  const sendPlan = useSendPlan();
 
   // Asked now, since the details may have changed after the teacher was picked. The server words a refusal itself.
   async function mayBook({ user_id, name }, terms) {
-    const misfits = await findMisfits({ ...filtersOf(terms), user_id }).unwrap();
-    return !misfits.length || misfits.some(rulesOut) || confirm(bookingQuestion(name, misfits));
+    const reasons = await findMisfits({ ...filtersOf(terms), user_id }).unwrap();
+    if (!reasons.length || reasons.some((reason) => reason.blocks)) return true;
+    const message = `${name} does not fit this job:\n${listReasons(reasons)}`;
+    return confirm({ title: `Book ${name}?`, message, yes: 'Book anyway', look: 'main' });
   }
 
   async function submit({ notes }, { typed, headers }) {
-    const { teacher, plan } = typed;
+    const { teacher, told, asked, first_minutes, plan } = typed;
     const { value: terms, fields } = termsOf(typed, holidays);
     if (fields) throw { fields };
     if (teacher && !(await mayBook(teacher, terms))) return false;
 
-    const extras = { notes, book_user_id: teacher?.user_id, plan_from: plan?.path && original.id };
-    const job = await create({ ...terms, ...extras, headers }).unwrap();
-    const title = teacher ? `${teacher.name} is booked` : 'Job posted';
-    dispatch(showToast(await savePlan(job, { plan, following: true }, title)));
+    const asking = !teacher && asked.length > 0;
+    const job = await create({
+      ...terms,
+      ...(teacher && { book_user_id: teacher.user_id, told }),
+      ...(asking && { first_user_ids: asked.map((each) => each.user_id), first_minutes }),
+      notes,
+      plan_id: await sendPlan(plan),
+      plan_from: plan?.path && original.id,
+      headers,
+    }).unwrap();
+    const outcome = outcomeOf(job, teacher ? `${teacher.name} is booked` : 'Job posted');
+    dispatch(showToast({ ...outcome, ...(asking && job.status === 'open' && !job.first_until && NOT_HELD) }));
     return router.replace(`/job/${job.id}`);
   }
 
@@ -58,7 +71,7 @@ export default function PostForm({ original }) {
           <TimeFields />
         </Card>
         <NoteFields />
-        <TeacherField />
+        <WhoFields />
       </Body>
       <Footer>
         <Preview />

@@ -1,32 +1,44 @@
+import { useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { headlineOf } from '@rules/wording';
 import { useBookTeacherMutation } from '@/context/desk-api';
-import { showDone, showProblem } from '@/context/toast';
-import { useConfirm } from '../Confirm';
-import { MISFITS } from '../people/misfits';
+import { showDone } from '@/context/toast';
+import Notice from '../Notice';
+import Text from '../Text';
+import Toggle from '../Toggle';
+import ActionSheet from './ActionSheet';
+import { scopeOf } from './WhichDays';
 
-export const listMisfits = (misfits) => misfits.map((misfit) => `• ${MISFITS[misfit]}`).join('\n');
+// Booking a teacher. A reason is `{words, blocks}`: one way in which they do not fit the job.
 
-/** The question before a booking. It says first how the teacher does not fit. */
-export function bookingQuestion(name, misfits = [], about) {
-  const warning = misfits.length && `${name} does not fit this job:\n${listMisfits(misfits)}`;
-  return {
-    title: `Book ${name}?`,
-    message: [warning, about].filter(Boolean).join('\n\n'),
-    yes: misfits.length ? 'Book anyway' : 'Yes, book them',
-    look: 'main',
-  };
+export const listReasons = (reasons) => reasons.map(({ words }) => `• ${words}`).join('\n');
+
+export function Misfit({ name, reasons = [] }) {
+  if (!reasons.length) return null;
+  const tone = reasons.some((reason) => reason.blocks) ? 'bad' : 'warn';
+  return <Notice tone={tone} title={`${name} does not fit this job`} detail={listReasons(reasons)} />;
 }
 
-/** Gives `book(job, teacher)`, which asks, books, and says how that went. `job` is the copy that was on the screen. */
-export function useBook() {
+export const AgreedOnPhone = (props) => (
+  <Toggle title="They agreed on the phone" detail="So that nobody is asked to ring them" {...props} />
+);
+
+/** `job` is the copy that was on the screen. */
+export function BookSheet({ job, teacher: { user_id, name, reasons }, onClose }) {
   const dispatch = useDispatch();
-  const confirm = useConfirm();
   const [book] = useBookTeacherMutation();
-  return async (job, { user_id, name, misfits }) => {
-    const next = job.unfilled ? 'They can then send a timesheet for it.' : 'They will be told.';
-    if (!(await confirm(bookingQuestion(name, misfits, `${headlineOf(job)}, at ${job.school.name}. ${next}`)))) return;
-    const { error } = await book({ id: job.id, revision: job.revision, user_id });
-    dispatch(error ? showProblem(error) : showDone(`${name} is booked`));
-  };
+  const [told, setTold] = useState(false);
+
+  async function run() {
+    await book({ ...scopeOf(job), user_id, told }).unwrap();
+    dispatch(showDone(`${name} is booked`));
+  }
+
+  const title = reasons?.length ? 'Book anyway' : 'Yes, book them';
+  return (
+    <ActionSheet title={`Book ${name}?`} job={job} actions={[{ title, run }]} onClose={onClose}>
+      <Misfit name={name} reasons={reasons} />
+      <Text>{job.unfilled ? 'They can then send a timesheet for it.' : 'They will be sent the details.'}</Text>
+      {!job.unfilled && <AgreedOnPhone value={told} onChange={setTold} />}
+    </ActionSheet>
+  );
 }

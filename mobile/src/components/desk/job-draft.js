@@ -1,5 +1,6 @@
 import { useFormikContext } from 'formik';
 import { USUAL_TIMES } from '@rules/catalogue';
+import { FIRST_REFUSAL } from '@rules/covers';
 import { check } from '@rules/fields';
 import { newJobForm } from '@rules/forms';
 import { holidayOn, isSchoolDay, nextSchoolDay } from '@rules/holidays';
@@ -35,18 +36,30 @@ export function valuesToPost(original, holidays) {
   const soonest = isSchoolDay(today, holidays) && time < '12:00' ? today : nextSchoolDay(today, holidays);
   const after = original && nextSchoolDay(original.days?.at(-1).date ?? original.date, holidays);
   const job = original ?? { slot: 'full', ...USUAL_TIMES.full };
-  return { ...valuesOf({ ...job, date: after > today ? after : soonest }), until: null, flipped: [], teacher: null };
+  return {
+    ...valuesOf({ ...job, date: after > today ? after : soonest }),
+    until: null,
+    flipped: [],
+    teacher: null,
+    told: false,
+    asked: [],
+    first_minutes: FIRST_REFUSAL.usualMinutes,
+  };
 }
 
 export const lastDayOfRuns = (today) => addDays(today, LIMITS.calendarDays - 1);
 
-/** The first day and the weekdays after it, up to `until`. Empty for a single day. */
+/** `first`, and the weekdays after it up to `last`. */
+export function weekdaysFrom(first, last) {
+  const days = [];
+  for (let day = first; day <= last && days.length < LIMITS.calendarDays; day = nextSchoolDay(day)) days.push(day);
+  return days;
+}
+
+/** The days that the form's run may have. Empty for a single day. */
 export function daysOffered({ date, until }) {
   const first = readDate(date);
-  if (!first || !(until > first)) return [];
-  const days = [];
-  for (let day = first; day <= until && days.length < LIMITS.calendarDays; day = nextSchoolDay(day)) days.push(day);
-  return days;
+  return first && until > first ? weekdaysFrom(first, until) : [];
 }
 
 /** Holidays start unticked, and other days ticked. Those that have been `flipped` are the other way. */

@@ -1,7 +1,13 @@
 import { NAMELESS } from '@rules/claims';
+import { nextSchoolDay } from '@rules/holidays';
+import { formatDate, londonDate } from '@rules/time';
+import { spanOf } from '@rules/wording';
+import { useHolidays } from '@/hooks/useHolidays';
+import { useNow } from '@/hooks/useNow';
 
 /** Why a job needs a coordinator, by the API's names, most urgent first. */
 export const NEEDS = {
+  unsound: 'To replace',
   unseen: 'Change not seen',
   started: 'Started',
   starts_soon: 'Starts soon',
@@ -10,36 +16,39 @@ export const NEEDS = {
   matches_nobody: 'Matches nobody',
 };
 
+/** Gives the tone of a need, by its job's `date`: red only if it cannot wait for the office's next working day. */
+export function useUrgency() {
+  const bankHolidays = useHolidays().filter((holiday) => holiday.bank);
+  const nextWorkingDay = nextSchoolDay(londonDate(useNow()), bankHolidays);
+  return ({ date }) => (date > nextWorkingDay ? 'warn' : 'bad');
+}
+
 /** Whether waiting will not fill it. */
 export const isStuck = (job) => ['matches_nobody', 'nobody_free', 'all_said_no'].includes(job.needs);
 
-const isBooked = (job) => ['assigned', 'completed'].includes(job.status);
-export const holderOf = (job) => (isBooked(job) ? (job.teacher?.name ?? NAMELESS) : undefined);
+/** Of a job, or of one of its cover's days. */
+export const holderOf = (job) =>
+  ['assigned', 'completed'].includes(job.status) ? (job.teacher?.name ?? job.teacher_name ?? NAMELESS) : undefined;
 
 /** A job's state in a word, with its tone. */
 export function stateOf(job) {
-  if (job.unfilled) return ['Unfilled', 'bad'];
-  if (job.status === 'open') return ['Open', 'news'];
+  if (job.unfilled) return ['Unfilled', 'warn'];
+  if (job.status === 'open') return [job.first_until ? 'Asked first' : 'Open', 'news'];
   if (job.status === 'cancelled') return [job.replaced_by ? 'Replaced' : 'Cancelled', 'plain'];
   return [job.status === 'assigned' ? 'Booked' : 'Completed', 'good'];
 }
 
-/** What a job needs or, if nothing, its state. */
-export const statusOf = (job) =>
-  job.needs ? [NEEDS[job.needs], ['started', 'unseen'].includes(job.needs) ? 'bad' : 'warn'] : stateOf(job);
-
 export const placeInRun = ({ run }) => run && `Day ${run.position} of ${run.count}`;
 
-/** The days of its run that `following` would take as well: the later ones in the same state and hands. */
-export const laterDaysOf = (job) =>
-  (job.run_days ?? []).filter(
-    (day) =>
-      day.date > job.date &&
-      (isBooked(job) ? isBooked(day) && day.teacher_name === job.teacher?.name : day.status === job.status),
-  );
+/** The dates of some jobs: one by one, or as a span if there are more than `most`. */
+export function daysIn(jobs, most = 5) {
+  const dates = [...new Set(jobs.map((job) => job.date))];
+  return dates.length > most ? spanOf(dates) : dates.map((date) => formatDate(date)).join(', ');
+}
 
-/** The banner for a job that has just gone out or been changed. */
-export const outcomeOf = (job, title) =>
-  job.status === 'open' && ['matches_nobody', 'nobody_free'].includes(job.needs)
-    ? { tone: 'warn', title: `${title}, but ${job.needs === 'nobody_free' ? 'nobody is free' : 'it matches nobody'}` }
-    : { tone: 'good', title };
+/** The banner for a job that has just gone out or been changed. It names the jobs that were made. */
+export function outcomeOf(job, title) {
+  const but = { matches_nobody: 'it matches nobody', nobody_free: 'nobody is free' }[job.needs];
+  const body = job.made && daysIn(job.made);
+  return but ? { tone: 'warn', title: `${title}, but ${but}`, body } : { tone: 'good', title, body };
+}

@@ -1,15 +1,17 @@
 import { useLocalSearchParams } from 'expo-router';
 import Card from '@/components/Card';
 import Contact from '@/components/Contact';
+import AskedFirst from '@/components/desk/AskedFirst';
 import CallList from '@/components/desk/CallList';
+import CoverDays from '@/components/desk/CoverDays';
 import { MainAction, OtherActions } from '@/components/desk/DeskActions';
 import History from '@/components/desk/History';
 import JobNeeds from '@/components/desk/JobNeeds';
 import Reach from '@/components/desk/Reach';
-import RunDays from '@/components/desk/RunDays';
 import { holderOf, placeInRun, stateOf } from '@/components/desk/status';
 import JobFacts from '@/components/jobs/JobFacts';
 import Loaded from '@/components/Loaded';
+import SchoolTold from '@/components/school/SchoolTold';
 import Screen, { Body } from '@/components/Screen';
 import Tag from '@/components/Tag';
 import DeskTimesheet from '@/components/timesheets/DeskTimesheet';
@@ -24,6 +26,7 @@ function Details({ job }) {
     <>
       <Body>
         <JobNeeds job={job} />
+        <AskedFirst job={job} />
         <JobFacts job={job}>
           <Tag tone={tone}>{holder ? `${state}${job.status === 'completed' ? ' by' : ':'} ${holder}` : state}</Tag>
           {job.run && <Tag icon="repeat">{placeInRun(job)}</Tag>}
@@ -36,8 +39,9 @@ function Details({ job }) {
         )}
         <DeskTimesheet job={job} />
         {onOffer && <CallList job={job} />}
+        <CoverDays job={job} />
+        <SchoolTold job={job} />
         {(onOffer || job.status === 'assigned') && <Reach job={job} />}
-        <RunDays job={job} />
         <History job={job} />
       </Body>
       <MainAction job={job} />
