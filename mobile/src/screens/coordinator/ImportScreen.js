@@ -1,9 +1,9 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { CUT_DOWN, IMPORT_LIMITS } from '@rules/imports';
 import { LIMITS } from '@rules/limits';
 import { countOf } from '@rules/wording';
-import Button from '@/components/Button';
+import Button, { ButtonRow, WIDE } from '@/components/Button';
 import Card from '@/components/Card';
 import ImportOutcome from '@/components/imports/ImportOutcome';
 import Notice from '@/components/Notice';
@@ -56,8 +56,23 @@ function Guide({ kind }) {
   );
 }
 
+const NextSteps = ({ kind }) => (
+  <ButtonRow>
+    <Button small style={WIDE} title={`See ${kind}`} onPress={() => goTo(KINDS[kind].list)} />
+    {kind === 'schools' && (
+      <Button
+        small
+        style={WIDE}
+        look="accent"
+        title="Import teachers"
+        onPress={() => router.setParams({ kind: 'teachers' })}
+      />
+    )}
+  </ButtonRow>
+);
+
 function Importing({ kind }) {
-  const { noun, list } = KINDS[kind];
+  const { noun } = KINDS[kind];
   const [preview] = usePreviewImportMutation();
   const [importList, { isLoading: adding }] = useImportListMutation();
   const [{ file, outcome, error, done }, setProgress] = useState({});
@@ -87,9 +102,10 @@ function Importing({ kind }) {
       </Body>
       <Footer>
         {ready && <Button online guard title={`Add ${countOf(outcome.added, noun)}`} onPress={add} />}
-        {done && <Button title={`See ${kind}`} onPress={() => goTo(list)} />}
+        {done && <NextSteps kind={kind} />}
         <Button
           online
+          small={ready || done}
           look={ready || done ? 'plain' : 'main'}
           icon="document-outline"
           title={file ? 'Choose a file again' : 'Choose a file'}
