@@ -81,7 +81,7 @@ test('a slip and its correction make one true message, or none', async (t) => {
   assert.deepEqual(await told(100), []);
   const [message, ...others] = await told();
   assert.deepEqual(others, []);
-  assert.match(message.text, /^Booking confirmed.*Bob Sample is booked.*No dates of checks are recorded/s);
+  assert.match(message.text, /^Booking confirmed.*Bob Sample is booked.*No checks are recorded/s);
   assert.doesNotMatch(message.text, /Ann|DBS|Cleared/);
 
   const again = await handTo(job, bob);
@@ -137,6 +137,18 @@ test('after an outage one message says what is true by then, and a refusal shows
   mail.onRecipient = undefined;
   await setContacts(agency, [{ ...COVER, email: 'mended@school.example' }]);
   assert.deepEqual([(await told()).map(({ to }) => to), await states(job)], [['mended@school.example'], 'sent']);
+});
+
+test('a booking that is cancelled while its email is on the way is withdrawn', async (t) => {
+  const agency = await withSchool(t);
+  const job = await agency.job({ book_user_id: agency.ann.id });
+  agency.mail.onMessage = async () => {
+    agency.mail.onMessage = undefined;
+    await agency.act(job, 'cancel');
+    agency.passMinutes(3);
+  };
+  const subjects = [...(await agency.told()), ...(await agency.told())].map(({ subject }) => subject.split(' for ')[0]);
+  assert.deepEqual(subjects, ['Booking confirmed', 'Booking cancelled']);
 });
 
 test('with mail off, the words for a booking and for its cancellation can be copied', async (t) => {

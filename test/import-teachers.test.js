@@ -74,7 +74,7 @@ test('the preview stores nothing, good rows go in without the bad, and the mende
 
 test('no import, however often it is sent, makes a second account or changes one that exists', async (t) => {
   const agency = await startAgency(t);
-  const former = await agency.teacher();
+  const former = await agency.teacher({ application: { legal_name: 'Former Sample' } });
   await agency.coordinator.post(`/coordinator/applications/${former.application.id}/decision`, { status: 'rejected' });
   const colleague = await agency.account('coordinator');
   const owners = [await agency.teacher(), await agency.account(), await agency.applicant(), former, colleague];
@@ -89,10 +89,15 @@ test('no import, however often it is sent, makes a second account or changes one
   assert.equal(outcomes[0].added + outcomes[1].added + outcomes[2].added, 120);
   for (const outcome of outcomes) {
     assert.equal(outcome.added + outcome.existing, 121);
-    assertProblems(outcome, { 3: /account already/, 4: /account already/, 5: /account already/, 6: /coordinator/ });
+    assertProblems(outcome, { 3: /account already/, 4: /account already/, 5: /withdrawn/, 6: /coordinator/ });
   }
-  const retyped = await send(agency, [HEADINGS, ['sample 1', 'mended@sample.example', '+447700900101']]);
-  assertProblems(retyped, { 2: /^Not added.*here already, as t1@sample.example/ });
+  const others = await send(agency, [
+    [...HEADINGS, 'Status'],
+    ['sample 1', 'mended@sample.example', '+447700900101', 'Active'],
+    ['Former Sample', 'afresh@sample.example', '07700 900123'],
+    person(200, 'Left in July'),
+  ]);
+  assertProblems(others, { 2: /here already, as t1@sample.example/, 3: /here already/, 4: /Status “Left in July”/ });
 
   const after = await users(agency);
   assert.equal(after.length, before.length + 120);

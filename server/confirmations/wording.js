@@ -10,8 +10,9 @@ const dayInWords = (day) => `${formatDate(day.date, 'ddd D MMM YYYY')}, ${timesO
 /** Only the dates are taken from the record, which also has the DBS certificate's number. */
 function checksInWords(name, { dates, cleared_until }) {
   const done = Object.keys(CHECKS).filter((check) => dates[check]);
+  if (!done.length && !cleared_until) return `No checks are recorded for ${name}.`;
   return [
-    done.length ? `Checks recorded for ${name}:` : `No dates of checks are recorded for ${name}.`,
+    done.length ? `Checks recorded for ${name}:` : `The dates of ${name}’s checks are not recorded.`,
     ...done.map((check) => `- ${CHECKS[check]}: ${longDate(dates[check])}`),
     cleared_until && `Cleared until ${longDate(cleared_until)}.`,
   ];

@@ -1,6 +1,6 @@
 import { Piscina } from 'piscina';
 import { Refusal } from '../errors.js';
-import { tooLarge } from './sheets.js';
+import { tooLarge } from './limits.js';
 
 // Reading a long list takes a second or two, which an accept cannot wait for. So it has a thread of its own, which goes
 // when it is idle. The thread's limits stop a small workbook that has a cell at its millionth row and last column.

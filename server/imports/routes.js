@@ -1,14 +1,13 @@
 import { stringify } from 'csv-stringify/sync';
 import * as field from '../../rules/fields.js';
-import { CUT_DOWN } from '../../rules/imports.js';
 import { receiveBytes } from '../files/uploads.js';
 import { allow } from '../http/access.js';
 import { flag, listOf, record, text, whole } from '../http/replies.js';
 import { importList } from './importing.js';
 import { LAYOUTS } from './layouts.js';
+import { withAdvice } from './limits.js';
 import { readList } from './reader.js';
 import { schoolImporter } from './schools.js';
-import { tooLarge } from './sheets.js';
 import { teacherImporter } from './teachers.js';
 
 const IMPORTERS = { teachers: teacherImporter, schools: schoolImporter };
@@ -25,7 +24,7 @@ async function listIn(request, kind) {
   try {
     return await readList(kind, await receiveBytes(request));
   } catch (error) {
-    throw error.code === 'too_large' ? tooLarge(`${error.message}. ${CUT_DOWN[kind]}`) : error;
+    throw withAdvice(error, kind);
   }
 }
 

@@ -7,6 +7,7 @@ import readWorkbook from 'read-excel-file/universal';
 import unzipper from 'unzipper';
 import { IMPORT_LIMITS } from '../../rules/imports.js';
 import { invalid, Refusal } from '../errors.js';
+import { tooLarge } from './limits.js';
 
 /** How far down a sheet its heading may be. */
 export const TITLE_ROWS = 30;
@@ -16,18 +17,18 @@ const CSV = { record_delimiter: ['\r\n', '\n', '\r'], relax_column_count: true, 
 const WORKBOOKS = ['xlsx', 'xlsm', 'xltx', 'zip'];
 const SAVE_AS = 'Save it as CSV or as an Excel workbook (.xlsx), with no password';
 
-export const tooLarge = (message) => new Refusal(413, 'too_large', message);
 const unreadable = () => invalid({ file: `This file could not be read. ${SAVE_AS}` });
 
-/** Counts the bytes that come out, since a zip can understate them. */
+/** Goes by the sizes that the zip states, and then by the bytes that come out, since it can understate them. */
 async function refuseIfSwollen(bytes) {
-  let room = IMPORT_LIMITS.unpackedMb * 2 ** 20;
-  for (const entry of (await unzipper.Open.buffer(bytes)).files) {
-    const stated = room - entry.uncompressedSize;
-    for await (const chunk of entry.stream()) if (Math.min(stated, (room -= chunk.length)) < 0) break;
-    room = Math.min(stated, room);
-    if (room < 0) throw tooLarge(`This workbook is over ${IMPORT_LIMITS.unpackedMb} MB when unpacked`);
+  const { files } = await unzipper.Open.buffer(bytes);
+  const { unpackedMb } = IMPORT_LIMITS;
+  function check(size) {
+    if (size > unpackedMb * 2 ** 20) throw tooLarge(`This workbook is over ${unpackedMb} MB when unpacked`);
   }
+  check(files.reduce((size, file) => size + file.uncompressedSize, 0));
+  let unpacked = 0;
+  for (const file of files) for await (const chunk of file.stream()) check((unpacked += chunk.length));
 }
 
 const textOf = (cell) => (cell instanceof Date ? cell.toJSON()?.slice(0, 10) : cell?.toString()) ?? '';

@@ -1,7 +1,8 @@
 import { IMPORT_LIMITS } from '../../rules/imports.js';
 import { invalid } from '../errors.js';
 import { squashed, quoted } from './cells.js';
-import { sheetsOf, TITLE_ROWS, tooLarge } from './sheets.js';
+import { tooLarge } from './limits.js';
+import { sheetsOf, TITLE_ROWS } from './sheets.js';
 
 const MOST_NAMED = 20;
 const NOTHING = /^([\p{Pd}?]+|#?n\/a|none|null|tbc|unknown)$/iu;

@@ -19,6 +19,7 @@ const COLUMNS = {
     /^(mobile|mob|cell)(phone|tel)?(number|num|no)?$/,
     /^((home|contact)?(phone|tel|telephone)(number|num|no)?|contact(number|no))$/,
   ],
+  status: /^(teacher|candidate|staff|employment)?status$/,
   ...PLACE_COLUMNS,
   subjects: /^((main|second|other|teaching|specialist)?subjects?(taught|specialisms?|\d)?|specialisms?|teaches)$/,
   year_groups: /^(years?|y(ea)?rgroups?|keystages?|ks|phases?|agegroups?)(taught)?$/,
@@ -47,6 +48,10 @@ const readDbsNumber = asDigits((typed) =>
   asField(checksForm.fields.dbs_number)(/^[1-9]\d{8,10}$/.test(typed) ? typed.padStart(DBS_DIGITS, '0') : typed),
 );
 
+// Adding someone approves them, and registers keep those who have gone.
+const NOT_WORKING = /^(left|leaver|inactive|archived|resigned|retired|suspended|dismissed|rejected|do not use)\b/i;
+const readStatus = (typed) => (NOT_WORKING.test(typed) ? { fault: 'Change this if they can be sent to schools' } : {});
+
 /** Beside a surname, a column headed Name may hold the first name or the whole. A register puts the surname first. */
 function nameIn(row) {
   const [whole, first, last] = ['name', 'first_name', 'last_name'].map(row.one);
@@ -56,6 +61,7 @@ function nameIn(row) {
 }
 
 function personIn(row) {
+  take(row, 'status', readStatus, row.faults);
   const { value: name, fault } = readName(nameIn(row));
   if (fault) row.faults.push(fault);
   const needed = (field, read) => {

@@ -6,6 +6,7 @@ import { all } from '../db/queries.js';
 import { searchable } from '../db/search.js';
 import { addTeachers } from '../roster/adding.js';
 import { checksNotYetDone } from '../roster/checks.js';
+import { EVER_TAUGHT } from '../roster/standing.js';
 import { homeFinder } from './homes.js';
 
 const personOf = ({ name, phone }) => `${searchable(name)} ${phone}`;
@@ -49,10 +50,11 @@ export async function teacherImporter(ctx, coordinator) {
     const twin = namesakes.find((user) => user.phone === form.phone && personOf(user) === person);
     if (rowOfAddress.has(form.email)) return `It repeats the email address of row ${rowOfAddress.get(form.email)}`;
     if (account?.role === 'teacher') return undefined;
+    if (account?.withdrawn_at) return 'This teacher’s approval was withdrawn, and an import does not give it back';
     if (account?.role === 'applicant') {
       return `${form.email} has an account already, which only approving its application can make a teacher’s`;
     }
-    if (account) return `${form.email} is a coordinator’s account. Give another address`;
+    if (account) return `${form.email} is or was a coordinator’s account. Give another address`;
     if (twin) return `A teacher with this name and phone is here already, as ${twin.email}`;
     return rowOfPerson.has(person) && `It repeats the name and phone of row ${rowOfPerson.get(person)}`;
   }
@@ -70,10 +72,13 @@ export async function teacherImporter(ctx, coordinator) {
 
   async function judge(entries) {
     const among = (valueOf) => ctx.anyOf(entries.map(({ form }) => valueOf(form)));
-    const accounts = await all(ctx, sql`select email, role from users where email ${among((form) => form.email)}`);
+    const accounts = await all(
+      ctx,
+      sql`select email, role, withdrawn_at from users where email ${among((form) => form.email)}`,
+    );
     const namesakes = await all(
       ctx,
-      sql`select name, email, phone from users where role = 'teacher'
+      sql`select name, email, phone from users u where role in ('teacher', 'applicant') and ${EVER_TAUGHT}
         and search_name ${among((form) => searchable(form.name))} and phone ${among((form) => form.phone)}`,
     );
     for (const entry of entries) {
