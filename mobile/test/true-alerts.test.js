@@ -44,6 +44,25 @@ test('a background check withdraws a notice that was read elsewhere, and keeps o
   expect(phone.sounded).toHaveLength(2);
 });
 
+test('a notice in the tray loses its days as they pass, in silence, and then goes', async () => {
+  const { agency, phone, teacher } = world;
+  await switchedOff(world);
+  const dates = [await agency.day(1), await agency.day(5)];
+  const first = await agency.job({ date: undefined, dates, book_user_id: teacher.id });
+  phone.startHeadless();
+  async function noticesAfter(days) {
+    await agency.passMinutes(days * 24 * 60);
+    await phone.runBackgroundTask();
+    const showing = [...phone.tray.values()].map(({ request }) => request.content);
+    return showing.filter(({ data }) => data.kind === 'booked').map(({ title, data }) => [title, data.job_id]);
+  }
+
+  expect(await noticesAfter(0)).toEqual([['2 days are booked for you', first.id]]);
+  expect(await noticesAfter(3)).toEqual([['1 day is booked for you', first.run_days[1].id]]);
+  expect(await noticesAfter(4)).toEqual([]);
+  expect(phone.sounded.filter((title) => title.includes('booked'))).toHaveLength(1);
+});
+
 test('a slow poll does not put an older notice over the one that the socket has since brought', async () => {
   const { agency, phone } = world;
   const job = await bookedJob();
