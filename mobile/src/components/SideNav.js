@@ -13,7 +13,14 @@ import Text from './Text';
 import Touchable from './Touchable';
 
 // The tab that a screen is under when it is opened by its address.
-const PARENTS = { hours: 'timesheets', review: 'queue', teacher: 'queue', school: 'schools', 'school-form': 'schools' };
+const PARENTS = {
+  hours: 'timesheets',
+  pay: 'timesheets',
+  review: 'queue',
+  teacher: 'queue',
+  school: 'schools',
+  'school-form': 'schools',
+};
 
 function Item({ name, title, icon, waiting, selected }) {
   const color = selected ? palette.paper : palette.ink;

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import { hoursOf } from '@rules/claims';
 import { countOf } from '@rules/wording';
 import { useToPayQuery } from '@/context/timesheet-api';
@@ -11,7 +11,8 @@ const detailOf = (run) =>
 
 /** The open pay run in brief, and the way to it. It has its two lines from the start, so that the list stays still. */
 export default function ToPayCard() {
-  const { data: run } = useToPayQuery();
+  // The tab stays mounted, and would otherwise total the run again at every post and accept.
+  const { data: run } = useToPayQuery(undefined, { skip: !useIsFocused() });
   return (
     <Card>
       <Row

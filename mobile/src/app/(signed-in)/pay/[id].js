@@ -1,1 +1,3 @@
-export { default } from '@/screens/coordinator/UnpaidHoursScreen';
+import { coordinatorScreen } from '@/screens/on-demand';
+
+export default coordinatorScreen('UnpaidHoursScreen');
