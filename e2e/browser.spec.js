@@ -5,6 +5,7 @@ import { startAgency } from '../test/support/agency.js';
 import { button, card, enterCredentials, expect, field, tab, test, text } from './support/fixtures.js';
 import { lookAt } from './support/look.js';
 
+const built = (name) => readFileSync(new URL(`../web/${name}`, import.meta.url), 'utf8');
 const keepSwitch = (page) => page.getByRole('switch', { name: /Keep me signed in/ });
 const isCached = (page) => page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
 
@@ -58,6 +59,57 @@ test('a kept sign-in outlasts the browser, which reopens with no signal to the s
   await lookAt(atTheGate, 'reopened-offline');
   await atTheGate.goto(`${agency.url}/app/job/${job.id}`);
   await expect(text(atTheGate, 'Room 4')).toBeVisible();
+});
+
+test('scripts come compressed, and only a coordinator is sent a coordinator’s screens', async ({ agency, open }) => {
+  const page = await open(`${agency.url}/health`, { serviceWorkers: 'allow' });
+  const scripts = new Map();
+  page.context().on('response', (reply) => {
+    if (reply.url().includes('/_expo/') && !scripts.has(reply.url())) scripts.set(reply.url(), reply);
+  });
+  await page.goto(agency.url);
+  const [script] = scripts.values();
+  expect(await script.allHeaders()).toMatchObject({ 'content-encoding': 'br', vary: 'accept-encoding' });
+  expect((await script.request().sizes()).responseBodySize).toBeLessThanOrEqual(650_000);
+  expect((await script.text()).match(/No matching jobs yet|Create job|Save school/g)).toEqual(['No matching jobs yet']);
+  const older = await fetch(script.url(), { headers: { 'accept-encoding': 'gzip' } });
+  expect([older.headers.get('content-encoding'), (await older.text()) === (await script.text())]).toEqual([
+    'gzip',
+    true,
+  ]);
+
+  await signInAt(page, await agency.teacher(), { keep: false });
+  await isCached(page);
+  expect(scripts.size).toBe(1);
+
+  const desk = await anotherTab(page);
+  await signInAt(desk, agency.coordinator, { keep: false });
+  await expect(button(desk, 'Post a job')).toBeVisible();
+  expect(scripts.size).toBe(2);
+  await (await desk.context().newCDPSession(desk)).send('Network.clearBrowserCache');
+  await desk.context().setOffline(true);
+  await desk.reload();
+  await expect(button(desk, 'Post a job')).toBeVisible();
+});
+
+test('a coordinator’s open tab outlasts its scripts on the server, and one that lacks them says so', async ({
+  agency,
+  signIn,
+}) => {
+  const desk = await signIn(agency.coordinator);
+  const isTheirs = (url) => url.includes('/_expo/') && !built('index.html').includes(new URL(url).pathname);
+  const fetching = desk.waitForEvent('requestfinished', (request) => isTheirs(request.url()));
+  await desk.goto(`${agency.url}/app/settings`);
+  await desk.route((await fetching).url(), (call) => call.fulfill({ status: 404 }));
+  await tab(desk, 'Schools').click();
+  await expect(text(desk, 'Uskside High School')).toBeVisible();
+
+  await desk.reload();
+  await expect(text(desk, 'This screen could not be fetched')).toBeVisible();
+  await lookAt(desk, 'screen-not-fetched');
+  await desk.unrouteAll();
+  await button(desk, 'Try again').click();
+  await expect(text(desk, 'Uskside High School')).toBeVisible();
 });
 
 test('unless it is kept, a sign-in stays in its tab, even beside a kept one', async ({ agency, open }) => {
@@ -135,7 +187,6 @@ test('signing in as someone else takes over from a sign-in that another tab kept
 });
 
 test('a new release is picked up by itself, but not while typed work would be lost', async ({ t, open }) => {
-  const built = (name) => readFileSync(new URL(`../web/${name}`, import.meta.url), 'utf8');
   const release = {};
   const agency = await startAgency(t, {
     startAt: Date.now(),

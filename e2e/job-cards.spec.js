@@ -1,7 +1,9 @@
+import { readFileSync } from 'node:fs';
 import { formatDate, instantOf } from '../rules/time.js';
-import { spanOf } from '../rules/wording.js';
+import { heldUntil, spanOf } from '../rules/wording.js';
 import { button, card, expect, tab, test, text } from './support/fixtures.js';
 import { lookAt } from './support/look.js';
+import { loseRequest } from './support/signal.js';
 
 test('a card gives the first line of the notes, a late start, and a journey that will not fit', async ({
   agency,
@@ -65,4 +67,72 @@ test('My jobs opens on a timesheet that is due when nothing is booked, and other
   await lookAt(phone, 'my-jobs-due');
   await button(phone, 'Show it').click();
   await expect(card(phone, worked.job)).toBeVisible();
+});
+
+test('on a working day, Jobs leads with the school, the way there and whom to ring, also offline', async ({
+  agency,
+  signIn,
+}) => {
+  const teacher = await agency.teacher();
+  const contacts = [{ role: 'Office', phone: '01632 960001', email: 'office@sample.example' }];
+  const job = await agency.job({ slot: 'am', school_id: (await agency.school({ name: 'Gate School', contacts })).id });
+  await teacher.accept(job);
+  const offer = await agency.job({ slot: 'pm' });
+  const phone = await signIn(teacher, { viewport: { width: 320, height: 640 } });
+  const today = phone.getByTestId('today');
+  await expect(card(phone, offer)).toBeVisible();
+  await expect(today).toBeHidden();
+  await expect.poll(() => phone.evaluate(() => sessionStorage.getItem('saved-data'))).toContain('1632960001');
+
+  const reconnect = await loseRequest(phone, '* /*', { times: Infinity });
+  await phone.clock.install({ time: instantOf(job.date, '06:45') });
+  await phone.reload();
+  await expect(today).toContainText(/Today at Gate School08:30–12:00.*1 Sample Road.*min.*01632 960001.*01632 960000/s);
+  await lookAt(phone, 'jobs-today');
+  await reconnect();
+
+  await today.getByRole('link', { name: /^Today/ }).click();
+  const [file] = await Promise.all([phone.waitForEvent('download'), button(phone, 'Add to calendar').click()]);
+  expect(file.suggestedFilename()).toMatch(/Gate.School\.ics$/);
+  expect(readFileSync(await file.path(), 'utf8')).toContain(`DTSTART:${job.starts_at.replace(/[-:]|\.000/g, '')}`);
+  await lookAt(phone, 'job-calendar');
+
+  await button(phone, 'Back').click();
+  await phone.clock.fastForward('05:20:00');
+  await expect(card(phone, offer)).toBeVisible();
+  await expect(today).toBeHidden();
+});
+
+test('a teacher who is asked first sees until when, and loses the offer on being paused', async ({
+  agency,
+  signIn,
+}) => {
+  const teacher = await agency.teacher();
+  const phone = await signIn(teacher, { viewport: { width: 320, height: 568 } });
+  await lookAt(phone, 'jobs-empty');
+  const job = await agency.job({ first_user_ids: [teacher.id], first_minutes: 20 });
+  await expect(card(phone, job)).toContainText(`Held for you until ${heldUntil(job, Date.now())}`);
+  await lookAt(phone, 'card-held');
+  await agency.act(job, 'open-to-all');
+  await expect(card(phone, job)).not.toContainText('Held for you');
+
+  await agency.coordinator.put(`/coordinator/teachers/${teacher.id}/paused`);
+  await expect(card(phone, job)).toBeHidden();
+});
+
+test('a run that was rejected comes back as its separate days, and one can be taken', async ({ agency, signIn }) => {
+  const dates = [1, 2].map(agency.day);
+  const teacher = await agency.teacher({ days: Object.fromEntries(dates.map((date) => [date, 'full'])) });
+  const run = await agency.job({ date: undefined, dates });
+  const phone = await signIn(teacher);
+  await card(phone, run).getByRole('link').click();
+  await button(phone, 'Reject').click();
+  await button(phone, 'Reject job').click();
+  await expect(text(phone, 'No matching jobs yet')).toBeVisible();
+
+  await agency.act(run, 'split');
+  await expect(button(phone, 'Accept')).toHaveCount(2);
+  await card(phone, run).getByRole('link').click();
+  await button(phone, 'Accept').click();
+  await expect(text(phone, 'Job is yours')).toBeVisible();
 });

@@ -1,6 +1,6 @@
 import { button, card, expect, field, tab, test, text } from './support/fixtures.js';
 import { lookAt } from './support/look.js';
-import { addLatency, stall } from './support/signal.js';
+import { addLatency, loseRequest, stall } from './support/signal.js';
 
 const CANCELLED = 'Your job is cancelled';
 const CHANGED = 'Your job has changed';
@@ -53,9 +53,13 @@ test('a notice stays on Jobs and My jobs after a fresh sign-in, until it is read
 
   await agency.act(job, 'cancel');
   await expect(text(phone, 'This job was cancelled')).toBeVisible();
+  await button(phone, 'I have seen this').click();
   await expect.poll(() => unreadOf(teacher)).toEqual(['You are booked']);
   await expect(text(phone, CANCELLED)).toHaveCount(1);
   await expect(text(phone, CHANGED)).toBeHidden();
+
+  await notice(tablet, 'You are booked').getByRole('button', { name: 'I have seen this' }).click();
+  await expect.poll(() => unreadOf(teacher)).toEqual([]);
 });
 
 test('a notice that was not on the screen is not marked as read', async ({ agency, signIn }) => {
@@ -78,7 +82,52 @@ test('a notice that was not on the screen is not marked as read', async ({ agenc
   expect(await unreadOf(teacher)).toEqual([CANCELLED]);
 
   await phone.goBack();
+  await button(phone, 'I have seen this').click();
   await expect.poll(() => unreadOf(teacher)).toEqual([]);
+});
+
+test('a change that lands on a job left open, or reloaded by itself, is chased until it is tapped', async ({
+  agency,
+  signIn,
+}) => {
+  const [teacher, job] = await holding(agency, 'full');
+  const chased = async () => (await agency.coordinator.list('/coordinator/unopened')).length;
+  const phone = await signIn(teacher);
+  const opened = () => phone.waitForResponse(/\/opened$/);
+  await Promise.all([opened(), phone.goto(`${agency.url}/app/job/${job.id}`)]);
+
+  const changed = await agency.edit(job, { start_time: '09:00' });
+  await expect(button(phone, 'I have seen this')).toBeVisible();
+  await lookAt(phone, 'job-notice-unseen');
+  await Promise.all([opened(), phone.reload()]);
+  await expect(button(phone, 'I have seen this')).toBeVisible();
+  expect(await chased()).toBe(1);
+
+  await phone.clock.install();
+  await agency.edit(changed, { start_time: '09:15' });
+  await expect(notice(phone, CHANGED)).toContainText('09:15');
+  await phone.clock.runFor(5000);
+  await expect(button(phone, 'I have seen this')).toBeEnabled();
+  expect(await chased()).toBe(1);
+  await phone.getByRole('button', { name: /09:15/ }).click();
+  await expect.poll(chased).toBe(0);
+  await expect(notice(phone, CHANGED)).toContainText('09:15');
+  await expect(button(phone, 'I have seen this')).toBeHidden();
+});
+
+test('a saved notice is not shown once its day is over', async ({ agency, signIn }) => {
+  const [teacher, job] = await holding(agency, 'full');
+  await agency.edit(job, { start_time: '09:00' });
+  await agency.job({ date: undefined, dates: [2, 20].map(agency.day), book_user_id: teacher.id });
+  const phone = await signIn(teacher);
+  await expect.poll(() => phone.evaluate(() => sessionStorage.getItem('saved-data'))).toContain(CHANGED);
+
+  await loseRequest(phone, '* /*', { times: Infinity });
+  await phone.clock.setFixedTime(`${agency.day(3)}T12:00Z`);
+  await phone.reload();
+  await expect(notice(phone, 'There is news about your booking')).toHaveCount(1);
+  await expect(text(phone, new RegExp(`${CHANGED}|2 days`))).toHaveCount(0);
+  await lookAt(phone, 'jobs-notice-outworn');
 });
 
 test('an offer that has gone is not tagged New', async ({ agency, signIn }) => {

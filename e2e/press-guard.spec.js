@@ -1,5 +1,5 @@
-import { doubleTap, nudge, spotOf, tapOnArrival } from './support/fingers.js';
-import { button, card, expect, field, tab, test, text } from './support/fixtures.js';
+import { doubleTap, nudge, poised, spotOf, tapOnArrival } from './support/fingers.js';
+import { button, card, dismiss, expect, field, tab, test, text } from './support/fixtures.js';
 import { lookAt } from './support/look.js';
 import { addLatency } from './support/signal.js';
 
@@ -26,6 +26,87 @@ const scrollUnder = (control, spot) =>
     const { top, height } = node.getBoundingClientRect();
     list.scrollTop += top + height / 2 - y;
   }, spot);
+
+test('of two teachers waiting on an empty list, the one who taps first has the job', async ({ agency, signIn }) => {
+  const teachers = [await agency.teacher(), await agency.teacher()];
+  // An earlier job shows where Accept will be.
+  const earlier = await agency.job({ notes: 'Room 4' });
+  const [quick, slow] = await Promise.all(teachers.map((teacher) => signIn(teacher)));
+  const spot = await spotOf(accept(quick, earlier));
+  await agency.act(earlier, 'cancel');
+  for (const phone of [quick, slow]) await expect(text(phone, 'No matching jobs yet')).toBeVisible();
+
+  const taps = [tapOnArrival(quick, spot, 'Accept'), tapOnArrival(slow, spot, 'Accept', 700)];
+  // On a busy machine, the job may be taken before the slow one has drawn its Accept.
+  taps[1].catch(() => {});
+  await Promise.all([quick, slow].map(poised));
+  const job = await agency.job({ notes: 'Room 5' });
+  expect(await taps[0]).toBe('pressed');
+  await Promise.all([
+    expect(text(quick, 'Job is yours')).toBeVisible(),
+    expect(card(slow, job)).toContainText('Taken by another teacher'),
+  ]);
+  expect((await agency.coordinator.get(`/jobs/${job.id}`)).assigned_to).toBe(teachers[0].id);
+});
+
+test('a job or a sheet that was opened takes the first tap', async ({ agency, signIn }) => {
+  const { jobs, phone, accepts } = await offered({ agency, signIn }, 2);
+  async function tapsAtOnce(name, spot, open, result) {
+    const tapped = tapOnArrival(phone, spot, name);
+    await open();
+    expect(await tapped).toBe('pressed');
+    await expect(text(phone, result)).toBeVisible();
+  }
+  const openCard = (job) => card(phone, job).getByRole('link').click();
+
+  await openCard(jobs[1]);
+  const acceptAt = await spotOf(button(phone, 'Accept'));
+  await button(phone, 'Reject').click();
+  const rejectAt = await spotOf(button(phone, 'Reject job'));
+  await button(phone, 'Close').click();
+  await tapsAtOnce('Reject job', rejectAt, () => button(phone, 'Reject').click(), 'Job rejected');
+  await tapsAtOnce('Accept', acceptAt, () => openCard(jobs[0]), 'You have this job');
+
+  await dismiss(phone);
+  await agency.job({ slot: 'am' });
+  await tapsAtOnce(
+    'Accept',
+    acceptAt,
+    () => phone.getByRole('button', { name: /08:30–12:00/ }).click(),
+    'Job is yours',
+  );
+  expect(accepts).toHaveLength(2);
+});
+
+test('nothing moves under a finger: not for a card that comes or goes, a notice, or the offline bar', async ({
+  agency,
+  signIn,
+}) => {
+  const { teacher, jobs, phone } = await offered({ agency, signIn }, 2, { hasTouch: true });
+  await phone.clock.install();
+  const place = () => accept(phone, jobs[1]).boundingBox();
+  const before = await place();
+  const screen = await phone.context().newCDPSession(phone);
+  await screen.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x: 22, y: before.y }] });
+
+  const sooner = await agency.job();
+  await agency.act(jobs[0], 'cancel');
+  await expect(card(phone, jobs[0])).toContainText('This job was cancelled');
+  const told = phone.waitForResponse(
+    async (reply) => /\/live$/.test(reply.url()) && (await reply.json()).items.length > 0,
+  );
+  await agency.job({ date: agency.day(9), book_user_id: teacher.id });
+  await told;
+  await phone.clock.runFor(3000);
+  await phone.context().setOffline(true);
+  await expect(text(phone, 'Offline — showing saved data')).toBeVisible();
+  expect(await place()).toEqual(before);
+
+  await screen.send('Input.dispatchTouchEvent', { type: 'touchCancel', touchPoints: [] });
+  await expect(card(phone, sooner)).toBeVisible();
+  await expect(card(phone, jobs[0])).toBeHidden();
+  await expect(button(phone, 'I have seen this')).toBeVisible();
+});
 
 test('a double tap on Save preferences books nothing on the screen that follows', async ({ agency, signIn }) => {
   const { jobs, phone, accepts } = await offered({ agency, signIn }, 6);
@@ -65,6 +146,7 @@ test('a card that slides under the finger is not accepted, whichever way the lis
   const shifts = [async () => (newJob = await agency.job()), () => agency.act(newJob, 'cancel')];
   for (const shift of shifts) {
     const tapped = tapOnArrival(phone, spot, 'Accept');
+    await poised(phone);
     await shift();
     expect(await tapped).toBe('nudged');
     await lookAt(phone, 'nudge', { axe: false });

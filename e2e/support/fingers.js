@@ -35,7 +35,10 @@ export const doubleTap = async (control, gap = 250) =>
   tapInPage(control.page(), { ...(await spotOf(control)), gaps: [0, gap] });
 
 /**
- * Taps `spot` in the moment that another button, saying `words`, comes under it. Start it before causing that. It
- * resolves to 'nudged' or 'pressed'.
+ * Taps `spot` in the moment that another button, saying `words`, comes under it, or `delay` milliseconds later. Start
+ * it before causing that. It resolves to 'nudged' or 'pressed'.
  */
-export const tapOnArrival = (page, spot, words) => tapInPage(page, { ...spot, gaps: [0], words });
+export const tapOnArrival = (page, spot, words, delay = 0) => tapInPage(page, { ...spot, gaps: [delay], words });
+
+/** Resolves once a `tapOnArrival` that was just started is watching. Only a cause outside the page can overtake it. */
+export const poised = (page) => page.evaluate(() => new Promise(requestAnimationFrame));

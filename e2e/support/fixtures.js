@@ -1,7 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import { test as base, expect } from '@playwright/test';
 import { londonDate, londonTime } from '../../rules/time.js';
 import { startAgency } from '../../test/support/agency.js';
 import { PASSWORD } from '../../test/support/people.js';
+import { signInAs } from '../../test/support/sign-in.js';
 
 export { expect };
 
@@ -94,13 +96,23 @@ export const test = base.extend({
     expect(faults).toEqual([]);
   },
 
-  /** Gives `signIn(person)`, a browser in which they have signed in through the real page, and the app is at rest. */
+  /**
+   * Gives `signIn(person)`, a browser that holds a new sign-in of theirs, with the app at rest. The sign-in is made over
+   * HTTP, so that the app is loaded only once.
+   */
   signIn: ({ open }, use) =>
-    use(async (person, options) => {
-      const page = await open(person.url, options);
-      await button(page, 'Sign in').click();
+    use(async ({ url, email }, options) => {
+      const [page, client] = await Promise.all([
+        open(`${url}/health`, options),
+        signInAs(url, { email, password: PASSWORD }),
+      ]);
+      const credentials = { ...client.tokens, user_id: (await client.get('/me')).id, device_id: randomUUID() };
+      await page.evaluate((held) => Object.assign(sessionStorage, held), {
+        'keep-signed-in': 'false',
+        credentials: JSON.stringify(credentials),
+      });
       const atRest = watchStartUp(page);
-      await enterCredentials(page, person.email, 'Sign in');
+      await page.goto(`${url}/app`);
       await expect.poll(atRest, { intervals: [50], timeout: 60_000 }).toBe(true);
       return page;
     }),

@@ -2,9 +2,9 @@ import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
 import { useFonts } from 'expo-font';
-import { SplashScreen, Stack } from 'expo-router';
+import { SplashScreen, Stack, usePathname } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect } from 'react';
+import { useEffect, useLayoutEffect, useSyncExternalStore } from 'react';
 import { Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Provider, useSelector } from 'react-redux';
@@ -12,12 +12,14 @@ import Button from '@/components/Button';
 import { ConfirmProvider } from '@/components/Confirm';
 import EmptyState from '@/components/EmptyState';
 import Interlude from '@/components/Interlude';
+import Lookout from '@/components/Lookout';
 import { EchoCatcher } from '@/components/Nudge';
 import Toast from '@/components/Toast';
 import { selectMe } from '@/context/account-api';
 import { resumeSession, signOut, startApp } from '@/context/lifecycle';
 import { store } from '@/context/store';
-import { useSceneChanges } from '@/hooks/useSceneChanges';
+import { sceneChanged } from '@/helpers/scene';
+import { useNow } from '@/hooks/useNow';
 import { useCoordinatorScreens } from '@/screens/on-demand';
 
 export { default as ErrorBoundary } from '@/screens/account/CrashScreen';
@@ -63,9 +65,17 @@ function Screens() {
   );
 }
 
+/** Tells the press guard of each change of screen, and of all that the store and the clock change. */
 function Scene() {
-  useSceneChanges();
-  return <EchoCatcher />;
+  const pathname = usePathname();
+  useLayoutEffect(() => sceneChanged(), [pathname]);
+  return (
+    <>
+      <Lookout on={useSyncExternalStore(store.subscribe, store.getState)} />
+      <Lookout on={useNow()} />
+      <EchoCatcher />
+    </>
+  );
 }
 
 export default function RootLayout() {

@@ -1,6 +1,6 @@
 import { createContext, use, useEffect, useId, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { palette } from '@/helpers/theme';
+import { palette, type } from '@/helpers/theme';
 import { useOffline } from '@/hooks/useOffline';
 import Icon from './Icon';
 import Text from './Text';
@@ -24,32 +24,33 @@ function wordsFor(offline, states) {
   return states.includes('stale') && 'Could not refresh — showing saved data';
 }
 
-/** Says, above `children`, when what they show may be out of date. */
+/** Says, above `children`, when what they show may be out of date. Room is kept for that, so that nothing moves. */
 export default function Freshness({ children }) {
   const [shown, report] = useState({});
   const offline = useOffline();
   const words = wordsFor(offline, Object.values(shown));
   return (
     <Report value={report}>
-      {words && (
-        <View role="status" style={styles.band}>
-          <Icon name={offline ? 'cloud-offline' : 'alert-circle'} size={18} color={palette.ink} />
-          <Text kind="smallStrong">{words}</Text>
-        </View>
-      )}
+      <View style={styles.room}>
+        {words && (
+          <View role="status" style={styles.band}>
+            <Icon name={offline ? 'cloud-offline' : 'alert-circle'} size={16} color={palette.ink} />
+            <Text kind="smallStrong">{words}</Text>
+          </View>
+        )}
+      </View>
       {children}
     </Report>
   );
 }
 
 const styles = StyleSheet.create({
+  room: { minHeight: type.smallStrong.lineHeight, marginBottom: 2 },
   band: {
     flexDirection: 'row',
     justifyContent: 'center',
     alignItems: 'center',
-    gap: 8,
-    marginBottom: 10,
-    padding: 8,
+    gap: 6,
     backgroundColor: palette.amber,
   },
 });

@@ -1,9 +1,10 @@
 import { useIsFocused } from 'expo-router';
-import { createContext, use } from 'react';
+import { createContext, use, useLayoutEffect, useRef } from 'react';
 import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { goBack } from '@/helpers/destinations';
 import { COLUMN, DESK_COLUMN, GUTTER, palette } from '@/helpers/theme';
+import { Layer } from '@/hooks/usePressGuard';
 import { useWide } from '@/hooks/useWide';
 import Bell from './Bell';
 import { IconButton } from './Button';
@@ -24,27 +25,32 @@ export default function Screen({ title, home, roomy = home, actions, children })
   const wide = useWide();
   const column = wide && roomy ? DESK_COLUMN : COLUMN;
   const insets = useSafeAreaInsets();
+  const focused = useIsFocused();
+  const layer = useRef(focused);
+  useLayoutEffect(() => void (layer.current = focused), [focused]);
   // In a browser, tabs that are not in front stay in the page, where the keyboard could reach an unseen Accept.
-  const behind = !useIsFocused() && Platform.OS === 'web';
+  const behind = !focused && Platform.OS === 'web';
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      style={[styles.screen, { backgroundColor: home ? palette.meadow : palette.mist }, behind && styles.behind]}
-    >
-      <View style={[column, styles.header, { marginTop: insets.top }, !home && styles.inner]}>
-        {home ? !wide && <Logo /> : <IconButton icon="chevron-back" label="Back" onPress={goBack} />}
-        <Text kind="title" style={[styles.title, home && wide && styles.flush]} most={1.4}>
-          {title}
-        </Text>
-        {actions}
-        {home && <Bell />}
-      </View>
-      <Freshness>
-        <View role="main" style={[styles.screen, !home && { marginBottom: insets.bottom }]}>
-          <Column value={column}>{children}</Column>
+    <Layer value={layer}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.screen, { backgroundColor: home ? palette.meadow : palette.mist }, behind && styles.behind]}
+      >
+        <View style={[column, styles.header, { marginTop: insets.top }, !home && styles.inner]}>
+          {home ? !wide && <Logo /> : <IconButton icon="chevron-back" label="Back" onPress={goBack} />}
+          <Text kind="title" style={[styles.title, home && wide && styles.flush]} most={1.4}>
+            {title}
+          </Text>
+          {actions}
+          {home && <Bell />}
         </View>
-      </Freshness>
-    </KeyboardAvoidingView>
+        <Freshness>
+          <View role="main" style={[styles.screen, !home && { marginBottom: insets.bottom }]}>
+            <Column value={column}>{children}</Column>
+          </View>
+        </Freshness>
+      </KeyboardAvoidingView>
+    </Layer>
   );
 }
 
@@ -74,7 +80,8 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    minHeight: 64,
+    minHeight: 50,
+    paddingTop: 6,
     paddingLeft: GUTTER,
     paddingRight: 10,
   },

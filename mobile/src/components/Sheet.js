@@ -1,9 +1,10 @@
-import { createContext, use, useEffect, useLayoutEffect, useState } from 'react';
+import { createContext, use, useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { Keyboard, KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useReducedMotion } from '@/helpers/motion';
 import { sceneChanged } from '@/helpers/scene';
 import { COLUMN, GUTTER, palette } from '@/helpers/theme';
+import { Layer } from '@/hooks/usePressGuard';
 import Button, { IconButton } from './Button';
 import Notice from './Notice';
 import { EchoCatcher } from './Nudge';
@@ -52,6 +53,7 @@ export default function Sheet({ title, onClose, tall, footer, children }) {
   const insets = useSafeAreaInsets();
   const animation = useReducedMotion() ? 'none' : 'fade';
   const ready = useTurn();
+  const layer = useRef(true);
   const [work, hold] = useState(false);
   const [asking, setAsking] = useState(false);
   const close = () => (work ? setAsking(true) : onClose());
@@ -64,39 +66,41 @@ export default function Sheet({ title, onClose, tall, footer, children }) {
       aria-label={title}
       onRequestClose={close}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.shade}>
-        <Pressable
-          accessible={false}
-          tabIndex={-1}
-          style={[styles.above, { minHeight: insets.top + 24 }]}
-          onPress={work ? Keyboard.dismiss : onClose}
-        />
-        <View style={[styles.sheet, tall && styles.tall, { paddingBottom: insets.bottom }]}>
-          <View style={styles.header}>
-            <Text kind="heading">{title}</Text>
-            <IconButton icon="close" label="Close" onPress={close} />
-          </View>
-          {/* Not a second sheet: iOS shows one modal at a time. */}
-          {asking && work && (
-            <View style={styles.content}>
-              <Notice title="Discard what you typed?">
-                <Button small look="plain" title="Keep editing" onPress={() => setAsking(false)} />
-                <Button guard small look="danger" title="Discard" onPress={onClose} />
-              </Notice>
+      <Layer value={layer}>
+        <KeyboardAvoidingView behavior="padding" style={styles.shade}>
+          <Pressable
+            accessible={false}
+            tabIndex={-1}
+            style={[styles.above, { minHeight: insets.top + 24 }]}
+            onPress={work ? Keyboard.dismiss : onClose}
+          />
+          <View style={[styles.sheet, tall && styles.tall, { paddingBottom: insets.bottom }]}>
+            <View style={styles.header}>
+              <Text kind="heading">{title}</Text>
+              <IconButton icon="close" label="Close" onPress={close} />
             </View>
-          )}
-          <Hold value={hold}>
-            {tall ? (
-              children
-            ) : (
-              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-                {children}
-              </ScrollView>
+            {/* Not a second sheet: iOS shows one modal at a time. */}
+            {asking && work && (
+              <View style={styles.content}>
+                <Notice title="Discard what you typed?">
+                  <Button small look="plain" title="Keep editing" onPress={() => setAsking(false)} />
+                  <Button guard small look="danger" title="Discard" onPress={onClose} />
+                </Notice>
+              </View>
             )}
-            {footer && <View style={styles.footer}>{footer}</View>}
-          </Hold>
-        </View>
-      </KeyboardAvoidingView>
+            <Hold value={hold}>
+              {tall ? (
+                children
+              ) : (
+                <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+                  {children}
+                </ScrollView>
+              )}
+              {footer && <View style={styles.footer}>{footer}</View>}
+            </Hold>
+          </View>
+        </KeyboardAvoidingView>
+      </Layer>
       <Banner pinned={work} onLeave={onClose} />
       <EchoCatcher />
       <Arrival />

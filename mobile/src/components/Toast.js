@@ -1,14 +1,16 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { useEffect, useLayoutEffect, useRef } from 'react';
+import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
 import { hideToast } from '@/context/toast';
+import { BANNER } from '@/helpers/aim';
 import { goTo } from '@/helpers/destinations';
 import { MovingView, useReducedMotion } from '@/helpers/motion';
 import { sceneChanged } from '@/helpers/scene';
 import { COLUMN, easing, GUTTER, palette, tones } from '@/helpers/theme';
 import { useOnTop } from '@/hooks/useOnTop';
+import { Layer } from '@/hooks/usePressGuard';
 import { useSettled } from '@/hooks/useSettled';
 import { IconButton } from './Button';
 import Icon from './Icon';
@@ -17,21 +19,14 @@ import Touchable from './Touchable';
 
 const SHOWN_MS = { good: 3500, news: 6000, warn: 10_000, bad: 6000, plain: 6000 };
 const NOTICE_MS = 15_000;
-const USUAL_HEIGHT = 160;
 
 // It starts partly in sight, so that a result can be read from its first frame.
 function Drop({ children }) {
   const lift = useSettled(0, 20, useReducedMotion() ? 0 : -10);
   const dropping = { ...easing('transform', 160), transform: [{ translateY: lift }] };
-
-  // Only what the banner covers is disturbed by it, so that an Accept further down still answers at once.
-  const height = useRef(USUAL_HEIGHT);
-  const measure = ({ nativeEvent }) => (height.current = nativeEvent.layout.height);
-  useLayoutEffect(() => () => sceneChanged(height.current), []);
-
   return (
-    <MovingView role="alert" onLayout={measure} style={[styles.toast, dropping]}>
-      {children}
+    <MovingView role="alert" style={[styles.toast, dropping]}>
+      <Layer value={BANNER}>{children}</Layer>
     </MovingView>
   );
 }
@@ -50,7 +45,10 @@ export function Banner({ pinned, onLeave }) {
 
   if (!toast || !onTop) return null;
   const { fill, text, icon } = tones[toast.tone];
-  const hide = () => dispatch(hideToast(toast.id));
+  function hide() {
+    dispatch(hideToast(toast.id));
+    sceneChanged();
+  }
   // A tap meant for what it has just covered must not throw a notice away unread.
   const guard = toast.importance === 'notice';
   function open() {

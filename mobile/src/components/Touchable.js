@@ -2,13 +2,25 @@ import { useEffect, useRef, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { showProblem } from '@/context/toast';
+import { boxOf, warnAt } from '@/helpers/aim';
 import { MovingPressable, useReducedMotion } from '@/helpers/motion';
-import { isEcho } from '@/helpers/scene';
+import { DOUBLE_TAP_MS, isEcho, watchScene } from '@/helpers/scene';
 import { easing } from '@/helpers/theme';
 import { usePressGuard } from '@/hooks/usePressGuard';
+import Lookout from './Lookout';
 import { Nudge, NUDGE, useNudge } from './Nudge';
 
 const SPRING = easing('transform', 120);
+
+let stopGuardingPlace;
+
+/** Whoever tires of waiting taps again, perhaps just as the work ends and another screen takes this `place`. */
+function guardPlace(place, node) {
+  const warn = () => queueMicrotask(() => warnAt(place, node));
+  warn();
+  stopGuardingPlace = watchScene(warn);
+  setTimeout(stopGuardingPlace, DOUBLE_TAP_MS);
+}
 
 /**
  * Anything that can be pressed. While a promise from `onPress` is pending, further presses are ignored and a function
@@ -34,21 +46,24 @@ export default function Touchable({ onPress, guard, disabled, role = 'button', l
     if (working.current || undrawn.current) return;
     const echo = isEcho(event);
     if (echo && !guard) return;
-    if (echo || !admits()) {
+    if (echo || !admits(event)) {
       setNudged({});
       AccessibilityInfo.announceForAccessibility(NUDGE);
       return;
     }
+    stopGuardingPlace?.();
     undrawn.current = true;
     setPresses(presses + 1);
     setNudged(undefined);
     const result = onPress();
     if (!result?.then) return;
+    const [place, node] = [boxOf(ref.current), ref.current];
     working.current = true;
     setBusy(true);
     await result.then(undefined, (error) => dispatch(showProblem(error)));
     working.current = false;
     setBusy(false);
+    guardPlace(place, node);
   }
 
   const look = still ? { opacity: pressed ? 0.6 : 1 } : { ...SPRING, transform: [{ scale: pressed ? 0.96 : 1 }] };
@@ -68,6 +83,7 @@ export default function Touchable({ onPress, guard, disabled, role = 'button', l
     >
       {typeof children === 'function' ? children(busy) : children}
       {nudged && <Nudge />}
+      <Lookout on={presses} />
     </MovingPressable>
   );
 }

@@ -24,6 +24,7 @@ const SHAPES = {
   matchedJobs: list,
   myJobs: list,
   liveNotices: yup.object({ items: yup.array().required() }),
+  holidays: yup.object({ items: yup.array().required() }),
   availability: yup.object({ days: yup.array().required(), booked: yup.array().required() }),
 };
 const isReadable = (entry) => SHAPES[entry?.endpointName]?.required().isValidSync(entry.value, { strict: true });

@@ -1,22 +1,8 @@
-import { isSame } from '@/helpers/merging';
 import { api, change, KEPT, paged, read, replacing, withId } from './api';
 import { NOTICES } from './inbox-api';
+import { profileIfSaved } from './profiles';
 
 export const SEGMENTS = { upcoming: 'Upcoming', completed: 'Completed', history: 'History' };
-
-/** What the Preferences form edits. Favourites are saved apart, and an area's id does not outlast a save. */
-export const preferencesOf = ({ favourite_schools: _schools, favourite_school_ids: _ids, ...profile }) => ({
-  ...profile,
-  subjects: [...profile.subjects].sort(),
-  year_groups: [...profile.year_groups].sort((a, b) => a - b),
-  preferred_areas: profile.preferred_areas.map(({ id: _id, ...area }) => area),
-});
-
-async function profileIfSaved(sent, get) {
-  const profile = await get('/me/profile');
-  const saved = preferencesOf(profile);
-  return isSame(saved, { ...saved, ...preferencesOf(sent), revision: saved.revision }) && profile;
-}
 
 async function jobIfRejected({ id }, get) {
   const job = await get(withId('/jobs/:id', id));

@@ -4,3 +4,4 @@ export const needsHttps = false;
 export function reloadPage() {}
 export function askBeforeLeaving() {}
 export function keepAppCurrent() {}
+export const mayHaveOpenedItself = () => false;

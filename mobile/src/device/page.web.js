@@ -5,6 +5,14 @@ const RETRY_MS = 1000;
 /** Browsers withhold the cryptography that signing in needs from pages on plain HTTP, except at localhost. */
 export const needsHttps = !window.isSecureContext;
 
+let lastUsed = -Infinity;
+for (const name of ['pointerdown', 'click', 'keydown', 'wheel'])
+  window.addEventListener(name, () => (lastUsed = Date.now()), { capture: true, passive: true });
+
+/** A page is reloaded into a new release, or restored with its browser, whether or not anybody is there. */
+export const mayHaveOpenedItself = () =>
+  lastUsed < 0 && ['reload', 'back_forward'].includes(performance.getEntriesByType('navigation')[0]?.type);
+
 const asking = new AbortController();
 
 /** Has the browser ask before the tab is closed or reloaded, whenever `wouldLoseWork()`. */
@@ -26,9 +34,6 @@ export async function keepAppCurrent(wouldLoseWork) {
   const { serviceWorker } = navigator;
   if (!serviceWorker || __DEV__) return;
 
-  let lastUsed = -Infinity;
-  for (const name of ['pointerdown', 'keydown', 'wheel'])
-    window.addEventListener(name, () => (lastUsed = Date.now()), { capture: true, passive: true });
   const unattended = () => document.hidden || Date.now() - lastUsed > LEFT_ALONE_MS;
   const midway = () =>
     wouldLoseWork() || location.pathname.endsWith('/callback') || document.querySelector('[role=dialog]');

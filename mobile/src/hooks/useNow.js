@@ -3,12 +3,19 @@ import { useEffect, useState } from 'react';
 const TICK_MS = 15_000;
 const now = () => new Date().toISOString();
 
-/** The present instant, often enough for a job to leave a list when it ends. */
+const clocks = new Set();
+let timer;
+
+/** The present instant, often enough for a job to leave a list when it ends. All who ask tick together. */
 export function useNow() {
   const [instant, setInstant] = useState(now);
   useEffect(() => {
-    const timer = setInterval(() => setInstant(now()), TICK_MS);
-    return () => clearInterval(timer);
+    if (!clocks.size) timer = setInterval(() => clocks.forEach((set) => set(now())), TICK_MS);
+    clocks.add(setInstant);
+    return () => {
+      clocks.delete(setInstant);
+      if (!clocks.size) clearInterval(timer);
+    };
   }, []);
   return instant;
 }

@@ -1,42 +1,49 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { hideBannerFor } from '@/context/banners';
 import { useOpenJobMutation } from '@/context/teacher-api';
+import { mayHaveOpenedItself } from '@/device/page';
 import { useInFront } from './useInFront';
 
-// A notice that arrives just as the screen is left has not been read.
-const READ_AFTER_MS = 800;
+/** The first answer that came after the screen was opened, as `{notice_id}`. A copy from before is not one. */
+function useOpening(query, inFront) {
+  const [earlier] = useState(!query.isFetching && query.requestId);
+  const [opening, setOpening] = useState();
+  if (!opening && !query.isFetching && query.requestId !== earlier) {
+    const watched = query.isSuccess && inFront && !mayHaveOpenedItself();
+    setOpening({ notice_id: watched ? query.currentData.notice?.id : undefined });
+  }
+  return opening;
+}
 
 /**
- * Tells the server that the job of this query has been opened, and which notice was on the screen with it. Coordinators
- * stop chasing a notice once it is read, so a saved copy does not count. Returns the notice to show.
+ * Tells the server that the job of this query has been opened, and which notice has been seen. Coordinators stop
+ * chasing on that, so it takes an act after the notice arrived: opening the job, or tapping the notice (`tapped` is its
+ * id). Gives the `notice` to show and, for one that only landed here, `acknowledge()`.
  */
-export function useOpenedJob(query) {
+export function useOpenedJob(query, tapped) {
   const dispatch = useDispatch();
-  const [markOpened] = useOpenJobMutation();
+  const [markOpened, marking] = useOpenJobMutation();
   const { id, revision, notice } = query.currentData ?? {};
-  const seen = useInFront() && query.isSuccess && !query.isFetching;
+  const inFront = useInFront();
+  const opening = useOpening(query, inFront);
+  const seen = notice && [opening?.notice_id, tapped].includes(notice.id) ? notice.id : null;
 
-  const marked = useRef(false);
+  function mark(notice_id) {
+    if (notice_id) dispatch(hideBannerFor(notice));
+    return markOpened({ id, notice_id });
+  }
+  const shown = Boolean(opening) && inFront && query.isSuccess;
+  const report = useEffectEvent(() => (seen || marking.isUninitialized) && mark(seen));
   useEffect(() => {
-    if (!seen || marked.current) return;
-    marked.current = true;
-    markOpened({ id, notice_id: null });
-  }, [seen, id, markOpened]);
+    if (shown) report();
+  }, [shown, seen]);
 
-  const notice_id = notice?.id;
-  const read = useEffectEvent(() => {
-    markOpened({ id, notice_id });
-    dispatch(hideBannerFor(notice));
-  });
-  useEffect(() => {
-    if (!seen || !notice_id) return undefined;
-    const timer = setTimeout(read, READ_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, [seen, notice_id]);
-
-  // The server drops a notice once it is read. It stays here for as long as the job is as it describes.
+  // The server drops a notice once it is seen. It stays here for as long as the job is as it describes.
   const [last, setLast] = useState({});
-  if (notice && (notice.id !== last.notice?.id || revision !== last.revision)) setLast({ notice, revision });
-  return notice ?? (revision === last.revision ? last.notice : undefined);
+  if (notice && (notice !== last.notice || revision !== last.revision)) setLast({ notice, revision });
+  return {
+    notice: notice ?? (revision === last.revision ? last.notice : undefined),
+    acknowledge: notice && opening && (!seen || marking.isError) ? () => mark(notice.id).unwrap() : undefined,
+  };
 }

@@ -4,6 +4,7 @@ import { isRun } from '@rules/wording';
 import { selectAccepting } from '@/context/board';
 import { acceptJob } from '@/context/responses';
 import { tones } from '@/helpers/theme';
+import { usePressGuard } from '@/hooks/usePressGuard';
 import { useSettled } from '@/hooks/useSettled';
 import Button from '../Button';
 import Icon from '../Icon';
@@ -13,11 +14,12 @@ import { stateWordsOf } from './states';
 // Most replies come sooner than this, and drawing a spinner first would hold them up.
 const SPINNER_AFTER_MS = 200;
 
-/** As tall as the button that it replaces, so that nothing under it moves. */
+/** As tall as the button that it replaces, so that nothing under it moves. A finger may still be aiming there. */
 function Outcome({ words, tone }) {
   const { tint, text, icon } = tones[tone];
+  const { ref } = usePressGuard();
   return (
-    <View role="status" style={[styles.outcome, { backgroundColor: tint }]}>
+    <View ref={ref} role="status" style={[styles.outcome, { backgroundColor: tint }]}>
       <Icon name={icon} color={text} />
       <Text kind="smallStrong" color={text}>
         {words}

@@ -1,13 +1,15 @@
 import { isOnOffer } from '@rules/catalogue';
-import { isRun } from '@rules/wording';
+import { heldUntil, isRun } from '@rules/wording';
 import { useNow } from '@/hooks/useNow';
 import Tag from '../Tag';
 
 /** What a teacher should know about a job’s timing, above all before the one tap that takes it. */
 export default function Cautions({ job }) {
   const now = useNow();
+  const until = isOnOffer(job) && job.first_until > now && heldUntil(job, now);
   return (
     <>
+      {until && <Tag tone="news" icon="hourglass-outline">{`Held for you until ${until}`}</Tag>}
       {isOnOffer(job) && job.starts_at <= now && now < job.ends_at && (
         <Tag tone="warn" icon="alarm-outline">{`Started at ${job.start_time}`}</Tag>
       )}

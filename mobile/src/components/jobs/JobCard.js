@@ -9,9 +9,9 @@ import JobSummary from './JobSummary';
 const firstLineOf = (notes) => notes.trim().split('\n')[0];
 
 /** A job in a teacher's list. Its summary opens it; `children` go under that. */
-export default function JobCard({ job, children }) {
+export default function JobCard({ job, children, ...props }) {
   return (
-    <Card testID={`job-${job.id}`}>
+    <Card testID={`job-${job.id}`} {...props}>
       <Touchable role="link" style={styles.summary} onPress={() => router.push(`/job/${job.id}`)}>
         <JobSummary job={job} />
         {Boolean(job.notes) && job.status !== 'completed' && (

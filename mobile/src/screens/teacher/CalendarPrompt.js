@@ -4,6 +4,7 @@ import { isRunningOut, lastMarked, runningOutWords } from '@rules/availability';
 import { countOf } from '@rules/wording';
 import Button from '@/components/Button';
 import Card from '@/components/Card';
+import Lookout from '@/components/Lookout';
 import NotSent from '@/components/NotSent';
 import Row from '@/components/Row';
 import { palette } from '@/helpers/theme';
@@ -22,11 +23,14 @@ export default function CalendarPrompt() {
   if (changes.length) {
     const detail = `Your availability for ${countOf(changes.length, 'day')} is only on this device, so it does not count yet.`;
     return (
-      stuck && (
-        <NotSent detail={detail} onDiscard={discard}>
-          <Button small online busy={saving} title="Save now" onPress={save} />
-        </NotSent>
-      )
+      <>
+        <Lookout on={stuck} />
+        {stuck && (
+          <NotSent detail={detail} onDiscard={discard}>
+            <Button small online busy={saving} title="Save now" onPress={save} />
+          </NotSent>
+        )}
+      </>
     );
   }
 

@@ -16,6 +16,7 @@ import Screen, { Body, Footer } from '@/components/Screen';
 import Sheet from '@/components/Sheet';
 import Text from '@/components/Text';
 import TimesheetStatus from '@/components/timesheets/TimesheetStatus';
+import { useSaveFile } from '@/components/useSaveFile';
 import { closeCard } from '@/context/responses';
 import { useRejectJobMutation } from '@/context/teacher-api';
 import { showDone } from '@/context/toast';
@@ -71,6 +72,13 @@ function ContactCoordinator() {
   );
 }
 
+/** One file has every day that they hold in the job's cover. */
+function AddToCalendar({ job }) {
+  const save = useSaveFile();
+  const file = { path: `/jobs/${job.id}/calendar.ics`, name: `${job.subject} at ${job.school.name}` };
+  return <Button online look="plain" icon="calendar-outline" title="Add to calendar" onPress={() => save(file)} />;
+}
+
 function Actions({ job }) {
   const mine = job.state === 'yours';
   if (mine && job.status === 'completed') return <TimesheetStatus job={job} />;
@@ -86,10 +94,10 @@ function Actions({ job }) {
 }
 
 export default function JobScreen() {
-  const { id } = useLocalSearchParams();
+  const { id, notice: tapped } = useLocalSearchParams();
   const query = useTeacherJob(id);
   const { role } = useMe();
-  const notice = useOpenedJob(query);
+  const { notice, acknowledge } = useOpenedJob(query, tapped);
 
   return (
     <Screen title="Job">
@@ -97,10 +105,11 @@ export default function JobScreen() {
         {(job) => (
           <>
             <Body>
-              {notice && <HolderNotice notice={notice} />}
+              {notice && <HolderNotice key={notice.id} notice={notice} onSeen={acknowledge} />}
               <JobFacts job={job} schoolOpens={role === 'teacher'}>
                 <Cautions job={job} />
               </JobFacts>
+              {job.state === 'yours' && job.status === 'assigned' && <AddToCalendar job={job} />}
             </Body>
             <Footer>
               <Actions job={job} />

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { memo, useEffect, useEffectEvent } from 'react';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import AlertPrompts from '@/components/AlertPrompts';
 import Button, { IconButton } from '@/components/Button';
@@ -8,20 +8,25 @@ import EmptyState from '@/components/EmptyState';
 import AcceptButton from '@/components/jobs/AcceptButton';
 import CutShort from '@/components/jobs/CutShort';
 import JobCard from '@/components/jobs/JobCard';
+import Today from '@/components/jobs/Today';
 import UnreadNotices from '@/components/jobs/UnreadNotices';
-import ConfirmEmail from '@/components/mail/ConfirmEmail';
+import Lookout from '@/components/Lookout';
 import PagedList from '@/components/PagedList';
 import Screen from '@/components/Screen';
 import { selectMatched } from '@/context/board';
 import { useMatchedJobsInfiniteQuery } from '@/context/teacher-api';
 import { palette } from '@/helpers/theme';
 import { useNow } from '@/hooks/useNow';
+import { useFinger, useStillRows } from '@/hooks/useStill';
 import { isOver } from '@/hooks/useTeacherJob';
 import CalendarPrompt from './CalendarPrompt';
 
-const Offer = memo(function Offer({ job }) {
+// A card that comes or goes above a scrolled list moves nothing in sight. Chromium sees to that by itself.
+const ANCHORED = Platform.OS === 'web' ? undefined : { minIndexForVisible: 0, autoscrollToTopThreshold: 10 };
+
+const Offer = memo(function Offer({ job, over }) {
   return (
-    <JobCard job={job}>
+    <JobCard job={job} {...over(job.id)}>
       <AcceptButton job={job} />
     </JobCard>
   );
@@ -31,6 +36,8 @@ export default function MatchedJobsScreen() {
   const query = useMatchedJobsInfiniteQuery(undefined, { refetchOnMountOrArgChange: false });
   const now = useNow();
   const jobs = useSelector(selectMatched).filter((job) => !isOver(job, now));
+  const [touched, over] = useFinger();
+  const rows = useStillRows(jobs, touched);
 
   // When a run's first day ends, the server lists it by its next.
   const movedOn = jobs.find((job) => job.ends_at <= now)?.id;
@@ -50,25 +57,32 @@ export default function MatchedJobsScreen() {
         )
       }
     >
+      <Lookout on={touched} />
       <PagedList
         query={query}
-        items={jobs}
+        items={rows}
+        maintainVisibleContentPosition={ANCHORED}
         header={
           <>
-            <UnreadNotices />
+            <Today still={Boolean(touched)} />
+            <UnreadNotices still={Boolean(touched)} />
             <CalendarPrompt />
             <AlertPrompts />
-            <ConfirmEmail />
           </>
         }
         empty={
-          <EmptyState icon="calendar-outline" title="No matching jobs yet — check your availability">
-            <Button role="link" title="Open calendar" onPress={() => router.navigate('/availability')} />
-          </EmptyState>
+          <View style={styles.empty}>
+            <EmptyState icon="calendar-outline" title="No matching jobs yet — check your availability">
+              <Button role="link" title="Open calendar" onPress={() => router.navigate('/availability')} />
+            </EmptyState>
+          </View>
         }
         ListFooterComponent={<CutShort query={query} />}
-        renderItem={({ item }) => <Offer job={item} />}
+        renderItem={({ item }) => <Offer job={item} over={over} />}
       />
     </Screen>
   );
 }
+
+// Keeps "Open calendar" below where the first card's Accept will come, so that a tap there can mean only one thing.
+const styles = StyleSheet.create({ empty: { paddingTop: 64 } });
