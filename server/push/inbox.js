@@ -23,14 +23,17 @@ const PAST_TITLES = {
   cancelled: 'An earlier cancellation',
   released: 'An earlier change',
   availability: 'An earlier reminder to mark your days',
+  clearance: 'An earlier reminder about your clearance',
+  clearances: 'An earlier reminder about clearance',
   unfilled: 'A job was still open near its start',
 };
 
 /** One that has gone stale is listed as read. `job` is its job as the user reads that now. */
 function pastRecord(row, job) {
   if (row.kind === 'match') return matchRecord({ ...row, read: true }, job);
-  const body = isNotice(row) ? `${lessonOf(job)} at ${job.school.name}` : row.body;
-  return recordOf({ ...row, title: PAST_TITLES[row.kind] ?? row.title, body, read: true });
+  if (!PAST_TITLES[row.kind]) return recordOf({ ...row, read: true });
+  const body = job ? `${lessonOf(job)} at ${job.school.name}` : null;
+  return recordOf({ ...row, title: PAST_TITLES[row.kind], body, read: true });
 }
 
 export async function listNotifications(ctx, user, query) {
@@ -48,7 +51,7 @@ export async function listNotifications(ctx, user, query) {
     ctx,
     rows.filter((row) => row.holds),
   );
-  const past = rows.filter((row) => !live.has(row.id) && (row.kind === 'match' || isNotice(row)));
+  const past = rows.filter((row) => !live.has(row.id) && row.shown);
   const jobs = await rowsFor(ctx, user.id, distinct(past, 'shown'));
   const jobOf = new Map(jobs.map((job) => [job.id, presentForTeacher(job, ctx.now())]));
   return { items: rows.map((row) => live.get(row.id) ?? pastRecord(row, jobOf.get(row.shown))), next: listed.next };

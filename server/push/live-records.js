@@ -16,7 +16,7 @@ const MOST_LIVE = 200;
 
 /** True unless n has gone stale. Whether an alert has is for wordAlerts to say. */
 export const stillTrue = atNow(`(n.live_until is null or n.live_until > :now)
-  and (n.kind <> 'unfilled' or (select status from jobs where id = n.job_id) = 'open')`);
+  and (n.kind <> 'unfilled' or n.read = 0 and (select status from jobs where id = n.job_id) = 'open')`);
 
 // The condition always holds. It needs all of m's tables, so that SQLite looks for no alert until it has a match.
 const ALERT_OF_MATCH = sql.raw(

@@ -33,8 +33,9 @@ export const notifyCoordinators = async (tx, draft) =>
     (await coordinatorIds(tx)).map((user_id) => ({ ...draft, user_id })),
   );
 
-/** Notes that these users' notifications of one kind no longer hold: all of them, or those about `job_ids`. */
-export const retire = (tx, { user_ids, kind, job_ids }) =>
+/** Notes that these users' notifications of one kind no longer hold: all, or those about some jobs or a person. */
+export const retire = (tx, { user_ids, kind, job_ids, about_user_id }) =>
   sql`update notifications set live_until = ${LONG_AGO}, owed_until = null
     where user_id ${tx.anyOf(user_ids)} and kind = ${kind} and kind <> 'match' and read = 0
-      ${job_ids ? sql`and job_id ${tx.anyOf(job_ids)}` : sql``}`.execute(tx.db);
+      ${job_ids ? sql`and job_id ${tx.anyOf(job_ids)}` : sql``}
+      ${about_user_id ? sql`and about_user_id = ${about_user_id}` : sql``}`.execute(tx.db);

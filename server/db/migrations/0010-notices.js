@@ -93,4 +93,7 @@ export async function wordNoticesWhenRead(db, { name, keyedTable }) {
   await unsilenceDevices(db);
   await runStatements(db, ALERTS(name === 'sqlite' ? 'filed, user_id' : 'user_id'));
   await runStatements(db, RUNS);
+  // No job is ever deleted, and PostgreSQL would look the same one up again for each of its alerts.
+  if (name === 'postgres')
+    await runStatements(db, 'alter table notifications drop constraint notifications_job_id_fkey');
 }
