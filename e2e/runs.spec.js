@@ -93,8 +93,17 @@ test('a booked day is edited or cancelled with all the days after it', async ({ 
   await expect(text(desk, 'Job saved')).toBeVisible();
   expect((await everyJob(agency)).map((job) => job.end_time)).toEqual(['15:30', '15:30', '16:00', '16:00', '16:00']);
 
+  // A sheet that no longer names the right people cancels nothing.
   await button(desk, 'Cancel job').click();
   await later.click();
+  await agency.act((await everyJob(agency))[4], 'replace');
+  await button(desk, 'Yes, cancel them').click();
+  await expect(desk.getByRole('alert').filter({ has: button(desk, 'Dismiss') })).toContainText('changed');
+  await expect(desk.getByRole('link', { name: `${formatDate(week[4])} Open` })).toBeVisible();
+
+  await button(desk, 'Cancel job').click();
+  await later.click();
+  await expect(desk.getByRole('dialog')).toContainText(`No teacher${formatDate(week[4])}`);
   await button(desk, 'Yes, cancel them').click();
   await expect(text(desk, 'Days cancelled')).toBeVisible();
   expect((await everyJob(agency)).filter((job) => job.status === 'assigned').map((job) => job.date)).toEqual(
@@ -116,7 +125,10 @@ test('an edit to later days asks before it replaces a colleague’s, and refuses
   await expect(text(desk, 'Only what you change here is copied')).toBeVisible();
   await lookAt(desk, 'desk/nothing-to-copy');
 
-  await agency.edit(days[2], { notes: 'Go to the other site' });
+  const { cover_revision } = await agency.edit(days[2], { notes: 'Go to the other site' });
+  await desk.waitForResponse(
+    async (reply) => reply.url().endsWith(days[0].id) && (await reply.json()).cover_revision === cover_revision,
+  );
   await field(desk, 'Notes (optional)').fill('Room 4');
   await button(desk, 'Save changes').click();
   await expect(text(desk, `It replaces what was set separately for ${formatDate(week[2])}.`)).toBeVisible();

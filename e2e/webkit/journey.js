@@ -41,10 +41,10 @@ function lessonPlan() {
   return Buffer.from(`%PDF-1.4\n${objects.join('')}trailer\n<< /Root 1 0 R >>\n%%EOF\n`);
 }
 
-async function endsInBlack(picture) {
+async function showsWhole(picture, [width, height]) {
   const { data, info } = await sharp(picture).greyscale().raw().toBuffer({ resolveWithObject: true });
   const shadeAt = (depth) => data[Math.floor(info.height * depth) * info.width + Math.floor(info.width / 4)];
-  return shadeAt(0.985) < 50 && shadeAt(0.9) > 200;
+  return Math.abs(info.width / info.height - width / height) < 0.02 && shadeAt(0.985) < 50 && shadeAt(0.9) > 200;
 }
 
 test('a teacher in WebKit', async (t) => {
@@ -83,7 +83,9 @@ test('a teacher in WebKit', async (t) => {
     await browser.click('//*[@role="link"][contains(., "Lesson plan")]');
     for (let number = 1; number <= PAGE_SIZES.length; number++) {
       const page = `//section[@aria-label="Page ${number} of ${PAGE_SIZES.length}"]`;
-      await eventually(async () => assert.ok(await endsInBlack(await browser.picture(page)), `Page ${number}’s foot`));
+      await eventually(async () =>
+        assert.ok(await showsWhole(await browser.picture(page), PAGE_SIZES[number - 1]), `Page ${number} is not whole`),
+      );
       await browser.find(page + words(`Sample lesson ${number}`));
     }
   });

@@ -3,6 +3,7 @@ import { useAlertSettings } from '@/hooks/useAlertSettings';
 import { useMe } from '@/hooks/useMe';
 import { tray } from '@/push/tray';
 import Button from './Button';
+import Lookout from './Lookout';
 import ConfirmEmail, { ConfirmNotice } from './mail/ConfirmEmail';
 import Notice from './Notice';
 import Text from './Text';
@@ -74,15 +75,24 @@ function WithoutNotifications() {
   return <Text kind="small">{`${title}, so jobs and changes that you miss here are emailed to ${email}.`}</Text>;
 }
 
-/** What a teacher is asked on Jobs, until alerts can reach them. */
-export default function AlertPrompts() {
-  const settings = useAlertSettings();
+function Prompts({ settings }) {
   if (!useMe().push_enabled || !settings.permission) return null;
   if (settings.permission === 'unavailable') return <WithoutNotifications />;
   return (
     <>
       <DevicePrompt settings={settings} />
       <ConfirmEmail />
+    </>
+  );
+}
+
+/** What a teacher is asked on Jobs, until alerts can reach them. */
+export default function AlertPrompts() {
+  const settings = useAlertSettings();
+  return (
+    <>
+      <Prompts settings={settings} />
+      <Lookout on={settings} />
     </>
   );
 }

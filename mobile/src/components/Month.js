@@ -6,6 +6,7 @@ import { holidayOn, isSchoolDay } from '@rules/holidays';
 import { formatDate } from '@rules/time';
 import { palette, tones } from '@/helpers/theme';
 import { useHolidays } from '@/hooks/useHolidays';
+import { usePressGuard } from '@/hooks/usePressGuard';
 import Button from './Button';
 import Card from './Card';
 import Icon from './Icon';
@@ -29,9 +30,12 @@ function Day({ date, holiday, slot, booked, ringed, onCycle }) {
   const { word, ground, text } = MARKS[slot ?? (holiday ? 'holiday' : 'unset')];
   const state = [AVAILABILITY_SLOTS[slot] ?? 'Not set', booked && 'booked', holiday?.label].filter(Boolean);
   const cycle = () => onCycle(date);
+  // The Save bar may come up over it.
+  const { ref } = usePressGuard();
   return (
     <GestureDetector gesture={Gesture.Tap().runOnJS(true).maxDistance(12).onStart(cycle)} touchAction="pan-y">
       <View
+        ref={ref}
         accessible
         role="button"
         aria-label={`${formatDate(date, 'dddd D MMMM')}: ${state.join(', ')}`}

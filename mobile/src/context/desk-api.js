@@ -12,7 +12,7 @@ const itsPage = replacing((job) => ['job', job.id]);
 /** For a lost reply: the job, if it has changed since the write's author saw it and `isDone(job, argument)`. */
 const landedIf = (isDone) => async (argument, get) => {
   const job = await get(withId('/jobs/:id', argument.id));
-  return job.revision > (argument.params ?? argument).revision && isDone(job, argument) && job;
+  return job.revision > argument.revision && isDone(job, argument) && job;
 };
 
 const wasReplaced = landedIf((job) => job.replaced_by);

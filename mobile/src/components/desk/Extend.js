@@ -6,7 +6,7 @@ import { nextSchoolDay } from '@rules/holidays';
 import { TERMS } from '@rules/terms';
 import { addDays, formatDate, londonDate, londonTime, weekdayOf } from '@rules/time';
 import { countOf, lessonOf, timesOf } from '@rules/wording';
-import { useExtendCoverMutation, useMisfitsQuery } from '@/context/desk-api';
+import { useExtendCoverMutation, useMisfitsQuery, usePreviewQuery } from '@/context/desk-api';
 import { useJobQuery } from '@/context/teacher-api';
 import { showToast } from '@/context/toast';
 import { pick } from '@/helpers/merging';
@@ -39,7 +39,9 @@ function ExtendSheet({ job, days, offered, onClose }) {
   const [told, setTold] = useState(false);
   const dates = ticked(offered, flipped, useHolidays());
   const name = names.get(user_id);
-  const filters = { ...filtersOf({ ...pick(last, TERMS), dates }), user_id };
+  const terms = { ...pick(last, TERMS), dates };
+  const filters = { ...filtersOf(terms), user_id };
+  const counts = usePreviewQuery(terms, { skip: Boolean(name) || !dates.length }).currentData?.days;
   const { currentData: reasons = [], isFetching } = useMisfitsQuery(filters, { skip: !name || !dates.length });
 
   async function run() {
@@ -65,7 +67,7 @@ function ExtendSheet({ job, days, offered, onClose }) {
       actions={[action]}
       onClose={onClose}
     >
-      <DayTicks offered={offered} flipped={flipped} onChange={setFlipped} />
+      <DayTicks offered={offered} flipped={flipped} onChange={setFlipped} counts={counts} />
       {names.size > 0 && (
         <Field label="Teacher">
           <Chips

@@ -16,7 +16,7 @@ import WhichDays, { scopeOf, useLaterDays } from './WhichDays';
 
 function consequenceOf({ started, over, no_show }) {
   const unpaid = 'They keep no part of the day, and are not asked for a timesheet.';
-  if (over) return unpaid;
+  if (over) return `${unpaid} The day becomes Unfilled.`;
   if (no_show) return `${unpaid} The rest of it goes out as a new job.`;
   return started
     ? 'They keep the part already worked. The rest goes out as a new job to everyone else who matches.'

@@ -53,7 +53,7 @@ function AskFirstFields({ terms }) {
       <SheetField
         label="Ask first"
         prompt={asked.length ? 'Add another' : 'No, everyone at once'}
-        hint={`Up to ${FIRST_REFUSAL.teachers} teachers, such as the school’s usual one.`}
+        hint={`Up to ${FIRST_REFUSAL.teachers} who fit, such as the school’s usual teacher.`}
         error={asked.length > FIRST_REFUSAL.teachers ? `Ask at most ${FIRST_REFUSAL.teachers}` : error}
         sheet={sheet}
       />
