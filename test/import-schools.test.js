@@ -83,6 +83,14 @@ test('an agency’s own list gives schools with their contacts, each placed exac
   assert.deepEqual([bryn.type, bryn.lat, bryn.contacts], ['primary', 51.59, []]);
 });
 
+test('an address is put in order, whatever the order of its columns', async (t) => {
+  const { add } = await atDesk(t);
+  const { items } = await add(
+    'Postcode,Locality,Street,Name,Lat,Lng\nNP20 4UR,Maindee,1 Sample Road,Sample Nursery,51.6,-3',
+  );
+  assert.equal(items[0].detail, 'Nursery · 1 Sample Road, Maindee, NP20 4UR');
+});
+
 test('rows of GIAS are placed by grid reference, and closed schools are left out', async (t) => {
   const { add, found } = await atDesk(t);
   const school = (name, status, phase, type = 'Community school', ages = ['', ''], grid = ['330405', '188210']) => [

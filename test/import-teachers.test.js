@@ -43,7 +43,7 @@ test('the preview stores nothing, good rows go in without the bad, and the mende
     [...HEADINGS, 'Subjects', 'Day rate'],
     person(1, 'Maths / Latin', '150'),
     ['Sample 2', 't2@sample.example', '4.47701E+11'],
-    ['', '', ''],
+    ['', '', '', '', '0'],
     ['Sample 3', 't3@sample', '07700 900103'],
     ['Another Sample', ' T1@Sample.example', '07700 900109'],
     ['', 't4@sample.example', ''],

@@ -63,7 +63,11 @@ export function positionIn(row) {
 
 /** The headings that say where someone or somewhere is. */
 export const PLACE_COLUMNS = {
-  address: /^((home|school|full|postal|street)?addr(ess)?(line)?\d?|street|locality)$/,
+  address: [
+    /^((home|school|full|postal|street)?addr(ess)?(line)?1?|street)$/,
+    /^((home|school)?addr(ess)?(line)?2|locality)$/,
+    /^(home|school)?addr(ess)?(line)?[3-5]$/,
+  ],
   town: /^((home|post|postal)?town|city|town(or)?city)$/,
   county: /^county(name)?$/,
   postcode: /^(home|school)?(post(al)?code|pcode|zip(code)?)$/,

@@ -39,9 +39,8 @@ function headingIn(rows, layout) {
   return headings.sort(bestFirst)[0];
 }
 
-function notesOn([sheet, ...others], lines) {
-  const read = new Set([...sheet.columns.values()].flat());
-  const isUnread = (_heading, index) => !read.has(index) && lines.some(({ cells }) => cells[index]);
+function notesOn([sheet, ...others], read, lines) {
+  const isUnread = (_heading, index) => !read.includes(index) && lines.some(({ cells }) => cells[index]);
   const unread = sheet.cells.map((heading, index) => tidy(heading) || `column ${index + 1}`).filter(isUnread);
   const which = unread.length > MOST_NAMED ? `${unread.length} others` : unread.map(quoted).join(', ');
   const unopened = others.filter(({ missing }) => !missing.length).map(({ name }) => quoted(name));
@@ -75,10 +74,12 @@ export async function tableIn(bytes, layout) {
     throw tooLarge(`This file has more than ${IMPORT_LIMITS.rows.toLocaleString('en-GB')} rows`);
   }
   // Lists that were pasted together repeat their heading.
-  const skipped = ['', headings.map(tidy).join('')];
+  const read = [...columns.values()].flat();
+  const readOf = (cells) => read.map((column) => cells[column]).join('');
+  const skipped = ['', readOf(headings.map(tidy))];
   const lines = numbers
     .map((number) => ({ number, cells: rows[number - 1].map(tidy) }))
-    .filter(({ cells }) => !skipped.includes(cells.join('')));
+    .filter(({ cells }) => !skipped.includes(readOf(cells)));
 
   function rowOf({ number, cells }) {
     const filled = (field) => columns.get(field)?.filter((column) => cells[column]) ?? [];
@@ -95,5 +96,5 @@ export async function tableIn(bytes, layout) {
       remarks: [],
     };
   }
-  return { rows: lines.map(rowOf), notes: notesOn(sheets, lines) };
+  return { rows: lines.map(rowOf), notes: notesOn(sheets, read, lines) };
 }
