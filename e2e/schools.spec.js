@@ -1,5 +1,6 @@
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { agencyWithMail } from '../test/support/mail.js';
 import { runCommand } from '../test/support/processes.js';
 import { button, card, dismiss, expect, field, tab, test, text } from './support/fixtures.js';
 import { lookAt } from './support/look.js';
@@ -114,4 +115,36 @@ test('Do not send takes an offer off the teacher’s phone, and leads to their b
   await desk.goBack();
   await button(desk, 'Remove Sample Teacher').click();
   await expect(card(phone, offered).getByRole('button', { name: 'Accept' })).toBeVisible();
+});
+
+test('a job says that its school has not been told, until a contact is marked and the email goes', async ({
+  t,
+  signIn,
+}) => {
+  const agency = await agencyWithMail(t, { startAt: Date.now() });
+  const job = await agency.job({ book_user_id: (await agency.teacher()).id });
+  const desk = await signIn(agency.coordinator, { permissions: ['clipboard-read', 'clipboard-write'] });
+  await desk.goto(`${agency.url}/app/job/${job.id}`);
+  await button(desk, 'Copy confirmation').click();
+  await expect(text(desk, 'Confirmation copied')).toBeVisible();
+  await dismiss(desk);
+
+  await button(desk, 'Edit contacts').click();
+  await button(desk, 'Add a contact').click();
+  await field(desk, 'Role').fill('Cover manager');
+  await field(desk, 'Phone').fill('01632 960100');
+  await desk.getByRole('switch', { name: 'Send confirmations' }).click();
+  await button(desk, 'Save school').click();
+  await expect(text(desk, 'Give the address to send confirmations to').first()).toBeVisible();
+  await field(desk, 'Email').fill('cover@school.example');
+  await lookAt(desk, 'school-form-contact');
+  await button(desk, 'Save school').click();
+  await expect(text(desk, 'Email waiting to go')).toBeVisible();
+
+  const [message] = await agency.mailAfter(125);
+  expect(await desk.evaluate(() => navigator.clipboard.readText())).toBe(message.text);
+  await expect(text(desk, /^Emailed \d/)).toBeVisible();
+  await button(desk, 'Read it').click();
+  await text(desk, 'Sample Teacher is booked for').scrollIntoViewIfNeeded();
+  await lookAt(desk, 'job-school-told');
 });

@@ -36,6 +36,13 @@ const KINDS = {
 const LIMIT = `${IMPORT_LIMITS.rows.toLocaleString('en-GB')} rows and ${LIMITS.fileBytes / 2 ** 20} MB`;
 const UNANSWERED = 'No reply came, and nothing was saved. Check your signal, and choose the file again';
 
+/** An import whose reply is lost is sent again, and finds its own rows there. They still count as added. */
+function sincePreview(preview, reply) {
+  const fresh = new Set(preview.items.filter((item) => !item.existing).map((item) => item.row));
+  const arrived = reply.items.filter((item) => fresh.has(item.row)).length;
+  return reply.added < arrived && arrived === preview.added ? preview : reply;
+}
+
 function Guide({ kind }) {
   const save = useSaveFile();
   return (
@@ -84,7 +91,10 @@ function Importing({ kind }) {
     const reply = await preview({ kind, file: picked, params: { dry_run: true } });
     setProgress({ file: picked, outcome: reply.data, error: reply.error });
   }
-  const add = async () => setProgress({ file, outcome: await importList({ kind, file }).unwrap(), done: true });
+  async function add() {
+    const reply = await importList({ kind, file }).unwrap();
+    setProgress({ file, outcome: sincePreview(outcome, reply), done: true });
+  }
   const ready = !done && outcome?.added > 0;
 
   return (

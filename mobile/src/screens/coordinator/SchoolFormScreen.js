@@ -108,6 +108,7 @@ function SchoolForm({ school }) {
       <Body>
         <Card>
           <TextField name="name" label="Name" autoCapitalize="words" />
+          {!school.id && <SimilarSchool />}
           <ChipsField name="type" label="Type" options={optionsOf(SCHOOL_TYPES)} />
           <WhereFields />
           <TextField
@@ -120,7 +121,6 @@ function SchoolForm({ school }) {
         <ContactCards />
       </Body>
       <Footer>
-        {!school.id && <SimilarSchool />}
         <Submit title="Save school" />
       </Footer>
     </Form>
