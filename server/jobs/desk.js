@@ -13,8 +13,10 @@ import { withUnsound } from './unsound.js';
 
 // Jobs as coordinators see them.
 
+// The lesson follows from the id. Unless it is named, PostgreSQL goes through every teacher, hoping for an early match.
 const anyone = (relation, condition = sql``) =>
-  sql`(select 1 from ${relation} as m where m.id = j.id ${condition} limit 1) is not null`;
+  sql`(select 1 from ${relation} as m
+    where m.id = j.id and m.subject = j.subject and m.year_group = j.year_group ${condition} limit 1) is not null`;
 
 const FREE = sql`and m.clash_date is null`;
 const ITS_ALERTS = sql.raw(`${ALERTS} as a where a.offer_id = j.offer_id`);

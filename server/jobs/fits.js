@@ -1,9 +1,11 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql } from 'kysely';
-import { all } from '../db/queries.js';
-import { atNow, clashDate } from '../matching/columns.js';
-import { MISFITS, misfitsOf, reasonsOf, weightOf } from '../matching/conditions.js';
+import { all, first } from '../db/queries.js';
+import { ANY_PROFILE, atNow, clashDate } from '../matching/columns.js';
+import { CONDITIONS, MATCHED_ON, MISFITS, misfitsOf, reasonsOf, weightOf } from '../matching/conditions.js';
 import { candidates, fits } from '../matching/rule.js';
 import { draftDays } from './posting.js';
+import { idsOf } from './rows.js';
 
 // How teachers fit a job that is stored, or one that is still a form.
 
@@ -79,14 +81,26 @@ export async function usualTeachers(ctx, form) {
   return { items, next: null };
 }
 
-const draftTeachers = atNow(`select j.date, count(*) as matched, count(*) - count(${clashDate('draft')}) as free
-  from ${candidates('draft')}`);
+const HEADCOUNT = `count(*) as matched, count(*) - count(${clashDate('draft')}) as free`;
+
+// What does not depend on the date is worked out once, and not for each day of a run.
+const BY_DATE = MATCHED_ON.filter((name) => CONDITIONS[name].fields.includes('date'));
+const onAnyDate = atNow(`select u.id from ${candidates('draft', { waived: BY_DATE })}`);
+const onEachDate = atNow(`select j.date, ${HEADCOUNT}
+  from draft j join schools s on s.id = j.school_id cross join users u ${ANY_PROFILE}
+  where ${BY_DATE.map((name) => CONDITIONS[name].holds('draft')).join(' and ')}`);
 
 /** How many teachers would match a form and are free: for all of its days, and for each alone. */
 export async function previewJob(ctx, form) {
   const run = draftDays(form);
+  const likely = idsOf(await all(ctx, sql`${withDraft(run.slice(0, 1))} ${onAnyDate(ctx)}`));
   async function count(days, only = sql``) {
-    const rows = await all(ctx, sql`${withDraft(days)} ${draftTeachers(ctx)} ${only} group by j.date`);
+    // SQLite never waits, so posts and accepts are let in between queries.
+    await nextTurn();
+    const rows = await all(
+      ctx,
+      sql`${withDraft(days)} ${onEachDate(ctx)} and u.id ${ctx.anyOf(likely)} ${only} group by j.date`,
+    );
     return days.map(({ date }) => rows.find((row) => row.date === date) ?? { date, matched: 0, free: 0 });
   }
   const days = await count(singly(run));

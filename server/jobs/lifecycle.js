@@ -18,7 +18,7 @@ export async function cancelJob(tx, id, { following, ...seen }) {
   if (!days.length) return;
   await refuseIfTimesheet(tx, days);
   const cancel = () => releaseDays(tx, days, { status: 'cancelled', reason: 'cancelled' });
-  await changeDays(tx, job, days, cancel, { reason: 'cancelled' });
+  await changeDays(tx, job, days, cancel, { reason: 'cancelled', sameMatches: !stillOffered(tx, days).length });
 }
 
 /** Offers a booked or cancelled job again. A cancelled one that is over becomes unfilled, and can then be booked. */

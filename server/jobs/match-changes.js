@@ -4,7 +4,7 @@ import { all, distinct, first } from '../db/queries.js';
 import { schedule } from '../due/schedule.js';
 import { atNow, LEADS, onOffer } from '../matching/columns.js';
 import { matches } from '../matching/rule.js';
-import { alertId, ALERTS, storeAlerts } from '../push/alerts.js';
+import { alertId, ALERTS, PAIR, storeAlerts } from '../push/alerts.js';
 
 // Finds how a change has altered who matches what, and tells those teachers. A pair is a row of `matches`. A scope names
 // all that the change can touch, by any of job_ids, school_id and user_ids.
@@ -14,8 +14,7 @@ const DAYS_BY_TEACHERS_PER_STEP = 5000;
 const FEWEST_TEACHERS_PER_STEP = 25;
 
 const KEYS = 'm.id, m.user_id';
-const FOR_ALERTS = `${KEYS}, m.offer_id, m.cover_id, m.starts_at, m.revision, m.push_enabled, m.travel_mode, m.travel_min,
-  m.travel_estimated, m.clash_date, m.short_by_min, m.favourite`;
+const FOR_ALERTS = `${PAIR}, m.revision`;
 const ALERTED = `${alertId('m.offer_id', 'm.user_id')} as alerted`;
 const QUIET = `(select 1 from job_responses r
   where r.job_id = m.id and r.user_id = m.user_id and r.response = 'rejected_run') as quiet`;
@@ -71,8 +70,8 @@ async function tellDifferences(tx, scope, before, { alert, reason = 'not_matched
   await alertTo(tx, due, scope);
 
   // An alert that was kept back while its match did not hold can now go out.
-  const revived = others.filter((pair) => pair.alerted && isNew(pair));
-  if (revived.length) tx.publish(notified(revived));
+  const alerted = others.filter((pair) => pair.alerted);
+  if (alerted.length) tx.publish(notified(alerted));
   if (others.length) tx.publish({ type: 'changed', user_ids: distinct(others, 'user_id') });
 }
 
@@ -123,7 +122,8 @@ export async function takeStep(tx, _key, step) {
   );
   const before = alerts.map(({ offer_id, user_id }) => ({ id: leads.get(offer_id), user_id }));
   await tellDifferences(tx, { ...scope, after, upTo }, before, options);
-  tx.publish({ type: 'changed', user_ids });
+  // A few may have had one of those on their list with no alert.
+  if (offers.length) tx.publish({ type: 'changed', user_ids });
   if (upTo) await leaveForLater(tx, { ...step, after: upTo });
   else tx.publish({ type: 'desk' });
 }

@@ -84,5 +84,5 @@ export const REACHED = pageOf(
   record({ ...CONTACT, reason: maybe(text), news: text, favourite: flag, travel_min: whole }),
 );
 export const UNOPENED = pageOf(
-  record({ ...CONTACT, id: text, job_id: text, kind: text, body: text, sent_at: text, chase_until: text }),
+  record({ ...CONTACT, id: text, job_id: text, date: text, kind: text, body: text, sent_at: text, chase_until: text }),
 );

@@ -106,6 +106,7 @@ export const CONDITIONS = {
 };
 
 export const MISFITS = Object.keys(CONDITIONS);
+export const MATCHED_ON = MISFITS.filter((name) => !CONDITIONS[name].listed);
 export const BLOCKS = MISFITS.filter((name) => CONDITIONS[name].blocks);
 
 export const weightOf = (name) => CONDITIONS[name].weight ?? (CONDITIONS[name].blocks ? 100 : 1);

@@ -15,7 +15,7 @@ import {
   TEACHER_COLUMNS,
   TRAVEL_MIN,
 } from './columns.js';
-import { CONDITIONS, IN_CATCHMENT, MISFITS } from './conditions.js';
+import { CONDITIONS, IN_CATCHMENT, MATCHED_ON, MISFITS } from './conditions.js';
 
 // The relations that are made of the conditions. The aliases are those of columns.js.
 
@@ -36,9 +36,7 @@ export const measureCatchments = (tx, userIds) =>
  * `case` keeps a planner from making the look-ups before it has tried the catchment.
  */
 export function candidates(days, { wanted = 'true', waived = [] } = {}) {
-  const tested = MISFITS.filter(
-    (name) => !CONDITIONS[name].listed && ![...waived, 'subject', 'year_group'].includes(name),
-  );
+  const tested = MATCHED_ON.filter((name) => ![...waived, 'subject', 'year_group'].includes(name));
   const near = waived.includes('distance') ? 'true' : IN_CATCHMENT;
   return `${days} j join schools s on s.id = j.school_id
     join teacher_lessons tl on tl.subject = j.subject and tl.year_group = j.year_group
