@@ -13,18 +13,20 @@ import { withUnsound } from './unsound.js';
 
 // Jobs as coordinators see them.
 
-// The lesson follows from the id. Unless it is named, PostgreSQL goes through every teacher, hoping for an early match.
-const anyone = (relation, condition = sql``) =>
-  sql`(select 1 from ${relation} as m
-    where m.id = j.id and m.subject = j.subject and m.year_group = j.year_group ${condition} limit 1) is not null`;
+const isIn = (relation, teacher, condition = sql``) =>
+  sql`(select 1 from ${relation} as m where m.id = j.id and m.user_id = ${teacher} ${condition}) is not null`;
+
+// Given a join, PostgreSQL goes through every teacher in the hope of an early match.
+const anyone = (relation, condition) => sql`(select 1 from teacher_lessons who
+  where who.subject = j.subject and who.year_group = j.year_group and ${isIn(relation, sql`who.user_id`, condition)}
+  limit 1) is not null`;
 
 const FREE = sql`and m.clash_date is null`;
 const ITS_ALERTS = sql.raw(`${ALERTS} as a where a.offer_id = j.offer_id`);
-const FIRST_ALERTED = sql`and m.user_id = (select min(a.user_id) from ${ITS_ALERTS})`;
+const FIRST_ALERTED = sql`(select min(a.user_id) from ${ITS_ALERTS})`;
 
 /** One who was alerted is usually still free, which saves looking through all who teach the subject. */
-export const someoneIsFree = (ctx) =>
-  sql`(${anyone(suited(ctx), sql`${FREE} ${FIRST_ALERTED}`)} or ${anyone(suited(ctx), FREE)})`;
+export const someoneIsFree = (ctx) => sql`(${isIn(suited(ctx), FIRST_ALERTED, FREE)} or ${anyone(suited(ctx), FREE)})`;
 export const startsSoon = (ctx) => sql`j.starts_at <= ${minutesAfter(ctx.now(), SOON_MINUTES)}`;
 
 /** Why j needs a coordinator, other than for being unsound, or null. */

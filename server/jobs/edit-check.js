@@ -4,7 +4,7 @@ import { reasonsOf } from '../matching/conditions.js';
 import { holderFits } from '../matching/rule.js';
 import { changesOf, editedDays, misfitsCaused, withChanges } from './editing.js';
 import { withDraft } from './fits.js';
-import { jobInCover } from './rows.js';
+import { heldAmong, jobInCover } from './rows.js';
 
 // What a coordinator is asked about before an edit is saved.
 
@@ -14,7 +14,7 @@ const draftFits = holderFits('draft');
 
 /** The ways in which an edit would make any of these days unsuitable for its holder. */
 async function reasonsAgainst(ctx, job, edited, changes) {
-  const booked = edited.filter((day) => day.assigned_to);
+  const booked = heldAmong(edited);
   if (!booked.length) return [];
   const fits = await all(ctx, sql`${withDraft(booked)} select * from ${draftFits(ctx)} as f`);
   const reasons = new Map();

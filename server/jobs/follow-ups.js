@@ -3,7 +3,7 @@ import { minutesAfter } from '../../rules/time.js';
 import { coordinatorIds } from '../accounts/users.js';
 import { schedule } from '../due/schedule.js';
 import { retire } from '../push/notify.js';
-import { idsOf } from './rows.js';
+import { heldAmong, idsOf } from './rows.js';
 
 /** A job that is still open this long before its start needs a coordinator. */
 export const SOON_MINUTES = 45;
@@ -46,7 +46,7 @@ export const followCover = (tx, key) =>
 
 /** For jobs with no timesheet that their holder turns out not to have worked, or not yet. */
 export async function dropReminders(tx, jobs) {
-  const held = jobs.filter((job) => job.assigned_to);
+  const held = heldAmong(jobs);
   if (!held.length) return;
   await sql`delete from notifications where user_id ${tx.anyOf(held.map((job) => job.assigned_to))}
     and kind = 'timesheet' and job_id ${tx.anyOf(idsOf(held))}`.execute(tx.db);

@@ -49,6 +49,6 @@ export async function endFirstRefusal(tx, id, seen) {
   const job = await lockJob(tx, id, seen);
   if (job.status === 'assigned') throw conflict('taken', REFUSALS.taken);
   if (job.status === 'cancelled') throw conflict('cancelled', REFUSALS.cancelled);
-  const days = job.history.filter((day) => day.first_until && day.status !== 'assigned');
-  if (job.first_until) await openToAll(tx, days);
+  const held = job.history.filter((day) => day.first_until && day.status !== 'assigned');
+  if (job.first_until) await openToAll(tx, held);
 }

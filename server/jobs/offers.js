@@ -4,7 +4,7 @@ import { TERMS } from '../../rules/terms.js';
 import { first } from '../db/queries.js';
 import { carryAnswers, softenAnswers } from './answers.js';
 import { withInstants } from './checks.js';
-import { groupsOf, jobInCover, sameIn, SHARED, stillOffered, updateJobs } from './rows.js';
+import { groupsOf, idsOf, jobInCover, sameIn, SHARED, stillOffered, updateJobs } from './rows.js';
 
 // An offer is open days that are taken together, all or none. They differ only in date, and share one version, since an
 // accept names one day and takes them all. A teacher is alerted once to each offer_id.
@@ -61,7 +61,7 @@ export async function settleOffers(tx, job) {
     if (kept && (kept.length !== before.length || !kept.every(asBefore(TERMS))))
       await updateJobs(tx, kept, { version });
     for (const days of sets) {
-      await updateJobs(tx, days, { offer_id: newOfferId(days.map((day) => day.id)), version });
+      await updateJobs(tx, days, { offer_id: newOfferId(idsOf(days)), version });
       await carryAnswers(tx, days, days);
       await softenAnswers(tx, days, days.length);
     }

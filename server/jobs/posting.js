@@ -78,7 +78,7 @@ export async function extendCover(tx, user, id, form, key) {
   if (earlier) return earlier;
 
   const job = await lockJob(tx, id, form);
-  const covered = job.cover.find((day) => isStanding(day) && form.dates.includes(day.date));
+  const covered = job.history.find((day) => isStanding(day) && form.dates.includes(day.date));
   if (covered) throw invalid({ dates: `${formatDate(covered.date)} is already one of these days` });
   const details = { ...pick(lastDayOf(job), [...SHARED, 'cover_id']), created_by: user.id };
   return post(tx, user, newOffer(details, form.dates), form, key);

@@ -91,7 +91,7 @@ export const NEVER = {
   'two present jobs for one date of a cover': ({ jobs }) =>
     repeats(
       jobs.filter((job) => job.status !== 'cancelled' && !job.replaced_by),
-      (job) => job.cover_id + job.school_id + job.date,
+      (job) => job.cover_id + job.date,
     ),
   'a started day changed by “later days”': (after, before, steps) =>
     before.jobs.filter((day) => {
