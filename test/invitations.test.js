@@ -94,6 +94,21 @@ test('an added teacher’s address gets an invitation and nothing else, and open
   assert.deepEqual([me.id, me.mail.confirmed], [teacher.id, true]);
 });
 
+test('mending a wrong address ends its invitation, and the right one gets only a new invitation', async (t) => {
+  const agency = await agencyWithMail(t);
+  const { coordinator } = agency;
+  const teacher = await addedTeacher(agency);
+  await coordinator.post('/coordinator/invitations');
+  const [stray] = await agency.mailAfter(1);
+
+  const email = 'right@sample.example';
+  await coordinator.put(pathOf(teacher, '/email'), { email });
+  assert.deepEqual([await statusOf(stray.links[0]), await agency.mailAfter(1)], [404, []]);
+  await coordinator.post('/coordinator/invitations');
+  assert.equal(await statusOf((await agency.mailAfter(1))[0].links[0]), 200);
+  assert.equal((await meOf(agency, { email })).id, teacher.id);
+});
+
 test('of two invitations used at once, one sets the password', async (t) => {
   const agency = await agencyWithMail(t);
   const teacher = await addedTeacher(agency);

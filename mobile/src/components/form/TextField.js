@@ -68,6 +68,9 @@ export default function TextField({ name, label, hint, half, eager, onBlur, onCh
   );
 }
 
+/** Someone else's address, which the device must not fill in with its owner's. */
+export const THEIR_EMAIL = { inputMode: 'email', autoCapitalize: 'none', autoComplete: 'off' };
+
 /** Digits with a colon, a point or a minus. Android's number pad has no colon, but 08.30 and 0830 are read alike. */
 export const FIGURES = {
   keyboardType: Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric',

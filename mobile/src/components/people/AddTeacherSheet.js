@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { personForm } from '@rules/forms';
 import { useAddTeacherMutation } from '@/context/people-api';
 import Form, { Submit } from '../form/Form';
-import TextField from '../form/TextField';
+import TextField, { THEIR_EMAIL } from '../form/TextField';
 import Sheet from '../Sheet';
 import Text from '../Text';
 
@@ -20,7 +20,7 @@ export default function AddTeacherSheet({ onClose }) {
       <Form schema={personForm} initialValues={{ name: '', email: '', phone: '' }} onSubmit={submit}>
         <Text>Adding them approves them. They get no email until you invite them.</Text>
         <TextField name="name" label="Legal name" autoCapitalize="words" autoComplete="off" autoFocus />
-        <TextField name="email" label="Email address" inputMode="email" autoCapitalize="none" autoComplete="off" />
+        <TextField name="email" label="Email address" {...THEIR_EMAIL} />
         <TextField name="phone" label="Phone" inputMode="tel" autoComplete="off" />
         <Submit title="Add teacher" />
       </Form>

@@ -9,7 +9,7 @@ import Button, { IconButton } from '../Button';
 import Card from '../Card';
 import { useConfirm } from '../Confirm';
 import Form, { Submit } from '../form/Form';
-import TextField from '../form/TextField';
+import TextField, { THEIR_EMAIL } from '../form/TextField';
 import Loaded from '../Loaded';
 import Notice from '../Notice';
 import Row from '../Row';
@@ -73,13 +73,7 @@ export default function Coordinators() {
             <Form schema={coordinatorForm} initialValues={{ name: '', email: '' }} onSubmit={send}>
               <Text>They can see and do all that you can.</Text>
               <TextField name="name" label="Their name (optional)" autoCapitalize="words" autoComplete="off" />
-              <TextField
-                name="email"
-                label="Their email address"
-                inputMode="email"
-                autoCapitalize="none"
-                autoComplete="off"
-              />
+              <TextField name="email" label="Their email address" {...THEIR_EMAIL} />
               <Submit title="Add coordinator" />
             </Form>
           )}

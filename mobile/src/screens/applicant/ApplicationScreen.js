@@ -32,7 +32,8 @@ export const SettingsButton = () => (
 
 /** A former teacher's way to their pay. */
 function WorkedJobs() {
-  if (!useMe().has_profile) return null;
+  const { has_profile, withdrawn } = useMe();
+  if (!has_profile && !withdrawn) return null;
   return (
     <Card>
       <Row

@@ -1,6 +1,6 @@
 import { passwordLinkForm } from '@rules/forms';
 import Form, { Submit } from '@/components/form/Form';
-import TextField from '@/components/form/TextField';
+import TextField, { THEIR_EMAIL } from '@/components/form/TextField';
 import LinkToSend from '@/components/people/LinkToSend';
 import Sheet from '@/components/Sheet';
 import { useMakePasswordLinkMutation } from '@/context/people-api';
@@ -20,8 +20,7 @@ export default function PasswordLinkSheet({ email = '', onClose }) {
             name="email"
             label="Their email address"
             hint="Be sure who is asking: the link opens their account."
-            inputMode="email"
-            autoCapitalize="none"
+            {...THEIR_EMAIL}
           />
           <Submit title="Make link" />
         </Form>
