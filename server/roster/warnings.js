@@ -1,10 +1,11 @@
 import { sql } from 'kysely';
 import { longDate, RUNNING_OUT_DAYS } from '../../rules/checks.js';
 import { addDays, instantOf, londonDate } from '../../rules/time.js';
+import { coordinatorIds } from '../accounts/users.js';
 import { all, first } from '../db/queries.js';
 import { schedule } from '../due/schedule.js';
 import { mailLater } from '../push/mail-due.js';
-import { notify, notifyCoordinators } from '../push/notify.js';
+import { notify, notifyCoordinators, retire } from '../push/notify.js';
 
 // The warning that a clearance is running out. There is one for each date that a teacher is cleared until.
 
@@ -26,8 +27,8 @@ async function planNext(tx, horizon) {
 /** For when a teacher's date has changed, and what was said of the old one is no longer true. */
 export async function dropWarnings(tx, user_id) {
   await sql`update users set warned_of = null where id = ${user_id}`.execute(tx.db);
-  await sql`update notifications set read = 1
-    where about_user_id = ${user_id} and kind in ('clearance', 'clearances') and read = 0`.execute(tx.db);
+  await retire(tx, { user_ids: [user_id], kind: 'clearance' });
+  await retire(tx, { user_ids: await coordinatorIds(tx), kind: 'clearances', about_user_id: user_id });
 }
 
 /** Warns of all that are due, so that an import gives coordinators one notification and not hundreds. */
@@ -46,7 +47,6 @@ export async function warnOfClearances(tx) {
 
   const own = teachers.map((teacher) => ({
     user_id: teacher.id,
-    about_user_id: teacher.id,
     kind: 'clearance',
     title: `Your clearance ${ends(teacher)}`,
     body: 'You cannot take jobs after that day. Contact your coordinator to renew it.',
