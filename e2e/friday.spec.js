@@ -73,6 +73,9 @@ test('a Friday: 40 timesheets from 12 teachers are chased, checked, approved and
 
   await segment(desk, 'Missing').click();
   await expect(button(rowOf(desk, forgotten), '07700 900123')).toBeVisible();
+  await desk.setViewportSize({ width: 960, height: 600 });
+  await lookAt(desk, 'friday-missing', { axe: false });
+  await desk.setViewportSize(AT_A_DESK.viewport);
   await button(desk, 'Hours').click();
   await button(desk, 'Earlier week').click();
   await expect(text(desk, '247 hours approved · 23.5 hours waiting · 1 timesheet missing')).toBeVisible();

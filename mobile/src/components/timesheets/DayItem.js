@@ -29,22 +29,17 @@ function Remarks({ day: { differences, note, status, coordinator_note, by_coordi
 
 const placeOf = ({ job }) => `${formatDate(job.date)} · ${job.school.name}`;
 
-/** A list has one teacher's days or one status, so a line leaves that out. Differences take the place of the times. */
-const Line = ({ day, ofOneTeacher }) => (
+/** In the Missing list a day has nothing to show but what can be done about it. */
+const isChased = (day, ofOneTeacher) => !day.id && !ofOneTeacher;
+
+/** Differences take the place of the times. */
+const ClaimCells = ({ day, ofOneTeacher }) => (
   <>
-    {!ofOneTeacher && (
-      <Cell share={4}>
-        <Text kind="smallStrong">{nameOn(day)}</Text>
-      </Cell>
-    )}
-    <Cell share={5}>
-      <Text kind="small">{placeOf(day)}</Text>
-    </Cell>
     <Cell width={ofOneTeacher ? 190 : 88}>
       {ofOneTeacher ? (
         <DayTag status={day.status} hours={day.hours} />
       ) : (
-        day.id && <Text kind="smallStrong">{hoursOf(day.hours)}</Text>
+        <Text kind="smallStrong">{hoursOf(day.hours)}</Text>
       )}
     </Cell>
     <Cell share={7}>
@@ -55,6 +50,21 @@ const Line = ({ day, ofOneTeacher }) => (
       )}
       <Remarks wide day={day} />
     </Cell>
+  </>
+);
+
+/** A list has one teacher's days or one status, so a line leaves that out. */
+const Line = ({ day, ofOneTeacher }) => (
+  <>
+    {!ofOneTeacher && (
+      <Cell share={4}>
+        <Text kind="smallStrong">{nameOn(day)}</Text>
+      </Cell>
+    )}
+    <Cell share={5}>
+      <Text kind="small">{placeOf(day)}</Text>
+    </Cell>
+    {!isChased(day, ofOneTeacher) && <ClaimCells day={day} ofOneTeacher={ofOneTeacher} />}
   </>
 );
 
@@ -83,7 +93,7 @@ export default function DayItem({ day, ofOneTeacher }) {
       onPress={() => show((close) => <DaySheet day={day} onClose={close} />)}
       actions={
         <View style={wide && styles.actions}>
-          <DayActions small={wide || !day.id} all={!day.id && !ofOneTeacher} day={day} />
+          <DayActions small={wide || !day.id} all={isChased(day, ofOneTeacher)} day={day} />
         </View>
       }
     >
