@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { LIMITS } from '../rules/limits.js';
-import { formatDate, londonDate, nextSchoolDay } from '../rules/time.js';
+import { nextSchoolDay } from '../rules/holidays.js';
+import { formatDate, londonDate } from '../rules/time.js';
 import { startMailServer } from '../test/support/mail-server.js';
 import { PASSWORD } from '../test/support/people.js';
 import { freePort, spawnServer } from '../test/support/processes.js';
