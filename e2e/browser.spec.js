@@ -211,7 +211,9 @@ test('a new release is picked up by itself, but not while typed work would be lo
   await page.evaluate(() => {
     const changed = new Promise((resolve) => navigator.serviceWorker.addEventListener('controllerchange', resolve));
     window.dispatchEvent(new Event('online'));
-    return changed.then(() => {});
+    // A page that is busy with the API must not hold the release up.
+    const calling = setInterval(() => fetch('/health'), 12);
+    return changed.then(() => clearInterval(calling));
   });
   await page.clock.fastForward('02:00');
   await page.clock.runFor(2000);

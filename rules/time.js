@@ -22,9 +22,6 @@ export const addDays = (date, days) => moment.utc(date).add(days, 'days').format
 export const weekdayOf = (date) => moment.utc(date).isoWeekday() - 1;
 export const mondayOf = (date) => addDays(date, -weekdayOf(date));
 
-/** Schools are shut at weekends, so the day after a Friday is a Monday. */
-export const nextSchoolDay = (date) => addDays(date, weekdayOf(date) < 4 ? 1 : 7 - weekdayOf(date));
-
 const isThisYear = (date) => moment.utc(date).year() === moment.tz(ZONE).year();
 
 /** "Tue 12 Jan", with its year if that is not this one. */

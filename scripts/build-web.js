@@ -60,7 +60,7 @@ async function writeServiceWorker() {
         options: { cacheName: 'on-demand', expiration: { maxEntries: 2 } },
       },
     ],
-    importScripts: ['/app/taps.js'],
+    importScripts: ['/app/bypass.js', '/app/taps.js'],
     skipWaiting: true,
     clientsClaim: true,
     inlineWorkboxRuntime: true,

@@ -31,6 +31,7 @@ const won = (job, title) => (dispatch, getState) => {
   dispatch(showDone(title, `${headlineOf(offer && isRun(offer) ? offer : job)}\n${job.school.name}`));
   // The result is drawn first, and the lists after it.
   setTimeout(() => {
+    dispatch(api.util.updateQueryData('job', job.id, () => job));
     dispatch(acceptProgressed({ id: job.id }));
     dispatch(closeCard(job.id, 'yours'));
     dispatch(api.util.invalidateTags(['Mine', 'Availability', 'Inbox']));

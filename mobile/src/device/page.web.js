@@ -30,7 +30,7 @@ export function reloadPage() {
  * Installs the service worker that holds the app for use with no signal. When it has fetched a new release, the page
  * reloads into that as soon as nobody is using it and `wouldLoseWork()` is false.
  */
-export async function keepAppCurrent(wouldLoseWork) {
+export function keepAppCurrent(wouldLoseWork) {
   const { serviceWorker } = navigator;
   if (!serviceWorker || __DEV__) return;
 
@@ -47,9 +47,11 @@ export async function keepAppCurrent(wouldLoseWork) {
   });
 
   // Fetching the app a second time must not slow the first screen.
-  if (document.readyState !== 'complete') await new Promise((resolve) => window.addEventListener('load', resolve));
-  const registration = await serviceWorker.register('/app/sw.js', { scope: '/' }).catch(() => {});
-  const look = () => registration?.update().catch(() => {});
+  const loaded = new Promise((resolve) =>
+    document.readyState === 'complete' ? resolve() : window.addEventListener('load', resolve),
+  );
+  const registered = loaded.then(() => serviceWorker.register('/app/sw.js', { scope: '/' })).catch(() => {});
+  const look = () => registered.then((registration) => registration?.update()).catch(() => {});
   document.addEventListener('visibilitychange', () => document.hidden || look());
   window.addEventListener('online', look);
   setInterval(look, LOOK_FOR_RELEASE_MS);
