@@ -74,3 +74,23 @@ test('two coordinators who remove each other at once leave one', async (t) => {
   const replies = await Promise.all(both.map((each) => each.send('GET', OFFICE)));
   assert.deepEqual(replies.map((reply) => reply.status).sort(), [200, 401]);
 });
+
+test('links that a removed coordinator made for others open nothing', async (t) => {
+  const agency = await startAgency(t);
+  const [leaver, teacher] = [await agency.account('coordinator'), await agency.teacher()];
+  const added = await leaver.post('/coordinator/teachers', {
+    name: 'Kim Sample',
+    email: 'kim@sample.example',
+    phone: '07700 900123',
+  });
+  const links = [
+    await leaver.post(OFFICE, COLLEAGUE),
+    await leaver.post('/coordinator/password-links', { email: teacher.email }),
+    await leaver.post(`/coordinator/teachers/${added.user_id}/invitation`),
+    await agency.coordinator.post(OFFICE, { email: 'other@sample.example' }),
+  ];
+  const statuses = () => Promise.all(links.map(async ({ url }) => (await fetch(url)).status));
+  assert.deepEqual(await statuses(), [200, 200, 200, 200]);
+  await agency.coordinator.send('DELETE', `${OFFICE}/${leaver.id}`);
+  assert.deepEqual(await statuses(), [404, 404, 404, 200]);
+});

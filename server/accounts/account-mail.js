@@ -33,7 +33,7 @@ export const accountMail = {
     text: bodyOf(
       [
         'To set a new password, open this link within an hour:',
-        (await addPasswordLink(tx, user.id, RESET_MINUTES)).url,
+        (await addPasswordLink(tx, user.id, { minutes: RESET_MINUTES })).url,
       ],
       'If you did not ask for this, ignore it. Your password stays as it is.',
     ),

@@ -18,10 +18,10 @@ export const lockedInvitation = () =>
   new Refusal(404, 'not_found', 'Too many wrong tries. Ask the agency to check your phone number and invite you again');
 
 /** `mailed_to` is the address that using it confirms, so give it only for a link that nobody else is shown. */
-export async function addInvitation(tx, user_id, { mailed_to = null, idempotency_key = null }) {
+export async function addInvitation(tx, user_id, { mailed_to = null, made_by = null, idempotency_key = null }) {
   const token = newSecret();
   const link = { token_hash: digest(token), expires_at: minutesAfter(tx.now(), INVITATION_MINUTES) };
-  await tx.insertMany('invitations', [{ ...link, user_id, mailed_to, idempotency_key }]);
+  await tx.insertMany('invitations', [{ ...link, user_id, mailed_to, made_by, idempotency_key }]);
   return { ...link, url: `${publicUrlOf(tx.config)}/auth/invitation?token=${token}` };
 }
 

@@ -17,21 +17,21 @@ export const spentLink = () =>
 const storeLink = (tx, link) => tx.db.insertInto('password_links').values(link).execute();
 
 /** Leaves their other links working: anyone can ask for this one, and its message may be sent twice. */
-export async function addPasswordLink(tx, user_id, minutes = LINK_MINUTES) {
+export async function addPasswordLink(tx, user_id, { minutes = LINK_MINUTES, made_by } = {}) {
   const token = newSecret();
   const expires_at = minutesAfter(tx.now(), minutes);
-  await storeLink(tx, { token_hash: digest(token), user_id, expires_at });
+  await storeLink(tx, { token_hash: digest(token), user_id, made_by, expires_at });
   return { url: `${publicUrlOf(tx.config)}/auth/password?token=${token}`, expires_at };
 }
 
 /** An added teacher's first password is set by an invitation, which checks who has opened it. */
-export async function makePasswordLink(tx, user_id) {
+export async function makePasswordLink(tx, user_id, made_by) {
   const user = await tx.db.selectFrom('users').selectAll().where('id', '=', user_id).executeTakeFirst();
   if (user?.role !== 'coordinator' && user?.password_hash === NO_PASSWORD) {
     throw conflict('not_signed_in', 'They have no password yet. Invite them from their page in People');
   }
   await tx.db.deleteFrom('password_links').where('user_id', '=', user_id).execute();
-  return addPasswordLink(tx, user_id);
+  return addPasswordLink(tx, user_id, { made_by });
 }
 
 /** The link for making the first coordinator, or undefined once there is one. */

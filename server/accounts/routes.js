@@ -68,10 +68,10 @@ export function accountRoutes(app, ctx) {
       body: passwordLinkForm,
       reply: record({ url: text, expires_at: text }),
     }),
-    async ({ body }, reply) => {
+    async ({ user: coordinator, body }, reply) => {
       const user = await userByEmail(ctx, body.email);
       found(user && user.role !== 'coordinator', 'applicant or teacher');
-      return reply.code(201).send(await ctx.write((tx) => makePasswordLink(tx, user.id)));
+      return reply.code(201).send(await ctx.write((tx) => makePasswordLink(tx, user.id, coordinator.id)));
     },
   );
 

@@ -27,7 +27,7 @@ export async function addCoordinator(tx, adderId, { email, name }) {
     ? earlier
     : await createUser(tx, { email, name, password_hash: NO_PASSWORD, role: 'coordinator' });
   tx.publish({ type: 'desk' });
-  return { id, email, ...(await addPasswordLink(tx, id)) };
+  return { id, email, ...(await addPasswordLink(tx, id, { made_by: adderId })) };
 }
 
 export async function removeCoordinator(tx, id) {
@@ -41,6 +41,9 @@ export async function removeCoordinator(tx, id) {
   await sql`update users set role = 'former_coordinator', password_hash = ${NO_PASSWORD}, email_confirmed_at = null
     where id = ${id}`.execute(tx.db);
   for (const table of THEIR_TABLES) await tx.db.deleteFrom(table).where('user_id', '=', id).execute();
+  // They may have kept a link that opens someone else's account.
+  for (const table of ['password_links', 'invitations'])
+    await tx.db.deleteFrom(table).where('made_by', '=', id).execute();
   await endSessions(tx, id);
   tx.publish({ type: 'desk' });
 }

@@ -16,7 +16,7 @@ const kind = 'mail_invitation';
  * Gives a link to hand over. With `send`, another is mailed; without, it replaces those handed over before. A repeat
  * with the same `key` mails nothing more, and leaves the first link working.
  */
-export async function invite(tx, user_id, { send, key }) {
+export async function invite(tx, user_id, { send, key, made_by }) {
   const teacher = refuseIfFormer(await lockTeacher(tx, user_id));
   if (teacher.password_hash !== NO_PASSWORD) {
     throw conflict('already_in', 'They have a password already. If they have forgotten it, reset it');
@@ -29,7 +29,7 @@ export async function invite(tx, user_id, { send, key }) {
   }
   await sql`update users set invited_at = ${tx.now()} where id = ${user_id}`.execute(tx.db);
   tx.publish({ type: 'desk' });
-  return { ...(await addInvitation(tx, user_id, { idempotency_key: key })), sent };
+  return { ...(await addInvitation(tx, user_id, { made_by, idempotency_key: key })), sent };
 }
 
 const NOT_IN = sql`role = 'teacher' and password_hash = ${NO_PASSWORD}`;

@@ -58,7 +58,7 @@ function invitingRoutes(app, ctx) {
       reply: record({ ...LINK, sent: flag }),
     }),
     async (request, reply) => {
-      const options = { ...request.body, key: keyOf(request) };
+      const options = { ...request.body, key: keyOf(request), made_by: request.user.id };
       return reply.code(201).send(await ctx.write((tx) => invite(tx, request.params.id, options)));
     },
   );

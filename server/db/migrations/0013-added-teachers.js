@@ -42,9 +42,11 @@ const PARTIAL_PROFILES = (keyed) => `
 const INVITATIONS = (keyed) => `
   create table invitations (
     token_hash text primary key, ${OWNER}, mailed_to text, idempotency_key text,
+    made_by text references users on delete cascade,
     tries integer not null default 0, used integer not null default 0, expires_at text not null
   ) ${keyed};
   create index invitations_user on invitations (user_id);
+  alter table password_links add column made_by text references users on delete cascade;
   alter table users add column invited_at text`;
 
 const MARKS = 'alter table availability add column revision integer not null default 1';
