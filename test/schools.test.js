@@ -208,3 +208,15 @@ test('a photo is stored upright, smaller and without its location', async (t) =>
   await agency.coordinator.delete(`/coordinator${photos[0]}`);
   assert.deepEqual(await readdir(agency.ctx.uploadsDir), []);
 });
+
+test('a contact stays marked for confirmations until a save says otherwise', async (t) => {
+  const agency = await startAgency(t);
+  const contact = { role: 'Office', email: 'office@school.example' };
+  const { revision: _revision, ...school } = await agency.school({ contacts: [{ ...contact, confirmations: true }] });
+  const marksAfter = async (...contacts) =>
+    (await agency.coordinator.put(`/coordinator/schools/${school.id}`, { ...school, contacts })).contacts.map(
+      (each) => each.confirmations,
+    );
+  assert.deepEqual(await marksAfter({ role: 'Head', email: 'head@school.example' }, contact), [false, true]);
+  assert.deepEqual(await marksAfter({ ...contact, confirmations: false }), [false]);
+});

@@ -108,9 +108,18 @@ async function confirmBookings(tx, school_id) {
   for (const { cover_id } of await all(tx, booked)) await followCover(tx, cover_id);
 }
 
+/** A contact that is sent without `confirmations` keeps what their address has. */
+async function withMarksKept(ctx, id, form) {
+  const stored = await rowsOf(ctx, 'school_contacts', id);
+  const isMarked = ({ email }) => stored.some((contact) => contact.confirmations && contact.email === email);
+  const contacts = form.contacts?.map((each) => ({ ...each, confirmations: each.confirmations ?? isMarked(each) }));
+  return { ...form, contacts };
+}
+
 /** Returns whether the school has moved, which is the only edit that can change a match. */
-export async function editSchool(tx, id, form) {
+export async function editSchool(tx, id, sent) {
   const school = await lockSchool(tx, id);
+  const form = await withMarksKept(tx, id, sent);
   if (await alreadySays(tx, school, form)) return false;
   refuseIfStale(form.revision, school.revision, 'Someone else has changed this school');
 
