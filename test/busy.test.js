@@ -89,7 +89,12 @@ test('a phone owed over 2,000 matches gets them all, a poll at a time', async (t
   const { device_id } = await phoneOf(t, teacher, { on: false });
   await agency.job();
   const model = await agency.ctx.db.selectFrom('jobs').selectAll().executeTakeFirst();
-  const copies = Array.from({ length: 2100 }, () => ({ ...model, id: newId() }));
+  const copies = Array.from({ length: 2100 }, () => newId()).map((id) => ({
+    ...model,
+    id,
+    cover_id: id,
+    offer_id: id,
+  }));
   await agency.ctx.write((tx) => tx.insertMany('jobs', copies));
   await teacher.mark({ [model.date]: 'full' });
 

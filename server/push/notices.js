@@ -152,7 +152,6 @@ export async function wordNotices(ctx, notices) {
         job_ids: distinct(days, 'job_id'),
         reword_at: ends[0],
         live_until: ends.at(-1),
-        chased: days.some((day) => day.chase_until),
       };
     });
 }

@@ -35,18 +35,25 @@ export async function storeReceipts(tx, receipts) {
 export function batchReceipts(ctx) {
   const inTurn = pLimit(1);
   const waiting = [];
+  let batch = [];
   let timer;
 
   const store = () =>
     inTurn(async () => {
       clearTimeout(timer);
       timer = undefined;
-      const batch = waiting.splice(0);
+      batch = waiting.splice(0);
       if (batch.length) await ctx.write((tx) => storeReceipts(tx, batch)).catch((error) => ctx.log.error(error));
+      batch = [];
     });
 
   return {
     store,
+    /** Call it before reading what these devices are owed. It waits only if some of their own receipts are not yet stored. */
+    async storeFor(deviceIds) {
+      const asking = new Set(deviceIds);
+      if ([...batch, ...waiting].some((receipt) => asking.has(receipt.device_id))) await store();
+    },
     add(receipt) {
       waiting.push(receipt);
       timer ??= setTimeout(store, BATCH_MS);

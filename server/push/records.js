@@ -12,6 +12,7 @@ export const NOTIFICATION = record({
   sent_at: text,
   read: flag,
   job: record(TEACHER_JOB),
+  date: text,
   job_ids: listOf(text),
   reword_at: maybe(text),
   live_until: maybe(text),

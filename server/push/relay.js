@@ -75,8 +75,9 @@ export function createRelay(ctx, sockets, receipts) {
       sockets.desk().emit('reach:changed', { job_id });
 
     const arrivals = of('arrived');
-    if (arrivals.length) await receipts.store();
-    await sendOwed(arrivals.splice(0, ARRIVALS_PER_ROUND).map((event) => event.socket));
+    const round = arrivals.splice(0, ARRIVALS_PER_ROUND).map((event) => event.socket);
+    if (round.length) await receipts.storeFor(round.map((socket) => socket.data.device_id));
+    await sendOwed(round);
     return arrivals;
   };
 }

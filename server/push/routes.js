@@ -57,7 +57,7 @@ export function pushRoutes(app, ctx) {
     }),
     async ({ user, body }) => {
       await requireDevice(ctx, user, body.device_id);
-      await ctx.receipts.store();
+      await ctx.receipts.storeFor([body.device_id]);
       const owed = await owedTo(ctx, [{ user, device_id: body.device_id }]);
       const others = await unreadOthers(ctx, user);
       return {
