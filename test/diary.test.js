@@ -91,7 +91,7 @@ for (let seed = 1; seed <= (process.env.DIARY_SEEDS ?? 2); seed++) {
       slot: fc.constantFrom('full', 'am', 'pm'),
       following: fc.boolean(),
       rarely: fc.constantFrom(true, false, false),
-      recent: fc.nat(15),
+      recent: fc.nat(19),
     });
 
     // Coming off Do not send brings a school's offers back with no push, so that the teacher cannot tell.
@@ -106,9 +106,14 @@ for (let seed = 1; seed <= (process.env.DIARY_SEEDS ?? 2); seed++) {
 
       const before = await readDiary(ctx);
       const newest = idsOf(before.jobs).reverse();
+      const started = before.jobs.filter((job) => job.starts_at <= before.now && job.status !== 'cancelled');
+      const overtaken = started.filter((job) =>
+        started.some((day) => day.cover_id === job.cover_id && day.date > job.date),
+      );
       const steps = drawn.map((each) => ({
         ...each,
-        job: before.job(newest[each.recent % newest.length]),
+        job:
+          (each.recent > 11 && overtaken[round % overtaken.length]) || before.job(newest[each.recent % newest.length]),
         dates: each.ahead.map((days) => agency.day(today + days)),
       }));
       (await Promise.all(steps.map((each) => take(agency, each)))).forEach(({ status, body }, index) => {

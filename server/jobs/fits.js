@@ -1,6 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql } from 'kysely';
-import { all, first } from '../db/queries.js';
+import { all } from '../db/queries.js';
 import { ANY_PROFILE, atNow, clashDate } from '../matching/columns.js';
 import { CONDITIONS, MATCHED_ON, MISFITS, misfitsOf, reasonsOf, weightOf } from '../matching/conditions.js';
 import { candidates, fits } from '../matching/rule.js';

@@ -10,7 +10,7 @@ import { alertId, ALERTS, PAIR, storeAlerts } from '../push/alerts.js';
 // all that the change can touch, by any of job_ids, school_id and user_ids.
 
 // Posts wait while the matching lock is held, so a change to many days is worked out for so many teachers at a time.
-const DAYS_BY_TEACHERS_PER_STEP = 5000;
+const DAYS_BY_TEACHERS_PER_STEP = 2000;
 const FEWEST_TEACHERS_PER_STEP = 25;
 
 const KEYS = 'm.id, m.user_id';
@@ -25,6 +25,7 @@ const leadsAnOffer = atNow(`${onOffer('j')} and ${LEADS}`);
 export function inScope(ctx, table, { job_ids, school_id, user_ids, after, upTo }) {
   const column = (name) => sql.raw(`${table}.${name}`);
   const conditions = [
+    sql`true`,
     job_ids && sql`${column('id')} ${ctx.anyOf(job_ids)}`,
     school_id && sql`${column('school_id')} = ${school_id}`,
     user_ids && sql`${column('user_id')} ${ctx.anyOf(user_ids)}`,
@@ -75,45 +76,47 @@ async function tellDifferences(tx, scope, before, { alert, reason = 'not_matched
   if (others.length) tx.publish({ type: 'changed', user_ids: distinct(others, 'user_id') });
 }
 
-/** Those who teach any of the scope's lessons, in order of id. */
-const nextTeachers = async (tx, scope, after, most) =>
-  distinct(
-    await all(
-      tx,
-      sql`select distinct user_id from teacher_lessons where user_id > ${after}
-        and (subject, year_group) in (select j.subject, j.year_group from jobs j where ${comingDays(tx, scope)})
-        order by user_id limit ${most}`,
-    ),
-    'user_id',
-  );
-
 const comingDays = (tx, scope) =>
   sql`${inScope(tx, 'j', scope)} and j.ends_at > ${tx.now()} ${scope.job_ids ? sql`` : sql`and j.status = 'open'`}`;
 
-const leaveForLater = (tx, step) =>
-  schedule(tx, [{ kind: 'rematch', key: newId(), run_at: tx.now(), details: JSON.stringify(step) }]);
+/** The ids, in order, of those who teach any of the scope's lessons. */
+async function teachersIn(tx, { after, upTo, ...scope }) {
+  const teachers = await all(
+    tx,
+    sql`select distinct user_id from teacher_lessons l where ${inScope(tx, 'l', { after, upTo })}
+      and (subject, year_group) in (select j.subject, j.year_group from jobs j where ${comingDays(tx, scope)})
+      order by user_id`,
+  );
+  return distinct(teachers, 'user_id');
+}
 
-/** The part of a scope that is worked out with the change itself. Any more is left to `takeStep`. */
+const leaveForLater = (tx, rest) =>
+  schedule(tx, [{ kind: 'rematch', key: newId(), run_at: tx.now(), details: JSON.stringify(rest) }]);
+
+/**
+ * The part of a scope that is worked out with the change itself. Any more is left to `takeStep`, with the `bounds` between
+ * the steps. The last has no end, so between them they have every teacher, whatever the change does to the lesson.
+ */
 async function firstStep(tx, scope, options) {
   if (scope.user_ids || scope.job_ids?.length === 1) return scope;
   const { days } = await first(tx, sql`select count(*) as days from jobs j where ${comingDays(tx, scope)}`);
   const most = Math.max(FEWEST_TEACHERS_PER_STEP, Math.ceil(DAYS_BY_TEACHERS_PER_STEP / (days || 1)));
-  const [upTo, more] = (await nextTeachers(tx, scope, '', most + 1)).slice(most - 1);
-  if (!more) return scope;
+  const bounds = (await teachersIn(tx, scope)).slice(0, -1).filter((_id, index) => (index + 1) % most === 0);
+  if (!bounds.length) return scope;
   const offers = await all(
     tx,
     sql`select j.id, j.offer_id from jobs j where ${inScope(tx, 'j', scope)} and ${leadsAnOffer(tx)}`,
   );
-  await leaveForLater(tx, { scope, options, offers, most, after: upTo });
-  return { ...scope, upTo };
+  await leaveForLater(tx, { scope, options, offers, bounds });
+  return { ...scope, upTo: bounds[0] };
 }
 
 /** Who matched before the change can no longer be asked, so the alerts to the `offers` of that time stand for it. */
-export async function takeStep(tx, _key, step) {
-  const { scope, options, offers, most, after } = step;
+export async function takeStep(tx, _key, rest) {
+  const { options, offers } = rest;
+  const [after, upTo] = rest.bounds;
+  const scope = { ...rest.scope, after, upTo };
   await tx.lockMatching();
-  const user_ids = await nextTeachers(tx, scope, after, most);
-  const upTo = user_ids[most - 1];
   const leads = new Map(offers.map(({ id, offer_id }) => [offer_id, id]));
   const alerts = await all(
     tx,
@@ -121,10 +124,10 @@ export async function takeStep(tx, _key, step) {
       where a.offer_id ${tx.anyOf([...leads.keys()])} and ${inScope(tx, 'a', { after, upTo })}`,
   );
   const before = alerts.map(({ offer_id, user_id }) => ({ id: leads.get(offer_id), user_id }));
-  await tellDifferences(tx, { ...scope, after, upTo }, before, options);
+  await tellDifferences(tx, scope, before, options);
   // A few may have had one of those on their list with no alert.
-  if (offers.length) tx.publish({ type: 'changed', user_ids });
-  if (upTo) await leaveForLater(tx, { ...step, after: upTo });
+  if (offers.length) tx.publish({ type: 'changed', user_ids: await teachersIn(tx, scope) });
+  if (upTo) await leaveForLater(tx, { ...rest, bounds: rest.bounds.slice(1) });
   else tx.publish({ type: 'desk' });
 }
 

@@ -21,11 +21,16 @@ const offerDays = (days) => `${days} d where d.offer_id = j.offer_id and ${onOff
 /** A run on offer is judged as a whole. Any other job is judged alone, also a day of a run that is booked or over. */
 const asWhole = (ofRun, ofJob) => `case when ${IN_RUN} and ${onOffer('j')} then ${ofRun} else ${ofJob} end`;
 
-export const everyDay = (days, holdsOn) =>
-  asWhole(`(select 1 from ${offerDays(days)} and (${holdsOn('d')}) is not true limit 1) is null`, holdsOn('j'));
+const outerDate = (days, order) => `(select d.date from ${offerDays(days)} order by d.date ${order} limit 1)`;
+export const lastDate = (days) => asWhole(outerDate(days, 'desc'), 'j.date');
 
-export const lastDate = (days) =>
-  asWhole(`(select d.date from ${offerDays(days)} order by d.date desc limit 1)`, 'j.date');
+/** Whether u's marks allow every day of j's offer. For a run they are read as one range, which is quicker than by day. */
+export function markedFree(days) {
+  const free = `select a.date from availability a where a.user_id = u.id and a.slot in (j.slot, 'full')`;
+  const unmarked = `select d.date from ${offerDays(days)}
+    except ${free} and a.date between ${outerDate(days, 'asc')} and ${outerDate(days, 'desc')}`;
+  return `(${free} and a.date = j.date) is not null and ${asWhole(`(${unmarked} limit 1) is null`, 'true')}`;
+}
 
 /** An offer is listed once, as its first day still to come. */
 export const LEADS = `(not ${IN_RUN} or (select d.id from ${offerDays('jobs')} order by d.date limit 1) = j.id)`;

@@ -1,7 +1,7 @@
 import { formatDate } from '../../rules/time.js';
 import { conflict } from '../errors.js';
 import { distanceKm } from '../travel/estimate.js';
-import { AREA, clashDate, everyDay, HOME, lastDate, SCHOOL, shortBy, TRAVEL_MIN } from './columns.js';
+import { AREA, clashDate, HOME, lastDate, markedFree, SCHOOL, shortBy, TRAVEL_MIN } from './columns.js';
 
 /**
  * False for most points that are over `km` from s, and for none that is not, without any trigonometry. Up to the north
@@ -72,12 +72,7 @@ export const CONDITIONS = {
     fields: ['year_group', 'last_year_group'],
   },
   availability: {
-    holds: (days) =>
-      everyDay(
-        days,
-        (day) =>
-          `(select a.slot in (${day}.slot, 'full') from availability a where a.date = ${day}.date and a.user_id = u.id)`,
-      ),
+    holds: markedFree,
     words: 'Has not marked this time as free',
     fields: ['date', 'slot'],
   },

@@ -39,7 +39,10 @@ const RESPONSES = `
   ) as run where run.job_id = job_responses.job_id and run.user_id = job_responses.user_id`;
 
 // A mark is overruled when a coordinator books the teacher in spite of it.
-const MARKS = `alter table availability add column overruled integer not null default 0`;
+const MARKS = `
+  alter table availability add column overruled integer not null default 0;
+  drop index availability_user;
+  create index availability_user on availability (user_id, date, slot)`;
 
 const FIRST_REFUSAL = (keyed) => `
   alter table jobs add column first_until text;
