@@ -106,6 +106,13 @@ test('replacing later days makes one offer of them, and only this day’s holder
   );
 });
 
+test('a calendar that was open before a sick call cannot undo its mark unseen', async (t) => {
+  const { ann, days, act } = await startCover(t);
+  const calendar = await ann.get('/me/availability');
+  await act(days[0], 'replace', { unavailable: true });
+  await refused(ann.send('PUT', '/me/availability', calendar), 409, 'changed');
+});
+
 test('a teacher who leaves gives up their own days of a cover, and nobody else’s', async (t) => {
   const { ann, week } = await startCover(t, { replaced: true });
   await ann.delete('/me');

@@ -9,6 +9,7 @@ import { releaseDays } from './bookings.js';
 import { changeBookings } from './changes.js';
 import { applyChanges, minuteWithin } from './editing.js';
 import { reviewFirstRefusals } from './first-refusal.js';
+import { storeMarks } from './marks.js';
 import { likeDays, newOffer } from './offers.js';
 import { offerDays } from './posting.js';
 import { rematch } from './rematch.js';
@@ -26,12 +27,10 @@ import {
 
 // There is one push for a teacher and an offer, so a job that loses its holder is posted afresh, which alerts everyone.
 
-const REMARK = 'on conflict (date, user_id) do update set slot = excluded.slot, overruled = 0';
-
 async function markOff(tx, user_id, days) {
   const own = days.filter((day) => day.assigned_to === user_id);
-  const marks = distinct(own, 'date').map((date) => ({ date, user_id, slot: 'none' }));
-  await rematch(tx, { user_id }, 'none', () => tx.insertMany('availability', marks, REMARK));
+  const marks = distinct(own, 'date').map((date) => ({ date, slot: 'none' }));
+  await rematch(tx, { user_id }, 'none', () => storeMarks(tx, user_id, marks));
   tx.publish({ type: 'changed', user_ids: [user_id] });
 }
 
