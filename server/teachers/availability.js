@@ -2,23 +2,16 @@ import { sql } from 'kysely';
 import { AVAILABILITY_SLOTS } from '../../rules/catalogue.js';
 import { LIMITS } from '../../rules/limits.js';
 import { addDays, formatDate, londonDate } from '../../rules/time.js';
-import { all, first } from '../db/queries.js';
+import { all } from '../db/queries.js';
 import { conflict, invalid } from '../errors.js';
+import { calendarRevision, storeMarks } from '../jobs/marks.js';
 import { rematch } from '../jobs/rematch.js';
 import { followMarks } from './reminder.js';
-
-// Each mark has the revision of the save that last changed it, and a calendar's revision is the highest of those.
-
-const REMARK =
-  'on conflict (date, user_id) do update set slot = excluded.slot, revision = excluded.revision, overruled = 0';
-
-const revisionOf = async (ctx, user_id) =>
-  (await first(ctx, sql`select max(revision) as last from availability where user_id = ${user_id}`)).last ?? 1;
 
 /** The marks from today on, and the days on which the teacher holds a job. Marking a day never undoes a booking. */
 export async function readAvailability(ctx, userId) {
   const today = londonDate(ctx.now());
-  const revision = await revisionOf(ctx, userId);
+  const revision = await calendarRevision(ctx, userId);
   const rows = await all(
     ctx,
     sql`select date, slot from availability where user_id = ${userId} and date >= ${today}
@@ -67,13 +60,8 @@ export async function saveAvailability(tx, user_id, { days, revision: seen }) {
       throw conflict('changed', `${formatDate(unseen.date)} has been changed elsewhere, to ${mark}. Nothing was saved`);
     }
 
-    const revision = (await revisionOf(tx, user_id)) + 1;
     await followMarks(tx, user_id, stored, changed);
-    await tx.insertMany(
-      'availability',
-      changed.map((day) => ({ user_id, ...day, revision })),
-      REMARK,
-    );
+    await storeMarks(tx, user_id, changed);
   });
   tx.publish({ type: 'changed', user_ids: [user_id] });
   return changed;
