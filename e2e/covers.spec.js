@@ -58,6 +58,8 @@ test('a week is replaced for a day, extended and cut short, and each teacher is 
   await button(desk, 'Book 5 more days').click();
   await expect(button(desk, `Amy Sample is booked for 5 more days ${listed(more)}`)).toBeVisible();
   await expect(text(desk, 'Day 6 of 10')).toBeVisible();
+  // It is days away, so it is not yet an alert.
+  await expect(desk.getByRole('status').filter({ hasText: 'Amy Sample has not seen' })).toBeVisible();
   expect(await newsOf(amy)).toEqual([['booked', about(`${spanOf(more)},`)]]);
   expect(await newsOf(ben)).toEqual([]);
   await cover(desk).scrollIntoViewIfNeeded();

@@ -99,7 +99,7 @@ test('a booked day is edited or cancelled with all the days after it', async ({ 
   await agency.act((await everyJob(agency))[4], 'replace');
   await button(desk, 'Yes, cancel them').click();
   await expect(desk.getByRole('alert').filter({ has: button(desk, 'Dismiss') })).toContainText('changed');
-  await expect(desk.getByRole('link', { name: `${formatDate(week[4])} Open` })).toBeVisible();
+  await expect(desk.getByRole('link', { name: `${formatDate(week[4])} 08:30–16:00 Open` })).toBeVisible();
 
   await button(desk, 'Cancel job').click();
   await later.click();

@@ -97,5 +97,8 @@ test('London time holds on either side of a clock change', () => {
 
 test('the next school day skips the weekend', () => {
   const days = ['2027-01-14', '2027-01-15', '2027-01-16', '2027-01-17'];
-  assert.deepEqual(days.map(nextSchoolDay), ['2027-01-15', '2027-01-18', '2027-01-18', '2027-01-18']);
+  assert.deepEqual(
+    days.map((day) => nextSchoolDay(day)),
+    ['2027-01-15', '2027-01-18', '2027-01-18', '2027-01-18'],
+  );
 });
