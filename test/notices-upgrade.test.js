@@ -73,6 +73,18 @@ test('an unseen notice keeps its id and is chased, and loses its day that is ove
   );
 });
 
+test('a change from 0.1.0 still says what the job was, until the job changes again', async (t) => {
+  const body = 'Now: 08:30–15:30\nWas: 09:00–15:30';
+  const { owed, edit, coordinator, job } = await upgraded(t, ({ tables: { jobs }, notification }) => {
+    notification({ kind: 'changed', job_id: jobs[1].id, body, seen: '{}', live_until: jobs[1].ends_at });
+    return { job: jobs[1] };
+  });
+  const bodies = async () => (await owed('changed')).map((record) => record.body);
+  assert.deepEqual(await bodies(), [body]);
+  await edit(await coordinator.get(`/jobs/${job.id}`), { start_time: '10:00' });
+  assert.deepEqual(await bodies(), ['Maths, Year 9 · Wed 13 Jan 10:00–15:30 at Uskside High School']);
+});
+
 test('a phone that a wrong clock had silenced gets what it missed', async (t) => {
   const { owed, alert } = await upgraded(t, ({ device, day, notification }) => {
     device.owed_after = newId({ msecs: Date.parse('2200-01-01') });

@@ -14,7 +14,7 @@ export const unseenJobs = (ctx) => sql`(select job_id from (
 export async function unseenNotices(ctx, query) {
   const { items, next } = await page(
     ctx,
-    sql`select n.id, n.user_id, n.sent_at, chased.chase_until, u.name, u.phone from (
+    sql`select n.id, n.user_id, n.body, n.sent_at, chased.chase_until, u.name, u.phone from (
         select notification_id || '' as id, max(chase_until) as chase_until from notice_days
         where chase_until > ${ctx.now()} group by 1
       ) as chased join notifications n on n.id = chased.id join users u on u.id = n.user_id`,

@@ -146,8 +146,11 @@ export async function wordNotices(ctx, notices) {
       const ends = distinct(days, 'live_until')
         .sort()
         .map((end) => (end === FOR_EVER ? null : end));
+      const words = wordNotice(days, days[0].of_several);
+      // One from 0.1.0 has how its job was only in its stored words. They are still true, or it would have been replaced.
+      if (!days[0].was.terms && notice.body) words.body = notice.body;
       return {
-        ...recordOf({ ...notice, ...wordNotice(days, days[0].of_several) }),
+        ...recordOf({ ...notice, ...words }),
         date: days[0].date,
         job_ids: distinct(days, 'job_id'),
         reword_at: ends[0],
