@@ -12,18 +12,18 @@ export const inSnapshot = (engine, work) =>
   engine.db.connection().execute(async (db) => {
     await BEGIN_SNAPSHOT[engine.name].execute(db);
     try {
-      return await work({ db });
+      return await work({ db, engine });
     } finally {
       await sql`rollback`.execute(db);
     }
   });
 
-/** Each table and its primary key, every one after those that it refers to. */
+/** Each table and its primary key, every one after those that it refers to. None may refer to itself. */
 export async function tablesOf(sqlite) {
   const rows = await all(
     sqlite,
     sql`select t.name, (select group_concat(name order by pk) from pragma_table_info(t.name) where pk > 0) as key,
-        (select json_group_array("table") from pragma_foreign_key_list(t.name) where "table" <> t.name) as parents
+        (select json_group_array("table") from pragma_foreign_key_list(t.name)) as parents
       from sqlite_schema t where type = 'table' and name not like 'sqlite%' and name not like 'kysely%'`,
   );
   const ordered = new Map();

@@ -1,14 +1,18 @@
 import { copyFile, open } from 'node:fs/promises';
 import path from 'node:path';
 import { sql } from 'kysely';
+import { FORMATS } from '../db/migrate.js';
 import { all } from '../db/queries.js';
 
 /** The names of the uploads that the database refers to. */
 export async function uploadsInUse(ctx) {
+  // The first format has no due work.
+  const waiting =
+    ctx.engine.format === FORMATS[0] ? sql`` : sql`union select key from due_work where kind = 'unused-plan'`;
   const rows = await all(
     ctx,
     sql`select file_path from documents union select file_path from school_photos
-      union select lesson_plan_path from jobs where lesson_plan_path is not null`,
+      union select lesson_plan_path from jobs where lesson_plan_path is not null ${waiting}`,
   );
   return rows.map((row) => row.file_path);
 }

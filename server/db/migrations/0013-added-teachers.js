@@ -8,10 +8,9 @@ const USERS = `
   alter table users add column idempotency_key text;
   alter table users add column withdrawn_at text;
   alter table users add column paused_at text;
-  alter table users add column paused_by text references users on delete set null;
+  alter table users add column paused_by text;
   alter table users add column cleared_until text;
   alter table users add column warned_of text;
-  create index users_pauser on users (paused_by) where paused_by is not null;
 
   update users set withdrawn_at = a.updated_at from applications a
     where a.user_id = users.id and users.role = 'applicant'
