@@ -280,3 +280,21 @@ test('a plan is judged before its job goes out, and one that no job takes is rem
   assert.equal((await agency.edit(job, { plan_id: null })).lesson_plan_path, null);
   assert.deepEqual(await readdir(agency.ctx.uploadsDir), documents);
 });
+
+test('a day that has moved to another school is still one of the cover’s later days', async (t) => {
+  const agency = await startCover(t);
+  const { days, week, read } = agency;
+  await agency.edit(await read(days[3]), { school_id: (await agency.school({ name: 'Other Sample' })).id });
+  assert.equal((await read(days[0])).run_days[3].school_name, 'Other Sample');
+  await agency.act(days[2], 'cancel', { following: true });
+  assert.equal(await week(), 'Ann Ann cancelled cancelled cancelled');
+});
+
+test('a day added after one that was ended early has the times that were planned', async (t) => {
+  const agency = await startCover(t);
+  const friday = agency.days[4];
+  agency.setClock(friday.date, '10:07');
+  await agency.act(friday, 'end');
+  const added = await agency.act(friday, 'extend', { dates: [agency.day(14)] });
+  assert.deepEqual([added.slot, added.start_time, added.end_time], ['full', '08:30', '15:30']);
+});

@@ -43,7 +43,7 @@ const needs = (ctx) => sql`case
   else 'matches_nobody' end`;
 
 const datesInCover = (condition) =>
-  sql.raw(`(select count(distinct d.date) from jobs d where d.cover_id = j.cover_id and d.school_id = j.school_id
+  sql.raw(`(select count(distinct d.date) from jobs d where d.cover_id = j.cover_id
     and d.replaced_by is null ${condition})`);
 
 const placeInCover = ({ dates_before, dates_after }) =>

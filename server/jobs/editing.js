@@ -136,6 +136,7 @@ export async function endJobNow(tx, id, { revision }) {
   const end_time = minuteWithin(job, tx.now());
   if (!end_time) throw conflict('not_under_way', 'Only a booked job that is under way can be ended');
   await applyChanges(tx, job, days, { end_time });
+  await updateJobs(tx, days, { planned_end: job.planned_end ?? job.end_time });
 }
 
 /** Swaps the plan for a stored file, or for null. */

@@ -62,13 +62,13 @@ export async function createJob(tx, user, form, key) {
   return post(tx, user, draftDays(form, { created_by: user.id, lesson_plan_path: await planIn(tx, form) }), form, key);
 }
 
-/** The last day of a cover. If that is only the rest of a day which was cut short, it has the start of the whole. */
+/** The last day of a cover. If it was ended early, or is the rest of one that was cut short, it has the whole day's times. */
 function lastDayOf({ cover, history }) {
   const last = cover.findLast((day) => day.status !== 'cancelled') ?? cover.at(-1) ?? history.at(-1);
   const originalOf = (copy) => history.find((day) => day.replaced_by === copy.id);
   let whole = last;
   for (let day = last; day; day = originalOf(day)) if (day.ends_at === whole.starts_at) whole = day;
-  return { ...last, ...pick(whole, ['slot', 'start_time']) };
+  return { ...last, ...pick(whole, ['slot', 'start_time']), end_time: last.planned_end ?? last.end_time };
 }
 
 /** Adds days to a job's cover, with the details of its last, and returns their ids. */

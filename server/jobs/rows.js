@@ -37,7 +37,7 @@ function presentAmong(days) {
 
 /**
  * A job's row, with three lists of rows, each earliest first. `history` has every job that its cover has had, `cover`
- * the present ones at its school, and `offer` those that are taken or turned down with it, or else it alone.
+ * the present ones, and `offer` those that are taken or turned down with it, or else it alone.
  */
 export async function jobInCover(ctx, id) {
   const history = await all(
@@ -53,7 +53,7 @@ export async function jobInCover(ctx, id) {
   return {
     ...job,
     history,
-    cover: presentAmong(history).filter((day) => day.school_id === job.school_id),
+    cover: presentAmong(history),
     offer: offer.includes(job) ? offer : [job],
     cover_revision: history.reduce((sum, day) => sum + day.revision, 0),
   };

@@ -43,6 +43,7 @@ const BOOKING = record({
 const DAY_OF_COVER = record({
   ...{ id: text, date: text, start_time: text, end_time: text, starts_at: text, status: text, unfilled: flag },
   ...{ replaced_by: maybe(text), assigned_to: maybe(text), teacher_name: maybe(text), unsound: maybe(REASON) },
+  school_name: text,
 });
 
 const AT_DESK = {

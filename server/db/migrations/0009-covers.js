@@ -5,6 +5,7 @@ import { runStatements } from '../statements.js';
 const COVERS = `
   alter table jobs add column cover_id text not null default '';
   alter table jobs add column offer_id text not null default '';
+  alter table jobs add column planned_end text;
   update jobs set cover_id = coalesce(series_id, id), offer_id = coalesce(run_id, id);
 
   create table replacements (posting text primary key, original text not null);
