@@ -79,4 +79,6 @@ export const REFUSALS = {
   cancelled: 'This job was cancelled',
   expired: 'This job is over',
   not_matched: 'This job does not match your profile or availability',
+  paused: 'You cannot take new jobs at the moment',
+  not_cleared: 'You are not cleared to work then',
 };

@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
 import { formatDate, londonDate, minutesAfter } from '../../rules/time.js';
 import { publicUrlOf } from '../config.js';
-import { first } from '../db/queries.js';
+import { all, first } from '../db/queries.js';
 import { conflict, found, invalid, Refusal, refuseIfStale } from '../errors.js';
-import { MAIL, queueMail } from '../mail/outbox.js';
+import { MAIL, PRIORITY, queueMail } from '../mail/outbox.js';
 import { countAttempt } from './attempts.js';
 import { endInvitations } from './invitations.js';
 import { digest, newSecret } from './secrets.js';
@@ -55,10 +55,25 @@ export async function userOfEmailLink(ctx, token) {
   return user;
 }
 
+/** Bookings that were not made in the app could not be confirmed to this address before, and have no link that works. */
+async function confirmComingBookings(tx, user_id) {
+  const covers = await all(
+    tx,
+    sql`select min(j.id) as job_id from jobs j join bookings b on b.job_id = j.id and b.ended_at is null
+      where j.assigned_to = ${user_id} and j.ends_at > ${tx.now()} and (b.accepted = 0 or b.emailed_at is not null)
+      group by j.cover_id`,
+  );
+  await queueMail(
+    tx,
+    covers.map(({ job_id }) => ({ kind: MAIL.booking, priority: PRIORITY.booking, user_id, job_id })),
+  );
+}
+
 export async function confirmAddress(tx, user) {
   // The key can only switch job mail off, and every message repeats it, so it is not stored as a hash.
-  await sql`update users set email_confirmed_at = ${tx.now()}, unsubscribe_key = ${newSecret()}
-    where id = ${user.id} and email_confirmed_at is null`.execute(tx.db);
+  const confirm = sql`update users set email_confirmed_at = ${tx.now()}, unsubscribe_key = ${newSecret()}
+    where id = ${user.id} and email_confirmed_at is null returning id`;
+  if (await first(tx, confirm)) await confirmComingBookings(tx, user.id);
   tx.publish({ type: 'changed', user_ids: [user.id] });
   tx.publish({ type: 'desk' });
 }

@@ -5,6 +5,7 @@ import { schedule } from '../due/schedule.js';
 import { atNow, LEADS, onOffer } from '../matching/columns.js';
 import { matches } from '../matching/rule.js';
 import { alertId, ALERTS, PAIR, storeAlerts } from '../push/alerts.js';
+import { mailIfMissed } from '../push/mail-due.js';
 
 // Finds how a change has altered who matches what, and tells those teachers. A pair is a row of `matches`. A scope names
 // all that the change can touch, by any of job_ids, school_id and user_ids.
@@ -73,6 +74,7 @@ async function tellDifferences(tx, scope, before, { alert, reason = 'not_matched
   // An alert that was kept back while its match did not hold can now go out.
   const alerted = others.filter((pair) => pair.alerted);
   if (alerted.length) tx.publish(notified(alerted));
+  if (scope.user_ids) await mailIfMissed(tx, distinct(alerted.filter(isNew), 'alerted'));
   if (others.length) tx.publish({ type: 'changed', user_ids: distinct(others, 'user_id') });
 }
 

@@ -6,7 +6,7 @@ import { conflict, found, notFound } from '../errors.js';
 import { atNow, HIDDEN } from '../matching/columns.js';
 import { presentForTeacher, stateOf } from '../matching/present.js';
 import { matches } from '../matching/rule.js';
-import { rowsFor } from '../matching/views.js';
+import { blockOn, rowsFor } from '../matching/views.js';
 import { markAlertOpened } from '../push/inbox.js';
 import { notifyCoordinators } from '../push/notify.js';
 import { recordAnswer } from './answers.js';
@@ -30,14 +30,16 @@ export async function refuseIfTaken(ctx, user, jobId) {
 }
 
 /** Why a teacher who does not hold the job could not claim it. */
-function refusalFor(row, version, now) {
+async function refusalFor(ctx, row, version) {
+  const now = ctx.now();
   const state = stateOf(row, row, now);
   if (row.hidden) return notFound('job');
   if (row.status === 'assigned') return refuse('taken');
   if (row.status === 'cancelled') return refuse('cancelled');
   if (row.ends_at <= now) return refuse('expired');
   if (row.version !== version) return refuse('changed');
-  if (state !== 'overlap') return refuse('not_matched');
+  if (state !== 'overlap')
+    return conflict('not_matched', REFUSALS[(await blockOn(ctx, row.user_id, row.id)) ?? 'not_matched']);
   return conflict(state, `${REFUSALS.overlap}${row.open_days ? `, on ${formatDate(row.clash_date)}` : ''}`);
 }
 
@@ -84,7 +86,7 @@ export async function acceptJob(tx, user, jobId, seenVersion) {
   }
 
   const [row] = await rowsFor(then, user.id, [jobId]);
-  if (found(row, 'job').assigned_to !== user.id) throw refusalFor(row, version, now);
+  if (found(row, 'job').assigned_to !== user.id) throw await refusalFor(then, row, version);
   return presentForTeacher(row, now);
 }
 

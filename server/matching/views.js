@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
-import { all, bit } from '../db/queries.js';
+import { all, bit, first } from '../db/queries.js';
 import { ANY_PROFILE, atNow, HIDDEN, JOB_COLUMNS, TEACHER_COLUMNS } from './columns.js';
-import { suited } from './rule.js';
+import { fits, suited } from './rule.js';
 
 const teacherColumns = atNow(`${TEACHER_COLUMNS}, case when ${HIDDEN} then 1 else 0 end as hidden`);
 
@@ -26,3 +26,11 @@ export const rowsFor = async (ctx, userId, ids) =>
           where j.id ${ctx.anyOf(ids)}`,
       )
     : [];
+
+const jobFits = fits('jobs');
+
+/** 'paused' or 'not_cleared', if that is why the teacher cannot have the job. Do not send is never told. */
+export async function blockOn(ctx, userId, jobId) {
+  const fit = await first(ctx, sql`select * from ${jobFits(ctx)} as f where job_id = ${jobId} and user_id = ${userId}`);
+  return ['paused', 'not_cleared'].find((name) => fit?.[`misfit_${name}`]);
+}

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
-import { all, first } from '../db/queries.js';
+import { all } from '../db/queries.js';
 import { presentForTeacher } from '../matching/present.js';
-import { fits, matches } from '../matching/rule.js';
+import { matches } from '../matching/rule.js';
 import { rowsFor } from '../matching/views.js';
 
 // A cover's days, as the app presents them to one teacher.
@@ -33,11 +33,3 @@ export const offeredDays = (ctx, userId, jobId) =>
     sql`select m.id from ${matches(ctx)} as m
       where m.user_id = ${userId} and m.id in (select id from jobs where cover_id in ${coversOf(ctx, [jobId])})`,
   );
-
-const jobFits = fits('jobs');
-
-/** 'paused' or 'not_cleared', if that is why the teacher cannot have the job. Do not send is never told. */
-export async function blockOn(ctx, userId, jobId) {
-  const fit = await first(ctx, sql`select * from ${jobFits(ctx)} as f where job_id = ${jobId} and user_id = ${userId}`);
-  return ['paused', 'not_cleared'].find((name) => fit?.[`misfit_${name}`]);
-}

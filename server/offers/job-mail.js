@@ -11,7 +11,9 @@ export const isMatch = (record) => record.kind === 'match';
 
 /** Of these notifications, those that are still worth an email, worded as of now. */
 export const missedRecords = async (ctx, ids) =>
-  (await liveRecords(ctx, ids)).filter((record) => isNotice(record) || !(record.delivered_at || record.job?.clash));
+  (await liveRecords(ctx, ids)).filter(
+    (record) => isNotice(record) || !(record.delivered_at || record.emailed_at || record.job?.clash),
+  );
 
 async function markEmailed(tx, records, at) {
   const ids = records.map((record) => record.id);

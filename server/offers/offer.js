@@ -1,7 +1,8 @@
 import { isOnOffer } from '../../rules/catalogue.js';
+import { blockOn } from '../matching/views.js';
 import { readSchool } from '../schools/schools.js';
 import { dayOfJob } from '../timesheets/days.js';
-import { blockOn, bookedDays, isHeld, offeredDays } from './days.js';
+import { bookedDays, isHeld, offeredDays } from './days.js';
 import { comingDay, deadLink, jobFor } from './links.js';
 
 /** Which of a teacher's booked days leads their page: the link's own or the next that they hold, or else the last. */

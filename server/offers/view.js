@@ -9,8 +9,6 @@ import { isHeld } from './days.js';
 
 const TITLES = {
   ...REFUSALS,
-  paused: 'You cannot take new jobs at the moment',
-  not_cleared: 'You are not cleared to work then',
   available: 'A job for you',
   yours: 'Job is yours',
   rejected: 'You rejected this job',

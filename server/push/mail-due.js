@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { v7 as newId } from 'uuid';
 import { londonDate, minutesAfter } from '../../rules/time.js';
 import { TAKES_MAIL } from '../accounts/addresses.js';
 import { all, distinct, first } from '../db/queries.js';
@@ -17,12 +18,19 @@ const UNSEEN_MINUTES = 2;
 
 async function lookAt(tx, rows, run_at) {
   const ids = rows.map((row) => row.id);
-  await schedule(tx, [{ kind: UNDELIVERED, key: ids[0], run_at, details: JSON.stringify({ ids }) }]);
+  await schedule(tx, [{ kind: UNDELIVERED, key: newId(), run_at, details: JSON.stringify({ ids }) }]);
 }
 
 /** Notes that these notifications are to be emailed unless they get through first. One row, however many they are. */
 export async function mailLater(tx, rows) {
   if (tx.config.mail && rows.length) await lookAt(tx, rows, minutesAfter(tx.now(), UNDELIVERED_MINUTES));
+}
+
+/** The same for alerts that hold again. One whose match had lapsed when its turn came was never emailed. */
+export async function mailIfMissed(tx, ids) {
+  if (!tx.config.mail || !ids.length) return;
+  const missed = sql`select id from notifications where id ${tx.anyOf(ids)} and delivered_at is null and emailed_at is null`;
+  await mailLater(tx, await all(tx, missed));
 }
 
 export async function mailTest(tx, user_id) {
