@@ -204,3 +204,20 @@ test('whatever is done to a cover, the school’s last message is true, and none
   );
   assert.ok(messages > 20);
 });
+
+test('checks that are recorded after the school was told are sent too, while the booking is to come', async (t) => {
+  const agency = await withSchool(t);
+  const { ann, told, states } = agency;
+  const record = (checks) => agency.coordinator.put(pathOf(ann, '/checks'), checks);
+  const job = await agency.job({ book_user_id: ann.id });
+  assert.match((await told())[0].text, /No checks are recorded/);
+
+  await record({ dates: { dbs: '2026-03-04' } });
+  assert.equal(await states(job), 'waiting');
+  assert.match((await told())[0].text, /08:30–15:30: Maths.*Enhanced DBS: 4 Mar 2026/s);
+  await record({ dbs_number: '001234567890' });
+  assert.deepEqual(await told(), []);
+  agency.setClock(job.date, '18:00');
+  await record({ cleared_until: '2027-08-31' });
+  assert.deepEqual([await told(), await states(job)], [[], 'sent']);
+});

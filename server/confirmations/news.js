@@ -1,10 +1,13 @@
 import { timesOf } from '../../rules/wording.js';
 
 // A day here is what a school is told of one: `{user_id, date, start_time, end_time}`. Which job it is does not matter,
-// so a teacher who is taken off a day and put back on its replacement is no news.
+// so a teacher who is taken off a day and put back on its replacement is no news. Until it is over, it also has the
+// `checks_revision` of its teacher.
 
 const isSameVisit = (a, b) => a.user_id === b.user_id && a.date === b.date;
-export const isAmong = (days, day) => days.some((other) => isSameVisit(other, day) && timesOf(other) === timesOf(day));
+const sameChecks = (a, b) => !a.checks_revision || !b.checks_revision || a.checks_revision === b.checks_revision;
+export const isAmong = (days, day) =>
+  days.some((other) => isSameVisit(other, day) && timesOf(other) === timesOf(day) && sameChecks(other, day));
 
 /**
  * Compares the days that are `booked` with those that someone was `told` of, leaving out what is over. Gives:

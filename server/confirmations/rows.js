@@ -6,10 +6,16 @@ import { all } from '../db/queries.js';
 // `sent_at` until that has surely gone, so a booking that they may have heard of is still withdrawn. Once they have been
 // told that a day does not stand, its row has `stands` 0, and the `sent_at` of that message.
 
+// The first revision of u's checks that reads to a school as the latest does. The DBS number is no part of that.
+const CHECKS_REVISION = sql`coalesce((select min(c.revision) from checks c
+  where c.user_id = u.id and (c.dates, coalesce(c.cleared_until, '')) = (
+    select dates, coalesce(cleared_until, '') from checks where user_id = u.id order by revision desc limit 1)), 1)`;
+
 export const bookedDays = (ctx, { cover_id, school_id }) =>
   all(
     ctx,
-    sql`select j.*, u.id as user_id, u.name from jobs j join users u on u.id = j.assigned_to
+    sql`select j.*, u.id as user_id, u.name, case when j.ends_at > ${ctx.now()} then ${CHECKS_REVISION} end as checks_revision
+      from jobs j join users u on u.id = j.assigned_to
       where j.cover_id = ${cover_id} and j.school_id = ${school_id} and j.status = 'assigned' order by j.starts_at, j.id`,
   );
 
@@ -39,8 +45,8 @@ export const readersOf = async (ctx, cover_id) =>
 /** Notes the days that a message is about to tell of for the first time, and returns their ids. */
 export async function noteTelling(tx, reader, days) {
   const { cover_id, school_id, to: address } = reader;
-  const rows = days.map(({ user_id, date, start_time, end_time, ends_at }) => {
-    return { id: newId(), cover_id, school_id, address, user_id, date, start_time, end_time, ends_at };
+  const rows = days.map(({ user_id, date, start_time, end_time, ends_at, checks_revision }) => {
+    return { id: newId(), cover_id, school_id, address, user_id, date, start_time, end_time, ends_at, checks_revision };
   });
   await sql`delete from confirmed_days where ${toldTo(reader)} and sent_at is null and refusal is not null`.execute(
     tx.db,

@@ -20,7 +20,8 @@ function checksInWords(name, { dates, cleared_until }) {
 
 async function paragraphsOn(ctx, days) {
   const [{ user_id, name }] = days;
-  const lineOf = (day) => `- ${dayInWords(day)}${day.was ? ` (was ${timesOf(day.was)})` : ''}: ${lessonOf(day)}`;
+  const moved = (day) => day.was && timesOf(day.was) !== timesOf(day);
+  const lineOf = (day) => `- ${dayInWords(day)}${moved(day) ? ` (was ${timesOf(day.was)})` : ''}: ${lessonOf(day)}`;
   return [[`${name} is booked for:`, ...days.map(lineOf)], checksInWords(name, await checksOf(ctx, user_id))];
 }
 

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { minutesAfter } from '../../rules/time.js';
 import { coordinatorIds } from '../accounts/users.js';
+import { all } from '../db/queries.js';
 import { schedule } from '../due/schedule.js';
 import { retire } from '../push/notify.js';
 import { heldAmong, idsOf } from './rows.js';
@@ -43,6 +44,12 @@ export const followBookings = (tx, jobs) =>
 /** For a cover whose holders, days or times may have changed. */
 export const followCover = (tx, key) =>
   schedule(tx, [{ kind: 'school-confirmation', key, run_at: minutesAfter(tx.now(), CONFIRM_AFTER_MINUTES) }]);
+
+/** The same for each cover with a coming booking that is `which`, a condition on its job. */
+export async function followCovers(tx, which) {
+  const booked = sql`select distinct cover_id from jobs where ${which} and status = 'assigned' and ends_at > ${tx.now()}`;
+  for (const { cover_id } of await all(tx, booked)) await followCover(tx, cover_id);
+}
 
 /** For jobs with no timesheet that their holder turns out not to have worked, or not yet. */
 export async function dropReminders(tx, jobs) {

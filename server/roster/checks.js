@@ -4,6 +4,7 @@ import { CHECKS, longDate } from '../../rules/checks.js';
 import { londonDate } from '../../rules/time.js';
 import { all, first } from '../db/queries.js';
 import { invalid, refuseIfStale } from '../errors.js';
+import { followCovers } from '../jobs/follow-ups.js';
 import { rematch } from '../jobs/rematch.js';
 import { ON_THE_BOOKS, teacherRow } from './standing.js';
 import { dropWarnings, planWarnings } from './warnings.js';
@@ -75,6 +76,7 @@ export async function saveChecks(tx, coordinatorId, user_id, { revision, ...form
 
     await recordChecks(tx, coordinatorId, [{ ...checks, user_id, revision: old.revision + 1 }]);
     tx.publish({ type: 'desk' });
+    await followCovers(tx, sql`assigned_to = ${user_id}`);
     if (checks.cleared_until === old.cleared_until) return;
     await sql`update users set cleared_until = ${checks.cleared_until} where id = ${user_id}`.execute(tx.db);
     await dropWarnings(tx, user_id);

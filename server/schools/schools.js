@@ -5,7 +5,7 @@ import { digest } from '../accounts/secrets.js';
 import { all, bit, first, page } from '../db/queries.js';
 import { containsWords } from '../db/search.js';
 import { conflict, found, refuseIfStale } from '../errors.js';
-import { followCover } from '../jobs/follow-ups.js';
+import { followCovers } from '../jobs/follow-ups.js';
 import { changeSchool, describeSchool } from '../jobs/school-changes.js';
 import { currentGraph } from '../travel/graph.js';
 import { spellingsOf } from './likeness.js';
@@ -101,13 +101,6 @@ async function lockSchool(tx, id) {
   return schoolRow(tx, id);
 }
 
-/** A contact who is newly marked, or whose address is mended, hears of the bookings to come. The rest know already. */
-async function confirmBookings(tx, school_id) {
-  const booked = sql`select distinct cover_id from jobs
-    where school_id = ${school_id} and ends_at > ${tx.now()} and status = 'assigned' order by cover_id`;
-  for (const { cover_id } of await all(tx, booked)) await followCover(tx, cover_id);
-}
-
 /** A contact that is sent without `confirmations` keeps what their address has. */
 async function withMarksKept(ctx, id, form) {
   const stored = await rowsOf(ctx, 'school_contacts', id);
@@ -135,7 +128,9 @@ export async function editSchool(tx, id, sent) {
   if (moving) await changeSchool(tx, id, currentGraph(tx.config) ? 'none' : 'all', save);
   else if (changes('name', 'address')) await describeSchool(tx, id, save);
   else await save();
-  if (form.contacts?.some((contact) => contact.confirmations)) await confirmBookings(tx, id);
+  // A contact who is newly marked, or whose address is mended, hears of the bookings to come. The rest know already.
+  if (form.contacts?.some((contact) => contact.confirmations))
+    await followCovers(tx, sql`school_id = ${id} and assigned_to is not null`);
   return moving;
 }
 

@@ -12,7 +12,8 @@ const TABLES = `
   create table confirmed_days (
     id text primary key, cover_id text not null, school_id text not null references schools, address text not null,
     user_id text references users on delete set null, date text not null, start_time text not null,
-    end_time text not null, ends_at text not null, stands integer not null default 1, sent_at text, refusal text
+    end_time text not null, ends_at text not null, stands integer not null default 1, sent_at text, refusal text,
+    checks_revision integer
   );
   create index confirmed_days_cover on confirmed_days (cover_id);
   create index confirmed_days_user on confirmed_days (user_id)`;
