@@ -35,5 +35,5 @@ test('a teacher who was booked before joining is sent that booking once their ad
   const [booking, ...others] = await agency.mailAfter(3);
   assert.deepEqual(others, []);
   assert.match(booking.subject, /^You are booked: Maths, Year 9 · 2 days/);
-  assert.equal((await openPage(booking.links[0])).title, 'Job is yours');
+  assert.equal((await openPage(booking.links[0])).title, '2 days are booked for you');
 });

@@ -17,7 +17,10 @@ export const scopeOf = ({ id, revision, cover_revision }, following) => ({
   ...(following && { following, cover_revision }),
 });
 
+const schoolsOf = (days) => [...new Set(days.map((day) => day.school_name ?? day.school?.name))];
+
 function Affected({ days }) {
+  const placed = schoolsOf(days).length > 1;
   return [...new Set(days.map((day) => day.assigned_to))].map((user_id) => {
     const theirs = days.filter((day) => day.assigned_to === user_id);
     const holder = holderOf(theirs[0]);
@@ -26,7 +29,7 @@ function Affected({ days }) {
         key={user_id}
         icon={holder ? 'person' : 'person-outline'}
         title={holder ?? 'No teacher'}
-        detail={daysIn(theirs)}
+        detail={[daysIn(theirs), ...(placed ? schoolsOf(theirs) : [])].join(' · ')}
       />
     );
   });
