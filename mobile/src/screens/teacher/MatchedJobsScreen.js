@@ -24,6 +24,9 @@ import CalendarPrompt from './CalendarPrompt';
 // A card that comes or goes above a scrolled list moves nothing in sight. Chromium sees to that by itself.
 const ANCHORED = Platform.OS === 'web' ? undefined : { minIndexForVisible: 0, autoscrollToTopThreshold: 10 };
 
+// Each change to which cards are drawn lays the whole list out again, so they are drawn well ahead and seldom.
+const BATCHES = { windowSize: 7, maxToRenderPerBatch: 6, updateCellsBatchingPeriod: 600 };
+
 const Offer = memo(function Offer({ job, over }) {
   return (
     <JobCard job={job} {...over(job.id)}>
@@ -61,6 +64,7 @@ export default function MatchedJobsScreen() {
       <PagedList
         query={query}
         items={rows}
+        {...BATCHES}
         maintainVisibleContentPosition={ANCHORED}
         header={
           <>
