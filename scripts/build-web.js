@@ -69,7 +69,6 @@ async function writeServiceWorker() {
   if (warnings.length) throw new Error(warnings.join('\n'));
 }
 
-// Brotli's highest quality, 11, takes over twice as long to save another 2%.
 const COMPRESSORS = {
   gz: (bytes) => promisify(gzip)(bytes, { level: 9 }),
   br: (bytes) => promisify(brotliCompress)(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 10 } }),

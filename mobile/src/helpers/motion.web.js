@@ -1,4 +1,4 @@
-// A browser runs CSS transitions by itself, so it is spared Reanimated, which would be a fifth of its script.
+// A browser runs CSS transitions by itself, so it is spared Reanimated, which would add a fifth to its script.
 
 export { Pressable as MovingPressable, View as MovingView } from 'react-native';
 
