@@ -19,7 +19,7 @@ test('a teacher is added, set up by a coordinator and invited by text', async ({
   const desk = await signIn(agency.coordinator, { viewport: { width: 320, height: 640 } });
   await desk.goto(`${agency.url}/app/queue?list=teachers`);
   await expect(row(desk, 'Sample Bare')).toContainText('Cannot match: no subjects, year groups, home or free days');
-  await expect(button(desk, 'Invite all 1')).toBeVisible();
+  await expect(button(desk, 'Invite 1 teacher')).toBeVisible();
   await lookAt(desk, 'roster-list-320');
 
   await button(desk, 'Add a teacher').click();

@@ -59,6 +59,7 @@ async function setPassword(tx, user_id, password_hash) {
   await tx.db.deleteFrom('sign_in_codes').where('user_id', '=', user_id).execute();
   await endOfferLinks(tx, user_id);
   await endSessions(tx, user_id);
+  tx.publish({ type: 'desk' });
   return user_id;
 }
 

@@ -42,12 +42,12 @@ function headingIn(rows, layout) {
 function notesOn([sheet, ...others], read, lines) {
   const isUnread = (_heading, index) => !read.includes(index) && lines.some(({ cells }) => cells[index]);
   const unread = sheet.cells.map((heading, index) => tidy(heading) || `column ${index + 1}`).filter(isUnread);
-  const which = unread.length > MOST_NAMED ? `${unread.length} others` : unread.map(quoted).join(', ');
+  const named = `Columns that are not read: ${unread.map(quoted).join(', ')}.`;
   const unopened = others.filter(({ missing }) => !missing.length).map(({ name }) => quoted(name));
   return [
     unopened.length &&
       `Only the sheet ${quoted(sheet.name)} is read. Save ${unopened.join(', ')} as a file of its own to import it.`,
-    unread.length && `Columns that are not read: ${which}.`,
+    unread.length && (unread.length > MOST_NAMED ? `${unread.length} other columns are not read.` : named),
   ].filter(Boolean);
 }
 

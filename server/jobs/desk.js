@@ -81,7 +81,7 @@ export async function deskJobs(ctx, ids) {
 const bookingsOf = (ctx, id) =>
   all(
     ctx,
-    sql`select b.*, holder.name, u.email as booked_by_email from bookings b
+    sql`select b.*, holder.name, u.name as booked_by_name, u.email as booked_by_email from bookings b
       left join users holder on holder.id = b.user_id left join users u on u.id = b.booked_by
       where b.job_id = ${id} order by b.booked_at, b.id`,
   );

@@ -98,6 +98,7 @@ export async function turnDown(tx, userId, { offer }, reason) {
   await reviewFirstRefusals(tx, { job_ids: [job_id], user_ids: [userId] });
   if (!hidden) tx.publish({ type: 'closed', job_id, reason: 'rejected', user_ids: [userId] });
   tx.publish({ type: 'reach', job_id });
+  if (offer[0].first_until) tx.publish({ type: 'desk' });
 }
 
 export async function rejectJob(tx, user, jobId, reason) {

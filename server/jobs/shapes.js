@@ -37,7 +37,7 @@ const LISTED_AT_DESK = {
 
 const BOOKING = record({
   ...{ user_id: maybe(text), name: maybe(text), accepted: flag, booked_by_email: maybe(text) },
-  ...{ booked_at: text, ended_at: maybe(text), end_reason: maybe(text) },
+  ...{ booked_at: text, booked_by_name: maybe(text), ended_at: maybe(text), end_reason: maybe(text) },
 });
 
 const DAY_OF_COVER = record({

@@ -62,7 +62,9 @@ function changesIn(days) {
 export function wordNotice(days, ofSeveral) {
   const groups = [...groupBy(days, kindOf)].map(([kind, alike]) => ({ kind, days: alike }));
   const [{ kind, days: gravest }] = groups;
-  const lines = groups.flatMap((group) => {
+  const startOf = (group) => group.days.map((each) => each.now.date).sort()[0];
+  const soonestFirst = groups.toSorted((a, b) => startOf(a).localeCompare(startOf(b)));
+  const lines = soonestFirst.flatMap((group) => {
     const told = group.kind === 'changed' ? changesIn(group.days) : linesOf(group.days.map((day) => day.now));
     return groups.length > 1 ? [`${LABELS[group.kind]}:`, ...told] : told;
   });

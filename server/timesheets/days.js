@@ -26,7 +26,7 @@ const daysWhere = (ctx, condition) => sql`
     t.actual_start, t.actual_end, t.break_min, t.hours, t.note, t.coordinator_note, t.version, t.submitted_at,
     t.by_coordinator, coalesce(c.name, c.email) as entered_by_name,
     u.name as teacher_name, u.email as teacher_email, u.phone as teacher_phone,
-    j.subject, j.year_group, j.last_year_group, j.date, j.start_time, j.end_time, j.ends_at,
+    j.subject, j.year_group, j.last_year_group, j.date, j.slot, j.start_time, j.end_time, j.ends_at,
     s.name as school_name, b.booked_at as accepted_at
   from ${BOOKED} ${NAMED}
   left join users c on c.id = t.entered_by

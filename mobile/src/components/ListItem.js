@@ -20,10 +20,14 @@ export default function ListItem({ onPress, label, actions, children, ...props }
   );
 }
 
-/** At a desk, a column `width` wide or with a share of what is left. On a phone, a line of the card. */
-export function Cell({ share = 1, width, children }) {
+/** At a desk, a column `width` wide or with a share of what is left, which may `wrap`. On a phone, a line of the card. */
+export function Cell({ share = 1, width, wrap, children }) {
   const column = width ? { width } : { flex: share };
-  return <View style={[styles.cell, useWide() ? [styles.column, column] : styles.wrapping]}>{children}</View>;
+  return (
+    <View style={[styles.cell, useWide() ? [styles.column, column, wrap && styles.wrapping] : styles.wrapping]}>
+      {children}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({

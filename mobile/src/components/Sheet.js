@@ -127,5 +127,5 @@ const styles = StyleSheet.create({
     paddingLeft: GUTTER,
   },
   content: { gap: 12, padding: GUTTER, paddingTop: 0 },
-  footer: { padding: GUTTER, paddingTop: 8 },
+  footer: { gap: 12, padding: GUTTER, paddingTop: 8 },
 });

@@ -14,6 +14,7 @@ import Touchable from './Touchable';
 
 // The tab that a screen is under when it is opened by its address.
 const PARENTS = {
+  holidays: 'settings',
   hours: 'timesheets',
   pay: 'timesheets',
   review: 'queue',

@@ -19,15 +19,19 @@ export default function ActionSheet({ title, job, about = headlineOf(job), actio
     dispatch(showProblem(error));
     return onClose();
   }
-  return (
-    <Sheet title={title} onClose={onClose}>
-      <Text kind="strong">{`${about}, at ${job.school.name}`}</Text>
-      {children}
+  const footer = (
+    <>
       {problem && <Notice tone="bad" title={problem} />}
       {actions.map(({ run, ...button }) => (
         <Button key={button.title} guard online {...button} onPress={() => run().then(onClose, fail)} />
       ))}
       <Button title="Go back" look="plain" onPress={onClose} />
+    </>
+  );
+  return (
+    <Sheet title={title} footer={footer} onClose={onClose}>
+      <Text kind="strong">{`${about}, at ${job.school.name}`}</Text>
+      {children}
     </Sheet>
   );
 }

@@ -15,8 +15,8 @@ const ENDINGS = {
 
 const at = (instant) => (instant ? `, ${formatInstant(instant, 'ddd D MMM HH:mm')}` : '');
 
-function storyOf({ accepted, booked_by_email, booked_at, ended_at, end_reason }) {
-  const start = accepted ? 'Accepted' : `Booked by ${booked_by_email ?? 'a coordinator'}`;
+function storyOf({ accepted, booked_by_name, booked_by_email, booked_at, ended_at, end_reason }) {
+  const start = accepted ? 'Accepted' : `Booked by ${booked_by_name ?? booked_by_email ?? 'a coordinator'}`;
   return [start + at(booked_at), ended_at && ENDINGS[end_reason] + at(ended_at)].filter(Boolean).join('\n');
 }
 

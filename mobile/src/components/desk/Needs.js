@@ -4,6 +4,7 @@ import { BY_THE_CLOCK, useDeskJobsInfiniteQuery, useUnopenedInfiniteQuery } from
 import { tones, TOUCH } from '@/helpers/theme';
 import Button from '../Button';
 import Icon from '../Icon';
+import MailTrouble from '../mail/MailTrouble';
 import PagedList from '../PagedList';
 import Text from '../Text';
 import Touchable from '../Touchable';
@@ -52,6 +53,7 @@ export function NeedsLine({ needs, open, onPress, style }) {
 export function NeedsList({ needs: { noticeQuery, jobQuery, notices, jobs }, onClose }) {
   const header = (
     <>
+      <MailTrouble />
       {notices.map((notice) => (
         <Unopened key={notice.id} notice={notice} />
       ))}
@@ -64,7 +66,7 @@ export function NeedsList({ needs: { noticeQuery, jobQuery, notices, jobs }, onC
     <PagedList
       query={jobQuery}
       items={jobs}
-      header={notices.length > 0 && header}
+      header={header}
       renderItem={({ item }) => <JobRow dated job={item} />}
       ListFooterComponent={<Button small look="plain" title="Show all jobs" style={styles.back} onPress={onClose} />}
     />

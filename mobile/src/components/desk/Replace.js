@@ -7,11 +7,12 @@ import { teacherApi } from '@/context/teacher-api';
 import { showToast } from '@/context/toast';
 import { useNow } from '@/hooks/useNow';
 import Button from '../Button';
+import Notice from '../Notice';
 import { useSheet } from '../SheetHost';
 import Text from '../Text';
 import Toggle from '../Toggle';
 import ActionSheet from './ActionSheet';
-import { holderOf, outcomeOf } from './status';
+import { daysIn, holderOf, outcomeOf } from './status';
 import WhichDays, { scopeOf, useLaterDays } from './WhichDays';
 
 function consequenceOf({ started, over, no_show }) {
@@ -35,6 +36,7 @@ function ReplaceSheet({ job, open, onClose }) {
   const later = useLaterDays('replace', job);
   const started = job.starts_at <= now;
   const holder = holderOf(job);
+  const ofOthers = later.filter((day) => choices.following && day.assigned_to !== job.assigned_to);
 
   async function run() {
     const fresh = await replace({ ...scopeOf(job, choices.following), ...choices }).unwrap();
@@ -51,6 +53,12 @@ function ReplaceSheet({ job, open, onClose }) {
     >
       <Text>{consequenceOf({ started, over, ...choices })}</Text>
       <WhichDays job={job} later={later} {...choice('following')} />
+      {ofOthers.length > 0 && (
+        <Notice
+          title={`This also replaces ${[...new Set(ofOthers.map(holderOf))].join(' and ')}`}
+          detail={`They lose ${daysIn(ofOthers)}, and are not offered the new job.`}
+        />
+      )}
       {job.date <= londonDate(now) && !over && (
         <Toggle title="Did not turn up" detail="So that they are not paid for it" {...choice('no_show')} />
       )}

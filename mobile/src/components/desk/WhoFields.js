@@ -29,9 +29,9 @@ function UsualFirst({ terms, ...sheet }) {
 }
 
 /** Asked again whenever the details change. */
-function Mismatch({ terms, teacher: { user_id, name } }) {
+function Mismatch({ terms, refusal, teacher: { user_id, name } }) {
   const { currentData } = useMisfitsQuery({ ...filtersOf(terms), user_id }, { skip: !terms });
-  return <Misfit name={name} reasons={currentData} />;
+  return <Misfit name={name} reasons={currentData} refusal={refusal} />;
 }
 
 function AskFirstFields({ terms }) {
@@ -65,7 +65,7 @@ function AskFirstFields({ terms }) {
             ))}
           </Wrap>
           {asked.map((teacher) => (
-            <Mismatch key={teacher.user_id} terms={terms} teacher={teacher} />
+            <Mismatch key={teacher.user_id} terms={terms} teacher={teacher} refusal="They cannot be asked first" />
           ))}
           <ChipsField
             name="first_minutes"

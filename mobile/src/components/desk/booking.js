@@ -12,10 +12,16 @@ import { scopeOf } from './WhichDays';
 
 export const listReasons = (reasons) => reasons.map(({ words }) => `• ${words}`).join('\n');
 
-export function Misfit({ name, reasons = [] }) {
+export function Misfit({ name, reasons = [], refusal }) {
   if (!reasons.length) return null;
-  const tone = reasons.some((reason) => reason.blocks) ? 'bad' : 'warn';
-  return <Notice tone={tone} title={`${name} does not fit this job`} detail={listReasons(reasons)} />;
+  const tone = refusal || reasons.some((reason) => reason.blocks) ? 'bad' : 'warn';
+  return (
+    <Notice
+      tone={tone}
+      title={`${name} does not fit this job${refusal ? `. ${refusal}` : ''}`}
+      detail={listReasons(reasons)}
+    />
+  );
 }
 
 export const AgreedOnPhone = (props) => (

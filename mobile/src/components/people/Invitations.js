@@ -70,5 +70,13 @@ export function InviteAll({ onList }) {
   }
 
   if (!count) return null;
-  return <Button small online icon="mail-outline" title={`Invite all ${count}`} onPress={canMail ? byMail : byText} />;
+  return (
+    <Button
+      small
+      online
+      icon="mail-outline"
+      title={count > 1 ? `Invite all ${count}` : 'Invite 1 teacher'}
+      onPress={canMail ? byMail : byText}
+    />
+  );
 }

@@ -8,8 +8,11 @@ import { copyText } from '@/helpers/clipboard';
 import { palette } from '@/helpers/theme';
 import Button, { ButtonRow } from '../Button';
 import Card from '../Card';
+import Loaded from '../Loaded';
 import Row from '../Row';
 import Text from '../Text';
+
+const TITLE = 'School’s confirmation';
 
 const STATES = {
   sent: ({ sent_at }) => ({ icon: 'checkmark', title: `Emailed ${formatInstant(sent_at)}` }),
@@ -28,8 +31,15 @@ function adviceOn({ mail, contacts }) {
 /** For a coordinator's job page: whether the school has been told who is coming, and the same words to copy. */
 export default function SchoolTold({ job }) {
   const dispatch = useDispatch();
-  const { currentData: confirmation } = useConfirmationQuery(job.id);
+  const query = useConfirmationQuery(job.id);
+  const confirmation = query.currentData;
   const [shown, setShown] = useState(false);
+  if (!confirmation && query.isError && job.assigned_to)
+    return (
+      <Card title={TITLE}>
+        <Loaded query={query} />
+      </Card>
+    );
   if (!confirmation?.text) return null;
   const { mail, contacts, text } = confirmation;
   const advice = adviceOn(confirmation);
@@ -42,7 +52,7 @@ export default function SchoolTold({ job }) {
   const editSchool = () => router.push({ pathname: '/school-form', params: { id: job.school_id } });
 
   return (
-    <Card title="School’s confirmation">
+    <Card title={TITLE}>
       {contacts.map((contact) => (
         <Row
           key={contact.email}

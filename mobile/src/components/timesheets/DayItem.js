@@ -21,7 +21,7 @@ function Remarks({ day: { differences, note, status, coordinator_note, by_coordi
   const notes = [by_coordinator && 'Entered by a coordinator', query, note].filter(Boolean);
   return (
     <>
-      <Differences differences={wide && differences.length ? [differences.join(' · ')] : differences} />
+      <Differences differences={differences} />
       {notes.length > 0 && <Text kind="small">{notes.join(wide ? ' · ' : '\n')}</Text>}
     </>
   );
@@ -42,7 +42,7 @@ const ClaimCells = ({ day, ofOneTeacher }) => (
         <Text kind="smallStrong">{hoursOf(day.hours)}</Text>
       )}
     </Cell>
-    <Cell share={7}>
+    <Cell wrap share={7}>
       <Payments payments={day.payments.slice(-1)} />
       <LowRating day={day} />
       {!day.differences.length && (
@@ -57,7 +57,7 @@ const ClaimCells = ({ day, ofOneTeacher }) => (
 const Line = ({ day, ofOneTeacher }) => (
   <>
     {!ofOneTeacher && (
-      <Cell share={4}>
+      <Cell width={140}>
         <Text kind="smallStrong">{nameOn(day)}</Text>
       </Cell>
     )}
@@ -92,7 +92,7 @@ export default function DayItem({ day, ofOneTeacher }) {
       testID={`day-${day.job_id}`}
       onPress={() => show((close) => <DaySheet day={day} onClose={close} />)}
       actions={
-        <View style={wide && styles.actions}>
+        <View style={wide && [styles.actions, (ofOneTeacher || !isSettled(day.status)) && styles.column]}>
           <DayActions small={wide || !day.id} all={isChased(day, ofOneTeacher)} day={day} />
         </View>
       }
@@ -103,5 +103,6 @@ export default function DayItem({ day, ofOneTeacher }) {
 }
 
 const styles = StyleSheet.create({
-  actions: { minWidth: 172, paddingVertical: 2, alignItems: 'flex-end' },
+  actions: { paddingVertical: 2, alignItems: 'flex-end' },
+  column: { minWidth: 172 },
 });

@@ -1,10 +1,8 @@
-import { router } from 'expo-router';
 import { memo, useEffect, useEffectEvent } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform } from 'react-native';
 import { useSelector } from 'react-redux';
 import AlertPrompts from '@/components/AlertPrompts';
-import Button, { IconButton } from '@/components/Button';
-import EmptyState from '@/components/EmptyState';
+import { IconButton } from '@/components/Button';
 import AcceptButton from '@/components/jobs/AcceptButton';
 import CutShort from '@/components/jobs/CutShort';
 import JobCard from '@/components/jobs/JobCard';
@@ -20,6 +18,7 @@ import { useNow } from '@/hooks/useNow';
 import { useFinger, useStillRows } from '@/hooks/useStill';
 import { isOver } from '@/hooks/useTeacherJob';
 import CalendarPrompt from './CalendarPrompt';
+import NoJobs from './NoJobs';
 
 // A card that comes or goes above a scrolled list moves nothing in sight. Chromium sees to that by itself.
 const ANCHORED = Platform.OS === 'web' ? undefined : { minIndexForVisible: 0, autoscrollToTopThreshold: 10 };
@@ -74,19 +73,10 @@ export default function MatchedJobsScreen() {
             <AlertPrompts />
           </>
         }
-        empty={
-          <View style={styles.empty}>
-            <EmptyState icon="calendar-outline" title="No matching jobs yet — check your availability">
-              <Button role="link" title="Open calendar" onPress={() => router.navigate('/availability')} />
-            </EmptyState>
-          </View>
-        }
+        empty={<NoJobs />}
         ListFooterComponent={<CutShort query={query} />}
         renderItem={({ item }) => <Offer job={item} over={over} />}
       />
     </Screen>
   );
 }
-
-// Keeps "Open calendar" below where the first card's Accept will come, so that a tap there can mean only one thing.
-const styles = StyleSheet.create({ empty: { paddingTop: 64 } });
