@@ -101,6 +101,7 @@ function FormProblem() {
 /** The form's button, under all that should be known before pressing it. */
 export function Submit({ guard, ...props }) {
   const { submitForm, isSubmitting, settle, setStatus, dirty, draft, discard, theirs, base } = useFormikContext();
+  const news = theirs.filter((name) => !STAMPS.includes(name));
   const submit = () => settle().then(submitForm, (error) => setStatus(problemOf(error).message));
   return (
     <>
@@ -110,7 +111,7 @@ export function Submit({ guard, ...props }) {
       <Button
         online
         busy={isSubmitting}
-        guard={theirs.length ? JSON.stringify(pick(base, theirs)) : guard}
+        guard={news.length ? JSON.stringify(pick(base, news)) : guard}
         onPress={submit}
         {...props}
       />
