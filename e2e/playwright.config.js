@@ -1,10 +1,10 @@
 import { defineConfig } from '@playwright/test';
-import { findChromium } from './support/chromium.js';
+import { launchOptions } from './support/chromium.js';
 
 export default defineConfig({
   outputDir: '../test-results',
   fullyParallel: true,
-  workers: 2,
+  workers: '75%',
   // A test that passes only on its second try is listed as flaky.
   retries: process.env.CI ? 1 : 0,
   timeout: 120_000,
@@ -21,6 +21,6 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     // The full browser, since Playwright's own headless shell has no notifications.
     channel: 'chromium',
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: launchOptions(),
   },
 });

@@ -1,5 +1,6 @@
-import { spawnSync } from 'node:child_process';
+import { spawn, spawnSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
+import { once } from 'node:events';
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import path from 'node:path';
@@ -20,6 +21,21 @@ export function step(title, args, { cwd = ROOT, env, progress } = {}) {
   console.error(`\n▸ ${title}`);
   const stdio = ['ignore', progress ? 2 : 1, 2];
   return spawnSync(process.execPath, args, { cwd, stdio, env: { ...process.env, ...env } }).status === 0;
+}
+
+/** The same for a program that runs beside others. Its output is held back until it ends. */
+export async function stepBeside(title, args, { cwd = ROOT, env } = {}) {
+  console.error(`\n▸ ${title}: started`);
+  const child = spawn(process.execPath, args, {
+    cwd,
+    stdio: ['ignore', 'pipe', 'pipe'],
+    env: { ...process.env, ...env },
+  });
+  const output = [];
+  for (const stream of [child.stdout, child.stderr]) stream.on('data', (chunk) => output.push(chunk));
+  const [code] = await once(child, 'close');
+  console.log(`\n▸ ${title}\n${Buffer.concat(output)}`);
+  return code === 0;
 }
 
 export function expo(title, args, settings) {

@@ -2,7 +2,7 @@ import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { findChromium } from '../e2e/support/chromium.js';
 import { findPostgres, startCluster } from '../test/support/cluster.js';
-import { installed, ROOT, step } from './steps.js';
+import { installed, ROOT, step, stepBeside } from './steps.js';
 
 // Runs every suite, or those named: npm test -- sqlite app
 
@@ -14,8 +14,8 @@ const filesIn = (folder) =>
 // The soak imports the app's push service, whose package leaves its module type to Metro.
 const QUIET = '--disable-warning=MODULE_TYPELESS_PACKAGE_JSON';
 
-const nodeTests = (title, folders, env) =>
-  step(title, [QUIET, '--test', '--test-reporter=spec', ...folders.flatMap(filesIn)], { env });
+const nodeTests = (run, title, folders, env) =>
+  run(title, [QUIET, '--test', '--test-reporter=spec', ...folders.flatMap(filesIn)], { env });
 
 /** A missing program skips its suite on a laptop, and fails the run in CI. */
 function missing(advice) {
@@ -24,36 +24,46 @@ function missing(advice) {
 }
 
 const SUITES = {
-  sqlite: () => nodeTests('Rules, and the server on SQLite', ['test/rules', 'test']),
+  sqlite: (run) => nodeTests(run, 'Rules, and the server on SQLite', ['test/rules', 'test']),
 
-  async postgres() {
+  async postgres(run) {
     if (!findPostgres())
       return missing('PostgreSQL was not found. Install it, with initdb on PATH, to test on it too.');
     const cluster = await startCluster();
     try {
-      return nodeTests('The server on PostgreSQL', ['test', 'test/postgres'], { TEST_POSTGRES_URL: cluster.url });
+      return await nodeTests(run, 'The server on PostgreSQL', ['test', 'test/postgres'], {
+        TEST_POSTGRES_URL: cluster.url,
+      });
     } finally {
       cluster.remove();
     }
   },
 
-  app: () =>
-    step('The app under the iOS and Android presets', [installed('jest/bin/jest')], { cwd: path.join(ROOT, 'mobile') }),
+  app: (run) =>
+    run('The app under the iOS and Android presets', [installed('jest/bin/jest')], { cwd: path.join(ROOT, 'mobile') }),
 
-  browser() {
+  browser(run) {
     const playwright = installed('@playwright/test/cli');
     if (!findChromium() && !step('Fetching Chromium', [playwright, 'install', 'chromium'])) {
       return missing('Chromium was not found. Install it (apt install chromium), or set CHROMIUM_PATH to Chrome.');
     }
-    return step('The app in Chromium', [playwright, 'test', '--config', 'e2e']);
+    return run('The app in Chromium', [playwright, 'test', '--config', 'e2e']);
   },
 };
 
 const names = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(SUITES);
-const failed = [];
 for (const name of names) {
   if (!Object.hasOwn(SUITES, name)) throw new Error(`No suite is called ${name}. Choose from: ${Object.keys(SUITES)}`);
-  if (!(await SUITES[name]())) failed.push(name);
 }
+
+// The browser's suite is the longest, so the others take turns beside it.
+const lanes = [names.filter((name) => name === 'browser'), names.filter((name) => name !== 'browser')];
+const run = lanes.every((lane) => lane.length) ? stepBeside : step;
+const failed = [];
+await Promise.all(
+  lanes.map(async (lane) => {
+    for (const name of lane) if (!(await SUITES[name](run))) failed.push(name);
+  }),
+);
 if (failed.length) console.error(`\nFailed: ${failed.join(', ')}`);
 process.exitCode = failed.length ? 1 : 0;

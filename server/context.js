@@ -40,7 +40,8 @@ export async function openContext(config, { clock = Date.now, onMigration } = {}
     anyOf: engine.anyOf,
     events: new EventEmitter(),
     now: () => new Date(clock()).toISOString(),
-    close: () => engine.close(),
+    // Until it is disabled, it slows every promise in the process.
+    close: () => engine.close().finally(() => transactions.disable()),
   };
   const transactions = new AsyncLocalStorage();
 

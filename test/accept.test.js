@@ -5,10 +5,10 @@ import { refused } from './support/client.js';
 
 test('200 teachers accept one job at once: one has it, and 199 are told it is taken', async (t) => {
   const agency = await startAgency(t);
-  const teachers = await Promise.all(Array.from({ length: 200 }, () => agency.teacher()));
+  const teachers = await agency.crowd(200);
   const job = await agency.job();
 
-  const replies = await Promise.all(teachers.map((teacher) => teacher.accept(job)));
+  const replies = await Promise.all(teachers.map((teacher) => teacher.send('POST', `/jobs/${job.id}/accept`)));
 
   const losers = replies.filter((reply) => reply.status !== 200).map((reply) => [reply.status, reply.body]);
   assert.deepEqual(losers, Array(199).fill([409, { code: 'taken', message: 'Job already taken' }]));

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { Agent, request } from 'node:http';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { digest } from '../server/accounts/secrets.js';
@@ -120,10 +121,29 @@ function* requestsFor({ method, url, schema }, story, good) {
   }
 }
 
+/** Gives `{status, text}`. Over so many requests, fetch would cost more than the server does. */
+async function send(address, { body, ...options }) {
+  if (body instanceof FormData) {
+    const reply = await fetch(address, { ...options, body });
+    return { status: reply.status, text: await reply.text() };
+  }
+  const bytes = Buffer.from(body instanceof URLSearchParams ? String(body) : (body ?? ''));
+  return new Promise((resolve, reject) => {
+    request(address, options, (reply) => {
+      let text = '';
+      reply.on('data', (chunk) => (text += chunk)).on('end', () => resolve({ status: reply.statusCode, text }));
+    })
+      .on('error', reject)
+      .setHeader('content-length', bytes.length)
+      .end(bytes);
+  });
+}
+
 test(`junk in any part of a request to any route is never a server error (seed ${seed})`, async (t) => {
   const { agency, routes, story } = await agencyWithRoutes(t);
   const good = goodValues(agency, story);
   const people = { teacher: story.teacher, coordinator: agency.coordinator };
+  const agent = new Agent({ keepAlive: true });
   const faults = [];
   const statuses = new Set();
 
@@ -140,9 +160,9 @@ test(`junk in any part of a request to any route is never a server error (seed $
       for (const { path, query, type, body } of requests) {
         const address = `${path}?${formOf(query)}`;
         const headers = { authorization: `Bearer ${caller.token}`, ...(type && { 'content-type': type }) };
-        const reply = await fetch(agency.url + address, { method: route.method, redirect: 'manual', headers, body });
+        const reply = await send(agency.url + address, { method: route.method, agent, headers, body });
         statuses.add(reply.status);
-        if (isFault(reply.status, await reply.text())) faults.push(`${route.method} ${address} ${body}`.slice(0, 400));
+        if (isFault(reply.status, reply.text)) faults.push(`${route.method} ${address} ${body}`.slice(0, 400));
       }
     }
     await Promise.all([sendTheRest(), sendTheRest(), sendTheRest()]);

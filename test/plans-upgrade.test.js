@@ -57,9 +57,10 @@ test('a stored plan that cannot be redrawn is left whole and logged, and only a 
 
 test('a redrawing that is cut short sends nothing, and is done again at the next request', async (t) => {
   const { ctx, teacher, plan } = await upgradedWithPlan(t, 'plan.jpg', await photographOf('jpeg'));
-  t.mock.method(ctx, 'write', () => Promise.reject(new Error('Cut short, as this test meant')), { times: 1 });
+  const write = t.mock.method(ctx, 'write', () => Promise.reject(new Error('Cut short, as this test meant')));
 
   await refused(teacher.send('GET', plan), 500);
+  write.mock.restore();
   assert.equal((await contentsOf(ctx)).tables.plans_to_redraw.length, 1);
   const { width, height, exif } = await sharp(await teacher.get(plan)).metadata();
   assert.deepEqual([width, height, exif], [20, 30, undefined]);

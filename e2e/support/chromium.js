@@ -9,3 +9,14 @@ export const findChromium = () =>
   process.env.PATH.split(path.delimiter)
     .flatMap((folder) => NAMES.map((name) => path.join(folder, name)))
     .find(existsSync);
+
+// Chromium heeds only the last --disable-features, so this repeats those of Playwright's that matter here. The last two
+// would start a renderer for the address bar of every window.
+const UNWANTED = [
+  ...['AvoidUnnecessaryBeforeUnloadCheckSync', 'AvoidCorsURLLoaderRestartOnRedirect', 'DestroyProfileOnBrowserClose'],
+  ...['HttpsUpgrades', 'HttpsFirstBalancedModeAutoEnable', 'PaintHolding', 'MediaRouter', 'LensOverlay', 'AimEnabled'],
+  ...['OptimizationHints', 'NetworkTimeServiceQuerying', 'PreconnectToSearch'],
+  ...['WebUIOmniboxPopup', 'WebUIOmniboxAimPopup'],
+];
+
+export const launchOptions = () => ({ executablePath: findChromium(), args: [`--disable-features=${UNWANTED}`] });

@@ -84,6 +84,19 @@ export async function populate(ctx, url) {
     };
   }
 
+  /** Many teachers who match by default, made the quick way: added, with no application. */
+  const crowd = (count, dates = [day(1)]) =>
+    Promise.all(
+      Array.from({ length: count }, async () => {
+        const email = `${randomUUID()}@sample.example`;
+        const form = { ...PROFILE, name: APPLICATION.legal_name, phone: APPLICATION.phone, email };
+        const { user_id: id } = await coordinator.post('/coordinator/teachers', form);
+        const person = await signInAgain({ id, email });
+        await person.put('/me/availability', { days: dates.map((date) => ({ date, slot: 'full' })) });
+        return person;
+      }),
+    );
+
   const school = (details) =>
     coordinator.post('/coordinator/schools', {
       name: 'Uskside High School',
@@ -113,6 +126,7 @@ export async function populate(ctx, url) {
     signInAgain,
     applicant,
     teacher,
+    crowd,
     school,
     jobForm,
     job: (details) => coordinator.post('/coordinator/jobs', jobForm(details)),

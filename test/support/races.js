@@ -10,7 +10,7 @@ const holdersOf = async ({ coordinator }, jobs) =>
 
 /** 200 teachers race for a run by any of its days, and then against a coordinator's booking. It needs four dates. */
 export async function raceCrowd(agency, [single, ...dates], on = (_index, person) => person) {
-  const teachers = await Promise.all(Array.from({ length: 200 }, () => agency.teacher(marks([single, ...dates]))));
+  const teachers = await agency.crowd(200, [single, ...dates]);
   const accept = (jobs) =>
     teachers.map((teacher, index) => on(index, teacher).send('POST', `/jobs/${jobs[index % jobs.length].id}/accept`));
 

@@ -66,7 +66,7 @@ export async function playStory(agency, details) {
   const pathOf = (url) =>
     url
       .replace(':id/timesheet', `${worked.id}/timesheet`)
-      .replace(/(\w+)\/:id/, (match, kind) => `${kind}/${ids[kind]}`)
+      .replace(/\b(\w+)\/:id/, (match, kind) => `${kind}/${ids[kind]}`)
       .replace(':user_id', teacher.id)
       .replace(':picture', 'taking-a-job.png')
       .replace(':secret/', `${secrets.held}/`)
