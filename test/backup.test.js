@@ -12,7 +12,7 @@ import { serve } from '../server/serve.js';
 import { startAgency } from './support/agency.js';
 import { apiClient, multipart } from './support/client.js';
 import { contentsOf } from './support/contents.js';
-import { savedRows, storeAs } from './support/formats.js';
+import { RELEASED, savedRows, storeAs } from './support/formats.js';
 import { emptyTarget, newFolder, refusalOf, succeed } from './support/operator.js';
 import { PASSWORD, PDF } from './support/people.js';
 import { signInAs } from './support/sign-in.js';
@@ -145,4 +145,29 @@ test('no command migrates an older release’s database, and its backup is one t
     assert.equal(backup.prepare(`select count(*) from ${table}`).pluck().get(), saved.length, table);
   }
   await succeed(['restore', dir], (await emptyTarget(t)).env);
+});
+
+test('the saved sample of the last release, which has a row in every table, survives a backup and a restore', async (t) => {
+  const [source, target, dir] = [await emptyTarget(t), await emptyTarget(t), await newFolder(t)];
+  await storeAs(source.env, RELEASED.at(-1));
+  const { sessions, ...original } = (await source.read(contentsOf)).tables;
+  for (const name of await source.read(uploadsInUse))
+    await writeFile(path.join(source.env.DATA_DIR, 'uploads', name), PDF);
+  await succeed(['backup', dir], source.env);
+  await succeed(['restore', dir], target.env);
+  const { sessions: doubted, ...restored } = (await target.read(contentsOf)).tables;
+  assert.equal(doubted.length, sessions.length);
+  assert.deepEqual(restored, original);
+});
+
+test('a backup keeps a pause by a newer colleague, and a lesson plan that no job has yet', async (t) => {
+  const agency = await startAgency(t);
+  const [teacher, colleague] = [await agency.teacher(), await agency.account('coordinator')];
+  await colleague.put(`/coordinator/teachers/${teacher.id}/paused`);
+  await colleague.post('/coordinator/lesson-plans', multipart(PDF));
+  const [dir, target] = [await newFolder(t), await emptyTarget(t)];
+  await succeed(['backup', dir], agency.env);
+  await succeed(['restore', dir], target.env);
+  const [original, restored] = [await contentsOf(agency.ctx), await target.read(contentsOf)];
+  assert.deepEqual([restored.tables.users, restored.uploads], [original.tables.users, original.uploads]);
 });

@@ -1,11 +1,8 @@
 import assert from 'node:assert/strict';
-import { readdirSync } from 'node:fs';
 import { test } from 'node:test';
-import { savedRows, serveUpgraded } from './support/formats.js';
+import { RELEASED, savedRows, serveUpgraded } from './support/formats.js';
 import { PASSWORD } from './support/people.js';
 import { signInAs } from './support/sign-in.js';
-
-const RELEASED = readdirSync(new URL('formats', import.meta.url)).map((file) => file.replace('.jsonl', ''));
 
 for (const format of RELEASED) {
   test(`a database in format ${format} opens, with its people, jobs and timesheets`, async (t) => {
@@ -22,7 +19,7 @@ for (const format of RELEASED) {
       mine.map((job) => job.segment),
       ['upcoming', 'completed'],
     );
-    const [timesheet] = await coordinator.list('/coordinator/timesheets');
+    const timesheet = (await coordinator.list('/coordinator/timesheets')).find((each) => each.job_id === mine[1].id);
     assert.deepEqual([timesheet.hours, timesheet.status, timesheet.feedback.rating], [6.5, 'queried', 4]);
     assert.equal((await teacher.get('/applications/me')).documents.length, 1);
     assert.equal((await teacher.get('/places?search=np204ur')).items[0].kind, 'postcode');

@@ -1,10 +1,14 @@
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { readConfig } from '../../server/config.js';
 import { withContext } from '../../server/context.js';
 import { serveByClock } from './clock.js';
 import { emptyStorage } from './storage.js';
 
 // The files in formats/ stand for agencies' data, so they never change. scripts/save-format.js writes a new one.
+
+export const RELEASED = readdirSync(new URL('../formats', import.meta.url))
+  .map((file) => file.replace('.jsonl', ''))
+  .sort();
 
 export const SAVED_AT = '2027-01-12T18:30:00Z';
 
