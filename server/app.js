@@ -17,7 +17,7 @@ import { handleError } from './http/errors.js';
 import { notFound } from './errors.js';
 import { loggerAt } from './http/log.js';
 import { serveOpenApi } from './http/openapi.js';
-import { flag, record } from './http/replies.js';
+import { flag, record, serializeLazily } from './http/replies.js';
 import { takeTurns } from './http/turns.js';
 import { useYupSchemas } from './http/validation.js';
 import { webAppRoutes } from './http/web-app.js';
@@ -26,6 +26,7 @@ import { boardRoutes } from './jobs/board-routes.js';
 import { coordinatorJobRoutes } from './jobs/coordinator-routes.js';
 import { teacherJobRoutes } from './jobs/teacher-routes.js';
 import { leavingRoutes } from './leaving/routes.js';
+import { manualRoutes } from './manual/routes.js';
 import { offerRoutes } from './offers/routes.js';
 import { openLiveChannel } from './push/live.js';
 import { pushRoutes } from './push/routes.js';
@@ -57,6 +58,7 @@ const FEATURES = [
   boardRoutes,
   pushRoutes,
   timesheetRoutes,
+  manualRoutes,
   webAppRoutes,
 ];
 
@@ -95,6 +97,7 @@ export async function buildApp(ctx, { onRoute } = {}) {
   await app.register(multipart, { limits: MULTIPART_LIMITS });
   await app.register(staticFiles, { root: ctx.uploadsDir, serve: false, preCompressed: true });
   useYupSchemas(app);
+  app.setSerializerCompiler(serializeLazily);
   takeTurns(app);
   enforceAccess(app, (token, { routeOptions }) => userOfToken(routeOptions.config.urgent ? ctx.urgent : ctx, token));
   app.setErrorHandler(handleError);
