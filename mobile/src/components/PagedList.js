@@ -10,7 +10,15 @@ import Loaded from './Loaded';
 import { useColumn } from './Screen';
 
 /** A list that loads more as it scrolls and refreshes on a pull. `items` overrides the query's own. */
-export default function PagedList({ query, items = itemsOf(query.currentData), header, empty, style, ...props }) {
+export default function PagedList({
+  query,
+  items = itemsOf(query.currentData),
+  header,
+  empty,
+  style,
+  List = FlatList,
+  ...props
+}) {
   const wide = useWide();
   const column = useColumn();
   useRetry(query);
@@ -22,7 +30,7 @@ export default function PagedList({ query, items = itemsOf(query.currentData), h
   }
 
   return (
-    <FlatList
+    <List
       data={items}
       keyExtractor={(item) => item.id ?? item.user_id}
       contentContainerStyle={[column, styles.content, wide && styles.lines, style]}

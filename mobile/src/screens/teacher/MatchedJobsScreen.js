@@ -8,6 +8,7 @@ import CutShort from '@/components/jobs/CutShort';
 import JobCard from '@/components/jobs/JobCard';
 import Today from '@/components/jobs/Today';
 import UnreadNotices from '@/components/jobs/UnreadNotices';
+import LongList from '@/components/LongList';
 import Lookout from '@/components/Lookout';
 import PagedList from '@/components/PagedList';
 import Screen from '@/components/Screen';
@@ -22,9 +23,6 @@ import NoJobs from './NoJobs';
 
 // A card that comes or goes above a scrolled list moves nothing in sight. Chromium sees to that by itself.
 const ANCHORED = Platform.OS === 'web' ? undefined : { minIndexForVisible: 0, autoscrollToTopThreshold: 10 };
-
-// Each change to which cards are drawn lays the whole list out again, so they are drawn well ahead and seldom.
-const BATCHES = { windowSize: 7, maxToRenderPerBatch: 6, updateCellsBatchingPeriod: 600 };
 
 const Offer = memo(function Offer({ job, over }) {
   return (
@@ -63,7 +61,7 @@ export default function MatchedJobsScreen() {
       <PagedList
         query={query}
         items={rows}
-        {...BATCHES}
+        List={LongList}
         maintainVisibleContentPosition={ANCHORED}
         header={
           <>
