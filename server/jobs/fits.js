@@ -9,6 +9,8 @@ import { idsOf } from './rows.js';
 
 // How teachers fit a job that is stored, or one that is still a form.
 
+const DAYS_PER_COUNT = 5;
+
 const TEXTS = [
   'id',
   'offer_id',
@@ -103,7 +105,9 @@ export async function previewJob(ctx, form) {
     );
     return days.map(({ date }) => rows.find((row) => row.date === date) ?? { date, matched: 0, free: 0 });
   }
-  const days = await count(singly(run));
+  const days = [];
+  while (days.length < run.length)
+    days.push(...(await count(singly(run.slice(days.length, days.length + DAYS_PER_COUNT)))));
   const [{ matched, free }] = run.length > 1 ? await count(run, sql`and j.id = ${run[0].id}`) : days;
   return { matched, free, days };
 }
