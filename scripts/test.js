@@ -56,8 +56,11 @@ for (const name of names) {
   if (!Object.hasOwn(SUITES, name)) throw new Error(`No suite is called ${name}. Choose from: ${Object.keys(SUITES)}`);
 }
 
-// The browser's suite is the longest, so the others take turns beside it.
-const lanes = [names.filter((name) => name === 'browser'), names.filter((name) => name !== 'browser')];
+// The app's suites run beside the server's.
+const lanes = [
+  ['app', 'browser'],
+  ['sqlite', 'postgres'],
+].map((lane) => lane.filter((name) => names.includes(name)));
 const run = lanes.every((lane) => lane.length) ? stepBeside : step;
 const failed = [];
 await Promise.all(
