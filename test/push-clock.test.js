@@ -5,10 +5,11 @@ import { phoneOf, until } from './support/phone.js';
 
 const YEAR_MINUTES = 365 * 24 * 60;
 
-/** Does `work` while both the server's clock and the machine's are a year ahead. */
-async function aYearAhead(t, work) {
+/** Does `work` while the server's clock and the machine's are a year ahead, once that year's reminders have gone out. */
+async function aYearAhead(t, agency, work) {
   const { now } = Date;
   const wrong = t.mock.method(Date, 'now', () => now() + YEAR_MINUTES * 60_000);
+  await agency.worker.catchUp();
   const result = await work();
   wrong.mock.restore();
   return result;
@@ -32,7 +33,7 @@ for (const [name, mishap] of Object.entries(MISHAPS)) {
   test(`a phone that ${name} while the clock was a year ahead is owed what follows, and no more`, async (t) => {
     const agency = await startAgency(t);
     const teacher = await agency.teacher();
-    const phone = await aYearAhead(t, async () => {
+    const phone = await aYearAhead(t, agency, async () => {
       await teacher.post('/me/push/test');
       return mishap(t, teacher, agency);
     });
@@ -49,7 +50,7 @@ for (const [name, mishap] of Object.entries(MISHAPS)) {
 test('after the clock is put back, the list leads with the latest, and Mark all as read spares what it did not show', async (t) => {
   const agency = await startAgency(t);
   const teacher = await agency.teacher();
-  await aYearAhead(t, () => teacher.post('/me/push/test'));
+  await aYearAhead(t, agency, () => teacher.post('/me/push/test'));
   const [shown] = await teacher.list('/notifications');
   await agency.job();
   await teacher.post('/notifications/read', { up_to: shown.id });
@@ -69,5 +70,5 @@ test('a phone that asks while the clock is ahead is still owed its alert and its
     const { owed: records } = await teacher.post('/me/push/poll', { device_id });
     return records.map((record) => record.kind).filter((kind) => ['match', 'booked'].includes(kind));
   }
-  assert.deepEqual([await aYearAhead(t, owed), await owed()], [[], ['match', 'booked']]);
+  assert.deepEqual([await aYearAhead(t, agency, owed), await owed()], [[], ['match', 'booked']]);
 });
