@@ -23,9 +23,8 @@ export function step(title, args, { cwd = ROOT, env, progress } = {}) {
   return spawnSync(process.execPath, args, { cwd, stdio, env: { ...process.env, ...env } }).status === 0;
 }
 
-/** The same for a program that runs beside others. Its output is held back until it ends. */
-export async function stepBeside(title, args, { cwd = ROOT, env } = {}) {
-  console.error(`\n▸ ${title}: started`);
+/** Runs a Node program beside others, and gives `{passed, output}`. */
+export async function stepBeside(args, { cwd = ROOT, env } = {}) {
   const child = spawn(process.execPath, args, {
     cwd,
     stdio: ['ignore', 'pipe', 'pipe'],
@@ -34,8 +33,7 @@ export async function stepBeside(title, args, { cwd = ROOT, env } = {}) {
   const output = [];
   for (const stream of [child.stdout, child.stderr]) stream.on('data', (chunk) => output.push(chunk));
   const [code] = await once(child, 'close');
-  console.log(`\n▸ ${title}\n${Buffer.concat(output)}`);
-  return code === 0;
+  return { passed: code === 0, output: String(Buffer.concat(output)) };
 }
 
 export function expo(title, args, settings) {

@@ -39,16 +39,16 @@ export async function enterCredentials(page, email, action) {
 /** Gives a check that the app has drawn a screen, made the fetches that follow its socket's connecting, and is idle. */
 function watchStartUp(page) {
   const waiting = new Set();
-  let [connected, refreshed] = [false, false];
-  page.on('websocket', (socket) => socket.on('framereceived', ({ payload }) => (connected ||= /^40/.test(payload))));
+  // The app asks who is signed in as it starts, and again with everything else once its socket has connected.
+  let askedWho = 0;
   page.on('request', (request) => {
-    if (!connected || request.resourceType() !== 'xhr') return;
+    if (request.resourceType() !== 'xhr') return;
     waiting.add(request);
-    refreshed ||= request.method() === 'GET' && request.url().endsWith('/me');
+    if (request.method() === 'GET' && request.url().endsWith('/me')) askedWho++;
   });
   for (const ending of ['requestfinished', 'requestfailed']) page.on(ending, (request) => waiting.delete(request));
   return async () => {
-    if (!refreshed || waiting.size) return false;
+    if (askedWho < 2 || waiting.size) return false;
     const [screens, spinners] = await Promise.all(['main', 'progressbar'].map((role) => page.getByRole(role).count()));
     return screens > 0 && spinners === 0 && waiting.size === 0;
   };
@@ -79,11 +79,14 @@ export const test = base.extend({
   },
 
   /** Gives `open(url)`, a browser of its own at that address. An error or another host in any of them fails the test. */
-  async open({ browser, t }, use) {
+  async open({ browser, t }, use, { project }) {
     const faults = [];
-    await use(async (url, options) => {
-      const context = await browser.newContext({ permissions: ['notifications'], ...options });
+    await use(async (url, { permissions = ['notifications'], ...options } = {}) => {
+      const context = await browser.newContext({ permissions, ...options });
       t.after(() => context.close());
+      // The shell says "denied" whatever was granted.
+      if (project.name === 'shell' && permissions.includes('notifications'))
+        await context.addInitScript(() => Object.defineProperty(Notification, 'permission', { value: 'granted' }));
       const page = await context.newPage();
       page.on('pageerror', (error) => faults.push(error.stack));
       page.on(

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 import { refused } from '../support/client.js';
 import { startCluster } from '../support/cluster.js';
 import { deploy, via } from '../support/deployment.js';
@@ -7,12 +7,10 @@ import { PASSWORD } from '../support/people.js';
 import { phoneOf, until } from '../support/phone.js';
 import { refresh, visitSignIn } from '../support/sign-in.js';
 
-// A cluster of its own, since the other tests are using theirs.
-const cluster = await startCluster();
-after(cluster.remove);
-
 test('while PostgreSQL restarts, callers are told so; afterwards alerts cross processes again', async (t) => {
-  const agency = await deploy(t, { processes: 2, clusterUrl: cluster.url });
+  // A cluster of its own, since the other tests are using theirs.
+  const cluster = await startCluster();
+  const agency = await deploy(t, { processes: 2, clusterUrl: cluster.url }).finally(() => t.after(cluster.remove));
   const teacher = await agency.teacher();
   const phone = await phoneOf(t, via(agency.servers[1], teacher));
   const post = () => agency.coordinator.send('POST', '/coordinator/jobs', agency.jobForm());

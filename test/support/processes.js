@@ -15,11 +15,11 @@ export async function freePort() {
   return port;
 }
 
-/** Runs the command to its end, and gives `{code, stdout, stderr}`. */
+/** Runs the command to its end, and gives `{code, stdout, stderr}`. It is over too soon to gain from optimising. */
 export const runCommand = (args, env, input = '') =>
   new Promise((resolve) => {
     const done = (error, stdout, stderr) => resolve({ code: error?.code ?? 0, stdout, stderr });
-    execFile(process.execPath, [CLI, ...args], { env: environment(env) }, done).stdin.end(input);
+    execFile(process.execPath, ['--no-opt', CLI, ...args], { env: environment(env) }, done).stdin.end(input);
   });
 
 /** The server as a process of its own. `stop(signal)` resolves to its exit code. */

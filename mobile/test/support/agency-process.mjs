@@ -6,13 +6,18 @@ import { startAgency } from '../../../test/support/agency.js';
 
 // The real server, on in-memory SQLite in a process of its own, doing what the messages from a Jest test ask.
 
-const agency = await startAgency(
-  { after: (end) => process.once('disconnect', end) },
-  { startAt: Date.now(), inMemory: true, env: { AGENCY_NAME: 'Sample Supply' } },
-);
+const endings = [];
+let agency;
 
 const commands = {
-  ...agency,
+  async start() {
+    agency = await startAgency(
+      { after: (end) => endings.push(end) },
+      { startAt: Date.now(), inMemory: true, env: { AGENCY_NAME: 'Sample Supply' } },
+    );
+    return { url: agency.url, coordinator: agency.coordinator };
+  },
+  stop: () => endings.pop()?.(),
   call: ({ token }, method, path, body) => apiClient(agency.url, token)[method](path, body),
   attachPlan: (job, base64) =>
     agency.coordinator.post(`/coordinator/jobs/${job.id}/lesson-plan`, multipart(Buffer.from(base64, 'base64'))),
@@ -37,9 +42,10 @@ const commands = {
 
 process.on('message', async ({ id, name, args }) => {
   try {
-    process.send({ id, result: await commands[name](...args) });
+    process.send({ id, result: await (commands[name] ?? agency[name])(...args) });
   } catch (error) {
     process.send({ id, error: error.message });
   }
 });
-process.send({ url: agency.url, coordinator: agency.coordinator });
+process.once('disconnect', commands.stop);
+process.send('ready');

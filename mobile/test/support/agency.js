@@ -16,12 +16,16 @@ const COMMANDS = [
   'endSignIns',
   'copyJob',
   'countOwed',
+  'stop',
 ];
 
-/** The real server with the helpers of the server's own tests, each of which here returns a promise. */
-export async function startAgency() {
+/**
+ * A process for the real server. Each `startAgency()` gives a new one, with the helpers of the server's own tests, each
+ * of which here returns a promise.
+ */
+export async function startHost() {
   const child = fork(require.resolve('./agency-process.mjs'), { execArgv: [] });
-  const [ready] = await once(child, 'message');
+  await once(child, 'message');
   let asked = 0;
 
   const ask = (name, args) =>
@@ -37,10 +41,11 @@ export async function startAgency() {
     });
 
   return {
-    ...ready,
-    ...Object.fromEntries(COMMANDS.map((name) => [name, (...args) => ask(name, args)])),
+    startAgency: async () => ({
+      ...(await ask('start', [])),
+      ...Object.fromEntries(COMMANDS.map((name) => [name, (...args) => ask(name, args)])),
+    }),
     async stop() {
-      if (!child.connected) return;
       child.disconnect();
       await once(child, 'exit');
     },

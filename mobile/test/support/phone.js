@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { startAgency } from './agency';
+import { startHost } from './agency';
 import { connect } from './network';
 
 export async function until(check) {
@@ -187,9 +187,14 @@ export async function switchedOff(world) {
 /** Gives each test a new server, a new phone, and a teacher who is signed in on it and matches `agency.job()`. */
 export function setUpPhone() {
   const world = {};
+  let host;
+  beforeAll(async () => {
+    host = await startHost();
+  });
+  afterAll(() => host.stop());
   beforeEach(async () => {
     betweenTests = false;
-    world.agency = await startAgency();
+    world.agency = await host.startAgency();
     world.teacher = await world.agency.signInAgain(await world.agency.teacher(), { expiring: true });
     world.phone = global.phone = createPhone(world.agency);
     world.phone.holdsSignInOf(world.teacher);
