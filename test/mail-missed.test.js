@@ -24,6 +24,19 @@ test('an offer that a pause kept from being emailed goes once when the pause end
   }
 });
 
+test('an offer that a clash kept from being emailed goes once when that booking is cancelled, and not for an edit', async (t) => {
+  const agency = await agencyWithMail(t);
+  const teacher = await agency.reader();
+  const held = await agency.job({ slot: 'am', book_user_id: teacher.id, told: true });
+  await agency.job({ start_time: '09:15' });
+  const offers = async () => (await agency.mailAfter(3)).filter(({ text }) => text.includes('09:15')).length;
+  const counts = [await offers()];
+  await agency.edit(held, { notes: 'Room 4' });
+  counts.push(await offers());
+  await agency.act(held, 'cancel');
+  assert.deepEqual([...counts, await offers(), await offers()], [0, 0, 1, 0]);
+});
+
 test('a teacher who was booked before joining is sent that booking once their address is confirmed', async (t) => {
   const agency = await agencyWithMail(t);
   const teacher = await addedTeacher(agency);

@@ -124,6 +124,14 @@ export async function wordAlerts(ctx, alerts) {
   });
 }
 
+/** The ids of these teachers' alerts to offers that clash with a job that they hold. */
+export async function clashingAlerts(ctx, userIds) {
+  if (!userIds.length) return [];
+  const alerts = sql`select ${sql.raw(alertId('m.offer_id', 'm.user_id'))} as id from ${matches(ctx)} as m
+    where m.user_id ${ctx.anyOf(userIds)} and m.clash_date is not null`;
+  return distinct(await all(ctx, alerts), 'id').filter(Boolean);
+}
+
 /** When a job is reopened or its terms change, nobody has yet had the news of it as it now is. Call it after the change. */
 export async function forgetReach(tx, jobs) {
   const offers = await all(
