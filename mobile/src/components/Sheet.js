@@ -48,7 +48,17 @@ function Arrival() {
   return null;
 }
 
-/** A bottom sheet, shown for as long as it is mounted. A `tall` one holds a list that scrolls by itself. */
+/** What scrolls in a sheet, above a `footer` that stays in sight. */
+export const SheetBody = ({ footer, children }) => (
+  <>
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      {children}
+    </ScrollView>
+    {footer && <View style={styles.footer}>{footer}</View>}
+  </>
+);
+
+/** A bottom sheet, shown for as long as it is mounted. What a `tall` one holds scrolls by itself. */
 export default function Sheet({ title, onClose, tall, footer, children }) {
   const insets = useSafeAreaInsets();
   const animation = useReducedMotion() ? 'none' : 'fade';
@@ -88,16 +98,7 @@ export default function Sheet({ title, onClose, tall, footer, children }) {
                 </Notice>
               </View>
             )}
-            <Hold value={hold}>
-              {tall ? (
-                children
-              ) : (
-                <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-                  {children}
-                </ScrollView>
-              )}
-              {footer && <View style={styles.footer}>{footer}</View>}
-            </Hold>
+            <Hold value={hold}>{tall ? children : <SheetBody footer={footer}>{children}</SheetBody>}</Hold>
           </View>
         </KeyboardAvoidingView>
       </Layer>

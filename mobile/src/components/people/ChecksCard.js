@@ -13,7 +13,7 @@ import { DateField, typedDate } from '../form/ReadFields';
 import TextField from '../form/TextField';
 import Loaded from '../Loaded';
 import Row from '../Row';
-import Sheet from '../Sheet';
+import Sheet, { SheetBody } from '../Sheet';
 import Tag from '../Tag';
 import Text from '../Text';
 import { clearanceTag } from './standing';
@@ -49,24 +49,25 @@ function ChecksSheet({ id, checks, onClose }) {
   }
 
   return (
-    <Sheet title="Record checks" onClose={onClose}>
+    <Sheet tall title="Record checks" onClose={onClose}>
       <Form
         schema={flatForm}
         labels={LABELS}
         initialValues={{ ...spelled(checks, typedDate), revision: checks.revision }}
         onSubmit={submit}
       >
-        <DateField
-          name="cleared_until"
-          label={LABELS.cleared_until}
-          hint="Day first. No later day is offered to them or booked. With no date, nothing is blocked."
-        />
-        <TextField name="dbs_number" label={LABELS.dbs_number} inputMode="numeric" />
-        <Text>Give the day on which each check was done. Leave the others empty.</Text>
-        {Object.entries(CHECKS).map(([name, label]) => (
-          <DateField key={name} name={name} label={label} hint="Not recorded" />
-        ))}
-        <Submit title="Save checks" />
+        <SheetBody footer={<Submit title="Save checks" />}>
+          <DateField
+            name="cleared_until"
+            label={LABELS.cleared_until}
+            hint="Day first. No later day is offered to them or booked. With no date, nothing is blocked."
+          />
+          <TextField name="dbs_number" label={LABELS.dbs_number} inputMode="numeric" />
+          <Text>Give the day on which each check was done. Leave the others empty.</Text>
+          {Object.entries(CHECKS).map(([name, label]) => (
+            <DateField key={name} name={name} label={label} hint="Not recorded" />
+          ))}
+        </SheetBody>
       </Form>
     </Sheet>
   );
