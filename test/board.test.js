@@ -25,6 +25,7 @@ test('the board goes by day, with counts, and finds a job by school, subject, te
     ['search=%25', [morning, afternoon, later]],
     [`from=${day(2)}`, [later]],
     [`from=${day(1)}&to=${day(1)}`, [morning, afternoon]],
+    ['search=maths&to=9999-12-31', [morning, afternoon]],
   ]) {
     assert.deepEqual(
       idsOf(await coordinator.list(`/coordinator/jobs?segment=coming&limit=2&${query}`)),

@@ -13,12 +13,13 @@ const ATTENTION_DAYS = 7;
 const MOST_COUNTED = 100;
 
 const leads = atNow(LEADS);
-const dayStart = (date, offset = 0) => instantOf(addDays(date, offset), '00:00');
+const dayStart = (date) => instantOf(date, '00:00');
+const dayEnd = (date) => instantOf(date, '23:59');
 const today = (ctx) => londonDate(ctx.now());
 
 const needingAttention = (ctx) => sql`(
   select j.id from jobs j where j.status = 'open' and j.ends_at > ${ctx.now()}
-    and j.ends_at < ${dayStart(today(ctx), ATTENTION_DAYS + 1)} and ${leads(ctx)}
+    and j.ends_at <= ${dayEnd(addDays(today(ctx), ATTENTION_DAYS))} and ${leads(ctx)}
     and (${startsSoon(ctx)} or not (${someoneIsFree(ctx)}))
   union all select job_id from ${unseenJobs(ctx)} as unseen
   union all select job_id from ${unsoundBookings(ctx)} as unsound)`;
@@ -51,9 +52,7 @@ const matching = (search) => (search ? sql`and ${forEveryWord(search, namedInJob
 async function dayCounts(ctx, jobs, search) {
   const dates = [...new Set(jobs.map((job) => job.date))].sort();
   if (!dates.length) return [];
-  const onThoseDays = dates.map(
-    (date) => sql`(j.starts_at >= ${dayStart(date)} and j.starts_at < ${dayStart(date, 1)})`,
-  );
+  const onThoseDays = dates.map((date) => sql`(j.starts_at >= ${dayStart(date)} and j.starts_at <= ${dayEnd(date)})`);
   return all(
     ctx,
     sql`select j.date, count(*) filter (where j.status = 'open') as open, count(*) filter (where j.status = 'assigned') as booked
@@ -67,7 +66,7 @@ export async function listDeskJobs(ctx, { segment, search, from, to, ...query })
   const { items, next } = await page(
     ctx,
     sql`select j.id, ${column} from jobs j where ${where(ctx, from)} ${matching(search)}
-      ${from ? sql`and ${column} >= ${dayStart(from)}` : sql``} ${to ? sql`and ${column} < ${dayStart(to, 1)}` : sql``}`,
+      ${from ? sql`and ${column} >= ${dayStart(from)}` : sql``} ${to ? sql`and ${column} <= ${dayEnd(to)}` : sql``}`,
     { ...query, order: { [by]: 'text', id: 'text' }, newestFirst, present: (row) => row.id },
   );
   const jobs = await deskJobs(ctx, items);

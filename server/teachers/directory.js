@@ -1,5 +1,4 @@
 import { sql } from 'kysely';
-import { addDays, instantOf } from '../../rules/time.js';
 import { all, bit, first, page } from '../db/queries.js';
 import { containsWords } from '../db/search.js';
 import { found } from '../errors.js';
@@ -23,8 +22,7 @@ const NO_DAY = { columns: sql``, join: sql``, present: () => ({}) };
 function dayOf(date) {
   const booked = (...slots) => sql`exists (
     select 1 from jobs held where held.assigned_to = u.id and held.status = 'assigned'
-      and held.ends_at > ${instantOf(date, '00:00')} and held.ends_at < ${instantOf(addDays(date, 1), '00:00')}
-      and held.slot in (${sql.join(slots)}))`;
+      and held.date = ${date} and held.slot in (${sql.join(slots)}))`;
   const freeIn = (half) => sql`marked.slot in ('full', ${half}) and not ${booked('full', half)}`;
   return {
     columns: sql`, marked.slot, ${bit(booked('full', 'am', 'pm'))} as booked,
