@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { watchOnline } from '@/device/page';
 import { SERVER_URL } from '@/helpers/server-address';
 import { http, listeners } from '@/net/http';
 import { networkChanged, selectOffline } from './network';
@@ -26,6 +27,8 @@ export function watchConnectivity(store, onBack) {
     update({ connected: isConnected !== false });
     if (isConnected && !state().reachable) probeServer();
   });
+  // In Chromium netinfo hears only of changes in the connection's quality, and going offline is not always one.
+  watchOnline(NetInfo.refresh);
 
   // A server that hangs should not leave saved data looking fresh for the whole of a 15-second timeout.
   setTimeout(() => state().reachable === null && update({ reachable: false }), PATIENCE_MS);

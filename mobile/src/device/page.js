@@ -2,6 +2,7 @@
 
 export const needsHttps = false;
 export function reloadPage() {}
+export function watchOnline() {}
 export function askBeforeLeaving() {}
 export function keepAppCurrent() {}
 export const mayHaveOpenedItself = () => false;

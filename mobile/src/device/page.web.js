@@ -13,6 +13,10 @@ for (const name of ['pointerdown', 'click', 'keydown', 'wheel'])
 export const mayHaveOpenedItself = () =>
   lastUsed < 0 && ['reload', 'back_forward'].includes(performance.getEntriesByType('navigation')[0]?.type);
 
+export function watchOnline(onChange) {
+  for (const name of ['online', 'offline']) window.addEventListener(name, onChange);
+}
+
 const asking = new AbortController();
 
 /** Has the browser ask before the tab is closed or reloaded, whenever `wouldLoseWork()`. */
