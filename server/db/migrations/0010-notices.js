@@ -91,6 +91,8 @@ export async function wordNoticesWhenRead(db, { name, keyedTable }) {
   await listNoticeDays(db);
   await runStatements(db, NOTICES);
   await unsilenceDevices(db);
+  // With no statistics for cover_id, PostgreSQL would read every job for each alert.
+  if (name === 'postgres') await runStatements(db, 'analyze jobs');
   await runStatements(db, ALERTS(name === 'sqlite' ? 'filed, user_id' : 'user_id'));
   await runStatements(db, RUNS);
   // No job is ever deleted, and PostgreSQL would look the same one up again for each of its alerts.
