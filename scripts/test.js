@@ -33,30 +33,32 @@ const filesIn = (folder) =>
     .filter((name) => name.endsWith('.test.js'))
     .map((name) => path.join(folder, name));
 
-function nodeTests(title, folders, env) {
+function nodeTests(title, folders, cluster) {
   const files = folders.flatMap(filesIn);
-  return inTurn.map(Array(PARTS).keys(), (part) => {
+  return inTurn.map(Array(PARTS).keys(), async (part) => {
+    const env = cluster && { TEST_POSTGRES_URL: (await cluster).url };
     const share = files.filter((_file, index) => index % PARTS === part);
     const args = [QUIET, '--test-reporter=spec', 'test/support/together.js', ...share];
     return run(`${title}, part ${part + 1} of ${PARTS}`, args, { env });
   });
 }
 
+// Those that take turns do so in this order, the longest first.
 const SUITES = {
   app: () =>
     inTurn(run, 'the app under the iOS and Android presets', [installed('jest/bin/jest')], {
       cwd: path.join(ROOT, 'mobile'),
     }),
 
-  sqlite: () => nodeTests('the rules, and the server on SQLite', ['test/rules', 'test']),
-
   async postgres() {
     if (!findPostgres())
       return missing('PostgreSQL was not found. Install it, with initdb on PATH, to test on it too.');
-    const cluster = await startCluster();
-    const env = { TEST_POSTGRES_URL: cluster.url };
-    return nodeTests('the server on PostgreSQL', ['test', 'test/postgres'], env).finally(cluster.remove);
+    const cluster = startCluster();
+    await nodeTests('the server on PostgreSQL', ['test', 'test/postgres'], cluster);
+    return (await cluster).remove();
   },
+
+  sqlite: () => nodeTests('the rules, and the server on SQLite', ['test/rules', 'test']),
 
   browser() {
     const playwright = installed('@playwright/test/cli');
