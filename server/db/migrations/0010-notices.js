@@ -59,7 +59,10 @@ async function unsilenceDevices(db) {
 }
 
 // An alert to a run that was then split has told its teacher of each of the separate days. push/filing.js explains `filed`.
+// PostgreSQL may not use an index on updated rows in the transaction that made it, so the covers' ends are listed first.
 const ALERTS = (byOwner) => `
+  create temporary table cover_ends (cover_id text primary key, ends_at text);
+  insert into cover_ends select cover_id, max(ends_at) from jobs group by cover_id;
   alter table notifications rename column run_id to offer_id;
   update notifications set
     offer_id = case when kind = 'match' then coalesce(offer_id, job_id) end,
@@ -68,7 +71,8 @@ const ALERTS = (byOwner) => `
           and (select 1 from receipts r where r.notification_id = notifications.id and r.device_id = d.id) is null
         limit 1) = 1
       then case when kind <> 'match' then coalesce(live_until, '9') else (
-        select max(d.ends_at) from jobs j join jobs d on d.cover_id = j.cover_id where j.id = notifications.job_id) end end;
+        select c.ends_at from cover_ends c where c.cover_id = (select cover_id from jobs where id = notifications.job_id)) end end;
+  drop table cover_ends;
   create unique index notifications_one_alert on notifications (offer_id, user_id) where offer_id is not null;
 
   insert into notifications (id, user_id, job_id, offer_id, kind, sent_at, read, filed, part_of)
@@ -91,8 +95,6 @@ export async function wordNoticesWhenRead(db, { name, keyedTable }) {
   await listNoticeDays(db);
   await runStatements(db, NOTICES);
   await unsilenceDevices(db);
-  // With no statistics for cover_id, PostgreSQL would read every job for each alert.
-  if (name === 'postgres') await runStatements(db, 'analyze jobs');
   await runStatements(db, ALERTS(name === 'sqlite' ? 'filed, user_id' : 'user_id'));
   await runStatements(db, RUNS);
   // No job is ever deleted, and PostgreSQL would look the same one up again for each of its alerts.
