@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import Card from '../Card';
 import Text from '../Text';
 import Touchable from '../Touchable';
@@ -11,7 +11,7 @@ const firstLineOf = (notes) => notes.trim().split('\n')[0];
 /** A job in a teacher's list. Its summary opens it; `children` go under that. */
 export default function JobCard({ job, children, ...props }) {
   return (
-    <Card testID={`job-${job.id}`} {...props}>
+    <Card testID={`job-${job.id}`} style={styles.card} {...props}>
       <Touchable role="link" style={styles.summary} onPress={() => router.push(`/job/${job.id}`)}>
         <JobSummary job={job} />
         {Boolean(job.notes) && job.status !== 'completed' && (
@@ -27,4 +27,8 @@ export default function JobCard({ job, children, ...props }) {
   );
 }
 
-const styles = StyleSheet.create({ summary: { gap: 10 } });
+const styles = StyleSheet.create({
+  // It lets a browser skip the cards that are out of sight, where it would paint a long list whole.
+  card: Platform.select({ web: { contain: 'content' }, default: {} }),
+  summary: { gap: 10 },
+});
