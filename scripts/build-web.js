@@ -2,7 +2,7 @@ import { hash } from 'node:crypto';
 import { cpSync, existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { promisify } from 'node:util';
-import { brotliCompress, constants, gzip } from 'node:zlib';
+import { brotliCompress, gzip } from 'node:zlib';
 import { expo, installed, ROOT, whenStale } from './steps.js';
 
 const filesIn = (folder) =>
@@ -71,7 +71,7 @@ async function writeServiceWorker() {
 
 const COMPRESSORS = {
   gz: (bytes) => promisify(gzip)(bytes, { level: 9 }),
-  br: (bytes) => promisify(brotliCompress)(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 10 } }),
+  br: promisify(brotliCompress),
 };
 
 /** The compressed copies that the built files should have. Two with the same `key` are the same. */
