@@ -1,8 +1,7 @@
 import { TERMS } from '../../rules/terms.js';
 import { distinct } from '../db/queries.js';
 import { jobRows } from '../matching/views.js';
-import { clashingAlerts, forgetReach } from '../push/alerts.js';
-import { mailIfMissed } from '../push/mail-due.js';
+import { forgetReach, mailIfFreed } from '../push/alerts.js';
 import { tellHolders } from '../push/notices.js';
 import { followCover } from './follow-ups.js';
 import { settleOffers } from './offers.js';
@@ -14,10 +13,8 @@ import { idsOf, sameIn, stillOffered } from './rows.js';
  * told. Every such change goes through here. The `options` are those of tellHolders.
  */
 export async function changeBookings(tx, days, change, options) {
-  const clashing = await clashingAlerts(tx, distinct(days, 'assigned_to').filter(Boolean));
   await tellHolders(tx, idsOf(days), change, options);
-  // An offer is not emailed while it clashes, and the change may have freed its teacher.
-  await mailIfMissed(tx, clashing);
+  await mailIfFreed(tx, days);
   await followCover(tx, days[0].cover_id);
 }
 

@@ -6,7 +6,7 @@ import { asSeenBy, presentJob } from '../matching/present.js';
 import { matches } from '../matching/rule.js';
 import { jobRows } from '../matching/views.js';
 import { risingIds } from './ids.js';
-import { mailLater } from './mail-due.js';
+import { mailIfMissed, mailLater } from './mail-due.js';
 import { matchRecord } from './records.js';
 
 // An alert is a notification of a match. A teacher has at most one row for an offer. When several offers of one cover
@@ -124,12 +124,14 @@ export async function wordAlerts(ctx, alerts) {
   });
 }
 
-/** The ids of these teachers' alerts to offers that clash with a job that they hold. */
-export async function clashingAlerts(ctx, userIds) {
-  if (!userIds.length) return [];
-  const alerts = sql`select ${sql.raw(alertId('m.offer_id', 'm.user_id'))} as id from ${matches(ctx)} as m
-    where m.user_id ${ctx.anyOf(userIds)} and m.clash_date is not null`;
-  return distinct(await all(ctx, alerts), 'id').filter(Boolean);
+/** An offer is not emailed while it clashes. Call it with `days` as they were, when their holders may have been freed. */
+export async function mailIfFreed(tx, days) {
+  const held = days.filter((day) => day.assigned_to);
+  if (!tx.config.mail || !held.length) return;
+  const [from, to] = [distinct(held, 'starts_at').sort()[0], distinct(held, 'ends_at').sort().at(-1)];
+  const alerts = sql`select alert_id from ${sql.raw(ALERTS)} as sent where user_id ${tx.anyOf(distinct(held, 'assigned_to'))}
+    and offer_id in (select offer_id from jobs where status = 'open' and ends_at > ${from} and starts_at < ${to})`;
+  await mailIfMissed(tx, distinct(await all(tx, alerts), 'alert_id'));
 }
 
 /** When a job is reopened or its terms change, nobody has yet had the news of it as it now is. Call it after the change. */
