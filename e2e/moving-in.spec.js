@@ -52,7 +52,8 @@ async function countTaps(page) {
   await page.exposeFunction('tapped', () => taps++);
   await page.addInitScript(() => {
     const count = ({ isTrusted, type }) => (isTrusted || type === 'input') && window.tapped();
-    for (const kind of ['click', 'input']) window.addEventListener(kind, count, true);
+    // Playwright stops a click that has missed at the window, and tries again.
+    for (const kind of ['click', 'input']) document.addEventListener(kind, count, true);
   });
   await page.reload();
   return () => taps;

@@ -15,7 +15,7 @@ const launching = (program = executablePath) => ({
 export default defineConfig({
   outputDir: '../test-results',
   fullyParallel: true,
-  workers: '75%',
+  workers: '125%',
   // A test that passes only on its second try is listed as flaky.
   retries: process.env.CI ? 1 : 0,
   timeout: 120_000,

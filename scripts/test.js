@@ -14,7 +14,8 @@ const PARTS = 10;
 // The soak imports the app's push service, whose package leaves its module type to Metro.
 const QUIET = '--disable-warning=MODULE_TYPELESS_PACKAGE_JSON';
 
-const inTurn = pLimit(availableParallelism());
+// One more than the cores, since each spends some time waiting.
+const inTurn = pLimit(availableParallelism() + 1);
 const failures = [];
 
 /** A program's output is shown when it ends or, if it failed, after all the others'. */
@@ -74,6 +75,8 @@ for (const name of names) {
   if (!Object.hasOwn(SUITES, name)) throw new Error(`No suite is called ${name}. Choose from: ${Object.keys(SUITES)}`);
 }
 
-await Promise.all(names.map((name) => SUITES[name]()));
+// The browsers keep every core busy by themselves.
+await Promise.all(names.filter((name) => name !== 'browser').map((name) => SUITES[name]()));
+if (names.includes('browser')) await SUITES.browser();
 for (const failure of failures) console.log(`▸ Failed: ${failure}`);
 process.exitCode = failures.length ? 1 : 0;

@@ -141,6 +141,22 @@ test('a tap on a cold start opens the job once, and not again at the next launch
   expect(again.queryByText('Room 4')).toBeNull();
 });
 
+test('an alert that was shown just before a crash, and then tapped, is not shown again', async () => {
+  const { agency, phone } = world;
+  await switchedOff(world);
+  await agency.job();
+  phone.link = (request, { send, drop }) => (request.url.endsWith('/ack') ? drop() : send());
+  await phone.startHeadless().pushService.wake();
+  phone.disk.clear();
+
+  const { pushService } = phone.startHeadless();
+  pushService.onTap(() => {});
+  phone.tap();
+  await until(() => phone.tray.size === 0);
+  await pushService.wake();
+  expect(phone.sounded).toHaveLength(1);
+});
+
 test('the Accept button takes the version that was alerted, and shows the result', async () => {
   const { agency, phone } = world;
   for (const [slot, changes, result] of [

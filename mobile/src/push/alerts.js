@@ -64,6 +64,11 @@ export function createAlerts({ tray, memory, onNews }) {
     (...args) =>
       limit(work, ...args);
 
+  async function remembered() {
+    const ids = await memory.read();
+    return Array.isArray(ids) ? ids : [];
+  }
+
   async function withdraw(closedJobIds) {
     const closed = new Set(closedJobIds);
     for (const { key, data } of await tray.list()) {
@@ -79,8 +84,7 @@ export function createAlerts({ tray, memory, onNews }) {
      * in front or that the system showed, now or before.
      */
     receive: inTurn(async (records, { hushSummary } = {}) => {
-      const remembered = await memory.read();
-      const noticed = new Set(Array.isArray(remembered) ? remembered : []);
+      const noticed = new Set(await remembered());
       // Remembering comes after showing, so that a crash between them loses nothing. The tray covers that gap.
       for (const { data } of await tray.list()) data.ids.forEach((id) => noticed.add(id));
       const fresh = records.filter((record) => !noticed.has(record.id));
@@ -99,7 +103,11 @@ export function createAlerts({ tray, memory, onNews }) {
     }),
 
     withdraw: inTurn(withdraw),
-    dismiss: inTurn((key) => tray.dismiss(key)),
+
+    /** It is remembered first, since the tray may be all that says it was shown. */
+    dismiss: inTurn(async ({ key, data }) => {
+      await memory.write([...new Set([...(await remembered()), ...data.ids])]).finally(() => tray.dismiss(key));
+    }),
 
     /**
      * What the tray says, which the server can confirm: the jobs that it offers, and the ids of its notices. It is

@@ -124,7 +124,7 @@ export function createPushService({ url, platform, http, credentials, tray, memo
       tray.onTap(({ key, data }, how) => {
         handler(data, how);
         // In turn, or a rewording that is under way would put it back.
-        alerts.dismiss(key).catch((error) => console.warn(error));
+        alerts.dismiss({ key, data }).catch((error) => console.warn(error));
       }),
 
     onEvent: events.add,

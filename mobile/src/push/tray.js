@@ -60,7 +60,10 @@ const isSwitchedOff = async (channelId) =>
 
 /** Scheduling resolves before the system has posted. This asks until it has, as timers can stall in the background. */
 async function isPosted(key, showing) {
-  for (const deadline = Date.now() + POSTED_WITHIN_MS; Date.now() < deadline;) {
+  const deadline = Date.now() + POSTED_WITHIN_MS;
+  // The last look begins after the deadline, in case drawing a screen took all the time.
+  for (let last = false; !last;) {
+    last = Date.now() >= deadline;
     if ((await tray.list()).some((alert) => alert.key === key && alert.data.showing === showing)) return true;
   }
   return false;
