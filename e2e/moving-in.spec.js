@@ -3,12 +3,12 @@ import { LIMITS } from '../rules/limits.js';
 import { nextSchoolDay } from '../rules/holidays.js';
 import { formatDate, londonDate } from '../rules/time.js';
 import { startMailServer } from '../test/support/mail-server.js';
-import { PASSWORD } from '../test/support/people.js';
 import { freePort, spawnServer } from '../test/support/processes.js';
 import { csvOf, workbookOf } from '../test/support/spreadsheets.js';
 import { emptyStorage } from '../test/support/storage.js';
 import { startPosting } from './support/desk.js';
 import { attach, button, enterCredentials, expect, field, tab, test, text } from './support/fixtures.js';
+import { joinByInvitation } from './support/journeys.js';
 import { lookAt } from './support/look.js';
 import { loseReply } from './support/signal.js';
 
@@ -91,12 +91,7 @@ test('from the first link, through two untidy files, to a job taken by an invite
 
   await expect.poll(() => mail.to({ email: 'sian@sample.example' }).length).toBe(1);
   const phone = await open(mail.to({ email: 'sian@sample.example' })[0].links[0]);
-  await phone.getByLabel('Last four digits').fill('0101');
-  await phone.getByLabel('Choose a password').fill(PASSWORD);
-  await button(phone, 'Set password').click();
-  await phone.getByRole('link', { name: 'Open the app' }).click();
-  await button(phone, 'Sign in').click();
-  await enterCredentials(phone, 'sian@sample.example', 'Sign in');
+  await joinByInvitation(phone, 'sian@sample.example', '0101');
   const date = nextSchoolDay(londonDate(Date.now()));
   await tab(phone, 'Availability').click();
   await phone.getByRole('button', { name: formatDate(date, 'dddd D MMMM') }).click();

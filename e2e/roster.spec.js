@@ -2,7 +2,8 @@ import { longDate } from '../rules/checks.js';
 import { formatDate } from '../rules/time.js';
 import { PASSWORD } from '../test/support/people.js';
 import { addedTeacher, pathOf } from '../test/support/roster.js';
-import { button, dismiss, enterCredentials, expect, field, pick, tab, test, text } from './support/fixtures.js';
+import { button, dismiss, expect, field, pick, tab, test, text } from './support/fixtures.js';
+import { joinByInvitation } from './support/journeys.js';
 import { lookAt } from './support/look.js';
 
 const row = (page, name) => page.getByRole('link', { name: new RegExp(name) });
@@ -63,12 +64,7 @@ test('a teacher is added, set up by a coordinator and invited by text', async ({
   await button(page, 'Set password').click();
   await expect(text(page, 'You have 4 tries left')).toBeVisible();
   await lookAt(page, 'roster-invitation');
-  await page.getByLabel('Last four digits').fill('0105');
-  await page.getByLabel('Choose a password').fill(PASSWORD);
-  await button(page, 'Set password').click();
-  await page.getByRole('link', { name: 'Open the app' }).click();
-  await button(page, 'Sign in').click();
-  await enterCredentials(page, 'kim@sample.example', 'Sign in');
+  await joinByInvitation(page, 'kim@sample.example', '0105');
   await expect(page.getByRole('button', { name: /^Accept/ })).toBeVisible();
 });
 

@@ -8,7 +8,7 @@ import { installed, ROOT, step, stepBeside } from './steps.js';
 
 // Runs every suite, or those named: npm test -- sqlite app
 
-// Loading the server takes longer than most files' tests, so each process runs several files.
+// Loading and warming up the server takes seconds, so each process runs several files.
 const PARTS = 10;
 
 // The soak imports the app's push service, whose package leaves its module type to Metro.

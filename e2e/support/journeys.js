@@ -1,5 +1,5 @@
-import { PDF } from '../../test/support/people.js';
-import { attach, button, expect, field, pick, text } from './fixtures.js';
+import { PASSWORD, PDF } from '../../test/support/people.js';
+import { attach, button, enterCredentials, expect, field, pick, text } from './fixtures.js';
 
 export const PDF_FILE = { name: 'certificate.pdf', mimeType: 'application/pdf', buffer: PDF };
 
@@ -24,4 +24,14 @@ export async function postThroughScreens(page, date, beforeCreating) {
   await beforeCreating?.();
   await button(page, 'Create job').dblclick();
   await expect(page.getByRole('heading', { name: 'Reach' })).toBeVisible();
+}
+
+/** From an invitation's page into the app. */
+export async function joinByInvitation(page, email, phoneDigits) {
+  await page.getByLabel('Last four digits').fill(phoneDigits);
+  await page.getByLabel('Choose a password').fill(PASSWORD);
+  await button(page, 'Set password').click();
+  await page.getByRole('link', { name: 'Open the app' }).click();
+  await button(page, 'Sign in').click();
+  await enterCredentials(page, email, 'Sign in');
 }
